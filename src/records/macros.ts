@@ -1,0 +1,57 @@
+import type { SharedStore } from "@/services/sharedStore";
+
+import { containsWhitespace } from "./characters";
+import {
+  type JsonObject,
+  readList,
+  RECORD_KEYS,
+  type StoredList,
+  toText,
+} from "./record";
+
+/** The first occurrence in an expansion sets the cursor position. */
+export const CURSOR_MARK = "$|$";
+
+export interface Macro {
+  id: string;
+  trigger: string;
+  expansion: string;
+  enabled: boolean;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export const parseMacro = (fields: JsonObject): Macro | null => {
+  const id = toText(fields.id);
+  const trigger = toText(fields.trigger);
+  const expansion = toText(fields.expansion);
+  const { enabled } = fields;
+  if (id === "" || trigger === "" || expansion === "") return null;
+  if (containsWhitespace(trigger) || typeof enabled !== "boolean") return null;
+  return {
+    id,
+    trigger,
+    expansion,
+    enabled,
+    createdAt: toText(fields.createdAt),
+    updatedAt: toText(fields.updatedAt),
+  };
+};
+
+export const readMacros = (store: SharedStore): StoredList<Macro> =>
+  readList(store, RECORD_KEYS.macros, parseMacro);
+
+export interface ExpansionParts {
+  beforeCursor: string;
+  afterCursor: string;
+}
+
+/** Splits `text` at its first cursor mark, or at its end if it has none. */
+export const splitAtCursorMark = (text: string): ExpansionParts => {
+  const index = text.indexOf(CURSOR_MARK);
+  if (index < 0) return { beforeCursor: text, afterCursor: "" };
+  return {
+    beforeCursor: text.slice(0, index),
+    afterCursor: text.slice(index + CURSOR_MARK.length),
+  };
+};

@@ -1,0 +1,62 @@
+import type { SharedStore } from "@/services/sharedStore";
+
+/** An in-memory SharedStore with injectable failures. */
+export class MemoryStore implements SharedStore {
+  readonly entries: Map<string, string>;
+  /** The number of upcoming `get` and `keys` calls that throw. */
+  readFailureCount = 0;
+  /** The number of upcoming `set` and `remove` calls that throw. */
+  writeFailureCount = 0;
+  /** Called after each successful write; `value` is null for a removal. */
+  onWrite?: (key: string, value: string | null) => void;
+
+  constructor(entries: Record<string, string> = {}) {
+    this.entries = new Map(Object.entries(entries));
+  }
+
+  get(key: string): string | null {
+    this.checkRead();
+    return this.entries.get(key) ?? null;
+  }
+
+  keys(): string[] {
+    this.checkRead();
+    return [...this.entries.keys()];
+  }
+
+  set(key: string, value: string): void {
+    this.checkWrite();
+    this.entries.set(key, value);
+    this.onWrite?.(key, value);
+  }
+
+  remove(key: string): void {
+    this.checkWrite();
+    this.entries.delete(key);
+    this.onWrite?.(key, null);
+  }
+
+  private checkRead(): void {
+    if (this.readFailureCount === 0) return;
+    this.readFailureCount -= 1;
+    throw new Error("Simulated read failure");
+  }
+
+  private checkWrite(): void {
+    if (this.writeFailureCount === 0) return;
+    this.writeFailureCount -= 1;
+    throw new Error("Simulated write failure");
+  }
+}
+
+export interface MemoryStores {
+  /** The app group's store. */
+  shared: MemoryStore;
+  /** The keyboard's private store. */
+  local: MemoryStore;
+}
+
+export const createMemoryStores = (): MemoryStores => ({
+  shared: new MemoryStore(),
+  local: new MemoryStore(),
+});
