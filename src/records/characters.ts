@@ -31,6 +31,9 @@ export const isInvisible = (text: string): boolean =>
 export const alignToCodePoint = (text: string, index: number): number =>
   (text.codePointAt(index - 1) ?? 0) > 0xffff ? index - 1 : index;
 
+export const getLastCodePoint = (text: string): string =>
+  text.slice(alignToCodePoint(text, text.length - 1));
+
 const CHUNK_UNITS = 256;
 
 /**

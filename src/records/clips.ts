@@ -24,8 +24,6 @@ export interface Clip {
   sequence: number;
 }
 
-const MAX_SEQUENCE = 1e15;
-
 export const getClipKey = (id: string): string => RECORD_KEYS.clipPrefix + id;
 
 export const parseClip = ({ key, fields }: StoredRecord): Clip | null => {
@@ -36,7 +34,7 @@ export const parseClip = ({ key, fields }: StoredRecord): Clip | null => {
     text,
     pinned: fields.pinned === true,
     copiedAt: toText(fields.copiedAt),
-    sequence: Math.floor(clamp(fields.sequence, 0, MAX_SEQUENCE)),
+    sequence: Math.floor(clamp(fields.sequence, 0, LIMITS.counter)),
   };
 };
 

@@ -19,6 +19,8 @@ export const LIMITS = {
   clipLength: 20_000,
   recentEmojiCount: 32,
   samplesPerKey: 200,
+  /** Stored counters stay exact integers in every runtime. */
+  counter: 1e15,
 };
 
 export type Limits = typeof LIMITS;

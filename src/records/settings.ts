@@ -75,7 +75,7 @@ export const parseSettings = (
 export const writeSettings = (
   store: SharedStore,
   previous: StoredRecord,
-  changes: Partial<Settings>,
+  changes: JsonObject,
   timestamp: string,
 ): boolean => {
   const changedAt = { ...toJsonObject(previous.fields.changedAt) };

@@ -1,0 +1,156 @@
+import type {
+  Command,
+  Condition,
+  KeyDefinition,
+  KeyFace,
+  KeyStyleName,
+  Panel,
+  Row,
+  Slot,
+} from "./types";
+
+/** The mean glyph width of the system font, as a fraction of its size. */
+const GLYPH_WIDTH = 0.62;
+
+export const OUTPUT_FACE: KeyFace = {
+  condition: {},
+  label: "",
+  spokenName: "",
+  font: "regular",
+  size: 22,
+  maxSizePerWidth: 0.8,
+  hintIcon: "",
+  style: "character",
+  isSelected: false,
+};
+
+export const createIconFace = (
+  icon: string,
+  spokenName: string,
+  overrides: Partial<KeyFace> = {},
+): KeyFace => ({
+  ...OUTPUT_FACE,
+  label: icon,
+  spokenName,
+  font: "icon",
+  size: 21,
+  maxSizePerWidth: 0.9,
+  style: "function",
+  ...overrides,
+});
+
+export const createTextFace = (
+  label: string,
+  spokenName: string,
+  overrides: Partial<KeyFace> = {},
+): KeyFace => ({
+  ...OUTPUT_FACE,
+  label,
+  spokenName,
+  font: "medium",
+  size: 13,
+  maxSizePerWidth: 1 / (GLYPH_WIDTH * label.replace("{status}", "100%").length),
+  style: "function",
+  ...overrides,
+});
+
+/** Returns `face`, preceded by a highlighted copy for when `condition` holds. */
+export const createToggleFaces = (
+  face: KeyFace,
+  condition: Condition,
+): KeyFace[] => [
+  { ...face, condition, style: "solid", isSelected: true },
+  face,
+];
+
+export const createKey = (
+  id: string,
+  command: Command,
+  faces: KeyFace[],
+  overrides: Partial<KeyDefinition> = {},
+): KeyDefinition => ({
+  id,
+  command,
+  output: "",
+  alternates: [],
+  behavior: "button",
+  swipe: null,
+  keyEvent: null,
+  restrictions: [],
+  isRemappable: false,
+  sound: "modifier",
+  faces,
+  ...overrides,
+});
+
+/** Creates a key whose id is the name of its command. */
+export const createCommandKey = (
+  command: Command,
+  icon: string,
+  spokenName: string,
+  overrides: Partial<KeyDefinition> = {},
+): KeyDefinition =>
+  createKey(command, command, [createIconFace(icon, spokenName)], overrides);
+
+/** Creates a key that only a gesture on another key presses. */
+export const createSwipeKey = (
+  command: Command,
+  spokenName: string,
+  overrides: Partial<KeyDefinition> = {},
+): KeyDefinition => createCommandKey(command, "", spokenName, overrides);
+
+/** `alternates` holds one character per code point. */
+export const createCharacterKey = (
+  character: string,
+  alternates: string,
+): KeyDefinition =>
+  createKey(character, "type", [OUTPUT_FACE], {
+    output: character,
+    alternates: [...alternates],
+    behavior: "character",
+    sound: "character",
+  });
+
+export const createKeyEvent = (
+  key: string,
+  modifier?: "ctrl" | "alt",
+): KeyDefinition["keyEvent"] => ({
+  key,
+  ctrl: modifier === "ctrl",
+  alt: modifier === "alt",
+});
+
+export const restyleKey = (
+  key: KeyDefinition,
+  style: KeyStyleName,
+): KeyDefinition => ({
+  ...key,
+  faces: key.faces.map((face) => (face.isSelected ? face : { ...face, style })),
+});
+
+export const createSlot = (
+  key: KeyDefinition | null,
+  flex = 1,
+  condition: Condition = {},
+): Slot => ({ condition, key, width: 0, flex, rowSpan: 1 });
+
+export const createSlots = (
+  keys: KeyDefinition[],
+  condition: Condition = {},
+): Slot[] => keys.map((key) => createSlot(key, 1, condition));
+
+export const ROW_HEIGHTS = { utility: 38, strip: 34, numbers: 42, letters: 50 };
+
+export const createRow = (
+  panels: Panel[],
+  slots: Slot[],
+  overrides: Partial<Row> = {},
+): Row => ({
+  panels,
+  condition: {},
+  height: ROW_HEIGHTS.letters,
+  flex: 0,
+  slots,
+  grid: null,
+  ...overrides,
+});
