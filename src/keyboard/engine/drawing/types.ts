@@ -1,4 +1,4 @@
-import type { LabelFont } from "@/keyboard/blueprint/types";
+import type { LabelFont, Panel, ShiftState } from "@/keyboard/blueprint/types";
 
 import type { Rect } from "../geometry";
 
@@ -46,6 +46,8 @@ export interface KeyDrawing {
 export interface Drawing {
   height: number;
   background: string;
+  panel: Panel;
+  shift: ShiftState;
   /** Ids are unique, except that Coding has two `tab` keys in a terminal. */
   keys: KeyDrawing[];
   /** Changes whenever `keys` may have. A plain keystroke leaves it alone. */

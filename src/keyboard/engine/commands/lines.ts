@@ -1,0 +1,29 @@
+import { isLineBreak, isWhitespace } from "@/records/characters";
+
+/** Splits after each CR and LF, so the LF of a CRLF joins the line before it. */
+export const splitLines = (text: string): string[] => {
+  const lines: string[] = [];
+  let start = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    const startsCrlf = text[index] === "\r" && text[index + 1] === "\n";
+    if (isLineBreak(text[index]) && !startsCrlf) {
+      lines.push(text.slice(start, index + 1));
+      start = index + 1;
+    }
+  }
+  if (start < text.length || lines.length === 0) lines.push(text.slice(start));
+  return lines;
+};
+
+/** Counts the leading UTF-16 units of `text` that `accepts` returns true for. */
+export const countLeading = (
+  text: string,
+  accepts: (unit: string) => boolean,
+): number => {
+  let count = 0;
+  while (count < text.length && accepts(text[count])) count += 1;
+  return count;
+};
+
+export const isBlank = (text: string): boolean =>
+  countLeading(text, isWhitespace) === text.length;

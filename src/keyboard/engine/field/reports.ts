@@ -1,0 +1,103 @@
+import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { isLineBreak } from "@/records/characters";
+
+import type { FieldReport } from "../events";
+import { type KeyboardState, resetEditing } from "../state";
+import {
+  isSameContext,
+  matchesContext,
+  mergeContexts,
+  type TextContext,
+  trimContext,
+  UNKNOWN_CONTEXT,
+} from "./context";
+import { expectsReport, type Field } from "./field";
+
+const { echoTimeoutMs, maxPendingEchoes } = BLUEPRINT.editing;
+
+/** Ends an event: if it edited the field, the host owes one report for it. */
+export const expectEcho = (state: KeyboardState): void => {
+  const { field } = state;
+  if (!field.isDirty) return;
+  field.isDirty = false;
+  field.context = trimContext(field.context);
+  field.echoDeadline = state.time + echoTimeoutMs;
+  field.pendingEchoes.push(field.context);
+  if (field.pendingEchoes.length > maxPendingEchoes)
+    field.pendingEchoes.shift();
+};
+
+const resumeCommand = (field: Field): void => {
+  const { continuation } = field;
+  if (continuation === null || expectsReport(field)) return;
+  field.continuation = null;
+  continuation();
+};
+
+/** After the deadline, a suspended command finishes with the text it knows. */
+export const expireEchoes = (state: KeyboardState): void => {
+  const { field } = state;
+  if (state.time < field.echoDeadline) return;
+  field.pendingEchoes = [];
+  field.isProbing = false;
+  if (field.continuation !== null) field.isReadable = false;
+  resumeCommand(field);
+};
+
+/** Applies the outcome of `probeLineBreak`: a line break or the text's end. */
+const resolveProbe = (state: KeyboardState, report: TextContext): void => {
+  const { field } = state;
+  const crossed = state.dependencies.graphemes.getLast(report.before);
+  if (isLineBreak(crossed)) {
+    field.context = {
+      ...field.context,
+      before: field.context.before + crossed,
+    };
+    field.position += crossed.length;
+  } else {
+    field.context = { ...field.context, reachesEnd: true };
+  }
+  field.pendingEchoes = [field.context];
+};
+
+const reconcileReport = (state: KeyboardState, report: TextContext): void => {
+  const { field } = state;
+  const { pendingEchoes, lastReport } = field;
+  const echoIndex = pendingEchoes.findIndex((expected) =>
+    matchesContext(expected, report),
+  );
+  if (echoIndex >= 0) {
+    field.pendingEchoes = pendingEchoes.slice(echoIndex + 1);
+    if (field.pendingEchoes.length === 0) {
+      field.context = mergeContexts(field.context, report);
+    }
+    return;
+  }
+  // The first report may predate characters that were typed right after opening.
+  if (lastReport === null && pendingEchoes.length > 0) return;
+
+  const isHostChange =
+    lastReport !== null &&
+    (pendingEchoes.length > 0 || !isSameContext(lastReport, report));
+  if (isHostChange) resetEditing(state);
+  field.pendingEchoes = [];
+  field.context = mergeContexts(UNKNOWN_CONTEXT, report);
+};
+
+/** Classifies `report` as an echo of the engine's edits or a change by the host. */
+export const handleReport = (
+  state: KeyboardState,
+  report: FieldReport,
+): void => {
+  const { field } = state;
+  if (report.isReadable) {
+    if (field.isProbing) resolveProbe(state, report);
+    reconcileReport(state, report);
+    field.lastReport = report;
+  } else {
+    field.pendingEchoes = [];
+  }
+  field.isProbing = false;
+  field.isReadable = report.isReadable;
+  resumeCommand(field);
+};

@@ -1,0 +1,43 @@
+import type { Settings } from "@/records/settings";
+import type { SharedStore } from "@/services/sharedStore";
+
+import type { Host } from "./events";
+import type { EngineDependencies } from "./state";
+
+// What Full Access, the field's kind and the settings permit.
+
+/** Returns null when the keyboard must not touch the shared store. */
+export const getSharedStore = (
+  dependencies: EngineDependencies,
+  host: Host,
+): SharedStore | null =>
+  host.hasFullAccess || !host.gatesSharedStore
+    ? dependencies.sharedStore
+    : null;
+
+export const isPassword = (host: Host): boolean =>
+  host.fieldKind === "password";
+
+export const isTerminal = (host: Host): boolean =>
+  host.fieldKind === "terminal" && host.acceptsKeyEvents;
+
+export const recordsHistory = (host: Host): boolean =>
+  !isPassword(host) && !isTerminal(host);
+
+export const recordsUsage = (host: Host): boolean =>
+  host.allowsLearning && !isPassword(host);
+
+export const showsClips = (host: Host): boolean =>
+  host.hasFullAccess && !host.isLocked && !isPassword(host);
+
+export const recordsClips = (host: Host): boolean =>
+  showsClips(host) && recordsUsage(host);
+
+export const expandsMacros = (host: Host, settings: Settings): boolean =>
+  !settings.raw && !isPassword(host);
+
+export const usesLetterPairs = (host: Host, settings: Settings): boolean =>
+  !settings.raw && host.fieldKind === "text";
+
+export const usesDoubleSpace = (host: Host, settings: Settings): boolean =>
+  usesLetterPairs(host, settings) && settings.layout !== "coding";
