@@ -1,0 +1,83 @@
+import { HOST_NAMES } from "./hosts";
+import type { Runner } from "./protocol";
+import { collectResult } from "./results";
+import type { Scenario, Step } from "./scenario";
+import { seedStores } from "./seedStores";
+import { SimulatedPhone } from "./simulatedPhone";
+import { Typist } from "./typist";
+
+const FIELD_KINDS = ["text", "password", "url", "email", "number", "terminal"];
+
+/** The time that the keyboard takes to appear, and that a host change takes. */
+const SETTLE_MS = 100;
+const FINAL_WAIT_MS = 1_000;
+
+const requireDuration = (durationMs: number) => {
+  if (Number.isFinite(durationMs) && durationMs >= 0) return durationMs;
+  throw new Error(
+    `A duration must be a non-negative number of ms, not ${JSON.stringify(durationMs)}`,
+  );
+};
+
+export const runStep = (phone: SimulatedPhone, typist: Typist, step: Step) => {
+  if ("tap" in step) typist.tapKey(step.tap, step.at);
+  else if ("type" in step) typist.typeText(step.type);
+  else if ("swipe" in step)
+    typist.swipeKey(step.swipe, step.by, requireDuration(step.ms ?? 120));
+  else if ("hold" in step) typist.holdKey(step.hold, requireDuration(step.ms));
+  else if ("down" in step) typist.pressKey(step.down, step.at, step.finger);
+  else if ("move" in step) typist.movePointer(step.move, step.finger);
+  else if ("choose" in step) typist.choosePopupCell(step.choose, step.finger);
+  else if ("up" in step) typist.releasePointer(step.up);
+  else if ("cancel" in step) typist.cancelPointer(step.cancel);
+  else if ("wait" in step) phone.advanceTime(requireDuration(step.wait));
+  else if ("traits" in step) phone.changeHost(step.traits);
+  else if ("clipboard" in step)
+    phone.setClipboard(step.clipboard, step.sensitive);
+  else if ("activate" in step) {
+    phone.sendEvent({
+      type: "activateKey",
+      keyId: step.activate,
+      actionIndex: step.action ?? null,
+    });
+    phone.advanceTime(SETTLE_MS);
+  } else if ("host" in step) {
+    phone.setFieldText(step.host);
+    phone.advanceTime(SETTLE_MS);
+  } else if ("reopen" in step) {
+    phone.closeKeyboard();
+    phone.openKeyboard();
+    phone.advanceTime(SETTLE_MS);
+  } else {
+    throw new Error(`Unknown step ${JSON.stringify(step)}`);
+  }
+};
+
+/** Sets up a scenario's phone and opens the keyboard on it. */
+export const startScenario = (runner: Runner, scenario: Partial<Scenario>) => {
+  const { host = "exact", field = "text", fullAccess = true } = scenario;
+  if (!HOST_NAMES.includes(host)) throw new Error(`Unknown host "${host}"`);
+  if (!FIELD_KINDS.includes(field)) throw new Error(`Unknown field "${field}"`);
+
+  const phone = new SimulatedPhone(runner, host, {
+    fieldKind: field,
+    hasFullAccess: fullAccess,
+    ...scenario.traits,
+  });
+  seedStores(phone, scenario);
+  phone.field.setText(scenario.text ?? "‸");
+  phone.setClipboard(scenario.clipboard ?? "");
+  phone.openKeyboard();
+  phone.advanceTime(SETTLE_MS);
+  return { phone, typist: new Typist(phone) };
+};
+
+export const runScenario = (runner: Runner, scenario: Scenario) => {
+  if (typeof scenario?.name !== "string" || !Array.isArray(scenario.steps)) {
+    throw new Error('A scenario needs a "name" string and a "steps" array');
+  }
+  const { phone, typist } = startScenario(runner, scenario);
+  for (const step of scenario.steps) runStep(phone, typist, step);
+  phone.advanceTime(FINAL_WAIT_MS);
+  return collectResult(phone);
+};

@@ -1,0 +1,65 @@
+import { loadEmojiCategory } from "@/keyboard/blueprint/emoji";
+import { Engine } from "@/keyboard/engine/engine";
+
+import { intlGraphemes } from "../standIns/graphemes";
+import { createMemoryStores } from "../standIns/memoryStore";
+import type { Request, Response, Runner, StoreWrite } from "./protocol";
+
+export class TypeScriptRunner implements Runner {
+  private stores = createMemoryStores();
+  private writes: StoreWrite[] = [];
+  private sentRevision = 0;
+  private engine = this.createEngine();
+
+  sendRequest(request: Request): Response {
+    const effects = this.applyRequest(request);
+    const drawing = this.engine.getDrawing();
+    if (drawing !== null) {
+      if (drawing.keysRevision === this.sentRevision) drawing.keys = [];
+      this.sentRevision = drawing.keysRevision;
+    }
+    return {
+      effects,
+      writes: this.writes.splice(0),
+      wakeTime: this.engine.getWakeTime(),
+      drawing,
+    };
+  }
+
+  close() {}
+
+  private applyRequest(request: Request) {
+    switch (request.type) {
+      case "reset":
+        this.stores = createMemoryStores();
+        this.sentRevision = 0;
+        this.engine = this.createEngine();
+        return [];
+      case "setEntry": {
+        const { entries } = this.stores[request.store];
+        if (request.value === null) entries.delete(request.key);
+        else entries.set(request.key, request.value);
+        return [];
+      }
+      case "setFailures":
+        this.stores[request.store].readFailureCount = request.readCount;
+        this.stores[request.store].writeFailureCount = request.writeCount;
+        return [];
+      default:
+        return this.engine.handleEvent(request);
+    }
+  }
+
+  private createEngine() {
+    for (const store of ["shared", "local"] as const) {
+      this.stores[store].onWrite = (key, value) =>
+        this.writes.push({ store, key, value });
+    }
+    return new Engine({
+      sharedStore: this.stores.shared,
+      localStore: this.stores.local,
+      graphemes: intlGraphemes,
+      loadEmojiCategory,
+    });
+  }
+}
