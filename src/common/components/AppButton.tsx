@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Button, type ButtonProps } from "react-native-paper";
+
+import { usePalette } from "@/context/ThemeContext";
+
+import { MIN_TOUCH_SIZE } from "../styles/theme";
+
+const styles = StyleSheet.create({
+  button: { borderRadius: MIN_TOUCH_SIZE / 2 },
+  content: { minHeight: MIN_TOUCH_SIZE },
+  label: { fontSize: 15, fontWeight: "600" },
+});
+
+type AppButtonProps = Pick<
+  ButtonProps,
+  "accessibilityLabel" | "disabled" | "icon" | "style"
+> & {
+  label: string;
+  mode?: "contained" | "outlined" | "text";
+  /** Applies to the outlined and text modes. */
+  isDestructive?: boolean;
+  onPress: () => void;
+};
+
+export const AppButton = ({
+  label,
+  mode = "contained",
+  isDestructive = false,
+  style,
+  onPress,
+  ...props
+}: AppButtonProps): ReactElement => {
+  const palette = usePalette();
+  const textColor = isDestructive ? palette.errorText : palette.primaryText;
+  return (
+    <Button
+      mode={mode}
+      accessibilityLabel={label}
+      textColor={mode === "contained" ? palette.onPrimary : textColor}
+      theme={{ colors: { outline: textColor } }}
+      // Paper truncates a label to one line.
+      maxFontSizeMultiplier={1.6}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      labelStyle={styles.label}
+      onPress={() => onPress()}
+      {...props}
+    >
+      {label}
+    </Button>
+  );
+};

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+
+import { useOverlays, useOverlayState } from "@/context/OverlayContext";
+
+import { MAX_CONTENT_WIDTH } from "../styles/theme";
+
+const DURATION_MS = 4_000;
+const DURATION_WITH_ACTION_MS = 8_000;
+
+const styles = StyleSheet.create({
+  wrapper: { alignSelf: "center", maxWidth: MAX_CONTENT_WIDTH },
+  snackbar: { borderRadius: 12 },
+});
+
+/** The app's only snackbar. Show it with `useOverlays().showSnackbar`. */
+export const AppSnackbar = (): ReactElement | null => {
+  const snackbar = useOverlayState((state) => state.snackbar);
+  const isVisible = useOverlayState((state) => state.isSnackbarVisible);
+  const { hideSnackbar } = useOverlays();
+  if (snackbar === null) return null;
+  return (
+    <Snackbar
+      // Remounting restarts the timeout for each message.
+      key={snackbar.id}
+      visible={isVisible}
+      action={snackbar.action}
+      duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+      style={styles.snackbar}
+      wrapperStyle={styles.wrapper}
+      onDismiss={() => hideSnackbar(snackbar.id)}
+    >
+      {snackbar.text}
+    </Snackbar>
+  );
+};

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { useContentStyle } from "../hooks/useContentStyle";
+import { SPACING } from "../styles/theme";
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING, marginTop: "auto" },
+});
+
+type ScreenProps = {
+  children: ReactNode;
+  /** Follows the content, aligned to the bottom when the content is short. */
+  footer?: ReactNode;
+};
+
+/**
+ * A scrolling screen. A screen with a long list renders a FlatList with
+ * `useContentStyle` instead. `App` keeps both clear of the system keyboard.
+ */
+export const Screen = ({ children, footer }: ScreenProps): ReactElement => {
+  const contentStyle = useContentStyle();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    >
+      {children}
+      {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+    </ScrollView>
+  );
+};

@@ -1,0 +1,88 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useState,
+} from "react";
+import { createStore, type StoreApi, useStore } from "zustand";
+
+import { useRequiredContext } from "./useRequiredContext";
+
+interface SnackbarAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface SnackbarMessage {
+  id: number;
+  text: string;
+  action?: SnackbarAction;
+}
+
+/** A question that precedes a destructive action. */
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
+  onConfirm: () => void;
+}
+
+interface OverlayActions {
+  showSnackbar: (text: string, action?: SnackbarAction) => void;
+  showSaveFailure: () => void;
+  /** Does nothing if a later message has replaced the message `id`. */
+  hideSnackbar: (id: number) => void;
+  showConfirmation: (confirmation: Confirmation) => void;
+  hideConfirmation: () => void;
+}
+
+/** Content outlives its visibility, because it is drawn while it fades out. */
+interface OverlayState {
+  snackbar: SnackbarMessage | null;
+  isSnackbarVisible: boolean;
+  confirmation: Confirmation | null;
+  isConfirmationVisible: boolean;
+  actions: OverlayActions;
+}
+
+const createOverlayStore = (): StoreApi<OverlayState> =>
+  createStore<OverlayState>((set, get) => ({
+    snackbar: null,
+    isSnackbarVisible: false,
+    confirmation: null,
+    isConfirmationVisible: false,
+    actions: {
+      showSnackbar: (text, action) => {
+        const id = (get().snackbar?.id ?? 0) + 1;
+        set({ snackbar: { id, text, action }, isSnackbarVisible: true });
+      },
+      showSaveFailure: () =>
+        get().actions.showSnackbar("Couldn't save. Try again."),
+      hideSnackbar: (id) => {
+        if (get().snackbar?.id === id) set({ isSnackbarVisible: false });
+      },
+      showConfirmation: (confirmation) =>
+        set({ confirmation, isConfirmationVisible: true }),
+      hideConfirmation: () => set({ isConfirmationVisible: false }),
+    },
+  }));
+
+const OverlayContext = createContext<StoreApi<OverlayState> | null>(null);
+
+export const OverlayProvider = ({
+  children,
+}: PropsWithChildren): ReactElement => {
+  const [store] = useState(createOverlayStore);
+  return <OverlayContext value={store}>{children}</OverlayContext>;
+};
+
+export const useOverlayState = <Slice,>(
+  selectSlice: (state: OverlayState) => Slice,
+): Slice =>
+  useStore(useRequiredContext(OverlayContext, "OverlayProvider"), selectSlice);
+
+/** Controls the app-wide snackbar and dialog. The functions are stable. */
+export const useOverlays = (): OverlayActions =>
+  useOverlayState((state) => state.actions);
