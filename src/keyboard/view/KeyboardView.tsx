@@ -1,0 +1,77 @@
+import {
+  type ReactElement,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import type { Host } from "@/keyboard/engine/events";
+import type { EngineDependencies } from "@/keyboard/engine/state";
+
+import { KeyboardController, type KeyboardOutputs } from "./keyboardController";
+import { KeyboardSurface } from "./KeyboardSurface";
+import type { TextTarget } from "./textTarget";
+import { type TouchDownListener, TouchTracker } from "./touchTracker";
+
+interface KeyboardViewProps extends KeyboardOutputs {
+  /** Read once, on mount. */
+  dependencies: EngineDependencies;
+  host: Omit<Host, "width">;
+  target: TextTarget;
+  onTouchDown?: TouchDownListener;
+  testID?: string;
+}
+
+/**
+ * The live keyboard. It opens, and so reads its records, on mount and whenever
+ * `target` changes. Its keys appear once its width has been measured.
+ */
+export const KeyboardView = ({
+  dependencies,
+  host,
+  target,
+  onTouchDown,
+  testID,
+  ...outputs
+}: KeyboardViewProps): ReactElement => {
+  const [controller] = useState(
+    () => new KeyboardController(dependencies, outputs),
+  );
+  const [tracker] = useState(() => new TouchTracker(controller));
+  const drawing = useSyncExternalStore(
+    controller.addDrawingListener,
+    controller.getDrawing,
+  );
+  const [width, setWidth] = useState<number | null>(null);
+  const windowWidth = useWindowDimensions().width;
+  const sizedHost: Host = { ...host, width: width ?? windowWidth };
+
+  useLayoutEffect(() => {
+    controller.setOutputs(outputs);
+    controller.setHost(sizedHost);
+    tracker.setTouchDownListener(onTouchDown);
+  });
+
+  const getHost = useEffectEvent(() => sizedHost);
+  useLayoutEffect(() => {
+    controller.open(target, getHost());
+    return () => controller.close();
+  }, [controller, target]);
+
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A hidden screen measures 0.
+        if (layout.width > 0) setWidth(layout.width);
+      }}
+      style={{ height: drawing?.height, backgroundColor: drawing?.background }}
+      testID={testID}
+    >
+      {drawing !== null && width !== null && (
+        <KeyboardSurface drawing={drawing} tracker={tracker} />
+      )}
+    </View>
+  );
+};

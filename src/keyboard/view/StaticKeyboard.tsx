@@ -1,0 +1,38 @@
+import { type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+
+import type { Drawing, KeyDrawing } from "@/keyboard/engine/drawing/types";
+
+import { BoxView, getFrameStyle, KEYBOARD_ORIGIN } from "./BoxView";
+
+interface StaticKeyboardProps {
+  drawing: Drawing;
+  /**
+   * Wraps or decorates a painted key. The result is laid out in a view that
+   * covers the key's cell, and `face` positions itself absolutely in it.
+   */
+  renderKey?: (key: KeyDrawing, face: ReactElement) => ReactNode;
+  /** Painted over the keys, in keyboard coordinates. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+/** A picture of the keyboard; see `createStaticDrawing`. */
+export const StaticKeyboard = ({
+  drawing,
+  renderKey = (_key, face) => face,
+  children,
+  testID,
+}: StaticKeyboardProps): ReactElement => (
+  <View
+    style={{ height: drawing.height, backgroundColor: drawing.background }}
+    testID={testID}
+  >
+    {drawing.keys.map((key, index) => (
+      <View key={index} style={getFrameStyle(key.cell, KEYBOARD_ORIGIN)}>
+        {renderKey(key, <BoxView box={key.box} origin={key.cell} />)}
+      </View>
+    ))}
+    {children}
+  </View>
+);

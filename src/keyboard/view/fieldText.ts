@@ -1,0 +1,91 @@
+import { EDITING } from "@/keyboard/blueprint/parameters";
+import type { Effect } from "@/keyboard/engine/effects";
+import type { FieldReport } from "@/keyboard/engine/events";
+import { alignToCodePoint } from "@/records/characters";
+import type { Graphemes } from "@/services/graphemes";
+
+/** A field's whole text, split at the ends of its selection. */
+export interface FieldText {
+  before: string;
+  selected: string;
+  after: string;
+}
+
+export const EMPTY_FIELD_TEXT: FieldText = {
+  before: "",
+  selected: "",
+  after: "",
+};
+
+const createCursorText = (before: string, after: string): FieldText => ({
+  before,
+  selected: "",
+  after,
+});
+
+const removeSuffix = (text: string, suffix: string): string =>
+  text.endsWith(suffix) ? text.slice(0, text.length - suffix.length) : text;
+
+const applyTextEffect = (
+  graphemes: Graphemes,
+  text: FieldText,
+  effect: Effect,
+): FieldText => {
+  const { before, selected, after } = text;
+  switch (effect.type) {
+    case "insert":
+      return createCursorText(before + effect.text, after);
+    case "erase":
+      return { ...text, before: removeSuffix(before, effect.text) };
+    case "eraseSelection":
+      return createCursorText(before, after);
+    case "backspace": {
+      const erased = selected === "" ? graphemes.getLast(before) : "";
+      return createCursorText(removeSuffix(before, erased), after);
+    }
+    case "move": {
+      const value = before + selected + after;
+      const cursor = Math.max(0, before.length + effect.offset);
+      return createCursorText(value.slice(0, cursor), value.slice(cursor));
+    }
+    case "collapseSelection":
+      return effect.toEnd
+        ? createCursorText(before + selected, after)
+        : createCursorText(before, selected + after);
+    default:
+      return text;
+  }
+};
+
+/** Ignores the effects that change neither the text nor the selection. */
+export const applyTextEffects = (
+  graphemes: Graphemes,
+  text: FieldText,
+  effects: Effect[],
+): FieldText =>
+  effects.reduce(
+    (current, effect) => applyTextEffect(graphemes, current, effect),
+    text,
+  );
+
+/** Reports about `EDITING.contextUnits` on each side of the selection. */
+export const createFieldReport = ({
+  before,
+  selected,
+  after,
+}: FieldText): FieldReport => {
+  const { contextUnits } = EDITING;
+  const start = alignToCodePoint(
+    before,
+    Math.max(0, before.length - contextUnits),
+  );
+  const end = alignToCodePoint(after, Math.min(after.length, contextUnits));
+  return {
+    isReadable: true,
+    before: before.slice(start),
+    selected,
+    after: after.slice(0, end),
+    reachesStart: start === 0,
+    reachesEnd: end === after.length,
+  };
+};

@@ -1,0 +1,16 @@
+import type { Drawing } from "@/keyboard/engine/drawing/types";
+import { Engine } from "@/keyboard/engine/engine";
+import type { Host } from "@/keyboard/engine/events";
+import type { EngineDependencies } from "@/keyboard/engine/state";
+
+/** Describes the keyboard as it would appear now in `host`. */
+export const createStaticDrawing = (
+  dependencies: EngineDependencies,
+  host: Host,
+): Drawing => {
+  const engine = new Engine(dependencies);
+  engine.handleEvent({ type: "open", host, epochMs: Date.now(), time: 0 });
+  const drawing = engine.getDrawing();
+  if (drawing === null) throw new Error("Engine has no drawing after `open`");
+  return drawing;
+};
