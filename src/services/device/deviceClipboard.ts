@@ -1,0 +1,25 @@
+import { getStringAsync, hasStringAsync, setStringAsync } from "expo-clipboard";
+import { Platform } from "react-native";
+
+import type { Clipboard, ClipboardMetadata } from "../clipboard";
+import { keyboardBridge } from "./keyboardBridge";
+
+const EMPTY_METADATA: ClipboardMetadata = {
+  changeToken: "",
+  isSensitive: false,
+};
+
+export const deviceClipboard: Clipboard = {
+  hasText: () => hasStringAsync(),
+  getText: () => getStringAsync(),
+  setText: async (text) => {
+    if (Platform.OS === "ios") {
+      // setStringAsync would publish `text` through Universal Clipboard.
+      await keyboardBridge.copyLocalOnly(text);
+    } else {
+      await setStringAsync(text);
+    }
+  },
+  getMetadata: async () =>
+    (await keyboardBridge.getClipboardMetadata()) ?? EMPTY_METADATA,
+};
