@@ -1,0 +1,68 @@
+import { memo, type ReactElement, useEffect, useMemo, useRef } from "react";
+
+import { App } from "@/app/App";
+import type { ReturnAction } from "@/keyboard/blueprint/types";
+
+import {
+  createDomTextTarget,
+  type FieldElement,
+} from "../fields/domTextTarget";
+import { useFocusedField } from "../fields/useFocusedField";
+import {
+  useAppearance,
+  usePageState,
+  useSystemSettings,
+} from "../phone/phoneState";
+import { services } from "../phone/services";
+import { PhoneFrame } from "./PhoneFrame";
+import { ShareSheet } from "./ShareSheet";
+import { SystemKeyboard } from "./SystemKeyboard";
+
+const MemoizedApp = memo(App);
+
+const getReturnAction = (field: FieldElement): ReturnAction => {
+  if (field instanceof HTMLTextAreaElement) return "newline";
+  const actions = ["go", "search", "send", "next", "previous"] as const;
+  return actions.find((action) => action === field.enterKeyHint) ?? "done";
+};
+
+export const AppPhone = (): ReactElement => {
+  const appearance = useAppearance();
+  const launchCount = usePageState((state) => state.appLaunchCount);
+  const isEnabled = useSystemSettings((state) => state.isEnabled);
+  const windowRef = useRef<HTMLDivElement>(null);
+  const field = useFocusedField(windowRef);
+  const target = useMemo(() => field && createDomTextTarget(field), [field]);
+
+  // Like a phone, keeps the focused field in view when the keyboard rises.
+  useEffect(() => {
+    if (field === null || windowRef.current === null) return;
+    const observer = new ResizeObserver(() =>
+      field.scrollIntoView({ block: "nearest" }),
+    );
+    observer.observe(windowRef.current);
+    return () => observer.disconnect();
+  }, [field]);
+
+  return (
+    <PhoneFrame name="app">
+      <div className="app-window" data-testid="app-window" ref={windowRef}>
+        <MemoizedApp
+          key={launchCount}
+          services={services}
+          systemAppearance={appearance}
+        />
+      </div>
+      {isEnabled && field !== null && target !== null && (
+        <SystemKeyboard
+          target={target}
+          fieldKind="text"
+          returnAction={getReturnAction(field)}
+          onDismiss={() => field.blur()}
+          testID="app-keyboard"
+        />
+      )}
+      <ShareSheet />
+    </PhoneFrame>
+  );
+};

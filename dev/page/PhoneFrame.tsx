@@ -1,0 +1,62 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useState,
+} from "react";
+
+import { PALETTES } from "@/keyboard/blueprint/palette";
+
+import { useAppearance } from "../phone/phoneState";
+
+const INITIAL_SCREEN_SIZE = { width: 390, height: 844 };
+
+export const ScreenSizeContext = createContext(INITIAL_SCREEN_SIZE);
+
+const StatusBar = (): ReactElement => {
+  const { text } = PALETTES[useAppearance()];
+  return (
+    <div className="status-bar" aria-hidden>
+      <span>9:41</span>
+      <span className="camera" />
+      <span>
+        <MaterialCommunityIcons name="airplane" size={15} color={text} />
+        <MaterialCommunityIcons name="battery" size={15} color={text} />
+      </span>
+    </div>
+  );
+};
+
+interface PhoneFrameProps {
+  name: "notes" | "app";
+  children: ReactNode;
+}
+
+export const PhoneFrame = ({
+  name,
+  children,
+}: PhoneFrameProps): ReactElement => {
+  const [screenSize, setScreenSize] = useState(INITIAL_SCREEN_SIZE);
+  const observeScreen = useCallback((screen: HTMLDivElement) => {
+    const observer = new ResizeObserver(([{ contentRect }]) => {
+      // A hidden phone measures 0.
+      if (contentRect.width > 0) setScreenSize(contentRect);
+    });
+    observer.observe(screen);
+    return () => observer.disconnect();
+  }, []);
+
+  return (
+    <div
+      className={`phone ${name}-phone`}
+      data-testid={`${name}-phone`}
+      ref={observeScreen}
+    >
+      <StatusBar />
+      <ScreenSizeContext value={screenSize}>{children}</ScreenSizeContext>
+      <div className="home-bar" />
+    </div>
+  );
+};

@@ -1,0 +1,63 @@
+import { useColorScheme } from "react-native";
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+
+import type { Appearance } from "@/keyboard/blueprint/palette";
+import type { FieldKind } from "@/keyboard/engine/events";
+import type { KeyboardStatus, PhonePlatform } from "@/services/keyboardSystem";
+
+import { STORAGE_PREFIX } from "./persistentStore";
+
+interface SystemSettings extends KeyboardStatus {
+  platform: PhonePlatform;
+  /** Null follows the browser's colour scheme. */
+  appearance: Appearance | null;
+  isLandscape: boolean;
+}
+
+/** The simulated phone's own settings. They survive a reload. */
+export const useSystemSettings = create<SystemSettings>()(
+  persist(
+    (): SystemSettings => ({
+      isEnabled: true,
+      hasFullAccess: true,
+      platform: "ios",
+      appearance: null,
+      isLandscape: false,
+    }),
+    { name: `${STORAGE_PREFIX}system` },
+  ),
+);
+
+export type PageView = "notes" | "app" | "controls";
+
+interface PageState {
+  /** The part of the page that a narrow window shows. */
+  view: PageView;
+  fieldKind: FieldKind;
+  /** The text on the open share sheet. */
+  sharedText: string | null;
+  appLaunchCount: number;
+  notesLaunchCount: number;
+  openSettingsCount: number;
+  hapticCount: number;
+}
+
+export const usePageState = create<PageState>(() => ({
+  view: "notes",
+  fieldKind: "text",
+  sharedText: null,
+  appLaunchCount: 0,
+  notesLaunchCount: 0,
+  openSettingsCount: 0,
+  hapticCount: 0,
+}));
+
+export const incrementCounter = (
+  name: Extract<keyof PageState, `${string}Count`>,
+): void => usePageState.setState((state) => ({ [name]: state[name] + 1 }));
+
+export const useAppearance = (): Appearance => {
+  const browserAppearance = useColorScheme() === "dark" ? "dark" : "light";
+  return useSystemSettings((state) => state.appearance) ?? browserAppearance;
+};

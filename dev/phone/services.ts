@@ -1,0 +1,50 @@
+import { createStandInServices } from "@test/standIns/services";
+
+import { loadEmojiCategory } from "@/keyboard/blueprint/emoji";
+import type { EngineDependencies } from "@/keyboard/engine/state";
+
+import { createPersistentStore } from "./persistentStore";
+import {
+  incrementCounter,
+  usePageState,
+  useSystemSettings,
+} from "./phoneState";
+
+export const services = createStandInServices({
+  ...useSystemSettings.getState(),
+  store: createPersistentStore("shared"),
+});
+
+const { store, graphemes, haptics, keyboardSystem, shareSheet } = services;
+
+keyboardSystem.addChangeListener(() =>
+  useSystemSettings.setState(keyboardSystem.getStatus()),
+);
+keyboardSystem.onOpenSystemScreen = () => {
+  usePageState.setState({ view: "controls" });
+  incrementCounter("openSettingsCount");
+};
+haptics.onImpact = () => incrementCounter("hapticCount");
+shareSheet.onShare = (sharedText) => usePageState.setState({ sharedText });
+
+/** Beside Notes the app never leaves the foreground, so it is told of writes. */
+const notifyApp = (): void =>
+  queueMicrotask(() => keyboardSystem.notifyListeners());
+
+export const systemKeyboardDependencies: EngineDependencies = {
+  sharedStore: {
+    get: (key) => store.get(key),
+    keys: () => store.keys(),
+    set: (key, value) => {
+      store.set(key, value);
+      notifyApp();
+    },
+    remove: (key) => {
+      store.remove(key);
+      notifyApp();
+    },
+  },
+  localStore: createPersistentStore("local"),
+  graphemes,
+  loadEmojiCategory,
+};

@@ -1,0 +1,54 @@
+import type { Locator } from "@playwright/test";
+
+import { getCenter } from "@/keyboard/engine/geometry";
+
+import { Touchscreen } from "./touchscreen";
+
+export const getKey = (keyboard: Locator, keyId: string) =>
+  keyboard.getByTestId(`key-${keyId}`);
+
+/** The pressed key, its preview or popup, and the notice. */
+export const getOverlays = (keyboard: Locator) =>
+  keyboard.getByTestId("keyboard-overlays");
+
+export const getElementCenter = async (locator: Locator) =>
+  getCenter((await locator.boundingBox())!);
+
+export const getElementHeight = async (locator: Locator) =>
+  (await locator.boundingBox())!.height;
+
+/** Puts a finger on a key and leaves it there. */
+export const pressKey = async (keyboard: Locator, keyId: string) => {
+  const touchscreen = await Touchscreen.connect(keyboard.page());
+  await touchscreen.press(await getElementCenter(getKey(keyboard, keyId)));
+  return touchscreen;
+};
+
+/** Swipes `distanceY` pt from the key's centre; a negative distance is up. */
+export const swipeKey = async (
+  keyboard: Locator,
+  keyId: string,
+  distanceY: number,
+) => {
+  const touchscreen = await Touchscreen.connect(keyboard.page());
+  const center = await getElementCenter(getKey(keyboard, keyId));
+  // Sent without round trips, so a slow machine cannot turn it into a hold.
+  await Promise.all([
+    touchscreen.press(center),
+    touchscreen.moveBy(0, distanceY),
+    touchscreen.release(),
+  ]);
+};
+
+export const tapKeys = async (keyboard: Locator, ...keyIds: string[]) => {
+  for (const keyId of keyIds) await getKey(keyboard, keyId).tap();
+};
+
+/** Taps the key of each character; all must be on the current panel. */
+export const typeText = (keyboard: Locator, text: string) =>
+  tapKeys(
+    keyboard,
+    ...Array.from(text, (character) =>
+      character === " " ? "space" : character,
+    ),
+  );
