@@ -5,11 +5,21 @@ import { ConfirmDialog } from "@/common/components/ConfirmDialog";
 import { OverlayProvider } from "@/context/OverlayContext";
 import { ServicesContext } from "@/context/ServicesContext";
 import { SettingsProvider } from "@/context/SettingsContext";
+import { ViewportProvider } from "@/context/ViewportContext";
+import { useListRepair } from "@/features/Backup/hooks/useListRepair";
+import { useClipboardCapture } from "@/features/Clipboard/hooks/useClipboardCapture";
 import type { Appearance } from "@/keyboard/blueprint/palette";
 import type { Services } from "@/services/services";
 
 import { RootStack } from "./RootStack";
 import { ThemedRoot } from "./ThemedRoot";
+
+/** Precedes the screens in the tree, so that its effects run before theirs. */
+const ForegroundTasks = (): null => {
+  useListRepair();
+  useClipboardCapture();
+  return null;
+};
 
 type AppProps = {
   services: Services;
@@ -18,13 +28,16 @@ type AppProps = {
 
 export const App = ({ services, systemAppearance }: AppProps): ReactElement => (
   <ServicesContext value={services}>
+    <ForegroundTasks />
     <OverlayProvider>
       <SettingsProvider>
-        <ThemedRoot systemAppearance={systemAppearance}>
-          <RootStack />
-          <AppSnackbar />
-          <ConfirmDialog />
-        </ThemedRoot>
+        <ViewportProvider>
+          <ThemedRoot systemAppearance={systemAppearance}>
+            <RootStack />
+            <AppSnackbar />
+            <ConfirmDialog />
+          </ThemedRoot>
+        </ViewportProvider>
       </SettingsProvider>
     </OverlayProvider>
   </ServicesContext>

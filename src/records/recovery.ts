@@ -75,7 +75,7 @@ export const loadRemaps = (
   );
 
 /** A lower bound on `sampleCount`, because each key's `n` is capped. */
-export const sumSamples = (offsets: KeyOffset[]): number =>
+const sumSamples = (offsets: KeyOffset[]): number =>
   offsets.reduce((sum, { n }) => sum + n, 0);
 
 export const loadKeyOffsets = (store: SharedStore): LoadedList<KeyOffset> =>

@@ -1,0 +1,96 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { AppButton } from "@/common/components/AppButton";
+import { Card } from "@/common/components/Card";
+import { MonospaceBox } from "@/common/components/MonospaceBox";
+import { formatCount } from "@/common/format";
+import type { Macro } from "@/records/macros";
+
+import type { Change } from "../services/importPlan";
+import { useBackupStyles } from "../styles/useBackupStyles";
+import { CardTitle } from "./CardTitle";
+import { ClashOption } from "./ClashOption";
+
+const PAGE_SIZE = 10;
+
+type ClashCardProps = {
+  clashes: Change<Macro>[];
+  replacedTriggers: string[];
+  onChange: (replacedTriggers: string[]) => void;
+};
+
+export const ClashCard = ({
+  clashes,
+  replacedTriggers,
+  onChange,
+}: ClashCardProps): ReactElement => {
+  const styles = useBackupStyles();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+
+  const renderClash = ({ current, incoming }: Change<Macro>): ReactElement => {
+    const { trigger } = incoming;
+    const isReplaced = replacedTriggers.includes(trigger);
+    const otherTriggers = replacedTriggers.filter((other) => other !== trigger);
+    return (
+      <View
+        key={trigger}
+        role="radiogroup"
+        aria-label={trigger}
+        style={styles.clash}
+      >
+        <MonospaceBox isEmphasized text={trigger} style={styles.clashTrigger} />
+        <ClashOption
+          label="Keep mine"
+          macro={current}
+          otherMacro={incoming}
+          isSelected={!isReplaced}
+          onSelect={() => onChange(otherTriggers)}
+        />
+        <ClashOption
+          label="Use backup"
+          macro={incoming}
+          otherMacro={current}
+          isSelected={isReplaced}
+          onSelect={() => onChange([...otherTriggers, trigger])}
+        />
+      </View>
+    );
+  };
+
+  return (
+    <Card>
+      <CardTitle
+        icon="call-split"
+        title={`${formatCount(clashes.length, "trigger")} already used`}
+        description={`Choose which version stays. ${clashes.length - replacedTriggers.length} yours, ${replacedTriggers.length} from the backup.`}
+      />
+      {clashes.length > 1 && (
+        <View style={styles.buttons}>
+          <AppButton
+            mode="text"
+            label="Keep all mine"
+            style={styles.button}
+            onPress={() => onChange([])}
+          />
+          <AppButton
+            mode="text"
+            label="Replace all"
+            style={styles.button}
+            onPress={() =>
+              onChange(clashes.map(({ incoming }) => incoming.trigger))
+            }
+          />
+        </View>
+      )}
+      {clashes.slice(0, visibleCount).map(renderClash)}
+      {clashes.length > visibleCount && (
+        <AppButton
+          mode="text"
+          label={`Show more (${clashes.length - visibleCount} left)`}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import { AppIcon } from "@/common/components/AppIcon";
+import { AppText } from "@/common/components/AppText";
+import type { Macro } from "@/records/macros";
+
+import { formatDifference } from "../services/planDescriptions";
+import { useBackupStyles } from "../styles/useBackupStyles";
+
+type ClashOptionProps = {
+  label: string;
+  macro: Macro;
+  /** The other side of the clash. */
+  otherMacro: Macro;
+  isSelected: boolean;
+  onSelect: () => void;
+};
+
+export const ClashOption = ({
+  label,
+  macro,
+  otherMacro,
+  isSelected,
+  onSelect,
+}: ClashOptionProps): ReactElement => {
+  const styles = useBackupStyles();
+  return (
+    <TouchableRipple
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.option, isSelected && styles.selectedOption]}
+      onPress={onSelect}
+    >
+      <View style={styles.optionContent}>
+        <AppIcon name={isSelected ? "radiobox-marked" : "radiobox-blank"} />
+        <View style={styles.fill}>
+          <AppText style={styles.optionLabel}>
+            {macro.enabled ? label : `${label} (turned off)`}
+          </AppText>
+          <AppText variant="secondary" style={styles.optionText}>
+            {formatDifference(macro.expansion, otherMacro.expansion)}
+          </AppText>
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+};

@@ -1,0 +1,111 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+
+import { AppButton } from "@/common/components/AppButton";
+import { Card } from "@/common/components/Card";
+import { EmptyState } from "@/common/components/EmptyState";
+import { Screen } from "@/common/components/Screen";
+import { SwitchRow } from "@/common/components/SwitchRow";
+import { SyncNotice } from "@/common/components/SyncNotice";
+
+import type { BackupSection } from "../services/backupFormat";
+import {
+  applyChoices,
+  DEFAULT_CHOICES,
+  hasChanges,
+  type ImportChoices,
+  type ImportPlan,
+} from "../services/importPlan";
+import type { BackupPart } from "../services/parseBackup";
+import { describeSections, formatPartName } from "../services/planDescriptions";
+import { CardTitle } from "./CardTitle";
+import { ClashCard } from "./ClashCard";
+
+type ImportPreviewProps = {
+  backup: BackupPart;
+  plan: ImportPlan;
+  onImport: (backup: BackupPart, choices: ImportChoices) => void;
+  onClose: () => void;
+};
+
+export const ImportPreview = ({
+  backup,
+  plan,
+  onImport,
+  onClose,
+}: ImportPreviewProps): ReactElement => {
+  const [choices, setChoices] = useState(DEFAULT_CHOICES);
+  const sections = describeSections(plan);
+  // Back closes the preview and stays on the Backup screen.
+  usePreventRemove(true, onClose);
+
+  const setSectionIncluded = (
+    section: BackupSection,
+    isIncluded: boolean,
+  ): void => {
+    const others = choices.skippedSections.filter((other) => other !== section);
+    setChoices({
+      ...choices,
+      skippedSections: isIncluded ? others : [...others, section],
+    });
+  };
+
+  if (!hasChanges(plan)) {
+    return (
+      <Screen footer={<AppButton label="Done" onPress={onClose} />}>
+        <EmptyState
+          icon="check-circle-outline"
+          message="Nothing would change. You already have everything in this backup."
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <AppButton
+            label="Import"
+            disabled={!hasChanges(applyChoices(plan, choices))}
+            onPress={() => onImport(backup, choices)}
+          />
+          <AppButton mode="outlined" label="Cancel" onPress={onClose} />
+        </>
+      }
+    >
+      <SyncNotice />
+      <Card>
+        <CardTitle
+          icon="eye-outline"
+          title={`${formatPartName(backup)}: what would change`}
+          description="Nothing is saved until you tap Import."
+        />
+      </Card>
+      {sections.length > 0 && (
+        <Card hasPadding={false}>
+          {sections.map(({ section, title, details }) => (
+            <SwitchRow
+              key={section}
+              label={title}
+              description={details}
+              value={!choices.skippedSections.includes(section)}
+              onValueChange={(isIncluded) =>
+                setSectionIncluded(section, isIncluded)
+              }
+            />
+          ))}
+        </Card>
+      )}
+      {plan.macroClashes.length > 0 && (
+        <ClashCard
+          clashes={plan.macroClashes}
+          replacedTriggers={choices.replacedTriggers}
+          onChange={(replacedTriggers) =>
+            setChoices({ ...choices, replacedTriggers })
+          }
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,102 @@
+import { useState } from "react";
+
+import { useOverlays } from "@/context/OverlayContext";
+import { useServices } from "@/context/ServicesContext";
+import { useSettings } from "@/context/SettingsContext";
+import { ignoreClipboardContent } from "@/records/clipboardState";
+
+import { getRefusalMessage } from "../services/backupFormat";
+import { assertWithinSizeLimit } from "../services/backupText";
+import { importBackup } from "../services/importBackup";
+import {
+  type ImportChoices,
+  type ImportPlan,
+  planImport,
+} from "../services/importPlan";
+import { type BackupPart, parseBackup } from "../services/parseBackup";
+import { formatPartName } from "../services/planDescriptions";
+import { readStoredBackup } from "../services/storedBackup";
+
+interface Preview {
+  backup: BackupPart;
+  plan: ImportPlan;
+}
+
+export interface BackupImport {
+  text: string;
+  error: string | null;
+  preview: Preview | null;
+  changeText: (text: string) => void;
+  /** Fills the field from the clipboard. Call it only with Full Access. */
+  pasteText: () => void;
+  openPreview: () => void;
+  closePreview: () => void;
+  confirmImport: (backup: BackupPart, choices: ImportChoices) => void;
+}
+
+/** The steps of an import: paste, preview, confirm. */
+export const useBackupImport = (): BackupImport => {
+  const services = useServices();
+  const { reloadSettings } = useSettings();
+  const { showSnackbar } = useOverlays();
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string | null>(null);
+  const [preview, setPreview] = useState<Preview | null>(null);
+
+  const changeText = (newText: string): void => {
+    try {
+      assertWithinSizeLimit(newText);
+      setText(newText);
+      setError(null);
+    } catch (refusal) {
+      setError(getRefusalMessage(refusal));
+    }
+  };
+
+  const pasteText = async (): Promise<void> => {
+    const clipboardText = await services.clipboard.getText().catch(() => "");
+    if (clipboardText === "")
+      setError("Nothing to paste. Copy your backup first.");
+    else changeText(clipboardText);
+  };
+
+  const openPreview = (): void => {
+    try {
+      const backup = parseBackup(services.graphemes, text);
+      setPreview({
+        backup,
+        plan: planImport(readStoredBackup(services), backup),
+      });
+      setError(null);
+    } catch (refusal) {
+      setError(getRefusalMessage(refusal));
+    }
+  };
+
+  const confirmImport = (backup: BackupPart, choices: ImportChoices): void => {
+    try {
+      importBackup(services, backup, choices);
+      // The backup may have turned capture on, and may still be on the clipboard.
+      void ignoreClipboardContent(services);
+      showSnackbar(`${formatPartName(backup)} imported.`);
+      setText("");
+      setPreview(null);
+    } catch (refusal) {
+      showSnackbar(getRefusalMessage(refusal));
+    }
+    reloadSettings();
+  };
+
+  const closePreview = (): void => setPreview(null);
+
+  return {
+    text,
+    error,
+    preview,
+    changeText,
+    pasteText,
+    openPreview,
+    closePreview,
+    confirmImport,
+  };
+};

@@ -1,0 +1,140 @@
+import { createMacroId } from "@/records/macroRules";
+import type { Macro } from "@/records/macros";
+import {
+  formatTimestamp,
+  type StoredRecord,
+  writeRecord,
+  writeWithRetry,
+} from "@/records/record";
+import type { KeyRemap } from "@/records/remaps";
+import { writeSettings } from "@/records/settings";
+import type { SharedStore } from "@/services/sharedStore";
+
+import {
+  type Backup,
+  BackupError,
+  type BackupSection,
+  SECTION_NAMES,
+} from "./backupFormat";
+import {
+  applyChoices,
+  type ImportChoices,
+  type ImportPlan,
+  planImport,
+} from "./importPlan";
+import {
+  type BackupServices,
+  readStoredBackup,
+  type StoredBackup,
+} from "./storedBackup";
+
+const mergeMacros = (
+  storedMacros: Macro[],
+  plan: ImportPlan,
+  epochMs: number,
+): Macro[] => {
+  const timestamp = formatTimestamp(epochMs);
+  const usedIds = new Set(storedMacros.map(({ id }) => id));
+  const added = plan.newMacros.map((macro) => {
+    const id =
+      macro.id === "" || usedIds.has(macro.id)
+        ? createMacroId(usedIds, epochMs)
+        : macro.id;
+    usedIds.add(id);
+    return {
+      ...macro,
+      id,
+      createdAt: macro.createdAt || timestamp,
+      updatedAt: macro.updatedAt || timestamp,
+    };
+  });
+  const updated = storedMacros.map((macro) => {
+    const clash = plan.macroClashes.find(({ current }) => current === macro);
+    if (clash === undefined) return macro;
+    const { expansion, enabled } = clash.incoming;
+    return { ...macro, expansion, enabled, updatedAt: timestamp };
+  });
+  return [...updated, ...added];
+};
+
+const mergeRemaps = (
+  storedRemaps: KeyRemap[],
+  plan: ImportPlan,
+): KeyRemap[] => [
+  ...storedRemaps.filter(
+    (remap) => !plan.remaps.some(({ current }) => current === remap),
+  ),
+  ...plan.remaps.map(({ incoming }) => incoming),
+];
+
+/** Macros go first: the largest record is the likeliest to fail. */
+const prepareWrites = (
+  store: SharedStore,
+  stored: StoredBackup,
+  plan: ImportPlan,
+): Map<BackupSection, () => boolean> => {
+  const { records } = stored;
+  const epochMs = Date.now();
+  const writes = new Map<BackupSection, () => boolean>();
+  if (plan.newMacros.length + plan.macroClashes.length > 0) {
+    const items = mergeMacros(stored.macros, plan, epochMs);
+    writes.set("macros", () => writeRecord(store, records.macros, { items }));
+  }
+  if (plan.remaps.length > 0) {
+    const items = mergeRemaps(stored.remaps, plan);
+    writes.set("remaps", () => writeRecord(store, records.remaps, { items }));
+  }
+  if (plan.calibration !== null) {
+    const { incoming } = plan.calibration;
+    writes.set("calibration", () =>
+      writeRecord(store, records.calibration, incoming),
+    );
+  }
+  if (plan.settings.length > 0) {
+    const changes = Object.fromEntries(
+      plan.settings.map(({ name, incoming }) => [name, incoming]),
+    );
+    writes.set("settings", () =>
+      writeSettings(store, records.settings, changes, formatTimestamp(epochMs)),
+    );
+  }
+  return writes;
+};
+
+const restoreRecord = (
+  store: SharedStore,
+  { key, status, text }: StoredRecord,
+): boolean =>
+  writeWithRetry(() =>
+    status === "absent" ? store.remove(key) : store.set(key, text),
+  );
+
+const describeFailure = (unrestoredSections: BackupSection[]): string => {
+  if (unrestoredSections.length === 0) return "Couldn't save. Try again.";
+  const names = unrestoredSections.map((section) => SECTION_NAMES[section]);
+  return `Couldn't save everything. Imported so far: ${names.join(", ")}. Try again to finish.`;
+};
+
+/**
+ * Merges a validated backup into the store as it is now. If a write fails,
+ * restores the records already written and throws a BackupError.
+ */
+export const importBackup = (
+  services: BackupServices,
+  backup: Backup,
+  choices: ImportChoices,
+): void => {
+  const { store } = services;
+  const stored = readStoredBackup(services);
+  const plan = applyChoices(planImport(stored, backup), choices);
+  const writtenSections: BackupSection[] = [];
+  for (const [section, write] of prepareWrites(store, stored, plan)) {
+    if (!write()) {
+      const unrestoredSections = writtenSections.filter(
+        (written) => !restoreRecord(store, stored.records[written]),
+      );
+      throw new BackupError(describeFailure(unrestoredSections));
+    }
+    writtenSections.push(section);
+  }
+};

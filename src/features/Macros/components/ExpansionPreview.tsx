@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { Text, View } from "react-native";
+
+import { AppButton } from "@/common/components/AppButton";
+import { AppText } from "@/common/components/AppText";
+import { Card } from "@/common/components/Card";
+import { alignToCodePoint } from "@/records/characters";
+import { CURSOR_MARK, splitAtCursorMark } from "@/records/macros";
+import { truncateText } from "@/records/textPreview";
+
+import { useMacrosStyles } from "../styles/useMacrosStyles";
+
+/** The amount of text shown on each side of the cursor. */
+const CONTEXT_UNITS = 120;
+
+const truncateStart = (text: string): string =>
+  text.length > CONTEXT_UNITS
+    ? `…${text.slice(alignToCodePoint(text, text.length - CONTEXT_UNITS))}`
+    : text;
+
+type ExpansionPreviewProps = {
+  expansion: string;
+  onSetCursorMark: () => void;
+};
+
+export const ExpansionPreview = ({
+  expansion,
+  onSetCursorMark,
+}: ExpansionPreviewProps): ReactElement => {
+  const styles = useMacrosStyles();
+  const { beforeCursor, afterCursor } = splitAtCursorMark(expansion);
+  const before = truncateStart(beforeCursor);
+  const after = truncateText(afterCursor, CONTEXT_UNITS);
+  return (
+    <Card>
+      <View style={styles.previewHeader}>
+        <AppText variant="heading">Preview</AppText>
+        <AppButton
+          mode="text"
+          icon="cursor-text"
+          label="Cursor mark"
+          onPress={onSetCursorMark}
+        />
+      </View>
+      <View style={styles.previewBox}>
+        <AppText style={styles.previewText}>
+          {before}
+          <Text style={styles.cursor}>|</Text>
+          {after}
+        </AppText>
+      </View>
+      <AppText variant="secondary">
+        {expansion.includes(CURSOR_MARK)
+          ? `The cursor lands at the first ${CURSOR_MARK}.`
+          : `The cursor lands at the end, unless you add a cursor mark (${CURSOR_MARK}).`}
+      </AppText>
+    </Card>
+  );
+};

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+
+import { Notice } from "@/common/components/Notice";
+import { useSettings } from "@/context/SettingsContext";
+
+/** Renders only while the keyboard's Raw setting suspends macros. */
+export const RawNotice = (): ReactElement | null => {
+  const { settings, updateSettings } = useSettings();
+  if (!settings.raw) return null;
+  return (
+    <Notice
+      message="Macros don't expand while Raw is on."
+      action={{
+        label: "Turn off",
+        onPress: () => updateSettings({ raw: false }),
+      }}
+    />
+  );
+};

@@ -1,0 +1,50 @@
+import { createStyleHook } from "@/common/styles/createStyleHook";
+import {
+  MAX_CONTENT_WIDTH,
+  MONOSPACE_FONT,
+  SPACING,
+} from "@/common/styles/theme";
+
+export const useMacrosStyles = createStyleHook((palette) => ({
+  fill: { flex: 1 },
+  header: { gap: SPACING },
+  count: { textAlign: "center" },
+  row: { flexDirection: "row" },
+  rowContent: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: 8,
+    paddingLeft: SPACING,
+    paddingVertical: SPACING,
+  },
+  trigger: { maxWidth: "60%" },
+  switchTarget: { justifyContent: "center", paddingHorizontal: SPACING },
+  switchIndicator: { pointerEvents: "none" },
+  addButtonArea: {
+    alignItems: "flex-end",
+    alignSelf: "center",
+    maxWidth: MAX_CONTENT_WIDTH,
+    padding: 20,
+    pointerEvents: "box-none",
+    position: "absolute",
+    width: "100%",
+  },
+  previewHeader: {
+    alignItems: "center",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    marginVertical: -8,
+  },
+  previewBox: {
+    backgroundColor: palette.background,
+    borderRadius: 8,
+    padding: 10,
+  },
+  previewText: { fontFamily: MONOSPACE_FONT },
+  cursor: {
+    backgroundColor: palette.primaryTint,
+    color: palette.onPrimaryTint,
+    fontWeight: "700",
+  },
+}));
