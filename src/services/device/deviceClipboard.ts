@@ -1,13 +1,8 @@
 import { getStringAsync, hasStringAsync, setStringAsync } from "expo-clipboard";
 import { Platform } from "react-native";
 
-import type { Clipboard, ClipboardMetadata } from "../clipboard";
+import type { Clipboard } from "../clipboard";
 import { keyboardBridge } from "./keyboardBridge";
-
-const EMPTY_METADATA: ClipboardMetadata = {
-  changeToken: "",
-  isSensitive: false,
-};
 
 export const deviceClipboard: Clipboard = {
   hasText: () => hasStringAsync(),
@@ -20,6 +15,5 @@ export const deviceClipboard: Clipboard = {
       await setStringAsync(text);
     }
   },
-  getMetadata: async () =>
-    (await keyboardBridge.getClipboardMetadata()) ?? EMPTY_METADATA,
+  getMetadata: () => keyboardBridge.getClipboardMetadata(),
 };

@@ -21,8 +21,8 @@ interface KeyboardBridge {
   getFirstGrapheme(text: string): string;
   getLastGrapheme(text: string): string;
 
-  /** Resolves to null on Android if the clipboard is empty or inaccessible. */
-  getClipboardMetadata(): Promise<ClipboardMetadata | null>;
+  /** Rejects on Android while the app is denied clipboard access. */
+  getClipboardMetadata(): Promise<ClipboardMetadata>;
   /** iOS only. */
   copyLocalOnly(text: string): Promise<void>;
 }
