@@ -1,0 +1,11 @@
+const APP_GROUPS = "com.apple.security.application-groups";
+
+/** @type {import("@bacons/apple-targets/app.plugin").ConfigFunction} */
+module.exports = (config) => ({
+  type: "keyboard",
+  name: "KeyboardExtension",
+  displayName: config.name,
+  bundleIdentifier: ".keyboard",
+  deploymentTarget: "16.4",
+  entitlements: { [APP_GROUPS]: config.ios.entitlements[APP_GROUPS] },
+});

@@ -1,0 +1,201 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+
+import { XML } from "expo/config-plugins";
+
+import {
+  resolveBridge,
+  RESOURCE_FILE_NAMES,
+  runAutolinking,
+  setUpGeneratedProject,
+} from "./projectsFixture";
+
+const { listPaths, readText, resolvePath } = setUpGeneratedProject("android");
+
+const readXml = (path) => XML.parseXMLAsync(readText(path));
+
+const getManifestPath = (sourceSet) =>
+  resolvePath(`android/app/src/${sourceSet}/AndroidManifest.xml`);
+
+const readApplication = async () => {
+  const { manifest } = await readXml(
+    "android/app/src/main/AndroidManifest.xml",
+  );
+  return manifest.application[0];
+};
+
+/** Maven dependencies are not included: only Gradle resolves those. */
+const listLibraryManifestPaths = () => {
+  const expoProjects = runAutolinking("resolve", "android").modules.flatMap(
+    ({ projects }) => projects,
+  );
+  const reactNativeProjects = Object.values(
+    runAutolinking("react-native-config", "android").dependencies,
+  ).map(({ platforms }) => platforms.android);
+  return [...expoProjects, ...reactNativeProjects]
+    .map(({ sourceDir }) => join(sourceDir, "src/main/AndroidManifest.xml"))
+    .filter((path) => existsSync(path));
+};
+
+/** Returns the permissions that some manifest requests and none removes. */
+const listPermissions = async (buildType) => {
+  const paths = [
+    getManifestPath(buildType),
+    getManifestPath("main"),
+    ...listLibraryManifestPaths(),
+  ];
+  const documents = await Promise.all(
+    paths.map((path) => XML.readXMLAsync({ path })),
+  );
+  const elements = documents.flatMap(
+    ({ manifest }) => manifest["uses-permission"] ?? [],
+  );
+  const permissions = new Set(
+    elements.map((element) => element.$["android:name"]),
+  );
+  for (const element of elements) {
+    if (element.$["tools:node"] === "remove")
+      permissions.delete(element.$["android:name"]);
+  }
+  return [...permissions];
+};
+
+/** Returns the directories that Gradle adds as `kind`, relative to the root. */
+const listSourceDirectories = (kind) => {
+  const script = readText("scripts/plugins/keyboardSources.gradle");
+  return [...script.matchAll(new RegExp(`${kind}\\.srcDir "(.+)"`, "g"))].map(
+    ([, path]) => join("android/app", path),
+  );
+};
+
+describe("the input method", () => {
+  test("is a service that only the system can bind", async () => {
+    const application = await readApplication();
+    expect(application.service).toEqual([
+      {
+        $: {
+          "android:name":
+            "app.precisionkeyboard.shell.PrecisionKeyboardService",
+          "android:label": "@string/app_name",
+          "android:permission": "android.permission.BIND_INPUT_METHOD",
+          "android:exported": "true",
+        },
+        "intent-filter": [
+          { action: [{ $: { "android:name": "android.view.InputMethod" } }] },
+        ],
+        "meta-data": [
+          {
+            $: {
+              "android:name": "android.view.im",
+              "android:resource": "@xml/method",
+            },
+          },
+        ],
+      },
+    ]);
+  });
+
+  test("is an ASCII-capable keyboard that supports switching", async () => {
+    const document = await readXml("native/android/res/xml/method.xml");
+    expect(document["input-method"]).toMatchObject({
+      $: { "android:supportsSwitchingToNextInputMethod": "true" },
+      subtype: [
+        {
+          $: {
+            "android:imeSubtypeMode": "keyboard",
+            "android:isAsciiCapable": "true",
+          },
+        },
+      ],
+    });
+  });
+
+  test("is compiled from every Kotlin source except the runner's", () => {
+    const directories = listSourceDirectories("java");
+    const paths = listPaths("native/android")
+      .filter((path) => path.endsWith(".kt"))
+      .map((path) => `native/android/${path}`);
+    const compiledPaths = paths.filter((path) =>
+      directories.some((directory) => path.startsWith(`${directory}/`)),
+    );
+    const expectedPaths = paths.filter(
+      (path) => !path.startsWith("native/android/runner/"),
+    );
+    expect(compiledPaths).toEqual(expectedPaths);
+  });
+
+  test("has its XML resources", () => {
+    expect(listSourceDirectories("res")).toEqual(["native/android/res"]);
+  });
+
+  test("has the generated resources as assets", () => {
+    expect(listPaths("android/app/src/main/assets/keyboard")).toEqual(
+      RESOURCE_FILE_NAMES,
+    );
+  });
+});
+
+describe("the app", () => {
+  test.each(["keyboardSources.gradle", "releaseSigning.gradle"])(
+    "applies %s",
+    (scriptName) => {
+      expect(readText("android/app/build.gradle")).toContain(
+        `apply from: "../../scripts/plugins/${scriptName}"`,
+      );
+    },
+  );
+
+  test("requests no permission in release builds", async () => {
+    expect(await listPermissions("release")).toEqual([]);
+  });
+
+  test("can reach Metro in debug builds", async () => {
+    expect(await listPermissions("debug")).toContain(
+      "android.permission.INTERNET",
+    );
+  });
+
+  test("disables backup", async () => {
+    const application = await readApplication();
+    expect(application.$).toMatchObject({
+      "android:allowBackup": "false",
+      "android:dataExtractionRules": "@xml/data_extraction_rules",
+    });
+  });
+
+  test.each(["cloud-backup", "device-transfer"])(
+    "excludes its data from %s",
+    async (section) => {
+      const document = await readXml(
+        "native/android/res/xml/data_extraction_rules.xml",
+      );
+      const expectedRules = [
+        "root",
+        "file",
+        "database",
+        "sharedpref",
+        "external",
+      ].map((domain) => ({ $: { domain, path: "." } }));
+      expect(document["data-extraction-rules"][section]).toEqual([
+        { exclude: expectedRules },
+      ]);
+    },
+  );
+
+  test("launches without the template's placeholder image", () => {
+    expect(
+      readText("android/app/src/main/res/values/styles.xml"),
+    ).not.toContain("splashscreen_logo");
+  });
+
+  test("autolinks the bridge", () => {
+    expect(resolveBridge("android").projects).toMatchObject([
+      {
+        name: "keyboard-bridge",
+        modules: [
+          { classifier: "app.precisionkeyboard.bridge.KeyboardBridgeModule" },
+        ],
+      },
+    ]);
+  });
+});
