@@ -31,7 +31,8 @@ interface Confirmation {
 
 interface OverlayActions {
   showSnackbar: (text: string, action?: SnackbarAction) => void;
-  showSaveFailure: () => void;
+  /** Pass `retryWrite` if the screen has no control that repeats the write. */
+  showSaveFailure: (retryWrite?: () => void) => void;
   /** Does nothing if a later message has replaced the message `id`. */
   hideSnackbar: (id: number) => void;
   showConfirmation: (confirmation: Confirmation) => void;
@@ -58,8 +59,11 @@ const createOverlayStore = (): StoreApi<OverlayState> =>
         const id = (get().snackbar?.id ?? 0) + 1;
         set({ snackbar: { id, text, action }, isSnackbarVisible: true });
       },
-      showSaveFailure: () =>
-        get().actions.showSnackbar("Couldn't save. Try again."),
+      showSaveFailure: (retryWrite) =>
+        get().actions.showSnackbar(
+          "Couldn't save. Try again.",
+          retryWrite && { label: "Retry", onPress: retryWrite },
+        ),
       hideSnackbar: (id) => {
         if (get().snackbar?.id === id) set({ isSnackbarVisible: false });
       },

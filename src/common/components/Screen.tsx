@@ -2,9 +2,14 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useContentStyle } from "../hooks/useContentStyle";
+import {
+  FocusedFieldContext,
+  useFieldScrolling,
+} from "../hooks/useFieldScrolling";
 import { SPACING } from "../styles/theme";
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   footer: { gap: SPACING, marginTop: "auto" },
 });
 
@@ -20,13 +25,21 @@ type ScreenProps = {
  */
 export const Screen = ({ children, footer }: ScreenProps): ReactElement => {
   const contentStyle = useContentStyle();
+  const { contentRef, scrollViewRef, scrollViewProps, setFocusedField } =
+    useFieldScrolling();
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={styles.container}
+      {...scrollViewProps}
     >
-      {children}
-      {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      <View ref={contentRef} collapsable={false} style={contentStyle}>
+        <FocusedFieldContext value={setFocusedField}>
+          {children}
+        </FocusedFieldContext>
+        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      </View>
     </ScrollView>
   );
 };

@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 
 import { usePalette } from "@/context/ThemeContext";
 
 import { formatNumber } from "../format";
+import { FocusedFieldContext } from "../hooks/useFieldScrolling";
 import { MONOSPACE_FONT, SPACING } from "../styles/theme";
 import { AppText } from "./AppText";
 
@@ -35,9 +36,11 @@ export const TextField = ({
   hint,
   error,
   counter,
-  ...props
+ onFocus, onBlur,  ...props
 }: TextFieldProps): ReactElement => {
   const palette = usePalette();
+  const containerRef = useRef<View ref={containerRef} collapsable={false}>(null);
+  const setFocusedField = use(FocusedFieldContext);
   const hasFooter = Boolean(error || hint || counter);
   return (
     <View>
@@ -52,11 +55,15 @@ export const TextField = ({
         autoCorrect={false}
         spellCheck={false}
         smartInsertDelete={false}
+        // React Native has no other way to turn off iOS smart punctuation.
+        keyboardType="ascii-capable"
         disableFullscreenUI
         activeOutlineColor={palette.primaryText}
         outlineStyle={styles.outline}
         contentStyle={[styles.content, props.multiline && styles.multiline]}
-        {...props}
+onFocus={(event) => { setFocusedField?.(containerRef.current); onFocus?.(event); }}
+onBlur={(event) => { setFocusedField?.(null); onBlur?.(event); }}
+{...props}
       />
       {hasFooter && (
         <View style={styles.footer}>

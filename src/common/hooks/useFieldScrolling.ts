@@ -1,0 +1,63 @@
+import { createContext, type RefObject, useCallback, useRef } from "react";
+import type { ScrollView, ScrollViewProps, View } from "react-native";
+
+import { clamp } from "@/records/limits";
+
+import { SPACING } from "../styles/theme";
+
+/** Receives the view around the focused field and its messages, or null. */
+type FocusedFieldSetter = (field: View | null) => void;
+
+export const FocusedFieldContext = createContext<FocusedFieldSetter | null>(
+  null,
+);
+
+interface FieldScrolling {
+  contentRef: RefObject<View | null>;
+  scrollViewRef: RefObject<ScrollView | null>;
+  scrollViewProps: ScrollViewProps;
+  setFocusedField: FocusedFieldSetter;
+}
+
+/** Keeps the focused field in view as the system keyboard shrinks the screen. */
+export const useFieldScrolling = (): FieldScrolling => {
+  const contentRef = useRef<View>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const fieldRef = useRef<View>(null);
+  const visibleRangeRef = useRef({ offset: 0, height: 0 });
+
+  const scrollToField = useCallback(() => {
+    if (contentRef.current === null) return;
+    fieldRef.current?.measureLayout(
+      contentRef.current,
+      (_x, top, _width, fieldHeight) => {
+        const { offset, height } = visibleRangeRef.current;
+        const minOffset = top + fieldHeight + SPACING - height;
+        const y = Math.max(0, clamp(offset, minOffset, top));
+        if (y !== offset)
+          scrollViewRef.current?.scrollTo({ y, animated: false });
+      },
+    );
+  }, []);
+
+  const setFocusedField = useCallback(
+    (field: View | null) => {
+      fieldRef.current = field;
+      scrollToField();
+    },
+    [scrollToField],
+  );
+
+  const scrollViewProps: ScrollViewProps = {
+    scrollEventThrottle: 16,
+    onScroll: ({ nativeEvent }) => {
+      visibleRangeRef.current.offset = nativeEvent.contentOffset.y;
+    },
+    onLayout: ({ nativeEvent }) => {
+      visibleRangeRef.current.height = nativeEvent.layout.height;
+      scrollToField();
+    },
+    onContentSizeChange: scrollToField,
+  };
+  return { contentRef, scrollViewRef, scrollViewProps, setFocusedField };
+};

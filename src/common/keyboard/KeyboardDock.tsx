@@ -1,0 +1,23 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { usePalette } from "@/context/ThemeContext";
+
+/** Extends a keyboard's background into the bottom and side insets. */
+export const KeyboardDock = ({ children }: PropsWithChildren): ReactElement => {
+  const palette = usePalette();
+  const { bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      style={{
+        backgroundColor: palette.keyboard,
+        paddingBottom: bottom,
+        paddingLeft: left,
+        paddingRight: right,
+      }}
+    >
+      {children}
+    </View>
+  );
+};

@@ -1,0 +1,57 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useSettings } from "@/context/SettingsContext";
+
+import { Screen } from "../components/Screen";
+import { SettingsNotice } from "../components/SettingsNotice";
+import { SyncNotice } from "../components/SyncNotice";
+import { isContentKnown } from "../storedRecords";
+import { KeyboardPreview } from "./KeyboardPreview";
+
+/** The controls keep the smaller of this height and this share of the screen. */
+const CONTROLS_HEIGHT = 200;
+const CONTROLS_SHARE = 0.45;
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+type PreviewScreenProps = {
+  placeholder: string;
+  /** The largest height setting that the controls can select. */
+  maxHeightPct: number;
+  children: ReactNode;
+};
+
+/** A screen of settings controls above a live keyboard. */
+export const PreviewScreen = ({
+  placeholder,
+  maxHeightPct,
+  children,
+}: PreviewScreenProps): ReactElement => {
+  const { record } = useSettings();
+  const { bottom } = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  const hasSettings = isContentKnown(record);
+  const controlsHeight = Math.min(CONTROLS_HEIGHT, height * CONTROLS_SHARE);
+
+  return (
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <Screen>
+        <SettingsNotice />
+        {hasSettings && <SyncNotice />}
+        {hasSettings && children}
+      </Screen>
+      {hasSettings && height > 0 && (
+        <KeyboardPreview
+          placeholder={placeholder}
+          maxHeight={height - controlsHeight - bottom}
+          fittedHeightPct={maxHeightPct}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,36 @@
+import { useMemo } from "react";
+
+import { useAppearance } from "@/context/ThemeContext";
+import { useViewport } from "@/context/ViewportContext";
+import type { Host } from "@/keyboard/engine/events";
+
+import { useKeyboardStatus } from "../hooks/useKeyboardStatus";
+
+/**
+ * The host of a keyboard inside the app. Full Access gates its clipboard and
+ * haptics, but not its records.
+ */
+export const useKeyboardHost = (): Host => {
+  const { width, height } = useViewport();
+  const appearance = useAppearance();
+  const { hasFullAccess } = useKeyboardStatus();
+  return useMemo(
+    () => ({
+      width,
+      screenHeight: height,
+      isLandscape: width > height,
+      appearance,
+      fieldKind: "text",
+      returnAction: "newline",
+      hasFullAccess,
+      isLocked: false,
+      allowsLearning: false,
+      globe: "none",
+      gatesSharedStore: false,
+      truncatesSelection: false,
+      acceptsKeyEvents: false,
+      allowsOverflow: true,
+    }),
+    [appearance, hasFullAccess, height, width],
+  );
+};

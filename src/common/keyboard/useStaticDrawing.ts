@@ -1,0 +1,28 @@
+import { useMemo } from "react";
+
+import { useServices } from "@/context/ServicesContext";
+import type { Drawing } from "@/keyboard/engine/drawing/types";
+import { createStaticDrawing } from "@/keyboard/view/staticDrawing";
+import type { KeyRemap } from "@/records/remaps";
+import type { Settings } from "@/records/settings";
+
+import { createIsolatedDependencies } from "./dependencies";
+import { useKeyboardHost } from "./useKeyboardHost";
+
+/** `width` defaults to the width of the viewport. */
+export const useStaticDrawing = (
+  settings: Settings,
+  width?: number,
+  remaps?: KeyRemap[],
+): Drawing => {
+  const { graphemes } = useServices();
+  const host = useKeyboardHost();
+  return useMemo(
+    () =>
+      createStaticDrawing(
+        createIsolatedDependencies(graphemes, settings, remaps),
+        { ...host, width: width ?? host.width },
+      ),
+    [graphemes, host, remaps, settings, width],
+  );
+};

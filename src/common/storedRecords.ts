@@ -1,0 +1,22 @@
+import type { KeyOffset } from "@/records/calibration";
+import { clamp, LIMITS } from "@/records/limits";
+import {
+  isFiniteNumber,
+  type StoredList,
+  type StoredRecord,
+} from "@/records/record";
+
+/** False if the record's content is unknown, so it must not appear as empty. */
+export const isContentKnown = ({ status }: StoredRecord): boolean =>
+  status !== "unreadable" && status !== "newer";
+
+/** Falls back to the per-key counts if the stored total is missing. */
+export const getSampleCount = ({
+  record,
+  items,
+}: StoredList<KeyOffset>): number => {
+  const { sampleCount } = record.fields;
+  return isFiniteNumber(sampleCount)
+    ? Math.floor(clamp(sampleCount, 0, LIMITS.counter))
+    : items.reduce((sum, offset) => sum + offset.n, 0);
+};

@@ -1,0 +1,58 @@
+import { type ReactElement, useMemo } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/common/components/AppText";
+import { Card } from "@/common/components/Card";
+import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
+import { useSettings } from "@/context/SettingsContext";
+import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
+import { getCenter } from "@/keyboard/engine/geometry";
+import type { KeyOffset } from "@/records/calibration";
+import { LIMITS } from "@/records/limits";
+
+import { removeToolRows } from "../services/keyboardSettings";
+import { describeOffsets } from "../services/messages";
+import { useCalibrationStyles } from "../styles/useCalibrationStyles";
+
+type TapMapProps = {
+  offsets: KeyOffset[];
+};
+
+/** Marks the mean touch position of each sampled key. */
+export const TapMap = ({ offsets }: TapMapProps): ReactElement => {
+  const styles = useCalibrationStyles();
+  const { settings } = useSettings();
+  const mapSettings = useMemo(
+    () => ({ ...removeToolRows(settings), heightPct: LIMITS.heightPct.min }),
+    [settings],
+  );
+
+  const renderDot = ({ id, cell }: KeyDrawing): ReactElement | null => {
+    const offset = offsets.find(({ keyId }) => keyId === id);
+    if (offset === undefined) return null;
+    const center = getCenter(cell);
+    const left = center.x + offset.dx * cell.width;
+    const top = center.y + offset.dy * cell.height;
+    return <View key={id} style={[styles.dot, { left, top }]} />;
+  };
+
+  return (
+    <Card style={styles.card}>
+      <AppText variant="heading" role="heading">
+        Where your taps land
+      </AppText>
+      <AppText variant="secondary">{describeOffsets(offsets)}</AppText>
+      <View
+        accessible
+        role="img"
+        aria-label="Keyboard with a dot at your average tap on each key"
+      >
+        <KeyboardDiagram
+          settings={mapSettings}
+          renderKey={(_key, face) => <View style={styles.mapKey}>{face}</View>}
+          renderOverlay={(keys) => keys.map(renderDot)}
+        />
+      </View>
+    </Card>
+  );
+};

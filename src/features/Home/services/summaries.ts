@@ -1,0 +1,94 @@
+import { formatCount } from "@/common/format";
+import { getSampleCount } from "@/common/storedRecords";
+import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
+import { readKeyOffsets } from "@/records/calibration";
+import { readClips } from "@/records/clips";
+import { type Macro, readMacros } from "@/records/macros";
+import type { StoredRecord } from "@/records/record";
+import { readRemaps } from "@/records/remaps";
+import type { Settings } from "@/records/settings";
+import type { KeyboardStatus } from "@/services/keyboardSystem";
+import type { Services } from "@/services/services";
+
+const UNREADABLE_SUMMARY = "Couldn't be read";
+
+/** Returns `summary` unless the content of `record` is unknown. */
+export const summarizeRecord = (
+  record: StoredRecord,
+  summary: string,
+): string => {
+  if (record.status === "unreadable") return UNREADABLE_SUMMARY;
+  return record.status === "newer" ? "Needs a newer version" : summary;
+};
+
+export const summarizeLayout = ({ layout, rowMode, raw }: Settings): string =>
+  `${LAYOUT_NAMES[layout]}, ${rowMode} rows${raw ? ", raw mode" : ""}`;
+
+export const summarizeFeedback = (
+  { haptics, sound, popups }: Settings,
+  { hasFullAccess }: KeyboardStatus,
+): string => {
+  const summary = [
+    haptics && hasFullAccess && "haptics",
+    sound && "sound",
+    popups && "popups",
+  ]
+    .filter(Boolean)
+    .join(", ");
+  if (summary === "") return "All off";
+  return summary[0].toUpperCase() + summary.slice(1);
+};
+
+export const summarizeSetup = (status: KeyboardStatus): string => {
+  if (!status.isEnabled) return "Keyboard not enabled";
+  return status.hasFullAccess ? "All set" : "Enabled, without Full Access";
+};
+
+const summarizeRemaps = ({ store, graphemes }: Services): string => {
+  const { record, items } = readRemaps(store, graphemes);
+  const subject =
+    items.length === 0 ? "No keys" : formatCount(items.length, "key");
+  return summarizeRecord(record, `${subject} remapped`);
+};
+
+const formatMacroCount = (macros: Macro[]): string => {
+  if (macros.length === 0) return "No macros";
+  const total = formatCount(macros.length, "macro");
+  const disabledCount = macros.filter((macro) => !macro.enabled).length;
+  return disabledCount === 0 ? total : `${total}, ${disabledCount} off`;
+};
+
+const summarizeMacros = ({ store }: Services): string => {
+  const { record, items } = readMacros(store);
+  return summarizeRecord(record, formatMacroCount(items));
+};
+
+const summarizeClips = ({ store, keyboardSystem }: Services): string => {
+  if (!keyboardSystem.getStatus().hasFullAccess) return "Needs Full Access";
+  const clips = readClips(store);
+  if (clips === null) return UNREADABLE_SUMMARY;
+  return clips.length === 0 ? "Empty" : formatCount(clips.length, "item");
+};
+
+const summarizeCalibration = ({ store }: Services): string => {
+  const offsets = readKeyOffsets(store);
+  const sampleCount = getSampleCount(offsets);
+  return summarizeRecord(
+    offsets.record,
+    sampleCount === 0 ? "Not calibrated" : formatCount(sampleCount, "sample"),
+  );
+};
+
+interface RecordSummaries {
+  remaps: string;
+  macros: string;
+  clips: string;
+  calibration: string;
+}
+
+export const readRecordSummaries = (services: Services): RecordSummaries => ({
+  remaps: summarizeRemaps(services),
+  macros: summarizeMacros(services),
+  clips: summarizeClips(services),
+  calibration: summarizeCalibration(services),
+});

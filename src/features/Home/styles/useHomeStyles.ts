@@ -1,0 +1,22 @@
+import { createStyleHook } from "@/common/styles/createStyleHook";
+import { SPACING } from "@/common/styles/theme";
+
+export const useHomeStyles = createStyleHook((palette) => ({
+  overview: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 8,
+    justifyContent: "space-around",
+  },
+  overviewItem: { alignItems: "center" },
+  overviewValue: { color: palette.primaryText },
+  menu: { paddingVertical: 4 },
+  menuRow: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: 14,
+    paddingHorizontal: SPACING + 2,
+    paddingVertical: 10,
+  },
+  menuText: { flex: 1, gap: 1 },
+}));

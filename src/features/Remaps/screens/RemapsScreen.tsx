@@ -1,0 +1,116 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/common/components/AppText";
+import { EmptyState } from "@/common/components/EmptyState";
+import { RecordNotice } from "@/common/components/RecordNotice";
+import { Screen } from "@/common/components/Screen";
+import { SyncNotice } from "@/common/components/SyncNotice";
+import { useServiceValue } from "@/common/hooks/useServiceValue";
+import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
+import type { ScreenProps } from "@/common/routes";
+import { isContentKnown } from "@/common/storedRecords";
+import { useOverlays } from "@/context/OverlayContext";
+import { useServices } from "@/context/ServicesContext";
+import { useSettings } from "@/context/SettingsContext";
+import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
+import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
+import type { KeyRemap } from "@/records/remaps";
+import { LAYOUTS } from "@/records/settings";
+
+import { DiagramKey } from "../components/DiagramKey";
+import { RemapList } from "../components/RemapList";
+import {
+  deleteRemap,
+  findRemap,
+  type KeyAddress,
+  loadRemaps,
+  saveRemap,
+} from "../services/remapRecords";
+import { useRemapStyles } from "../styles/useRemapStyles";
+
+export const RemapsScreen = ({
+  navigation,
+}: ScreenProps<"Remaps">): ReactElement => {
+  const styles = useRemapStyles();
+  const services = useServices();
+  const { settings } = useSettings();
+  const { showSaveFailure, showSnackbar } = useOverlays();
+  const [{ record, items: remaps }, reloadRemaps] = useServiceValue(loadRemaps);
+  const listedLayouts = [...new Set([settings.layout, ...LAYOUTS])];
+
+  const openEditor = ({ layout, keyId }: KeyAddress): void =>
+    navigation.navigate("RemapEditor", { layout, keyId });
+
+  const restoreRemap = (remap: KeyRemap): void => {
+    if (!saveRemap(services, remap, Date.now())) {
+      showSaveFailure(() => restoreRemap(remap));
+    }
+    reloadRemaps();
+  };
+
+  const handleDelete = (remap: KeyRemap): void => {
+    if (deleteRemap(services, remap)) {
+      showSnackbar("Remap deleted.", {
+        label: "Undo",
+        onPress: () => restoreRemap(remap),
+      });
+    } else {
+      showSaveFailure();
+    }
+    reloadRemaps();
+  };
+
+  const renderKey = (key: KeyDrawing, face: ReactElement): ReactElement => {
+    const address = { layout: settings.layout, keyId: key.id };
+    return key.isRemappable ? (
+      <DiagramKey
+        keyId={key.id}
+        isRemapped={findRemap(remaps, address) !== undefined}
+        onPress={() => openEditor(address)}
+      >
+        {face}
+      </DiagramKey>
+    ) : (
+      <View aria-hidden style={styles.fixedKey}>
+        {face}
+      </View>
+    );
+  };
+
+  return (
+    <Screen>
+      <RecordNotice
+        status={record.status}
+        subject="remaps"
+        onRetry={reloadRemaps}
+      />
+      {isContentKnown(record) && (
+        <>
+          <SyncNotice />
+          <AppText variant="secondary" style={styles.caption}>
+            Tap a key to change what it types on the{" "}
+            {LAYOUT_NAMES[settings.layout]} layout.
+          </AppText>
+          <KeyboardDiagram
+            settings={{ ...settings, heightPct: 100 }}
+            remaps={remaps}
+            renderKey={renderKey}
+          />
+          {remaps.length === 0 && (
+            <EmptyState icon="swap-horizontal" message="No keys remapped." />
+          )}
+          {listedLayouts.map((layout) => (
+            <RemapList
+              key={layout}
+              layout={layout}
+              remaps={remaps}
+              onEdit={openEditor}
+              onDelete={handleDelete}
+            />
+          ))}
+        </>
+      )}
+    </Screen>
+  );
+};
