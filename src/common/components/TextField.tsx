@@ -36,14 +36,16 @@ export const TextField = ({
   hint,
   error,
   counter,
- onFocus, onBlur,  ...props
+  onFocus,
+  onBlur,
+  ...props
 }: TextFieldProps): ReactElement => {
   const palette = usePalette();
-  const containerRef = useRef<View ref={containerRef} collapsable={false}>(null);
+  const containerRef = useRef<View>(null);
   const setFocusedField = use(FocusedFieldContext);
   const hasFooter = Boolean(error || hint || counter);
   return (
-    <View>
+    <View ref={containerRef} collapsable={false}>
       <TextInput
         mode="outlined"
         label={label}
@@ -61,9 +63,15 @@ export const TextField = ({
         activeOutlineColor={palette.primaryText}
         outlineStyle={styles.outline}
         contentStyle={[styles.content, props.multiline && styles.multiline]}
-onFocus={(event) => { setFocusedField?.(containerRef.current); onFocus?.(event); }}
-onBlur={(event) => { setFocusedField?.(null); onBlur?.(event); }}
-{...props}
+        onFocus={(event) => {
+          setFocusedField?.(containerRef.current);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocusedField?.(null);
+          onBlur?.(event);
+        }}
+        {...props}
       />
       {hasFooter && (
         <View style={styles.footer}>

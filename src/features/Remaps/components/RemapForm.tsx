@@ -49,9 +49,7 @@ export const RemapForm = ({
   const handleSave = (): void => {
     setIsSubmitted(true);
     if (outputs === null) return;
-    handleWriteResult(
-      saveRemap(services, { ...address, ...outputs }, Date.now()),
-    );
+    handleWriteResult(saveRemap(services, { ...address, ...outputs }));
   };
 
   return (

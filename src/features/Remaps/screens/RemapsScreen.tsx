@@ -43,7 +43,7 @@ export const RemapsScreen = ({
     navigation.navigate("RemapEditor", { layout, keyId });
 
   const restoreRemap = (remap: KeyRemap): void => {
-    if (!saveRemap(services, remap, Date.now())) {
+    if (!saveRemap(services, remap)) {
       showSaveFailure(() => restoreRemap(remap));
     }
     reloadRemaps();

@@ -50,14 +50,13 @@ export const deleteRemap = (
 export const saveRemap = (
   services: RemapServices,
   { layout, keyId, primary, longPress }: KeyAddress & KeyOutputs,
-  epochMs: number,
 ): boolean => {
   const key = { layout, keyId };
   if (isDefaultMapping(keyId, { primary, longPress })) {
     return deleteRemap(services, key);
   }
   const id = `${layout}:${keyId}`;
-  const updatedAt = formatTimestamp(epochMs);
+  const updatedAt = formatTimestamp(Date.now());
   return replaceRemaps(services, key, [
     { id, ...key, primary, longPress, updatedAt },
   ]);
