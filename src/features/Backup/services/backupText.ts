@@ -57,7 +57,8 @@ export const extractBackupFields = (pastedText: string): JsonObject => {
     );
   }
 
-  const text = pastedText.replace(LINE_PREFIX, "\n");
+  // An export escapes no-break spaces, so a raw one was a space when it was sent.
+  const text = pastedText.replace(LINE_PREFIX, "\n").replaceAll("\u00a0", " ");
   const sources = findClosedObjects(text).filter((source) =>
     source.includes(BACKUP_FORMAT),
   );

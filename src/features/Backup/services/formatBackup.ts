@@ -24,7 +24,7 @@ const SEPARATOR_UNITS = 6;
  * What messengers and mail rewrite: formatting marks, curly quotes, invisible
  * characters, and any whitespace other than a single space.
  */
-const REWRITTEN_CHARACTERS = /[*_~`|“”\p{Cf}]|[^\S ]| {2,}/gu;
+const REWRITTEN_CHARACTERS = /[*_~`“”\p{Cf}]|\|{2,}|[^\S ]| {2,}/gu;
 
 const escapeUnits = (text: string): string =>
   text

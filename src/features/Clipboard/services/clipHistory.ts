@@ -106,9 +106,9 @@ export const clearClipHistory = (
   store: SharedStore,
   history: ClipHistory,
 ): boolean => {
-  const results = history.records.map(({ key, text }) => {
+  const results = history.records.map(({ key, status, text }) => {
     const current = readRecord(store, key);
-    if (current.status === "unreadable") return false;
+    if ([status, current.status].includes("unreadable")) return false;
     if (current.status === "newer" || current.text !== text) return true;
     return removeRecord(store, key);
   });

@@ -33,7 +33,7 @@ export const CLIP_MESSAGES: Record<
 
 export const describeClipCounts = (clips: Clip[]): string => {
   const pinCount = countPins(clips);
-  const counts = `${clips.length - pinCount} of ${LIMITS.clipCount} recent, ${pinCount} pinned`;
+  const counts = `${clips.length - pinCount} recent, ${pinCount} pinned`;
   const evictionCount = countNextEvictions(clips);
   if (evictionCount === 0) return counts;
   const subject =

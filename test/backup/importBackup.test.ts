@@ -1,0 +1,148 @@
+import {
+  createMacro,
+  createMacros,
+  createRemap,
+  formatRecord,
+  listTriggers,
+  seedList,
+} from "@test/fixtures/records";
+import {
+  createStandInServices,
+  type StandInServices,
+} from "@test/standIns/services";
+
+import { createBackupText, importText, readContent } from "./backupHelpers";
+
+const fullBackup = createBackupText({
+  settings: { layout: "coding" },
+  macros: [
+    createMacro("sig", "theirs"),
+    createMacro("brb", "theirs"),
+    createMacro("new", "added"),
+  ],
+  remaps: [createRemap("q", "ä")],
+  calibration: {
+    sampleCount: 3,
+    items: [{ keyId: "q", dx: 0.1, dy: 0, n: 3 }],
+  },
+});
+
+let services: StandInServices;
+let initialEntries: Map<string, string>;
+beforeEach(() => {
+  services = createStandInServices();
+  services.store.set("settings", formatRecord({ theme: "dark" }));
+  seedList(services.store, "macros", [
+    createMacro("sig", "mine"),
+    createMacro("brb", "mine"),
+  ]);
+  seedList(services.store, "remaps", [
+    createRemap("q", "ö"),
+    createRemap("w", "ü"),
+  ]);
+  initialEntries = new Map(services.store.entries);
+});
+
+/** Makes the next `failureCount` attempts fail after `writeCount` writes. */
+const failAfterWrites = (writeCount: number, failureCount: number) => {
+  let remainingCount = writeCount;
+  services.store.onWrite = () => {
+    remainingCount -= 1;
+    if (remainingCount === 0) services.store.writeFailureCount = failureCount;
+  };
+};
+
+test("only the chosen clashes replace the user's macros", () => {
+  importText(services, fullBackup, { replacedTriggers: ["brb"] });
+  const expansions = readContent(services).macros.map(
+    (macro) => macro.expansion,
+  );
+  expect(expansions).toEqual(["mine", "theirs", "added"]);
+});
+
+test("remaps merge by layout and key", () => {
+  importText(services, fullBackup);
+  expect(readContent(services).remaps).toEqual([
+    createRemap("w", "ü"),
+    createRemap("q", "ä"),
+  ]);
+});
+
+test("a setting that the backup omits keeps its value", () => {
+  importText(services, fullBackup);
+  expect(readContent(services).settings).toMatchObject({
+    layout: "coding",
+    theme: "dark",
+  });
+});
+
+test("skipped sections are not written", () => {
+  importText(services, fullBackup, {
+    skippedSections: ["settings", "macros", "remaps", "calibration"],
+  });
+  expect(services.store.entries).toEqual(initialEntries);
+});
+
+test("a second import writes nothing", () => {
+  importText(services, fullBackup);
+  services.store.onWrite = jest.fn();
+  importText(services, fullBackup);
+  expect(services.store.onWrite).not.toHaveBeenCalled();
+});
+
+test("a macro renamed since the backup does not share its id", () => {
+  importText(
+    services,
+    createBackupText({ macros: [{ ...createMacro("old"), id: "id-sig" }] }),
+  );
+  expect(new Set(readContent(services).macros.map(({ id }) => id)).size).toBe(
+    3,
+  );
+});
+
+test("an unpaired surrogate in an id or a timestamp is never stored", () => {
+  const metadata = { id: "\ud83d", createdAt: "\ud83d", updatedAt: "\ud83d" };
+  importText(
+    services,
+    createBackupText({
+      macros: [{ ...createMacro("a"), ...metadata }],
+      remaps: [{ ...createRemap("e", "é"), ...metadata }],
+    }),
+  );
+  expect(listTriggers(services.store)).toContain("a");
+  expect([...services.store.entries.values()].join()).not.toContain("\\ud83d");
+});
+
+test("a merge may reach 200 macros", () => {
+  importText(services, createBackupText({ macros: createMacros(198) }));
+  expect(listTriggers(services.store)).toHaveLength(200);
+});
+
+test("a merge past 200 macros changes nothing", () => {
+  const text = createBackupText({
+    settings: { layout: "coding" },
+    macros: createMacros(199),
+  });
+  expect(() => importText(services, text)).toThrow(
+    "201 macros, and the limit is 200. Delete 1 of yours",
+  );
+  expect(services.store.entries).toEqual(initialEntries);
+});
+
+test.each([1, 2, 3])(
+  "a failure after %i writes restores every record",
+  (writeCount) => {
+    failAfterWrites(writeCount, 2);
+    expect(() => importText(services, fullBackup)).toThrow(
+      "Couldn't save. Try again.",
+    );
+    expect(services.store.entries).toEqual(initialEntries);
+  },
+);
+
+test("a failed rollback names the sections that stay imported", () => {
+  failAfterWrites(2, Infinity);
+  expect(() => importText(services, fullBackup)).toThrow(
+    "Imported so far: macros, key remaps.",
+  );
+});

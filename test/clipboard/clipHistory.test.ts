@@ -1,0 +1,84 @@
+import { listClipTexts, seedClips } from "@test/fixtures/records";
+import { intlGraphemes } from "@test/standIns/graphemes";
+import { MemoryStore } from "@test/standIns/memoryStore";
+
+import {
+  clearClipHistory,
+  deleteClip,
+  loadClipHistory,
+  restoreClip,
+  setClipPinned,
+} from "@/features/Clipboard/services/clipHistory";
+import { describeClipCounts } from "@/features/Clipboard/services/clipMessages";
+import { addClip, readClips } from "@/records/clips";
+
+let store: MemoryStore;
+beforeEach(() => {
+  store = new MemoryStore();
+});
+
+test("the 100th pin is accepted and the 101st is refused", () => {
+  seedClips(store, "pin", 99, true);
+  seedClips(store, "recent", 2);
+  expect(setClipPinned(store, "recent0", true)).toBe("changed");
+  expect(setClipPinned(store, "recent1", true)).toBe("pinLimit");
+});
+
+test("unpinning a recent clip keeps its position", () => {
+  seedClips(store, "pin", 1, true);
+  seedClips(store, "recent", 1);
+  setClipPinned(store, "pin0", false);
+  expect(listClipTexts(store)).toEqual(["recent0", "pin0"]);
+});
+
+test.each([28, 29, 30])(
+  "a clip unpinned behind %i others survives the next copy",
+  (count) => {
+    seedClips(store, "pin", 1, true);
+    seedClips(store, "recent", count);
+    setClipPinned(store, "pin0", false);
+    addClip(store, intlGraphemes, "next", 0);
+    expect(listClipTexts(store)).toContain("pin0");
+  },
+);
+
+test("unpinning into a full history evicts nothing and announces the next eviction", () => {
+  seedClips(store, "pin", 1, true);
+  seedClips(store, "recent", 30);
+  setClipPinned(store, "pin0", false);
+  expect(describeClipCounts(readClips(store)!)).toBe(
+    "31 recent, 0 pinned. Your next copy removes the 2 oldest unpinned clips.",
+  );
+});
+
+test("a restore returns a clip with its pin and position", () => {
+  const clips = seedClips(store, "pin", 3, true);
+  deleteClip(store, "pin1");
+  restoreClip(store, clips[1]);
+  expect(readClips(store)).toEqual(clips.reverse());
+});
+
+test("a restore adds no duplicate of text that was copied again", () => {
+  const [clip] = seedClips(store, "pin", 1, true);
+  deleteClip(store, clip.id);
+  addClip(store, intlGraphemes, clip.text, 0);
+  restoreClip(store, clip);
+  expect(readClips(store)).toMatchObject([{ text: "pin0", pinned: true }]);
+});
+
+test("clearing also removes damaged clips and their preserved text", () => {
+  seedClips(store, "pin", 1, true);
+  store.set("clip:truncated", '{"version":1,"text":"secr');
+  store.set("damaged:clip:old:0", "secret");
+  store.set("damaged:macros:0", "not a clip");
+  clearClipHistory(store, loadClipHistory(store));
+  expect(store.keys()).toEqual(["damaged:macros:0"]);
+});
+
+test("clearing reports a clip that was unreadable when the user confirmed", () => {
+  seedClips(store, "pin", 1, true);
+  jest.spyOn(store, "get").mockImplementationOnce(() => {
+    throw new Error("Simulated read failure");
+  });
+  expect(clearClipHistory(store, loadClipHistory(store))).toBe(false);
+});
