@@ -31,7 +31,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerBackButtonMenuEnabled: false,
   headerShadowVisible: false,
   headerTitleAlign: "center",
-  headerTitleStyle: { fontSize: 22, fontWeight: "700" },
+  headerTitleStyle: { fontFamily: "System", fontSize: 22, fontWeight: "700" },
 };
 
 export const RootStack = (): ReactElement => {

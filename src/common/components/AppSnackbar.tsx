@@ -4,7 +4,7 @@ import { Snackbar } from "react-native-paper";
 
 import { useOverlays, useOverlayState } from "@/context/OverlayContext";
 
-import { MAX_CONTENT_WIDTH } from "../styles/theme";
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from "../styles/theme";
 
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 8_000;
@@ -12,6 +12,7 @@ const DURATION_WITH_ACTION_MS = 8_000;
 const styles = StyleSheet.create({
   wrapper: { alignSelf: "center", maxWidth: MAX_CONTENT_WIDTH },
   snackbar: { borderRadius: 12 },
+  action: { minHeight: MIN_TOUCH_SIZE },
 });
 
 /** The app's only snackbar. Show it with `useOverlays().showSnackbar`. */
@@ -25,7 +26,11 @@ export const AppSnackbar = (): ReactElement | null => {
       // Remounting restarts the timeout for each message.
       key={snackbar.id}
       visible={isVisible}
-      action={snackbar.action}
+      action={{
+        label: "Dismiss",
+        ...snackbar.action,
+        contentStyle: styles.action,
+      }}
       duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       style={styles.snackbar}
       wrapperStyle={styles.wrapper}

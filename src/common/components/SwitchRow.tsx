@@ -15,6 +15,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 2 },
   indicator: { pointerEvents: "none" },
+  disabled: { opacity: 0.35 },
 });
 
 type SwitchRowProps = {
@@ -48,8 +49,8 @@ export const SwitchRow = ({
           <AppText variant="secondary">{description}</AppText>
         )}
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <Switch value={value} disabled={disabled} />
+      <View aria-hidden style={[styles.indicator, disabled && styles.disabled]}>
+        <Switch value={value} />
       </View>
     </View>
   </TouchableRipple>

@@ -2,7 +2,7 @@ import { type ReactElement, use, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 
-import { usePalette } from "@/context/ThemeContext";
+import { useAppearance, usePalette } from "@/context/ThemeContext";
 
 import { formatNumber } from "../format";
 import { FocusedFieldContext } from "../hooks/useFieldScrolling";
@@ -40,6 +40,7 @@ export const TextField = ({
   onBlur,
   ...props
 }: TextFieldProps): ReactElement => {
+  const appearance = useAppearance();
   const palette = usePalette();
   const containerRef = useRef<View>(null);
   const setFocusedField = use(FocusedFieldContext);
@@ -59,6 +60,7 @@ export const TextField = ({
         smartInsertDelete={false}
         // React Native has no other way to turn off iOS smart punctuation.
         keyboardType="ascii-capable"
+        keyboardAppearance={appearance}
         disableFullscreenUI
         activeOutlineColor={palette.primaryText}
         outlineStyle={styles.outline}

@@ -38,6 +38,7 @@ export const PreviewScreen = ({
   return (
     <View
       style={styles.fill}
+      testID="preview-screen"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <Screen>

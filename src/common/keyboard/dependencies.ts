@@ -1,3 +1,4 @@
+import { loadEmojiCategory } from "@/keyboard/blueprint/emoji";
 import type { EngineDependencies } from "@/keyboard/engine/state";
 import { FORMAT_VERSION, RECORD_KEYS } from "@/records/record";
 import type { KeyRemap } from "@/records/remaps";
@@ -27,6 +28,7 @@ export const createIsolatedDependencies = (
   remaps: KeyRemap[] = [],
 ): EngineDependencies => ({
   graphemes,
+  loadEmojiCategory,
   localStore: createReadOnlyStore({}),
   sharedStore: createReadOnlyStore({
     [RECORD_KEYS.settings]: settings,
@@ -40,6 +42,7 @@ export const createConnectedDependencies = (
   onSettingsWrite: (recordText: string) => void,
 ): EngineDependencies => ({
   graphemes,
+  loadEmojiCategory,
   localStore: createReadOnlyStore({}),
   sharedStore: {
     get: (key) => store.get(key),

@@ -27,7 +27,7 @@ export const SentenceCard = ({
     <Card style={styles.card}>
       <View style={styles.header}>
         <AppText variant="heading" role="heading">
-          Sentence {completedSentenceCount + 1}
+          Type this sentence
         </AppText>
         <AppText variant="value">{formatCount(sampleCount, "sample")}</AppText>
       </View>

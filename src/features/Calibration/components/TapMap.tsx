@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
+import { AppButton } from "@/common/components/AppButton";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
@@ -16,10 +17,11 @@ import { useCalibrationStyles } from "../styles/useCalibrationStyles";
 
 type TapMapProps = {
   offsets: KeyOffset[];
+  onReset: () => void;
 };
 
 /** Marks the mean touch position of each sampled key. */
-export const TapMap = ({ offsets }: TapMapProps): ReactElement => {
+export const TapMap = ({ offsets, onReset }: TapMapProps): ReactElement => {
   const styles = useCalibrationStyles();
   const { settings } = useSettings();
   const mapSettings = useMemo(
@@ -37,11 +39,20 @@ export const TapMap = ({ offsets }: TapMapProps): ReactElement => {
   };
 
   return (
-    <Card style={styles.card}>
-      <AppText variant="heading" role="heading">
-        Where your taps land
-      </AppText>
-      <AppText variant="secondary">{describeOffsets(offsets)}</AppText>
+    <Card style={styles.mapCard}>
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading">
+          Where your taps land
+        </AppText>
+        <AppButton
+          label="Reset"
+          mode="text"
+          isDestructive
+          disabled={offsets.length === 0}
+          style={styles.resetButton}
+          onPress={onReset}
+        />
+      </View>
       <View
         accessible
         role="img"
@@ -53,6 +64,7 @@ export const TapMap = ({ offsets }: TapMapProps): ReactElement => {
           renderOverlay={(keys) => keys.map(renderDot)}
         />
       </View>
+      <AppText variant="secondary">{describeOffsets(offsets)}</AppText>
     </Card>
   );
 };

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { AppButton } from "@/common/components/AppButton";
 import { RecordNotice } from "@/common/components/RecordNotice";
 import { Screen } from "@/common/components/Screen";
 import { SyncNotice } from "@/common/components/SyncNotice";
@@ -49,14 +48,7 @@ export const CalibrationScreen = (): ReactElement => {
         <SentenceCard progress={progress} sampleCount={sampleCount} />
         {recordNotice}
         <SyncNotice />
-        <TapMap offsets={items} />
-        <AppButton
-          label="Reset"
-          mode="outlined"
-          isDestructive
-          disabled={sampleCount === 0}
-          onPress={confirmReset}
-        />
+        <TapMap offsets={items} onReset={confirmReset} />
       </Screen>
       <CalibrationKeyboard onTouch={recordTouch} />
     </>

@@ -1,3 +1,4 @@
+import { formatCount } from "@/common/format";
 import { getMeanOffset } from "@/keyboard/engine/board/tapTargets";
 import type { KeyOffset } from "@/records/calibration";
 
@@ -18,7 +19,7 @@ export const describeProgress = ({
   if (rejection === "functionKey")
     return `That key doesn't count. ${instruction}`;
   return completedSentenceCount > 0 && characterIndex === 0
-    ? "Done! Keep going, or stop any time."
+    ? `${formatCount(completedSentenceCount, "sentence")} done. Stop any time.`
     : "Type as usual. Don't fix near misses.";
 };
 

@@ -23,6 +23,8 @@ export const useCalibrationStyles = createStyleHook((palette) => ({
   },
   progressFill: { backgroundColor: palette.primary, flex: 1 },
   rejection: { color: palette.warningText },
+  resetButton: { marginRight: -8 },
+  mapCard: { gap: 6, paddingTop: 2 },
   mapKey: { flex: 1, opacity: 0.55 },
   dot: {
     backgroundColor: palette.primary,
