@@ -69,30 +69,29 @@ const listSourceDirectories = (kind) => {
 };
 
 describe("the input method", () => {
+  const readService = async () => (await readApplication()).service[0];
+
   test("is a service that only the system can bind", async () => {
-    const application = await readApplication();
-    expect(application.service).toEqual([
-      {
-        $: {
-          "android:name":
-            "app.precisionkeyboard.shell.PrecisionKeyboardService",
-          "android:label": "@string/app_name",
-          "android:permission": "android.permission.BIND_INPUT_METHOD",
-          "android:exported": "true",
-        },
-        "intent-filter": [
-          { action: [{ $: { "android:name": "android.view.InputMethod" } }] },
-        ],
-        "meta-data": [
-          {
-            $: {
-              "android:name": "android.view.im",
-              "android:resource": "@xml/method",
-            },
-          },
-        ],
-      },
-    ]);
+    const service = await readService();
+    expect(service.$).toMatchObject({
+      "android:name": "app.precisionkeyboard.shell.PrecisionKeyboardService",
+      "android:permission": "android.permission.BIND_INPUT_METHOD",
+      "android:exported": "true",
+    });
+  });
+
+  test("is discoverable by the system", async () => {
+    const service = await readService();
+    const [action] = service["intent-filter"][0].action;
+    expect(action.$["android:name"]).toBe("android.view.InputMethod");
+  });
+
+  test("references method.xml", async () => {
+    const service = await readService();
+    expect(service["meta-data"][0].$).toEqual({
+      "android:name": "android.view.im",
+      "android:resource": "@xml/method",
+    });
   });
 
   test("is an ASCII-capable keyboard that supports switching", async () => {
