@@ -43,10 +43,10 @@ export const METRICS = {
   maxLabelSizePerHeight: 0.87,
   maxHintedLabelSizePerHeight: 0.58,
   maxHintSizePerHeight: 0.4,
-  hintSize: 11,
+  hintSize: 10,
   hintInset: 1,
   /** A label under a hint moves down by this fraction of the key's height. */
-  hintedLabelOffset: 0.07,
+  hintedLabelOffset: 0.09,
   clipPadding: 12,
   overlayRadius: 10,
   previewHeight: 50,
@@ -84,6 +84,8 @@ export const MARKDOWN = {
 export const PUNCTUATION = {
   /** After a non-space these join words, so they are not a macro boundary. */
   joiners: [...".@/\\-'"],
+  /** Title case starts no new word after these. */
+  apostrophes: [..."'’"],
   /** These end a sentence when whitespace follows. */
   sentenceEnds: [...".!?…؟।"],
   /** These end a sentence by themselves. */

@@ -97,10 +97,10 @@ export class Engine {
   /** Returns when the shell must send `wake`. Ask again after every event. */
   getWakeTime(): number | null {
     if (this.state === null) return null;
-    const { field, touch } = this.state;
+    const { field, time, touch } = this.state;
     const holdTime = touch?.holdTime ?? null;
     if (field.continuation === null) return holdTime;
-    return Math.min(holdTime ?? Infinity, field.echoDeadline);
+    return Math.min(holdTime ?? Infinity, Math.max(time, field.echoDeadline));
   }
 
   /** Returns null while the keyboard is hidden. */

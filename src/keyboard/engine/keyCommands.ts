@@ -19,7 +19,7 @@ import { isTerminal, recordsUsage } from "./policy";
 import { getEpochMs, type KeyboardState } from "./state";
 import { changeQuickSetting } from "./storage/quickSettings";
 import { addRecentEmoji } from "./storage/recentEmoji";
-import { consumeShift, cycleShift } from "./touch/modifiers";
+import { consumeCtrlAndAlt, consumeShift, cycleShift } from "./touch/modifiers";
 
 const getCharacterKeyEvent = (character: string): KeyEvent | null => {
   const isPrintableAscii =
@@ -62,8 +62,7 @@ const runEditCommand = (
   isRepeat: boolean,
 ): void => {
   const { modifiers, time } = state;
-  modifiers.ctrl = false;
-  modifiers.alt = false;
+  consumeCtrlAndAlt(modifiers);
   if (command === "type" && isLetter(output)) consumeShift(modifiers);
   if (keyEvent === null) {
     enqueueAction(state, { ...createAction(command, time, output), isRepeat });
@@ -94,15 +93,20 @@ export const runKeyCommand = (
     case "shift":
       return cycleShift(modifiers);
     case "ctrl":
+      modifiers.ctrl = !modifiers.ctrl;
+      return;
     case "alt":
-      modifiers[key.command] = !modifiers[key.command];
+      modifiers.alt = !modifiers.alt;
       return;
     case "paste":
+      consumeCtrlAndAlt(modifiers);
       return requestPaste(state);
     case "pasteClip":
+      consumeCtrlAndAlt(modifiers);
       enqueueAction(state, createAction("insertText", state.time, output));
       return showBasePanel(state);
     case "typeEmoji":
+      consumeCtrlAndAlt(modifiers);
       return typeEmoji(state, output);
     case "showLetters":
       return showBasePanel(state, "letters");

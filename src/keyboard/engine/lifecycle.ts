@@ -74,6 +74,7 @@ export const changeHost = (state: KeyboardState, host: Host): void => {
   if (hasNewField) {
     resetEditing(state);
     state.queue = [];
+    state.modifiers = createModifiers();
     showBasePanel(state, getDefaultPanel(host));
   } else if (state.panel.name === "clips" && !showsClips(host)) {
     showBasePanel(state);

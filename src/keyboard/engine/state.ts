@@ -10,6 +10,7 @@ import {
 } from "./commands/action";
 import type { Effect } from "./effects";
 import type { Host } from "./events";
+import { UNKNOWN_CONTEXT } from "./field/context";
 import type { Field } from "./field/field";
 import { createHistory, type History } from "./field/history";
 import type { UserRecords } from "./storage/userRecords";
@@ -70,4 +71,10 @@ export const resetEditing = (state: KeyboardState): void => {
   state.memory = createEditMemory();
   state.history = createHistory();
   state.field.continuation = null;
+};
+
+/** Like `resetEditing`, for when no report describes the new text. */
+export const discardContext = (state: KeyboardState): void => {
+  resetEditing(state);
+  state.field.context = UNKNOWN_CONTEXT;
 };

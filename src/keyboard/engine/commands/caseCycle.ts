@@ -1,4 +1,5 @@
-import { isWordCharacter } from "@/records/characters";
+import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { isLetterOrDigit, isWordCharacter } from "@/records/characters";
 
 import { eraseText, insertText, moveCursor } from "../field/edits";
 import { hasSelection } from "../field/field";
@@ -8,7 +9,13 @@ import { moveAcross } from "../field/traversal";
 import type { KeyboardState } from "../state";
 import type { CaseCycle, CaseForm } from "./action";
 
-const APOSTROPHES = ["'", "’"];
+/** A mark belongs to the character before it, such as an emoji. */
+const startsWord = (character: string): boolean =>
+  isLetterOrDigit(character) || character === "_";
+
+const continuesWord = (character: string): boolean =>
+  isWordCharacter(character) ||
+  BLUEPRINT.punctuation.apostrophes.includes(character);
 
 const capitalizeWord = (word: string): string => {
   const [first = ""] = word;
@@ -22,10 +29,7 @@ const toTitleCase = (text: string): string => {
   let result = "";
   let word = "";
   for (const character of text) {
-    if (
-      isWordCharacter(character) ||
-      (word !== "" && APOSTROPHES.includes(character))
-    ) {
+    if (word === "" ? startsWord(character) : continuesWord(character)) {
       word += character;
     } else {
       result += capitalizeWord(word) + character;

@@ -11,6 +11,7 @@ const eraseLastGrapheme = (state: KeyboardState, typedUnits: number): void => {
   const { context } = state.field;
   const grapheme = state.dependencies.graphemes.getLast(context.before);
   state.memory.typedUnits = Math.max(0, typedUnits - grapheme.length);
+  state.field.isDirty = true;
   if (isTerminal(state.host)) {
     // Unlike other key events, this one keeps the trigger that is being typed.
     state.effects.push({

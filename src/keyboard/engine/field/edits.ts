@@ -1,3 +1,6 @@
+import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { alignToCodePoint } from "@/records/characters";
+
 import { recordsHistory } from "../policy";
 import type { KeyboardState } from "../state";
 import { shiftContext, type TextContext } from "./context";
@@ -16,15 +19,27 @@ const setContext = (
   state.field.isDirty = true;
 };
 
-const replaceSelection = (state: KeyboardState, text: string): void => {
+/** Replaces `removed`, which starts at the cursor, with `inserted`. */
+const replaceText = (
+  state: KeyboardState,
+  removed: string | null,
+  inserted: string,
+): void => {
   const { context, position } = state.field;
   if (recordsHistory(state.host)) {
-    recordEdit(state.history, position, getCompleteSelection(state), text);
+    const start = Math.max(
+      0,
+      context.before.length - BLUEPRINT.editing.minWindowUnits,
+    );
+    const preceding = context.before.slice(
+      alignToCodePoint(context.before, start),
+    );
+    recordEdit(state.history, position, preceding, removed, inserted);
   }
   setContext(
     state,
-    { ...context, before: context.before + text, selected: "" },
-    text.length,
+    { ...context, before: context.before + inserted, selected: "" },
+    inserted.length,
   );
 };
 
@@ -36,28 +51,26 @@ export const beginUndoStep = (state: KeyboardState): void => {
 export const insertText = (state: KeyboardState, text: string): void => {
   if (text === "") return;
   state.effects.push({ type: "insert", text });
-  replaceSelection(state, text);
+  replaceText(state, getCompleteSelection(state), text);
 };
 
 export const eraseSelection = (state: KeyboardState): void => {
   state.effects.push({ type: "eraseSelection" });
-  replaceSelection(state, "");
+  replaceText(state, getCompleteSelection(state), "");
 };
 
 /** `text` may extend past the known context if the keyboard inserted it. */
 export const eraseText = (state: KeyboardState, text: string): void => {
   if (text === "") return;
-  const { context, position } = state.field;
+  const { context } = state.field;
   state.effects.push({ type: "erase", text });
-  if (recordsHistory(state.host)) {
-    recordEdit(state.history, position - text.length, text, "");
-  }
   const end = Math.max(0, context.before.length - text.length);
   setContext(
     state,
     { ...context, before: context.before.slice(0, end) },
     -text.length,
   );
+  replaceText(state, text, "");
 };
 
 /** `offset` is in UTF-16 units. There must be no selection. */

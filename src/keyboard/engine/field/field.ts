@@ -13,8 +13,6 @@ export interface Field {
   /** When the engine stops expecting a report. */
   echoDeadline: number;
   lastReport: TextContext | null;
-  /** The next report tells whether a blind step right crossed a line break. */
-  isProbing: boolean;
   /** The remainder of a command that is suspended until the host reports. */
   continuation: (() => void) | null;
 }
@@ -27,7 +25,6 @@ export const createField = (echoDeadline: number): Field => ({
   pendingEchoes: [],
   echoDeadline,
   lastReport: null,
-  isProbing: false,
   continuation: null,
 });
 

@@ -3,6 +3,8 @@ import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
 /** One contiguous replacement. Positions are those of `Field.position`. */
 export interface Step {
   start: number;
+  /** The end of the known text before `start`, which confirms the position. */
+  preceding: string;
   removed: string;
   inserted: string;
   cursorBefore: number;
@@ -76,6 +78,7 @@ const dropOldestSteps = (steps: Step[]): void => {
 export const recordEdit = (
   history: History,
   start: number,
+  preceding: string,
   removed: string | null,
   inserted: string,
 ): void => {
@@ -88,10 +91,12 @@ export const recordEdit = (
     mergeEdit(openStep, start, removed, inserted)
   ) {
     openStep.cursorAfter = cursorAfter;
+    if (openStep.start === start) openStep.preceding = preceding;
     return;
   }
   history.openStep = {
     start,
+    preceding,
     removed: removed ?? "",
     inserted,
     cursorBefore: history.initialCursor,

@@ -1,8 +1,7 @@
 import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
-import { isLineBreak } from "@/records/characters";
 
 import type { FieldReport } from "../events";
-import { type KeyboardState, resetEditing } from "../state";
+import { discardContext, type KeyboardState, resetEditing } from "../state";
 import {
   isSameContext,
   matchesContext,
@@ -38,26 +37,17 @@ const resumeCommand = (field: Field): void => {
 export const expireEchoes = (state: KeyboardState): void => {
   const { field } = state;
   if (state.time < field.echoDeadline) return;
-  field.pendingEchoes = [];
-  field.isProbing = false;
+  // If the last report shows the current text, the host skipped the pending
+  // echoes. Otherwise they may still arrive, and must not pass for host changes.
+  if (
+    field.lastReport !== null &&
+    field.pendingEchoes.length > 0 &&
+    matchesContext(field.context, field.lastReport)
+  ) {
+    field.pendingEchoes = [];
+  }
   if (field.continuation !== null) field.isReadable = false;
   resumeCommand(field);
-};
-
-/** Applies the outcome of `probeLineBreak`: a line break or the text's end. */
-const resolveProbe = (state: KeyboardState, report: TextContext): void => {
-  const { field } = state;
-  const crossed = state.dependencies.graphemes.getLast(report.before);
-  if (isLineBreak(crossed)) {
-    field.context = {
-      ...field.context,
-      before: field.context.before + crossed,
-    };
-    field.position += crossed.length;
-  } else {
-    field.context = { ...field.context, reachesEnd: true };
-  }
-  field.pendingEchoes = [field.context];
 };
 
 const reconcileReport = (state: KeyboardState, report: TextContext): void => {
@@ -77,8 +67,9 @@ const reconcileReport = (state: KeyboardState, report: TextContext): void => {
   if (lastReport === null && pendingEchoes.length > 0) return;
 
   const isHostChange =
-    lastReport !== null &&
-    (pendingEchoes.length > 0 || !isSameContext(lastReport, report));
+    !field.isReadable ||
+    pendingEchoes.length > 0 ||
+    (lastReport !== null && !isSameContext(lastReport, report));
   if (isHostChange) resetEditing(state);
   field.pendingEchoes = [];
   field.context = mergeContexts(UNKNOWN_CONTEXT, report);
@@ -91,13 +82,13 @@ export const handleReport = (
 ): void => {
   const { field } = state;
   if (report.isReadable) {
-    if (field.isProbing) resolveProbe(state, report);
     reconcileReport(state, report);
     field.lastReport = report;
-  } else {
-    field.pendingEchoes = [];
+  } else if (field.pendingEchoes.length > 0) {
+    field.pendingEchoes.shift();
+  } else if (!expectsReport(field)) {
+    discardContext(state);
   }
-  field.isProbing = false;
   field.isReadable = report.isReadable;
   resumeCommand(field);
 };

@@ -1,7 +1,8 @@
 import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
 import { isLineBreak } from "@/records/characters";
 
-import type { KeyboardState } from "../state";
+import { type KeyboardState, resetEditing } from "../state";
+import { matchesContext, mergeContexts, UNKNOWN_CONTEXT } from "./context";
 import { eraseText, moveCursor } from "./edits";
 import { expectsReport, runAfterReport } from "./field";
 import { createRunScanner, type Direction, type Scanner } from "./scanners";
@@ -36,6 +37,27 @@ const getScannableText = (
 };
 
 /**
+ * Moves one character per entry of `offsets` through unknown text, then passes
+ * on the grapheme before the cursor. Without a report, the command is abandoned.
+ */
+const moveBlindly = (
+  state: KeyboardState,
+  offsets: number[],
+  onComplete: (grapheme: string) => void,
+): void => {
+  const { field } = state;
+  for (const offset of offsets) {
+    state.effects.push({ type: "move", offset });
+    field.context = UNKNOWN_CONTEXT;
+    field.isDirty = true;
+  }
+  runAfterReport(field, () => {
+    if (!field.isReadable) resetEditing(state);
+    else onComplete(state.dependencies.graphemes.getLast(field.context.before));
+  });
+};
+
+/**
  * Crosses the line break after the cursor, if there is one. iOS reports the end
  * of a line and the end of the text alike, so the cursor steps right blindly.
  * Consecutive empty lines look alike too, so the cursor then goes back by the
@@ -43,27 +65,30 @@ const getScannableText = (
  */
 const probeLineBreak = (state: KeyboardState, onComplete: Completion): void => {
   const { field } = state;
-  const scanner = createRunScanner(
-    state.dependencies.graphemes,
-    "left",
-    isLineBreak,
-  );
-  moveAcross(state, scanner, (lineBreaks) =>
-    runAfterReport(field, () => {
-      const origin = field.position;
-      for (const offset of [lineBreaks.length, 1, -lineBreaks.length]) {
-        if (offset !== 0) state.effects.push({ type: "move", offset });
-      }
-      field.isDirty = true;
-      field.isProbing = true;
-      runAfterReport(field, () => {
-        const { before } = field.context;
-        const crossed = before.slice(before.length - (field.position - origin));
-        moveCursor(state, lineBreaks.length);
+  const { graphemes } = state.dependencies;
+  const scanner = createRunScanner(graphemes, "left", isLineBreak);
+  moveAcross(state, scanner, (lineBreaks) => {
+    moveCursor(state, lineBreaks.length);
+    const known = field.context;
+    const backward = graphemes.split(lineBreaks).map(() => -1);
+    const forward = backward.map(() => 1);
+    moveBlindly(state, [1, ...backward], (firstLineBreak) =>
+      moveBlindly(state, forward, (lastLineBreak) => {
+        const reachesEnd = !isLineBreak(firstLineBreak);
+        const crossed = reachesEnd ? "" : lastLineBreak;
+        const expected = {
+          ...known,
+          before: known.before + crossed,
+          reachesEnd,
+        };
+        if (!matchesContext(expected, field.context))
+          return resetEditing(state);
+        field.context = mergeContexts(expected, field.context);
+        field.position += crossed.length;
         onComplete(crossed);
-      });
-    }),
-  );
+      }),
+    );
+  });
 };
 
 /**

@@ -52,6 +52,7 @@ export const advanceHold = (state: KeyboardState): void => {
     return;
   }
   touch.holdTime = null;
+  state.memory.lastSpaceTime = null;
   touch.mode =
     touch.key.definition.behavior === "space"
       ? { type: "trackpad", anchorX: touch.position.x }

@@ -48,3 +48,8 @@ export const consumeShift = (modifiers: Modifiers): void => {
   if (modifiers.shiftPointerId !== null) modifiers.isShiftChorded = true;
   else if (modifiers.shift === "shifted") modifiers.shift = "off";
 };
+
+export const consumeCtrlAndAlt = (modifiers: Modifiers): void => {
+  modifiers.ctrl = false;
+  modifiers.alt = false;
+};
