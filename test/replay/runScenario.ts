@@ -3,13 +3,11 @@ import type { Runner } from "./protocol";
 import { collectResult } from "./results";
 import type { Scenario, Step } from "./scenario";
 import { seedStores } from "./seedStores";
-import { SimulatedPhone } from "./simulatedPhone";
+import { SETTLE_MS, SimulatedPhone } from "./simulatedPhone";
 import { Typist } from "./typist";
 
 const FIELD_KINDS = ["text", "password", "url", "email", "number", "terminal"];
 
-/** The time that the keyboard takes to appear, and that a host change takes. */
-const SETTLE_MS = 100;
 const FINAL_WAIT_MS = 1_000;
 
 const requireDuration = (durationMs: number) => {
@@ -19,7 +17,31 @@ const requireDuration = (durationMs: number) => {
   );
 };
 
+/** A native runner cannot decode a request with a non-numeric coordinate or id. */
+const validateStep = (step: Step) => {
+  for (const [name, value] of Object.entries(step)) {
+    const isPair =
+      Array.isArray(value) &&
+      value.length === 2 &&
+      value.every(Number.isFinite);
+    if (["at", "by", "move"].includes(name) && !isPair) {
+      throw new Error(
+        `"${name}" must be a pair of numbers, not ${JSON.stringify(value)}`,
+      );
+    }
+    if (
+      ["finger", "up", "cancel", "action"].includes(name) &&
+      !Number.isInteger(value)
+    ) {
+      throw new Error(
+        `"${name}" must be an integer, not ${JSON.stringify(value)}`,
+      );
+    }
+  }
+};
+
 export const runStep = (phone: SimulatedPhone, typist: Typist, step: Step) => {
+  validateStep(step);
   if ("tap" in step) typist.tapKey(step.tap, step.at);
   else if ("type" in step) typist.typeText(step.type);
   else if ("swipe" in step)
@@ -45,9 +67,7 @@ export const runStep = (phone: SimulatedPhone, typist: Typist, step: Step) => {
     phone.setFieldText(step.host);
     phone.advanceTime(SETTLE_MS);
   } else if ("reopen" in step) {
-    phone.closeKeyboard();
-    phone.openKeyboard();
-    phone.advanceTime(SETTLE_MS);
+    phone.reopenKeyboard();
   } else {
     throw new Error(`Unknown step ${JSON.stringify(step)}`);
   }

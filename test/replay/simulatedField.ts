@@ -1,4 +1,5 @@
 import type { Effect } from "@/keyboard/engine/effects";
+import { alignToCodePoint } from "@/records/characters";
 
 import { intlGraphemes } from "../standIns/graphemes";
 import type { FieldText } from "./hosts";
@@ -8,6 +9,8 @@ export class SimulatedField implements FieldText {
   before = "";
   selected = "";
   after = "";
+  /** If false, it erases and moves by length alone, as a real field does. */
+  isStrict = true;
 
   /** `notation` marks the cursor with ‸ or a selection with «…». */
   setText(notation: string) {
@@ -58,20 +61,32 @@ export class SimulatedField implements FieldText {
     return true;
   }
 
+  /** Native strings cannot hold half of a surrogate pair. */
+  private alignIndex(text: string, index: number) {
+    return this.isStrict ? index : alignToCodePoint(text, index);
+  }
+
   private eraseText(text: string) {
-    if (this.selected !== "" || !this.before.endsWith(text)) {
+    if (
+      this.isStrict &&
+      (this.selected !== "" || !this.before.endsWith(text))
+    ) {
       throw new Error(
         `Erased ${JSON.stringify(text)}, which does not precede the cursor`,
       );
     }
-    this.before = this.before.slice(0, this.before.length - text.length);
+    const end = Math.max(0, this.before.length - text.length);
+    this.before = this.before.slice(0, this.alignIndex(this.before, end));
   }
 
   private moveCursor(offset: number) {
-    if (this.selected !== "")
+    if (this.isStrict && this.selected !== "")
       throw new Error("Moved the cursor while text was selected");
     const text = this.before + this.after;
-    let cursor = Math.max(0, this.before.length + offset);
+    let cursor = this.alignIndex(
+      text,
+      Math.max(0, this.before.length + offset),
+    );
     // Like a real field, it never leaves the cursor inside a CRLF.
     if (text[cursor - 1] === "\r" && text[cursor] === "\n")
       cursor += Math.sign(offset);

@@ -8,6 +8,8 @@ import type { Runner, StoreName, StoreWrite } from "./protocol";
 import { SimulatedField } from "./simulatedField";
 
 const START_EPOCH_MS = Date.UTC(2027, 0, 1);
+/** The time that the keyboard takes to appear, and that a host change takes. */
+export const SETTLE_MS = 100;
 
 /** A shell, a host app and a clock around an engine. Time is simulated. */
 export class SimulatedPhone {
@@ -73,6 +75,13 @@ export class SimulatedPhone {
     this.sendEvent({ type: "close" });
   }
 
+  /** Hides and shows the keyboard, then waits for it to appear. */
+  reopenKeyboard() {
+    this.closeKeyboard();
+    this.openKeyboard();
+    this.advanceTime(SETTLE_MS);
+  }
+
   changeHost(traits: Partial<Host>) {
     this.host = { ...this.host, ...traits };
     this.sendEvent({ type: "hostChange", host: this.host });
@@ -107,17 +116,21 @@ export class SimulatedPhone {
     this.time = endTime;
   }
 
+  createReport() {
+    const isUnreadable =
+      this.host.fieldKind === "terminal" && this.host.acceptsKeyEvents;
+    return isUnreadable
+      ? UNREADABLE_REPORT
+      : HOSTS[this.hostName].createReport(this.field);
+  }
+
   private scheduleEvent(payload: EventPayload, delayMs = 0) {
     this.scheduledEvents.push({ time: this.time + delayMs, payload });
     this.scheduledEvents.sort((first, second) => first.time - second.time);
   }
 
   private scheduleReport() {
-    const isUnreadable =
-      this.host.fieldKind === "terminal" && this.host.acceptsKeyEvents;
-    const report = isUnreadable
-      ? UNREADABLE_REPORT
-      : HOSTS[this.hostName].createReport(this.field);
+    const report = this.createReport();
     this.scheduleEvent({ type: "fieldReport", report }, this.reportDelayMs);
   }
 
