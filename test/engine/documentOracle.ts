@@ -1,0 +1,90 @@
+import { intlGraphemes } from "../standIns/graphemes";
+
+export const ORACLE_KEYS = [
+  "left",
+  "right",
+  "up",
+  "down",
+  "wordLeft",
+  "wordRight",
+  "lineStart",
+  "lineEnd",
+  "delete",
+  "deleteForward",
+  "deleteWord",
+  "deleteLine",
+  "return",
+  "1",
+  ".",
+];
+
+const isWord = (grapheme: string) => /^[\p{L}\p{Nd}_]/u.test(grapheme);
+const isSeparator = (grapheme: string) => !isWord(grapheme);
+const isInline = (grapheme: string) => !/[\r\n]/.test(grapheme);
+
+/** A naive editor that sees the whole text, as an array of graphemes. */
+export class DocumentOracle {
+  private readonly graphemes: string[];
+  private cursor: number;
+  private goalColumn: number | null = null;
+
+  constructor(before: string, after: string) {
+    this.graphemes = intlGraphemes.split(before + after);
+    this.cursor = intlGraphemes.split(before).length;
+  }
+
+  getText() {
+    return this.graphemes.toSpliced(this.cursor, 0, "‸").join("");
+  }
+
+  pressKey(keyId: string) {
+    const { cursor, graphemes } = this;
+    const lineStart = this.skipLeft(cursor, isInline);
+    const lineEnd = this.skipRight(cursor, isInline);
+    const column = this.goalColumn ?? cursor - lineStart;
+    const findColumn = (start: number) =>
+      Math.min(start + column, this.skipRight(start, isInline));
+    const targets: Record<string, number> = {
+      left: Math.max(0, cursor - 1),
+      right: Math.min(graphemes.length, cursor + 1),
+      up:
+        lineStart === 0
+          ? cursor
+          : findColumn(this.skipLeft(lineStart - 1, isInline)),
+      down: lineEnd === graphemes.length ? cursor : findColumn(lineEnd + 1),
+      wordLeft: this.skipLeft(this.skipLeft(cursor, isSeparator), isWord),
+      wordRight: this.skipRight(this.skipRight(cursor, isSeparator), isWord),
+      lineStart,
+      lineEnd,
+    };
+    this.goalColumn = keyId === "up" || keyId === "down" ? column : null;
+
+    if (keyId in targets) this.cursor = targets[keyId];
+    else if (keyId === "delete") this.eraseRange(targets.left, cursor);
+    else if (keyId === "deleteForward") this.eraseRange(cursor, targets.right);
+    else if (keyId === "deleteWord") this.eraseRange(targets.wordLeft, cursor);
+    else if (keyId === "deleteLine") this.eraseRange(lineStart, cursor);
+    else this.insertGrapheme(keyId === "return" ? "\n" : keyId);
+  }
+
+  private insertGrapheme(grapheme: string) {
+    this.graphemes.splice(this.cursor, 0, grapheme);
+    this.cursor += 1;
+  }
+
+  private eraseRange(start: number, end: number) {
+    this.graphemes.splice(start, end - start);
+    this.cursor = start;
+  }
+
+  private skipLeft(index: number, accepts: (grapheme: string) => boolean) {
+    while (index > 0 && accepts(this.graphemes[index - 1])) index -= 1;
+    return index;
+  }
+
+  private skipRight(index: number, accepts: (grapheme: string) => boolean) {
+    while (index < this.graphemes.length && accepts(this.graphemes[index]))
+      index += 1;
+    return index;
+  }
+}

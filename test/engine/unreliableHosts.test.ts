@@ -1,0 +1,124 @@
+import { startKeyboard } from "./keyboard";
+
+const macros = [{ trigger: "sig", expansion: "Best regards" }];
+
+describe("a late timer", () => {
+  test("deletes once instead of catching up", () => {
+    const { phone, typist } = startKeyboard({ text: "abcdefgh‸" });
+    typist.pressKey("delete");
+    phone.time += 1_000;
+    phone.advanceTime(99);
+    expect(phone.field.getText()).toBe("abcdefg‸");
+  });
+
+  test("does not turn a long press into a tap", () => {
+    const { phone, typist } = startKeyboard();
+    typist.pressKey("2");
+    phone.time += 400;
+    typist.releasePointer();
+    expect(phone.field.getText()).toBe("@‸");
+  });
+});
+
+test("an early timer starts no hold", () => {
+  const { phone, typist } = startKeyboard({ text: "ab‸" });
+  typist.pressKey("delete");
+  phone.sendEvent({ type: "wake" });
+  expect(phone.field.getText()).toBe("ab‸");
+});
+
+describe("a host that never reports", () => {
+  const startSilentHost = (text: string) => {
+    const keyboard = startKeyboard({ host: "android", text, macros });
+    keyboard.phone.reportDelayMs = 1e9;
+    keyboard.phone.reopenKeyboard();
+    return keyboard;
+  };
+
+  test("gets macros", () => {
+    const { phone, typist } = startSilentHost("‸");
+    typist.typeText("a sig ");
+    expect(phone.field.getText()).toBe("a Best regards ‸");
+  });
+
+  test("gets its own backspace, then the keys that followed", () => {
+    const { phone, typist } = startSilentHost("a👍🏽‸");
+    typist.tapKey("delete");
+    typist.typeText("bc");
+    phone.advanceTime(1_000);
+    expect(phone.field.getText()).toBe("abc‸");
+    expect(phone.wakeTime).toBeNull();
+  });
+
+  test("loses no unseen text to a line delete", () => {
+    const { phone, typist } = startSilentHost("unseen ‸");
+    typist.typeText("new");
+    typist.tapKey("deleteLine");
+    phone.advanceTime(1_000);
+    expect(phone.field.getText()).toBe("unseen ‸");
+  });
+});
+
+describe.each(["ios", "android"] as const)(
+  "reports from %s that are 900 ms late",
+  (host) => {
+    const startLateHost = () => {
+      const keyboard = startKeyboard({ host, text: "keep ‸", macros });
+      keyboard.phone.reportDelayMs = 900;
+      return keyboard;
+    };
+
+    test("keep the trigger being typed", () => {
+      const { phone, typist } = startLateHost();
+      typist.typeText("si");
+      phone.advanceTime(2_000);
+      typist.typeText("g ");
+      expect(phone.field.getText()).toBe("keep Best regards ‸");
+    });
+
+    test("do not make a word delete act on outdated text", () => {
+      const { phone, typist } = startLateHost();
+      typist.typeText("abcd");
+      phone.advanceTime(600);
+      typist.tapKey("deleteWord");
+      expect(phone.field.getText()).toBe("keep ‸");
+    });
+  },
+);
+
+describe.each(["ios", "android"] as const)(
+  "when the %s host rejects a character",
+  (host) => {
+    const typeRejectedCharacter = () => {
+      const keyboard = startKeyboard({ host, text: "keep ‸", macros });
+      keyboard.typist.typeText("si");
+      jest
+        .spyOn(keyboard.phone.field, "applyEffect")
+        .mockImplementation((effect) => effect.type === "insert");
+      keyboard.typist.typeText("g");
+      jest.restoreAllMocks();
+      return keyboard;
+    };
+
+    test.each([
+      ["space", "keep si ‸"],
+      ["deleteWord", "keep ‸"],
+      ["undo", "keep si‸"],
+    ])("%s acts on the host's text", (keyId, expected) => {
+      const { phone, typist } = typeRejectedCharacter();
+      typist.tapKey(keyId);
+      expect(phone.field.getText()).toBe(expected);
+    });
+  },
+);
+
+test("a selection that the host hides is not retyped", () => {
+  const { phone, typist } = startKeyboard({ text: "«word»" });
+  phone.sendEvent({
+    type: "fieldReport",
+    report: { ...phone.createReport(), selected: null },
+  });
+  typist.tapKey("cycleCase");
+  expect(phone.field.getText()).toBe("«word»");
+  expect(phone.drawing.notice).toBe("This app didn't share the selection.");
+});

@@ -1,0 +1,177 @@
+import { CURSOR_MARK } from "@/records/macros";
+import { FORMAT_VERSION, RECORD_KEYS } from "@/records/record";
+import { LAYOUTS, THEMES } from "@/records/settings";
+
+import type { StoreName } from "../replay/protocol";
+import type { SimulatedPhone } from "../replay/simulatedPhone";
+import type { Random } from "./random";
+import { createText } from "./texts";
+
+export const TRIGGERS = "sig ;sig a a.b @@ 1 q é e\u0301 😀".split(" ");
+const KEY_IDS = [..."qeasgh1.;", "space", "shift"];
+const KEY_OUTPUTS = [..."äßσς字7,é😀", "e\u0301", "👨‍👩‍👧"];
+const TIMESTAMPS = [
+  "2026-01-01T00:00:00.000Z",
+  "2027-01-01T00:00:01.000Z",
+  "2028-01-01T00:00:00.000Z",
+];
+const ILL_TYPED_VALUES = [
+  undefined,
+  null,
+  true,
+  false,
+  0,
+  1,
+  -1,
+  5.5,
+  1e30,
+  "",
+  "1",
+  "true",
+  "a b",
+  "\u0007",
+  [],
+  [1],
+  {},
+];
+const DAMAGED_TEXTS = ["", "garbage", "null", "[]", "7", '"text"', "{}"];
+
+/** Replaces a few of the values nested in `value` with values of any type. */
+const corruptValue = (random: Random, value: unknown): unknown => {
+  if (typeof value !== "object" || value === null) return value;
+  const corruptChild = (child: unknown) =>
+    random.getBoolean(0.12)
+      ? random.pickItem(ILL_TYPED_VALUES)
+      : corruptValue(random, child);
+  return Array.isArray(value)
+    ? value.map(corruptChild)
+    : Object.fromEntries(
+        Object.entries(value).map(([name, child]) => [
+          name,
+          corruptChild(child),
+        ]),
+      );
+};
+
+/** Returns a valid, absent, damaged, truncated, newer or ill-typed record. */
+const serializeRecord = (random: Random, fields: object) => {
+  const record = { version: FORMAT_VERSION, ...fields };
+  const text = JSON.stringify(record);
+  if (random.getBoolean(0.7)) return text;
+  if (random.getBoolean()) return JSON.stringify(corruptValue(random, record));
+  return random.pickItem([
+    null,
+    random.pickItem(DAMAGED_TEXTS),
+    text.slice(0, -1),
+    JSON.stringify({ ...record, version: FORMAT_VERSION + 1 }),
+  ]);
+};
+
+const createQuickValues = (random: Random) => ({
+  layout: random.pickItem(LAYOUTS),
+  rowMode: random.pickItem([5, 6, 6]),
+  heightPct: 5 * random.getInteger(14, 29),
+  raw: random.getBoolean(0.1),
+});
+
+const createChangeTimes = (random: Random) =>
+  Object.fromEntries(
+    random.createList(3, () => [
+      random.pickItem(["layout", "rowMode", "heightPct", "raw"]),
+      random.pickItem(TIMESTAMPS),
+    ]),
+  );
+
+const createSettings = (random: Random) => ({
+  ...createQuickValues(random),
+  theme: random.pickItem(THEMES),
+  haptics: random.getBoolean(),
+  sound: random.getBoolean(),
+  popups: random.getBoolean(),
+  longPressMs: random.getInteger(150, 850),
+  captureClipboard: random.getBoolean(),
+  changedAt: createChangeTimes(random),
+});
+
+const createMacro = (random: Random, index: number) => ({
+  id: `macro-${index}`,
+  trigger: random.pickItem(TRIGGERS),
+  expansion:
+    createText(random, 4) +
+    (random.getBoolean(0.3) ? CURSOR_MARK : "") +
+    createText(random, 2),
+  enabled: random.getBoolean(0.9),
+});
+
+const createRemap = (random: Random, index: number) => ({
+  id: `remap-${index}`,
+  layout: random.pickItem(LAYOUTS),
+  keyId: random.pickItem(KEY_IDS),
+  primary: random.pickItem(KEY_OUTPUTS),
+  longPress: random.createList(9, () => random.pickItem(KEY_OUTPUTS)),
+});
+
+const createKeyOffset = (random: Random) => ({
+  keyId: random.pickItem(KEY_IDS),
+  dx: random.getFloat(-1.2, 1.2),
+  dy: random.getFloat(-0.4, 0.4),
+  n: random.getInteger(0, 220),
+});
+
+const createRecentEmoji = (random: Random, index: number) => ({
+  emoji: String.fromCodePoint(0x1f600 + index),
+  lastUsed: random.pickItem(TIMESTAMPS),
+  count: random.getInteger(0, 9),
+});
+
+const createClip = (random: Random) => ({
+  text: createText(random, 4),
+  pinned: random.getBoolean(0.15),
+  copiedAt: random.pickItem(TIMESTAMPS),
+  sequence: random.getInteger(0, 60),
+});
+
+/** Replaces each record in both stores with the given probability. */
+export const writeRandomRecords = (
+  random: Random,
+  phone: SimulatedPhone,
+  probability: number,
+) => {
+  const writeFields = (store: StoreName, key: string, fields: object) => {
+    if (random.getBoolean(probability))
+      phone.setEntry(store, key, serializeRecord(random, fields));
+  };
+  const createItems = (
+    maxLength: number,
+    createItem: (random: Random, index: number) => object,
+  ) => ({
+    items: random.createList(maxLength, (index) => createItem(random, index)),
+  });
+
+  writeFields("shared", RECORD_KEYS.settings, createSettings(random));
+  writeFields("shared", RECORD_KEYS.macros, createItems(12, createMacro));
+  writeFields("shared", RECORD_KEYS.remaps, createItems(8, createRemap));
+  writeFields(
+    "shared",
+    RECORD_KEYS.calibration,
+    createItems(8, createKeyOffset),
+  );
+  writeFields("shared", RECORD_KEYS.clipboardState, {
+    changeToken: String(random.getInteger(0, 2)),
+  });
+  writeFields(
+    "local",
+    RECORD_KEYS.recentEmoji,
+    createItems(34, createRecentEmoji),
+  );
+  writeFields("local", RECORD_KEYS.quickSettings, {
+    values: createQuickValues(random),
+    pending: createChangeTimes(random),
+  });
+  const clips = random.createList(random.getBoolean(0.1) ? 70 : 3, () =>
+    createClip(random),
+  );
+  clips.forEach((clip, index) =>
+    writeFields("shared", RECORD_KEYS.clipPrefix + index, clip),
+  );
+};

@@ -1,0 +1,38 @@
+import type { Random } from "./random";
+
+// Scripts whose clusters depend on the Unicode version, such as Khmer and
+// Devanagari, are left out: the three runtimes segment them differently.
+export const INLINE_PIECES = [
+  ..."a Word getURL x_1 don't 42 é e\u0301 straße ΟΔΟΣ λόγος 漢字 𝒜".split(" "),
+  ..."😀 👨‍👩‍👧 👍🏽 🇩🇪 ❤️ , ( / @".split(" "),
+  ...[" ", "  ", "\t", "\u00a0", "- ", "* [x] ", "9) ", "# ", "###### "],
+];
+
+export const LINE_BREAKS = ["\n", "\n\n", "\r\n"];
+
+/** Each is longer than the iOS window; the last is longer than Android's too. */
+export const LONG_PIECES = [
+  "w".repeat(70),
+  " ".repeat(70),
+  "👍🏽e\u0301".repeat(15),
+  "lorem ipsum ".repeat(90),
+];
+
+const SENTENCE_ENDS = [". ", '?" ', "。"];
+
+const createPiece = (random: Random) => {
+  if (random.getBoolean(0.03)) return random.pickItem(LONG_PIECES);
+  if (random.getBoolean(0.2)) return random.pickItem(LINE_BREAKS);
+  return random.pickItem(
+    random.getBoolean(0.1) ? SENTENCE_ENDS : INLINE_PIECES,
+  );
+};
+
+export const createText = (random: Random, maxPieceCount = 10) =>
+  random.createList(maxPieceCount, () => createPiece(random)).join("");
+
+/** Returns a field's text with a ‸ cursor or a «selection». */
+export const createNotation = (random: Random) =>
+  createText(random) +
+  (random.getBoolean(0.35) ? `«${createText(random)}»` : "‸") +
+  createText(random);
