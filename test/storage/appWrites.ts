@@ -1,4 +1,7 @@
-import { createBackupText, importText } from "@test/backup/backupHelpers";
+import {
+  createBackupText,
+  importText,
+} from "@test/features/backup/backupHelpers";
 import { createMacro } from "@test/fixtures/records";
 import { intlGraphemes as graphemes } from "@test/standIns/graphemes";
 

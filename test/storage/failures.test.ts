@@ -1,4 +1,4 @@
-import { exportParts } from "@test/backup/backupHelpers";
+import { exportParts } from "@test/features/backup/backupHelpers";
 import storeVersion1 from "@test/fixtures/storeVersion1.json";
 import { intlGraphemes as graphemes } from "@test/standIns/graphemes";
 import { MemoryStore } from "@test/standIns/memoryStore";
