@@ -168,10 +168,8 @@ export const writeRandomRecords = (
     values: createQuickValues(random),
     pending: createChangeTimes(random),
   });
-  const clips = random.createList(random.getBoolean(0.1) ? 70 : 3, () =>
-    createClip(random),
-  );
-  clips.forEach((clip, index) =>
-    writeFields("shared", RECORD_KEYS.clipPrefix + index, clip),
-  );
+  const clipCount = random.getBoolean(0.15) ? 70 : random.getInteger(0, 3);
+  for (let index = 0; index < clipCount; index += 1) {
+    writeFields("shared", RECORD_KEYS.clipPrefix + index, createClip(random));
+  }
 };

@@ -34,7 +34,7 @@ const ALL_ACTIONS: [Action, number][] = [
   [stallProcess, 1],
   [changeRecords, 0.5],
   [changeReportDelay, 0.5],
-  [selectOversizedClip, 0.05],
+  [selectOversizedClip, 0.15],
 ];
 
 /** Opens the keyboard on a random host, field and pair of stores. */

@@ -108,6 +108,12 @@ const undoOnEmptyLine: Action = (random, phone) => {
   tapKeys(random, phone, ["undo"]);
 };
 
+/** The echoes of two edits that cancel out are overdue. */
+const stallAfterCorrection: Action = (random, phone) => {
+  tapKeys(random, phone, ["1", "delete"]);
+  phone.time += editing.echoTimeoutMs;
+};
+
 const copyNewSelection: Action = (random, phone) => {
   phone.setFieldText(`«${createText(random, 3)}»`);
   phone.advanceTime(phone.reportDelayMs);
@@ -187,7 +193,7 @@ export const TOUCH_ACTIONS: [Action, number][] = [
   [holdKey, 6],
   [switchPanel, 5],
   [sendUnpairedTouch, 5],
-  [typeTrigger, 4],
+  [typeTrigger, 6],
   [leaveKeyPressed, 3],
   [undoAndRedo, 3],
   [overflowHistory, 0.02],
@@ -196,5 +202,6 @@ export const TOUCH_ACTIONS: [Action, number][] = [
 /** Touches that follow a particular change by the host. */
 export const MIXED_ACTIONS: [Action, number][] = [
   [undoOnEmptyLine, 1],
-  [copyNewSelection, 1],
+  [copyNewSelection, 1.5],
+  [stallAfterCorrection, 0.5],
 ];
