@@ -98,7 +98,7 @@ const createMacro = (random: Random, index: number) => ({
   trigger: random.pickItem(TRIGGERS),
   expansion:
     createText(random, 4) +
-    (random.getBoolean(0.3) ? CURSOR_MARK : "") +
+    (random.getBoolean() ? CURSOR_MARK : "") +
     createText(random, 2),
   enabled: random.getBoolean(0.9),
 });
@@ -149,7 +149,7 @@ export const writeRandomRecords = (
   });
 
   writeFields("shared", RECORD_KEYS.settings, createSettings(random));
-  writeFields("shared", RECORD_KEYS.macros, createItems(12, createMacro));
+  writeFields("shared", RECORD_KEYS.macros, createItems(24, createMacro));
   writeFields("shared", RECORD_KEYS.remaps, createItems(8, createRemap));
   writeFields(
     "shared",

@@ -60,6 +60,12 @@ const tapKeys = (random: Random, phone: SimulatedPhone, keyIds: string[]) => {
   }
 };
 
+/** Unlike a tap, it takes no time and never lands on a neighbour. */
+const activateKeys = (phone: SimulatedPhone, keyIds: string[]) => {
+  for (const keyId of keyIds)
+    phone.sendEvent({ type: "activateKey", keyId, actionIndex: null });
+};
+
 const tapKeyRepeatedly: Action = (random, phone) =>
   tapKeys(
     random,
@@ -68,7 +74,7 @@ const tapKeyRepeatedly: Action = (random, phone) =>
   );
 
 const typeTrigger: Action = (random, phone) =>
-  tapKeys(random, phone, [
+  activateKeys(phone, [
     "letters",
     ...random.pickItem([["space"], ["space"], ["space", "."], ["b", "."]]),
     ...random.pickItem(TRIGGERS),
@@ -92,8 +98,8 @@ const undoAndRedo: Action = (random, phone) => {
   phone.sendEvent({ type: "activateKey", keyId: "undo", actionIndex: 0 });
 };
 
-const overflowHistory: Action = (random, phone) =>
-  tapKeys(random, phone, [
+const overflowHistory: Action = (_, phone) =>
+  activateKeys(phone, [
     ...Array(editing.undoStepCount + 2).fill("return"),
     ...Array(editing.undoStepCount + 2).fill("undo"),
   ]);
