@@ -40,3 +40,18 @@ export interface Runner {
   sendRequest(request: Request): Response;
   close(): void;
 }
+
+/** Benchmarks send this instead of a `Request`, and get a `Measurement`. */
+export interface MeasureRequest {
+  type: "measure";
+  events: EngineEvent[];
+}
+
+export interface Measurement {
+  /** Per event: `handleEvent`, `getWakeTime` and `getDrawing`, without decoding. */
+  durationsMs: number[];
+  /** The time that reading and decoding the blueprint took, or 0 until then. */
+  blueprintLoadMs: number;
+  /** Swift's peak resident size; elsewhere the used heap. */
+  memoryBytes: number;
+}
