@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 
 import { Card } from "@/common/components/Card";
 import { Notice } from "@/common/components/Notice";
@@ -22,13 +22,20 @@ import {
 } from "../services/summaries";
 import { useHomeStyles } from "../styles/useHomeStyles";
 
+type HomeScreenProps = ScreenProps<"Home"> & {
+  /** Increases when a clipboard capture, which is asynchronous, adds a clip. */
+  captureCount: number;
+};
+
 export const HomeScreen = ({
   navigation,
-}: ScreenProps<"Home">): ReactElement => {
+  captureCount,
+}: HomeScreenProps): ReactElement => {
   const styles = useHomeStyles();
   const { settings, record } = useSettings();
   const status = useKeyboardStatus();
   const [summaries, reloadSummaries] = useServiceValue(readRecordSummaries);
+  useEffect(reloadSummaries, [captureCount, reloadSummaries]);
 
   return (
     <Screen>

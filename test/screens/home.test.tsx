@@ -1,0 +1,54 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { createSeededStore, renderApp } from "./renderApp";
+
+jest.useFakeTimers();
+
+test.each([
+  [
+    "Layout & Size, Coding, 5 rows, raw mode",
+    { settings: { layout: "coding", rowMode: 5, raw: true } },
+  ],
+  ["Feedback, All off", { settings: { haptics: false, popups: false } }],
+  [
+    "Macros, 1 macro, 1 off",
+    {
+      macros: {
+        items: [{ id: "1", trigger: "a", expansion: "b", enabled: false }],
+      },
+    },
+  ],
+  ["Macros, Needs a newer version", { macros: { version: 2 } }],
+  ["Clipboard History, 1 item", { "clip:1": { text: "a", sequence: 1 } }],
+  [
+    "Calibration, 1,290 samples",
+    { calibration: { items: [], sampleCount: 1290 } },
+  ],
+])("a row reads %j", async (expectedName, records) => {
+  await renderApp({ store: createSeededStore(records) });
+  expect(screen.getByRole("button", { name: expectedName })).toBeOnTheScreen();
+});
+
+test("the clip count includes a copy captured on return to the app", async () => {
+  const { clipboard, keyboardSystem } = await renderApp({
+    store: createSeededStore({ settings: { captureClipboard: true } }),
+  });
+  await clipboard.setText("copied elsewhere");
+  await act(async () => keyboardSystem.notifyListeners());
+  expect(screen.getByLabelText("Clipboard History, 1 item")).toBeOnTheScreen();
+});
+
+test("Home says when the keyboard is not enabled", async () => {
+  await renderApp({ isEnabled: false });
+  expect(screen.getByText("The keyboard isn't enabled yet.")).toBeOnTheScreen();
+});
+
+test("the trial field opts out of the system's corrections", async () => {
+  await renderApp();
+  expect(screen.getByLabelText("Try the keyboard").props).toMatchObject({
+    autoCapitalize: "none",
+    autoCorrect: false,
+    keyboardType: "ascii-capable",
+    spellCheck: false,
+  });
+});

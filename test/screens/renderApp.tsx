@@ -1,0 +1,58 @@
+import {
+  act,
+  fireEvent,
+  renderAsync,
+  screen,
+} from "@testing-library/react-native";
+
+import { App } from "@/app/App";
+import { MemoryStore } from "@test/standIns/memoryStore";
+import { createStandInServices } from "@test/standIns/services";
+
+export const SAVE_FAILURE = "Couldn't save. Try again.";
+
+/** Returns a store whose Setup Guide has been seen. */
+export const createSeededStore = (records: Record<string, object> = {}) =>
+  new MemoryStore(
+    Object.fromEntries(
+      Object.entries({ setup: {}, ...records }).map(([key, fields]) => [
+        key,
+        JSON.stringify({ version: 1, ...fields }),
+      ]),
+    ),
+  );
+
+export const readStoredFields = (store: MemoryStore, key: string) =>
+  JSON.parse(store.entries.get(key) ?? "null");
+
+export const renderApp = async (
+  options: Parameters<typeof createStandInServices>[0] = {},
+) => {
+  const services = createStandInServices({
+    store: createSeededStore(),
+    ...options,
+  });
+  await renderAsync(<App services={services} systemAppearance="light" />);
+  return services;
+};
+
+/** Also runs the resulting animations, so it needs Jest's fake timers. */
+export const pressControl = async (name: string | RegExp, role = "button") => {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await act(() => jest.advanceTimersByTimeAsync(500));
+};
+
+/** Opens a screen from Home. */
+export const openScreen = (title: string) =>
+  pressControl(new RegExp(`^${title},`));
+
+/**
+ * Activates a button as a screen reader does. `fireEvent` would skip a key,
+ * because keys leave the touch responder role to the keyboard.
+ */
+export const activateButton = (name: string) =>
+  act(async () => {
+    screen
+      .getByLabelText(name)
+      .props.onAccessibilityAction({ nativeEvent: { actionName: "activate" } });
+  });
