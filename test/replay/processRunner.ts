@@ -11,7 +11,15 @@ import {
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import type { Request, Response, Runner } from "./protocol";
+import type { EngineEvent } from "@/keyboard/engine/events";
+
+import type {
+  Measurement,
+  MeasureRequest,
+  Request,
+  Response,
+  Runner,
+} from "./protocol";
 
 const NEWLINE = 0x0a;
 
@@ -32,7 +40,7 @@ const openPipe = () => {
   return { reader, writer };
 };
 
-/** Talks to a native runner over its standard input and output. */
+/** Talks to a runner process over its standard input and output. */
 export class ProcessRunner implements Runner {
   private readonly input = openPipe();
   private readonly output = openPipe();
@@ -47,6 +55,19 @@ export class ProcessRunner implements Runner {
   }
 
   sendRequest(request: Request): Response {
+    return this.exchangeJson(request);
+  }
+
+  measureEvents(events: EngineEvent[]): Measurement {
+    return this.exchangeJson({ type: "measure", events });
+  }
+
+  close() {
+    closeSync(this.input.writer);
+    closeSync(this.output.reader);
+  }
+
+  private exchangeJson(request: Request | MeasureRequest) {
     writeFileSync(this.input.writer, `${JSON.stringify(request)}\n`);
     const chunks: Buffer[] = [];
     while (chunks.at(-1)?.at(-1) !== NEWLINE) {
@@ -56,10 +77,5 @@ export class ProcessRunner implements Runner {
       chunks.push(Buffer.from(this.buffer.subarray(0, byteCount)));
     }
     return JSON.parse(Buffer.concat(chunks).toString());
-  }
-
-  close() {
-    closeSync(this.input.writer);
-    closeSync(this.output.reader);
   }
 }

@@ -50,8 +50,8 @@ export interface MeasureRequest {
 export interface Measurement {
   /** Per event: `handleEvent`, `getWakeTime` and `getDrawing`, without decoding. */
   durationsMs: number[];
-  /** The time that reading and decoding the blueprint took, or 0 until then. */
+  /** The blueprint's load time, or 0 until it loads. No duration includes it. */
   blueprintLoadMs: number;
-  /** Swift's peak resident size; elsewhere the used heap. */
+  /** Swift's peak resident size, or the used heap (collected if `events` is empty). */
   memoryBytes: number;
 }

@@ -1,5 +1,6 @@
 import { loadEmojiCategory } from "@/keyboard/blueprint/emoji";
 import { Engine } from "@/keyboard/engine/engine";
+import type { EngineEvent } from "@/keyboard/engine/events";
 
 import { intlGraphemes } from "../standIns/graphemes";
 import { createMemoryStores } from "../standIns/memoryStore";
@@ -24,6 +25,19 @@ export class TypeScriptRunner implements Runner {
       wakeTime: this.engine.getWakeTime(),
       drawing,
     };
+  }
+
+  /** Returns `Measurement.durationsMs`. */
+  timeEvents(events: EngineEvent[]) {
+    const durationsMs = events.map((event) => {
+      const startMs = performance.now();
+      this.engine.handleEvent(event);
+      this.engine.getWakeTime();
+      this.engine.getDrawing();
+      return performance.now() - startMs;
+    });
+    this.writes = [];
+    return durationsMs;
   }
 
   close() {}
