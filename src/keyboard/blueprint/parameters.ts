@@ -38,11 +38,11 @@ export const METRICS = {
   keyInsetY: 3,
   keyRadius: 6,
   shadowOffset: 1,
-  borderWidth: 1.5,
+  borderWidth: 2,
   /** The largest font sizes that fit, as fractions of the key's height. */
   maxLabelSizePerHeight: 0.87,
   maxHintedLabelSizePerHeight: 0.58,
-  maxHintSizePerHeight: 0.4,
+  maxHintSizePerHeight: 0.34,
   hintSize: 10,
   hintInset: 1,
   /** A label under a hint moves down by this fraction of the key's height. */
