@@ -63,7 +63,7 @@ const UnmemoizedKeyView = ({
   isVisible ? (
     <View
       {...createAccessibilityProps(drawing, handlers)}
-      onStartShouldSetResponder={(event) => {
+      onStartShouldSetResponderCapture={(event) => {
         handlers.locateSurface(event, drawing.cell);
         return false;
       }}
@@ -76,6 +76,7 @@ const UnmemoizedKeyView = ({
       <BoxView box={drawing.box} origin={drawing.cell} />
     </View>
   ) : (
+    // The same role keeps the same host view, which is the touch's target.
     <View collapsable={false} role="button" aria-hidden />
   );
 

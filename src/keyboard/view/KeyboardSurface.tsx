@@ -80,7 +80,7 @@ export const KeyboardSurface = ({
   >
     <View
       collapsable={false}
-      onStartShouldSetResponder={(event) => {
+      onStartShouldSetResponderCapture={(event) => {
         tracker.locateSurface(event, KEYBOARD_ORIGIN);
         return false;
       }}
