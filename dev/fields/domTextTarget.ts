@@ -48,7 +48,9 @@ const CURSOR_MARGIN = 56;
 
 /** Browsers scroll to the cursor after the user's edits, but not a script's. */
 const scrollToCursor = (field: FieldElement, before: string): void => {
-  if (field.scrollHeight > field.clientHeight) {
+  if (before.length === field.value.length) {
+    field.scrollTo(field.scrollWidth, field.scrollHeight);
+  } else if (field.scrollHeight > field.clientHeight) {
     const bottom = measureValue(field, before, "height");
     field.scrollTop = clamp(
       field.scrollTop,
@@ -65,12 +67,39 @@ const scrollToCursor = (field: FieldElement, before: string): void => {
   }
 };
 
+/**
+ * Replaces only the range that differs, which keeps a long text fast. An
+ * assignment to `value` would also make React ignore the next input event.
+ */
+const replaceValue = (field: FieldElement, value: string): void => {
+  const previous = field.value;
+  const maxLength = Math.min(previous.length, value.length);
+  let prefixLength = 0;
+  while (
+    prefixLength < maxLength &&
+    previous[prefixLength] === value[prefixLength]
+  ) {
+    prefixLength += 1;
+  }
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < maxLength &&
+    previous.at(-1 - suffixLength) === value.at(-1 - suffixLength)
+  ) {
+    suffixLength += 1;
+  }
+  field.setRangeText(
+    value.slice(prefixLength, value.length - suffixLength),
+    prefixLength,
+    previous.length - suffixLength,
+  );
+};
+
 const writeFieldText = (field: FieldElement, text: FieldText): void => {
   const { before, selected, after } = text;
   const value = before + selected + after;
   const isChanged = value !== field.value;
-  // React ignores an input event after an assignment to `value`.
-  if (isChanged) field.setRangeText(value, 0, field.value.length);
+  if (isChanged) replaceValue(field, value);
   field.setSelectionRange(before.length, before.length + selected.length);
   if (isChanged)
     field.dispatchEvent(new InputEvent("input", { bubbles: true }));

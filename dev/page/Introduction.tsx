@@ -9,7 +9,7 @@ const TIPS = [
   {
     icon: "arrow-down",
     gesture: "Swipe down",
-    result: "for the corner symbol",
+    result: "for a symbol",
   },
   { icon: "arrow-up", gesture: "Swipe up", result: "for a capital" },
   { icon: "gesture-tap-hold", gesture: "Hold a letter", result: "for accents" },

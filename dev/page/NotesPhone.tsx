@@ -10,7 +10,11 @@ import {
 import type { FieldKind } from "@/keyboard/engine/events";
 import type { TextTarget } from "@/keyboard/view/textTarget";
 
-import { createDomTextTarget, readFieldText } from "../fields/domTextTarget";
+import {
+  createDomTextTarget,
+  type FieldElement,
+  readFieldText,
+} from "../fields/domTextTarget";
 import { FIELD_KINDS, NOTES_FIELDS } from "../fields/notesFields";
 import { createTerminalTarget } from "../fields/terminalTarget";
 import { selectField } from "../phone/actions";
@@ -25,6 +29,19 @@ const FIELD_OPTIONS = FIELD_KINDS.map((value) => ({
   title: NOTES_FIELDS[value].title,
 }));
 
+/** Lets a tap set the cursor before the keyboard covers that part of the field. */
+const RESTORE_DELAY_MS = 80;
+
+const createTarget = (
+  field: FieldElement | null,
+  kind: FieldKind,
+): TextTarget | null => {
+  if (field === null) return null;
+  return kind === "terminal"
+    ? createTerminalTarget(field)
+    : createDomTextTarget(field);
+};
+
 /** A host app with one field of each kind. */
 export const NotesPhone = (): ReactElement => {
   const fieldKind = usePageState((state) => state.fieldKind);
@@ -36,11 +53,19 @@ export const NotesPhone = (): ReactElement => {
   const { hint, returnAction } = NOTES_FIELDS[fieldKind];
 
   // A new target makes the keyboard appear anew.
-  const openKeyboard = useCallback(() => {
-    const createTarget =
-      fieldKind === "terminal" ? createTerminalTarget : createDomTextTarget;
-    if (fieldRef.current !== null) setTarget(createTarget(fieldRef.current));
-  }, [fieldKind]);
+  const openKeyboard = useCallback(
+    () => setTarget(createTarget(fieldRef.current, fieldKind)),
+    [fieldKind],
+  );
+
+  // Not on click, which browsers drop for the first tap after a fast swipe.
+  const restoreKeyboard = (): void => {
+    const restored = createTarget(fieldRef.current, fieldKind);
+    setTimeout(
+      () => setTarget((current) => current ?? restored),
+      RESTORE_DELAY_MS,
+    );
+  };
 
   useLayoutEffect(() => {
     fieldRef.current?.focus();
@@ -73,7 +98,7 @@ export const NotesPhone = (): ReactElement => {
         autoComplete="off"
         spellCheck={false}
         onFocus={openKeyboard}
-        onClick={target === null ? openKeyboard : undefined}
+        onPointerUp={target === null ? restoreKeyboard : undefined}
         onCopy={copySelection}
         onCut={copySelection}
         onKeyDown={({ key }: KeyboardEvent) => setIsSubmitted(key === "Enter")}

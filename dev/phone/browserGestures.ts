@@ -2,16 +2,32 @@ const isOnKeyboard = ({ target }: Event): boolean =>
   target instanceof Element &&
   target.closest('[data-testid="keyboard-surface"]') !== null;
 
+const preventKeyboardDefault = (event: Event): void => {
+  if (event.cancelable && isOnKeyboard(event)) event.preventDefault();
+};
+
 /** Gives every keyboard on the page the input that it would get on a phone. */
 export const suppressBrowserGestures = (): void => {
-  // A press must neither take the focus from the field nor open a menu.
-  for (const type of ["mousedown", "contextmenu"]) {
-    document.addEventListener(
-      type,
-      (event) => {
-        if (isOnKeyboard(event)) event.preventDefault();
-      },
-      { capture: true },
-    );
+  const capture = { capture: true };
+
+  // A press must not take the focus from the field, open a menu, or be
+  // repeated as mouse events on whatever is under the finger afterwards.
+  for (const type of ["mousedown", "contextmenu", "touchend"]) {
+    window.addEventListener(type, preventKeyboardDefault, capture);
   }
+
+  // After a tap, react-native-web ignores the mouse until the next mouseup.
+  window.addEventListener("touchend", (event) => {
+    if (event.defaultPrevented && event.touches.length === 0) {
+      document.dispatchEvent(new MouseEvent("mouseup"));
+    }
+  });
+
+  // Every edit by the keyboard fires `select`, on which react-native-web
+  // cancels the touches in progress.
+  window.addEventListener(
+    "select",
+    (event) => event.stopPropagation(),
+    capture,
+  );
 };

@@ -1,4 +1,5 @@
 import { addClip } from "@/records/clips";
+import { LIMITS } from "@/records/limits";
 import { CURSOR_MARK, type Macro, readMacros } from "@/records/macros";
 import { formatTimestamp, writeRecord } from "@/records/record";
 import { type KeyRemap, readRemaps } from "@/records/remaps";
@@ -23,6 +24,7 @@ const addSampleMacros = ({ store }: Services, timestamp: string): void => {
   const { record, items } = readMacros(store);
   const samples = Object.entries(SAMPLE_EXPANSIONS)
     .filter(([trigger]) => !items.some((macro) => macro.trigger === trigger))
+    .slice(0, Math.max(0, LIMITS.macroCount - items.length))
     .map(([trigger, expansion]): Macro => ({
       id: `${timestamp}:${trigger}`,
       trigger,

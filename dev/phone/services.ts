@@ -1,8 +1,8 @@
 import { createStandInServices } from "@test/standIns/services";
 
-import { loadEmojiCategory } from "@/keyboard/blueprint/emoji";
 import type { EngineDependencies } from "@/keyboard/engine/state";
 
+import { loadDrawableEmoji } from "./drawableEmoji";
 import { createPersistentStore } from "./persistentStore";
 import {
   incrementCounter,
@@ -46,5 +46,5 @@ export const systemKeyboardDependencies: EngineDependencies = {
   },
   localStore: createPersistentStore("local"),
   graphemes,
-  loadEmojiCategory,
+  loadEmojiCategory: loadDrawableEmoji,
 };

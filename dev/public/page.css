@@ -30,6 +30,11 @@ body,
   -webkit-tap-highlight-color: transparent;
 }
 
+/* Some desktop text fonts have monochrome emoji; phones draw them in colour. */
+.page * {
+  font-variant-emoji: unicode;
+}
+
 .sidebar {
   display: flex;
   flex-direction: column;
@@ -53,6 +58,7 @@ body,
     letter-spacing: -0.02em;
   }
   img {
+    border-radius: 24%;
     width: 44px;
     height: 44px;
   }
@@ -150,6 +156,7 @@ body,
     padding: 0 44px 0 10px;
     border-bottom: 1px solid var(--divider);
     img {
+      border-radius: 24%;
       width: 26px;
       height: 26px;
     }

@@ -96,6 +96,7 @@ input.field {
 }
 
 .keyboard-off {
+  position: relative;
   margin: 0;
   padding: 32px;
   background: var(--keyboard);
@@ -160,6 +161,7 @@ input.field {
     background: #020617;
   }
   .home-bar {
+    position: relative;
     display: grid;
     flex: none;
     place-items: center;
@@ -172,8 +174,12 @@ input.field {
       background: var(--secondaryText);
     }
   }
-  .phone:has(.system-keyboard, .keyboard-off) .home-bar {
-    background: var(--keyboard);
+  /* The keyboard's own colour continues behind the home bar. */
+  :is(.system-keyboard > div, .keyboard-off)::after {
+    content: "";
+    position: absolute;
+    inset: 100% 0 -22px;
+    background: inherit;
   }
   .notes-title {
     display: block;
