@@ -16,7 +16,7 @@ export const getApp = (page: Page) => page.getByTestId("app-window");
 /** The system keyboard that rises for the app's own fields. */
 export const getAppKeyboard = (page: Page) => page.getByTestId("app-keyboard");
 
-export const getControls = (page: Page) => page.getByRole("complementary");
+const getControls = (page: Page) => page.getByRole("complementary");
 
 export const getSystemSwitch = (page: Page, name: string) =>
   getControls(page).getByRole("switch", { name, exact: true });
@@ -65,3 +65,7 @@ export const expectNotesText = (page: Page, expected: string) =>
       ),
     )
     .toBe(expected);
+
+/** Presses a button under Phone controls, such as "Android" or "Force-quit". */
+export const pressControl = (page: Page, name: string) =>
+  getControls(page).getByRole("button", { name }).click();

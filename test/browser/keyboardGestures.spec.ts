@@ -1,0 +1,153 @@
+import { expect, test } from "@playwright/test";
+
+import {
+  expectNotesText,
+  getNotesField,
+  getNotesKeyboard,
+  openDevPage,
+  setNotesText,
+} from "./support/devPage";
+import {
+  getElementCenter,
+  getKey,
+  getOverlays,
+  pressKey,
+  swipeKey,
+  typeText,
+} from "./support/keyboard";
+import { Touchscreen } from "./support/touchscreen";
+
+test.beforeEach(({ page }) =>
+  openDevPage(page, { settings: { longPressMs: 800 } }),
+);
+
+test("a swipe down types the corner symbol", async ({ page }) => {
+  await swipeKey(getNotesKeyboard(page), "2", 24);
+  await expectNotesText(page, "@‸");
+});
+
+test("a mouse can hold, slide and release", async ({ page }) => {
+  const keyboard = getNotesKeyboard(page);
+  await getKey(keyboard, "n").hover();
+  await page.mouse.down();
+  const { x, y } = await getElementCenter(getOverlays(keyboard).getByText("ñ"));
+  await page.mouse.move(x, y);
+  await page.mouse.up();
+  await expectNotesText(page, "ñ‸");
+});
+
+test("a swipe up types the capital", async ({ page }) => {
+  await swipeKey(getNotesKeyboard(page), "g", -24);
+  await expectNotesText(page, "G‸");
+});
+
+test("a swipe down on delete deletes nothing", async ({ page }) => {
+  const keyboard = getNotesKeyboard(page);
+  await setNotesText(page, "ab");
+  await swipeKey(keyboard, "delete", 24);
+  await typeText(keyboard, "c");
+  await expectNotesText(page, "abc‸");
+});
+
+test("hold, slide and release types an accent", async ({ page }) => {
+  const keyboard = getNotesKeyboard(page);
+  const touchscreen = await pressKey(keyboard, "e");
+  await touchscreen.moveTo(
+    await getElementCenter(getOverlays(keyboard).getByText("ê")),
+  );
+  await touchscreen.release();
+  await expectNotesText(page, "ê‸");
+});
+
+test("a release outside the popup types nothing", async ({ page }) => {
+  const keyboard = getNotesKeyboard(page);
+  const touchscreen = await pressKey(keyboard, "e");
+  await expect(getOverlays(keyboard)).toContainText("ê");
+  await touchscreen.moveBy(0, -250);
+  await touchscreen.release();
+  await expect(getOverlays(keyboard)).toBeEmpty();
+  await expectNotesText(page, "‸");
+});
+
+test("a cancelled touch types nothing", async ({ page }) => {
+  const keyboard = getNotesKeyboard(page);
+  const touchscreen = await pressKey(keyboard, "e");
+  await touchscreen.cancel();
+  await typeText(keyboard, "x");
+  await expectNotesText(page, "x‸");
+});
+
+test("a held delete key repeats", async ({ page }) => {
+  await setNotesText(page, "one two three four five six");
+  await pressKey(getNotesKeyboard(page), "delete");
+  await expectNotesText(page, "‸");
+});
+
+test("a held spacebar moves the cursor one character per 8 pt", async ({
+  page,
+}) => {
+  await setNotesText(page, "abcdef");
+  const touchscreen = await pressKey(getNotesKeyboard(page), "space");
+  await page.waitForTimeout(1_000);
+  await touchscreen.moveBy(-26, 0);
+  await touchscreen.release();
+  await expectNotesText(page, "abc‸def");
+});
+
+test("a swipe up from the spacebar hides the keyboard until the field is tapped", async ({
+  page,
+}) => {
+  const keyboard = getNotesKeyboard(page);
+  await swipeKey(keyboard, "space", -40);
+  await expect(keyboard).toBeHidden();
+  await getNotesField(page).tap();
+  await typeText(keyboard, "a");
+  await expectNotesText(page, "a‸");
+});
+
+test.describe("two fingers", () => {
+  const cases = [
+    {
+      name: "type in touch-down order",
+      keyIds: ["t", "h"],
+      releaseOrder: [0, 1],
+      expected: "th1‸",
+    },
+    {
+      name: "keep that order when the second lifts first",
+      keyIds: ["t", "h"],
+      releaseOrder: [1, 0],
+      expected: "th1‸",
+    },
+    {
+      name: "type a capital while shift is held",
+      keyIds: ["shift", "h"],
+      releaseOrder: [1, 0],
+      expected: "H1‸",
+    },
+    {
+      name: "type from a panel that opens under the second",
+      keyIds: ["symbols", "q"],
+      releaseOrder: [0, 1],
+      expected: "!1‸",
+    },
+  ];
+  for (const { name, keyIds, releaseOrder, expected } of cases) {
+    test(name, async ({ page }) => {
+      const keyboard = getNotesKeyboard(page);
+      const touchscreen = await Touchscreen.connect(page);
+      const points = await Promise.all(
+        keyIds.map((keyId) => getElementCenter(getKey(keyboard, keyId))),
+      );
+      await Promise.all([
+        ...points.map((point, pointerId) =>
+          touchscreen.press(point, pointerId),
+        ),
+        ...releaseOrder.map((pointerId) => touchscreen.release(pointerId)),
+      ]);
+      await expect(getOverlays(keyboard)).toBeEmpty();
+      await typeText(keyboard, "1");
+      await expectNotesText(page, expected);
+    });
+  }
+});
