@@ -63,7 +63,7 @@ export const ClashCard = ({
       <CardTitle
         icon="call-split"
         title={`${formatCount(clashes.length, "trigger")} already used`}
-        description={`Choose which version stays. ${clashes.length - replacedTriggers.length} yours, ${replacedTriggers.length} from the backup.`}
+        description={`Choose which version stays.\nKeeping ${clashes.length - replacedTriggers.length}, replacing ${replacedTriggers.length}.`}
       />
       {clashes.length > 1 && (
         <View style={styles.buttons}>

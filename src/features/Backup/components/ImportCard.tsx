@@ -5,10 +5,14 @@ import { AppButton } from "@/common/components/AppButton";
 import { Card } from "@/common/components/Card";
 import { TextField } from "@/common/components/TextField";
 import { useKeyboardStatus } from "@/common/hooks/useKeyboardStatus";
+import { truncateText } from "@/records/textPreview";
 
 import type { BackupImport } from "../hooks/useBackupImport";
 import { useBackupStyles } from "../styles/useBackupStyles";
 import { CardTitle } from "./CardTitle";
+
+/** A text field lays out its whole value, which stalls on a large backup. */
+const MAX_EDITABLE_UNITS = 5_000;
 
 type ImportCardProps = { backupImport: BackupImport };
 
@@ -16,6 +20,7 @@ export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
   const styles = useBackupStyles();
   const { hasFullAccess } = useKeyboardStatus();
   const { text, error, changeText, pasteText, openPreview } = backupImport;
+  const isTruncated = text.length > MAX_EDITABLE_UNITS;
   return (
     <Card>
       <CardTitle
@@ -26,7 +31,13 @@ export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
       <TextField
         multiline
         label="Backup text"
-        value={text}
+        value={truncateText(text, MAX_EDITABLE_UNITS)}
+        readOnly={isTruncated}
+        hint={
+          isTruncated
+            ? "All of it was pasted. Only the start is shown."
+            : undefined
+        }
         error={error}
         style={styles.field}
         onChangeText={changeText}

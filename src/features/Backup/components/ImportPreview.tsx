@@ -78,8 +78,8 @@ export const ImportPreview = ({
       <Card>
         <CardTitle
           icon="eye-outline"
-          title={`${formatPartName(backup)}: what would change`}
-          description="Nothing is saved until you tap Import."
+          title={`${formatPartName(backup)} preview`}
+          description="Nothing changes until you import."
         />
       </Card>
       {sections.length > 0 && (

@@ -41,8 +41,9 @@ export const ClipboardScreen = ({
       data={hasFullAccess ? clips : []}
       renderItem={({ item }) => <ClipCard clip={item} actions={actions} />}
       initialNumToRender={6}
+      maxToRenderPerBatch={3}
       windowSize={5}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={[contentStyle, styles.list]}
       ListHeaderComponent={
         <View style={styles.header}>
           {hasFullAccess ? (

@@ -2,7 +2,9 @@ import { createStyleHook } from "@/common/styles/createStyleHook";
 import { MIN_TOUCH_SIZE, SPACING } from "@/common/styles/theme";
 
 export const useClipboardStyles = createStyleHook((palette) => ({
-  header: { gap: SPACING },
+  // FlatList renders every row when its window ends in a gap, so rows use margins.
+  list: { gap: 0 },
+  header: { gap: SPACING, marginBottom: SPACING },
   centeredText: { textAlign: "center" },
   summary: {
     alignItems: "center",
@@ -11,7 +13,7 @@ export const useClipboardStyles = createStyleHook((palette) => ({
     paddingLeft: 4,
   },
   summaryText: { flex: 1 },
-  clip: { gap: 2, paddingBottom: 2 },
+  clip: { gap: 2, marginBottom: SPACING, paddingBottom: 2 },
   pinnedClip: { borderColor: `${palette.primary}88` },
   clipFooter: { alignItems: "center", flexDirection: "row", marginRight: -8 },
   clipTime: { flex: 1, paddingLeft: 2 },

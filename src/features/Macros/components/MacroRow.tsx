@@ -1,13 +1,12 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { Switch, TouchableRipple } from "react-native-paper";
 
-import { AppIcon } from "@/common/components/AppIcon";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
-import { usePalette } from "@/context/ThemeContext";
 
+import { useRowHeight } from "../hooks/useRowHeight";
 import { useMacrosStyles } from "../styles/useMacrosStyles";
 
 /** Primitive values, so that a reload re-renders only the rows that changed. */
@@ -29,9 +28,14 @@ export const MacroRow = memo(function MacroRow({
   onEnabledChange,
 }: MacroRowProps): ReactElement {
   const styles = useMacrosStyles();
-  const palette = usePalette();
+  const rowStyle = [styles.row, { height: useRowHeight() }];
+  // A fling mounts a screenful of rows at once. Each starts as an empty card,
+  // and React fills them in a background render that yields to touches.
+  const hasContent = useDeferredValue(true, false);
+  if (!hasContent) return <Card hasPadding={false} style={rowStyle} />;
+
   return (
-    <Card hasPadding={false} style={styles.row}>
+    <Card hasPadding={false} style={rowStyle}>
       <TouchableRipple
         role="button"
         aria-label={`Edit ${trigger}`}
@@ -46,7 +50,7 @@ export const MacroRow = memo(function MacroRow({
             numberOfLines={1}
             style={styles.trigger}
           />
-          <AppIcon name="arrow-right" size={16} color={palette.secondaryText} />
+          <AppText variant="secondary">→</AppText>
           <AppText
             variant={enabled ? "body" : "secondary"}
             numberOfLines={1}

@@ -7,15 +7,17 @@ import {
 
 export const useMacrosStyles = createStyleHook((palette) => ({
   fill: { flex: 1 },
+  // FlatList does not account for a gap, so rows use margins.
+  list: { gap: 0 },
   header: { gap: SPACING },
   count: { textAlign: "center" },
-  row: { flexDirection: "row" },
+  row: { flexDirection: "row", marginBottom: SPACING },
   rowContent: {
     alignItems: "center",
+    flex: 1,
     flexDirection: "row",
     gap: 8,
     paddingLeft: SPACING,
-    paddingVertical: SPACING,
   },
   trigger: { maxWidth: "60%" },
   switchTarget: { justifyContent: "center", paddingHorizontal: SPACING },
@@ -38,7 +40,9 @@ export const useMacrosStyles = createStyleHook((palette) => ({
   },
   previewBox: {
     backgroundColor: palette.background,
+    borderColor: palette.cardBorder,
     borderRadius: 8,
+    borderWidth: 1,
     padding: 10,
   },
   previewText: { fontFamily: MONOSPACE_FONT },
