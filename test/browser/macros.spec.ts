@@ -41,6 +41,16 @@ test("leaving the editor with changes asks first", async ({ page }) => {
   await expect(getAppField(page, "Trigger")).toHaveValue("draft");
 });
 
+test("a 5 MB paste is refused instead of truncated", async ({ page }) => {
+  await openHome(page);
+  await openScreen(page, "Macros");
+  await getAppButton(page, "Add macro").tap();
+  await getAppField(page, "Expansion").fill("draft");
+  await page.keyboard.insertText("word ".repeat(1_000_000));
+  await expect(getAppText(page, "too long to paste")).toBeVisible();
+  await expect(getAppField(page, "Expansion")).toHaveValue("draft");
+});
+
 test.describe("with 200 macros of 2,000 characters", () => {
   test.beforeEach(async ({ page }) => {
     await openHome(page, {

@@ -117,3 +117,20 @@ test("text over 5 MB is refused at the paste and the field keeps its value", asy
   expect(screen.getByRole("alert")).toHaveTextContent(/5 MB/);
   expect(screen.getByLabelText("Backup text")).toHaveDisplayValue("earlier");
 });
+
+test("the Paste button takes a backup of 5 MB", async () => {
+  const { clipboard } = await openBackup();
+  await clipboard.setText(
+    createBackupText({ macros: [createMacro("new")] }).padEnd(5_000_000),
+  );
+  await pressControl("Paste");
+  await pressControl("Preview");
+  expect(screen.getByText("Add 1 macro")).toBeOnTheScreen();
+});
+
+test("the Paste button refuses more than 5 MB", async () => {
+  const { clipboard } = await openBackup();
+  await clipboard.setText("a".repeat(5_000_001));
+  await pressControl("Paste");
+  expect(screen.getByRole("alert")).toHaveTextContent(/over the limit of 5 MB/);
+});

@@ -11,7 +11,7 @@ import {
   createStandInServices,
   type StandInServices,
 } from "@test/standIns/services";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { saveMacro } from "@/features/Macros/services/macroRecords";
 

@@ -7,7 +7,7 @@ import { TextField } from "@/common/components/TextField";
 import { useKeyboardStatus } from "@/common/hooks/useKeyboardStatus";
 import { truncateText } from "@/records/textPreview";
 
-import type { BackupImport } from "../hooks/useBackupImport";
+import { type BackupImport, MAX_INPUT_UNITS } from "../hooks/useBackupImport";
 import { useBackupStyles } from "../styles/useBackupStyles";
 import { CardTitle } from "./CardTitle";
 
@@ -32,11 +32,10 @@ export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
         multiline
         label="Backup text"
         value={truncateText(text, MAX_EDITABLE_UNITS)}
+        maxLength={MAX_INPUT_UNITS}
         readOnly={isTruncated}
         hint={
-          isTruncated
-            ? "All of it was pasted. Only the start is shown."
-            : undefined
+          isTruncated ? "Only the start of this long text is shown." : undefined
         }
         error={error}
         style={styles.field}

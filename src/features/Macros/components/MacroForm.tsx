@@ -16,7 +16,7 @@ import type { Macro } from "@/records/macros";
 
 import { useDeleteMacro } from "../hooks/useDeleteMacro";
 import { setCursorMark } from "../services/cursorMark";
-import { createDraftStore } from "../services/draftStore";
+import { createDraftStore, getMaxInputUnits } from "../services/draftStore";
 import {
   MACRO_LIMIT_MESSAGE,
   saveMacro,
@@ -91,6 +91,7 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
         label="Trigger"
         hint="Expands on space or punctuation."
         value={draft.trigger}
+        maxLength={getMaxInputUnits("trigger")}
         error={errors.trigger}
         counter={{ count: triggerCount, limit: LIMITS.triggerLength }}
         returnKeyType="next"
@@ -103,6 +104,7 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
         multiline
         label="Expansion"
         value={draft.expansion}
+        maxLength={getMaxInputUnits("expansion")}
         error={errors.expansion}
         counter={{ count: expansionCount, limit: LIMITS.expansionLength }}
         onChangeText={(text) => setText("expansion", text)}

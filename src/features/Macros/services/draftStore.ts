@@ -17,6 +17,13 @@ interface DraftState {
   setErrors: (errors: MacroErrors) => void;
 }
 
+/**
+ * Returns the input's `maxLength`. An input lays out a paste before reporting
+ * it, so it must truncate a huge one, to a length that `setText` still refuses.
+ */
+export const getMaxInputUnits = (field: MacroField): number =>
+  2 * MACRO_FIELDS[field].maxUnits;
+
 const EMPTY_DRAFT: MacroDraft = { trigger: "", expansion: "", enabled: true };
 
 export const createDraftStore = (
