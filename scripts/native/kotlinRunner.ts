@@ -5,6 +5,13 @@ import { isOutdated, listSourceFiles, runTool } from "./tools";
 
 const GSON_JAR = process.env.GSON_JAR ?? "/usr/share/java/gson.jar";
 
+const SOURCE_DIRECTORIES = [
+  "native/android/engine",
+  "native/android/runner",
+  // The runner does not use it, but only this build compiles it without the SDK.
+  "native/android/shell/core",
+];
+
 /** Returns the command that starts the runner. */
 export const buildKotlinRunner = (buildDirectory: string): string[] => {
   if (!existsSync(GSON_JAR)) {
@@ -13,8 +20,8 @@ export const buildKotlinRunner = (buildDirectory: string): string[] => {
     );
   }
   const jar = join(buildDirectory, "runner.jar");
-  const sources = ["native/android/engine", "native/android/runner"].flatMap(
-    (directory) => listSourceFiles(directory, ".kt"),
+  const sources = SOURCE_DIRECTORIES.flatMap((directory) =>
+    listSourceFiles(directory, ".kt"),
   );
   if (isOutdated(jar, sources)) {
     runTool("kotlinc", [
