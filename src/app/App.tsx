@@ -6,13 +6,13 @@ import { OverlayProvider } from "@/context/OverlayContext";
 import { ServicesContext } from "@/context/ServicesContext";
 import { SettingsProvider } from "@/context/SettingsContext";
 import { ViewportProvider } from "@/context/ViewportContext";
-import { useListRepair } from "@/features/Backup/hooks/useListRepair";
 import { useClipboardCapture } from "@/features/Clipboard/hooks/useClipboardCapture";
 import type { Appearance } from "@/keyboard/blueprint/palette";
 import type { Services } from "@/services/services";
 
 import { RootStack } from "./RootStack";
 import { ThemedRoot } from "./ThemedRoot";
+import { useListRepair } from "./useListRepair";
 
 /** Precedes the screens in the tree, so that its effects run before theirs. */
 const ForegroundTasks = (): null => {

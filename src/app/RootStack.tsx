@@ -3,16 +3,13 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import { type ReactElement, useState } from "react";
-import { useStore } from "zustand";
 
 import { ROUTE_TITLES, type RouteParams } from "@/common/routes";
 import { useServices } from "@/context/ServicesContext";
 import { useSettings } from "@/context/SettingsContext";
 import { BackupScreen } from "@/features/Backup/screens/BackupScreen";
 import { CalibrationScreen } from "@/features/Calibration/screens/CalibrationScreen";
-import { useClipboardCapture } from "@/features/Clipboard/hooks/useClipboardCapture";
 import { ClipboardScreen } from "@/features/Clipboard/screens/ClipboardScreen";
-import { captureStore } from "@/features/Clipboard/services/captureStore";
 import { FeedbackScreen } from "@/features/Feedback/screens/FeedbackScreen";
 import { HomeScreen } from "@/features/Home/screens/HomeScreen";
 import { LayoutScreen } from "@/features/Layout/screens/LayoutScreen";
@@ -40,8 +37,6 @@ export const RootStack = (): ReactElement => {
   const { store } = useServices();
   const { reloadSettings } = useSettings();
   const [startsWithSetup] = useState(() => isFirstLaunch(store));
-  const { captureCount } = useStore(captureStore);
-  useClipboardCapture();
 
   return (
     <Stack.Navigator
@@ -54,9 +49,7 @@ export const RootStack = (): ReactElement => {
       })}
     >
       <Stack.Screen name="Setup" component={SetupScreen} />
-      <Stack.Screen name="Home">
-        {(props) => <HomeScreen {...props} captureCount={captureCount} />}
-      </Stack.Screen>
+      <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Layout" component={LayoutScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
       <Stack.Screen name="Remaps" component={RemapsScreen} />

@@ -2,11 +2,16 @@ import type { KeyOffset } from "@/records/calibration";
 import { clamp, LIMITS } from "@/records/limits";
 import {
   isFiniteNumber,
+  type RecordStatus,
   type StoredList,
   type StoredRecord,
 } from "@/records/record";
 
-/** False if the record's content is unknown, so it must not appear as empty. */
+/** True if nothing stored is missing, so an empty list really is empty. */
+export const isIntact = (status: RecordStatus): boolean =>
+  status === "valid" || status === "absent";
+
+/** False if the record's content can be neither shown nor overwritten. */
 export const isContentKnown = ({ status }: StoredRecord): boolean =>
   status !== "unreadable" && status !== "newer";
 

@@ -6,6 +6,8 @@ import {
 } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 
+import { SAVE_FAILURE_MESSAGE } from "@/records/saveFailure";
+
 import { useRequiredContext } from "./useRequiredContext";
 
 interface SnackbarAction {
@@ -35,6 +37,7 @@ interface OverlayActions {
   showSaveFailure: (retryWrite?: () => void) => void;
   /** Does nothing if a later message has replaced the message `id`. */
   hideSnackbar: (id: number) => void;
+  setSnackbarOffset: (snackbarOffset: number) => void;
   showConfirmation: (confirmation: Confirmation) => void;
   hideConfirmation: () => void;
 }
@@ -43,6 +46,8 @@ interface OverlayActions {
 interface OverlayState {
   snackbar: SnackbarMessage | null;
   isSnackbarVisible: boolean;
+  /** The height of the controls at the bottom of the focused screen. */
+  snackbarOffset: number;
   confirmation: Confirmation | null;
   isConfirmationVisible: boolean;
   actions: OverlayActions;
@@ -52,6 +57,7 @@ const createOverlayStore = (): StoreApi<OverlayState> =>
   createStore<OverlayState>((set, get) => ({
     snackbar: null,
     isSnackbarVisible: false,
+    snackbarOffset: 0,
     confirmation: null,
     isConfirmationVisible: false,
     actions: {
@@ -61,12 +67,13 @@ const createOverlayStore = (): StoreApi<OverlayState> =>
       },
       showSaveFailure: (retryWrite) =>
         get().actions.showSnackbar(
-          "Couldn't save. Try again.",
+          SAVE_FAILURE_MESSAGE,
           retryWrite && { label: "Retry", onPress: retryWrite },
         ),
       hideSnackbar: (id) => {
         if (get().snackbar?.id === id) set({ isSnackbarVisible: false });
       },
+      setSnackbarOffset: (snackbarOffset) => set({ snackbarOffset }),
       showConfirmation: (confirmation) =>
         set({ confirmation, isConfirmationVisible: true }),
       hideConfirmation: () => set({ isConfirmationVisible: false }),

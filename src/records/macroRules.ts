@@ -63,7 +63,7 @@ export const findMacroFieldError = (
   return exceedsLength(graphemes, text, maxLength) ? lengthError : null;
 };
 
-/** Equal for triggers that clash, such as composed and decomposed "é". */
+/** Equal for triggers that conflict, such as composed and decomposed "é". */
 export const getTriggerKey = (trigger: string): string =>
   trigger.normalize("NFC");
 

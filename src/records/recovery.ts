@@ -41,7 +41,6 @@ const loadList = <Item>(
   store: SharedStore,
   key: string,
   parseItem: (fields: JsonObject) => Item | null,
-  rebuildFields: (items: Item[]) => JsonObject = (items) => ({ items }),
 ): LoadedList<Item> => {
   const list = readList(store, key, parseItem);
   const { record } = list;
@@ -57,10 +56,10 @@ const loadList = <Item>(
   const items = findCompleteItems(record.text)
     .map(parseItem)
     .filter((item) => item !== null);
-  const fields = { ...rebuildFields(items), repaired: true };
+  const fields = { items, repaired: true };
   return items.length > 0 && writeRecord(store, record, fields)
     ? { ...readList(store, key, parseItem), status: "damaged" }
-    : { record: { ...record, fields }, items, status: "damaged" };
+    : { record, items, status: "damaged" };
 };
 
 export const loadMacros = (store: SharedStore): LoadedList<Macro> =>
@@ -74,15 +73,8 @@ export const loadRemaps = (
     parseRemap(graphemes, fields),
   );
 
-/** A lower bound on `sampleCount`, because each key's `n` is capped. */
-const sumSamples = (offsets: KeyOffset[]): number =>
-  offsets.reduce((sum, { n }) => sum + n, 0);
-
 export const loadKeyOffsets = (store: SharedStore): LoadedList<KeyOffset> =>
-  loadList(store, RECORD_KEYS.calibration, parseKeyOffset, (items) => ({
-    items,
-    sampleCount: sumSamples(items),
-  }));
+  loadList(store, RECORD_KEYS.calibration, parseKeyOffset);
 
 /** Makes the complete items of every truncated list visible to the keyboard. */
 export const repairLists = (store: SharedStore, graphemes: Graphemes): void => {

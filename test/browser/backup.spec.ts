@@ -37,7 +37,7 @@ test("a copied backup brings a deleted macro back to the keyboard", async ({
   await expectNotesText(page, "Best regards ‸");
 });
 
-test("Back closes the preview first and the screen second", async ({
+test("Back closes the preview first, then asks before discarding the text", async ({
   page,
 }) => {
   const text = createBackupText({ settings: { rowMode: 5 } });
@@ -49,5 +49,6 @@ test("Back closes the preview first and the screen second", async ({
   await navigateBack(page);
   await expect(getAppField(page, "Backup text")).toHaveValue(text);
   await navigateBack(page);
+  await getAppButton(page, "Discard").tap();
   await expect(getAppField(page, "Backup text")).toBeHidden();
 });

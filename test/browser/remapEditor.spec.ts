@@ -33,3 +33,11 @@ test("Discard leaves without saving", async ({ page }) => {
   await getAppButton(page, "Discard").tap();
   await expect(getAppText(page, "No keys remapped.")).toBeVisible();
 });
+
+test("Save moves the focus to the invalid field", async ({ page }) => {
+  await getAppField(page, "Long-press outputs").fill("123456789");
+  await getAppField(page, "Primary output").fill("ä");
+  await getAppButton(page, "Save").tap();
+  await expect(getAppField(page, "Long-press outputs")).toBeFocused();
+  await expect(getAppText(page, "Enter at most 8")).toBeInViewport();
+});

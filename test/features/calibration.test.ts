@@ -164,3 +164,20 @@ describe("the calibration store", () => {
     });
   });
 });
+
+test("a save after a failed repair keeps the complete offsets", () => {
+  const store = new MemoryStore({
+    calibration: '{"version":1,"items":[{"keyId":"a","dx":0,"dy":0,"n":12},{"k',
+  });
+  store.writeFailureCount = 4;
+  const { recordTouch, saveSamples } = createCalibrationStore(
+    store,
+    jest.fn(),
+  ).getState();
+  recordTouch(getKeyPoint("t"), drawing);
+  saveSamples();
+  expect(JSON.parse(store.get("calibration")!)).toMatchObject({
+    items: [{ keyId: "a" }, { keyId: "t" }],
+    sampleCount: 13,
+  });
+});

@@ -2,9 +2,10 @@ import { listAlternates } from "@/features/Remaps/services/keyDescriptions";
 import { parseDraft } from "@/features/Remaps/services/remapDraft";
 import {
   deleteRemap,
-  loadRemaps,
   saveRemap,
 } from "@/features/Remaps/services/remapRecords";
+import { loadRemaps } from "@/records/recovery";
+import { createRemap, formatRecord } from "@test/fixtures/records";
 import { intlGraphemes } from "@test/standIns/graphemes";
 import { createStandInServices } from "@test/standIns/services";
 
@@ -35,6 +36,18 @@ describe("the primary output", () => {
     expect(outputs).toBeNull();
     expect(errors.primary).toContain(expectedMessage);
   });
+});
+
+test("an unpaired surrogate is rejected even if segmentation replaces it", () => {
+  const graphemes = {
+    ...intlGraphemes,
+    split: (text: string) =>
+      intlGraphemes.split(text.replace(/\p{Cs}/gu, "\ufffd")),
+  };
+  const draft = { primary: "q", longPress: "\ud83d" };
+  expect(parseDraft(graphemes, draft).errors.longPress).toContain(
+    "broken character",
+  );
 });
 
 describe("the long-press outputs", () => {
@@ -80,26 +93,52 @@ describe("stored remaps", () => {
   test("saving a key again replaces its remap", () => {
     const services = createServicesWithRemap();
     saveRemap(services, { ...remap, primary: "ö" });
-    expect(loadRemaps(services).items).toMatchObject([{ primary: "ö" }]);
+    expect(loadRemaps(services.store, intlGraphemes).items).toMatchObject([
+      { primary: "ö" },
+    ]);
   });
 
   test("a delete keeps the same key's remap in another layout", () => {
     const services = createServicesWithRemap();
     saveRemap(services, { ...remap, layout: "coding" });
     deleteRemap(services, remap);
-    expect(loadRemaps(services).items).toMatchObject([{ layout: "coding" }]);
+    expect(loadRemaps(services.store, intlGraphemes).items).toMatchObject([
+      { layout: "coding" },
+    ]);
   });
 
   test("saving the default outputs deletes the remap", () => {
     const services = createServicesWithRemap();
     saveRemap(services, { ...remap, primary: "q" });
-    expect(loadRemaps(services).items).toEqual([]);
+    expect(loadRemaps(services.store, intlGraphemes).items).toEqual([]);
+  });
+
+  test("an unpaired surrogate is never stored", () => {
+    const services = createStandInServices();
+    expect(saveRemap(services, { ...remap, longPress: ["\ud83d"] })).toBe(
+      false,
+    );
+    expect(services.store.get("remaps")).toBeNull();
+  });
+
+  test("a save after a failed repair keeps the complete remaps", () => {
+    const services = createStandInServices();
+    const items = [createRemap("a", "å"), createRemap("b", "β")];
+    services.store.set("remaps", formatRecord({ items }).slice(0, -10));
+    services.store.writeFailureCount = 2;
+    saveRemap(services, remap);
+    expect(loadRemaps(services.store, intlGraphemes).items).toMatchObject([
+      items[0],
+      remap,
+    ]);
   });
 
   test("a save after a failed read changes nothing", () => {
     const services = createServicesWithRemap();
     services.store.readFailureCount = 1;
     expect(saveRemap(services, { ...remap, keyId: "w" })).toBe(false);
-    expect(loadRemaps(services).items).toMatchObject([remap]);
+    expect(loadRemaps(services.store, intlGraphemes).items).toMatchObject([
+      remap,
+    ]);
   });
 });

@@ -83,7 +83,7 @@ test("the preview says when nothing would change", async () => {
   expect(screen.getByText(/Nothing would change/)).toBeOnTheScreen();
 });
 
-test("Replace all also covers the clashes that are not shown yet", async () => {
+test("Replace all also covers the conflicts that are not shown yet", async () => {
   const services = await openBackup({ items: createMacros(12, "mine") });
   await previewBackup({ macros: createMacros(12, "theirs") });
   await pressControl("Replace all");

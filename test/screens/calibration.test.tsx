@@ -44,3 +44,11 @@ test("a failed Reset is reported", async () => {
   expect(screen.getByText(SAVE_FAILURE)).toBeOnTheScreen();
   expect(screen.getByText("12 samples")).toBeOnTheScreen();
 });
+
+test("a repaired record is reported as damaged", async () => {
+  await renderApp({
+    store: createSeededStore({ calibration: { items: [], repaired: true } }),
+  });
+  await openScreen("Calibration");
+  expect(screen.getByText(/were damaged/)).toBeOnTheScreen();
+});

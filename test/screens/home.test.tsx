@@ -19,6 +19,7 @@ test.each([
     },
   ],
   ["Macros, Needs a newer version", { macros: { version: 2 } }],
+  ["Macros, Damaged. Open to check", { macros: { items: [{ id: 7 }] } }],
   ["Clipboard History, 1 item", { "clip:1": { text: "a", sequence: 1 } }],
   [
     "Calibration, 1,290 samples",

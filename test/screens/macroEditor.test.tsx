@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import {
   createMacros,
@@ -76,4 +77,44 @@ test("Save keeps macros that were stored after the editor opened", async () => {
   seedList(services.store, "macros", createMacros(2));
   await pressControl("Save");
   expect(listTriggers(services.store)).toEqual(["draft", "m0", "m1"]);
+});
+
+test("only one control's name starts with Save", () => {
+  expect(screen.getAllByLabelText(/^Save/)).toHaveLength(1);
+});
+
+test.each(["Trigger", "Expansion"])(
+  "%s offers every system keyboard",
+  (label) => {
+    expect(screen.getByLabelText(label)).not.toHaveProp("keyboardType");
+  },
+);
+
+test("a rejected paste does not hide the cause of a blocked Save", async () => {
+  fillField("Trigger", "m0");
+  fillField("Trigger", "a".repeat(1_000));
+  await pressControl("Save");
+  expect(screen.getByRole("alert")).toHaveTextContent(/Trigger already used/);
+});
+
+test("the next edit clears the message of a rejected paste", () => {
+  fillField("Trigger", "a".repeat(1_000));
+  fillField("Trigger", "drafts");
+  expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("VoiceOver announces a field's error", async () => {
+  fillField("Expansion", "");
+  await pressControl("Save");
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith("Expansion can't be empty.", { queue: true });
+});
+
+test("VoiceOver announces a failed save", async () => {
+  services.store.writeFailureCount = 2;
+  await pressControl("Save");
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith(SAVE_FAILURE, { queue: true });
 });

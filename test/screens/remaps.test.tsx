@@ -90,3 +90,27 @@ test("valid remaps are listed beside a damaged one", async () => {
   expect(screen.getByText(/were damaged/)).toBeOnTheScreen();
   expect(screen.getByLabelText("q on Standard types ä")).toBeOnTheScreen();
 });
+
+test("a repaired record is reported as damaged", async () => {
+  await openRemaps({ items: [REMAP], repaired: true });
+  expect(screen.getByText(/were damaged/)).toBeOnTheScreen();
+});
+
+test("a damaged record is not shown as empty", async () => {
+  await openRemaps({ items: [{ id: 7 }] });
+  expect(screen.queryByText("No keys remapped.")).toBeNull();
+});
+
+test("Undo restores a remap after Reset to default", async () => {
+  await openRemaps();
+  await activateButton("Remap q");
+  await pressControl("Reset to default");
+  await pressControl("Undo");
+  expect(screen.getByLabelText("q on Standard types ä")).toBeOnTheScreen();
+});
+
+test("only one control's name starts with Save", async () => {
+  await openRemaps();
+  await activateButton("Remap q");
+  expect(screen.getAllByLabelText(/^Save/)).toHaveLength(1);
+});

@@ -2,7 +2,7 @@ import {
   createBackupText,
   importText,
 } from "@test/features/backup/backupHelpers";
-import { createMacro } from "@test/fixtures/records";
+import { createMacro, createRemap } from "@test/fixtures/records";
 import { intlGraphemes as graphemes } from "@test/standIns/graphemes";
 
 import { BackupError } from "@/features/Backup/services/backupFormat";
@@ -13,6 +13,10 @@ import {
   saveMacro,
   setMacroEnabled,
 } from "@/features/Macros/services/macroRecords";
+import {
+  deleteRemap,
+  saveRemap,
+} from "@/features/Remaps/services/remapRecords";
 import type { SharedStore } from "@/services/sharedStore";
 
 interface AppWrite {
@@ -57,6 +61,17 @@ export const APP_WRITES: AppWrite[] = [
     runWrite: (store) =>
       restoreMacro(store, { macro: createMacro("old"), index: 0 }) ===
       "restored",
+  },
+  {
+    name: "saving a remap",
+    key: "remaps",
+    runWrite: (store) => saveRemap({ store, graphemes }, createRemap("w", "ω")),
+  },
+  {
+    name: "deleting a remap",
+    key: "remaps",
+    runWrite: (store) =>
+      deleteRemap({ store, graphemes }, { layout: "coding", keyId: "q" }),
   },
   {
     name: "pinning a clip",

@@ -8,6 +8,7 @@ import {
 import { intlGraphemes } from "@test/standIns/graphemes";
 import { MemoryStore } from "@test/standIns/memoryStore";
 
+import { getSampleCount } from "@/common/storedRecords";
 import { readKeyOffsets } from "@/records/calibration";
 import { readMacros } from "@/records/macros";
 import {
@@ -104,14 +105,14 @@ describe.each([
   );
 });
 
-test("a repair rebuilds the calibration's sample count", () => {
+test("a lost sample count becomes the sum of the per-key counts", () => {
   const calibration = formatRecord({ items: offsets, sampleCount: 42 }).slice(
     0,
     -2,
   );
-  expect(
-    loadKeyOffsets(new MemoryStore({ calibration })).record.fields.sampleCount,
-  ).toBe(42);
+  expect(getSampleCount(loadKeyOffsets(new MemoryStore({ calibration })))).toBe(
+    42,
+  );
 });
 
 test("items after one with invalid syntax are salvaged", () => {

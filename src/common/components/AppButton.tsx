@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
   label: { fontSize: 15, fontWeight: "600" },
 });
 
-type AppButtonProps = Pick<
+export type AppButtonProps = Pick<
   ButtonProps,
   "accessibilityLabel" | "disabled" | "icon" | "style"
 > & {

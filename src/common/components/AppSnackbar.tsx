@@ -4,6 +4,7 @@ import { Snackbar } from "react-native-paper";
 
 import { useOverlays, useOverlayState } from "@/context/OverlayContext";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from "../styles/theme";
 
 const DURATION_MS = 4_000;
@@ -19,7 +20,9 @@ const styles = StyleSheet.create({
 export const AppSnackbar = (): ReactElement | null => {
   const snackbar = useOverlayState((state) => state.snackbar);
   const isVisible = useOverlayState((state) => state.isSnackbarVisible);
+  const offset = useOverlayState((state) => state.snackbarOffset);
   const { hideSnackbar } = useOverlays();
+  useAnnouncement(isVisible ? snackbar?.text : null);
   if (snackbar === null) return null;
   return (
     <Snackbar
@@ -33,7 +36,7 @@ export const AppSnackbar = (): ReactElement | null => {
       }}
       duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       style={styles.snackbar}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, offset > 0 && { paddingBottom: offset }]}
       onDismiss={() => hideSnackbar(snackbar.id)}
     >
       {snackbar.text}

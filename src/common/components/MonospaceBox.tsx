@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { createStyleHook } from "../styles/createStyleHook";
@@ -19,7 +19,8 @@ const useStyles = createStyleHook((palette) => ({
 }));
 
 type MonospaceBoxProps = {
-  text: string;
+  /** A string, or nested `Text` elements. */
+  text: ReactNode;
   /** Bold and violet, as for a macro trigger. */
   isEmphasized?: boolean;
   numberOfLines?: number;

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { usePalette } from "@/context/ThemeContext";
 
@@ -8,6 +8,9 @@ import { CARD_RADIUS, SPACING } from "../styles/theme";
 import { AppButton } from "./AppButton";
 import { AppIcon } from "./AppIcon";
 import { AppText } from "./AppText";
+
+/** At a font scale of 1. With less room the action wraps below the message. */
+const MIN_MESSAGE_WIDTH = 160;
 
 const useStyles = createStyleHook((palette) => ({
   notice: {
@@ -21,7 +24,13 @@ const useStyles = createStyleHook((palette) => ({
     justifyContent: "flex-end",
     paddingLeft: SPACING,
   },
-  message: { flexBasis: 140, flexGrow: 1, padding: 8 },
+  body: {
+    alignItems: "center",
+    flexDirection: "row",
+    flexGrow: 1,
+    flexShrink: 1,
+  },
+  message: { flex: 1, padding: 8 },
 }));
 
 type NoticeProps = {
@@ -32,10 +41,13 @@ type NoticeProps = {
 export const Notice = ({ message, action }: NoticeProps): ReactElement => {
   const styles = useStyles();
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.notice}>
-      <AppIcon name="alert-outline" size={20} color={palette.warningText} />
-      <AppText style={styles.message}>{message}</AppText>
+      <View style={[styles.body, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+        <AppIcon name="alert-outline" size={20} color={palette.warningText} />
+        <AppText style={styles.message}>{message}</AppText>
+      </View>
       {action && <AppButton mode="text" {...action} />}
     </View>
   );

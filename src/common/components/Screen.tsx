@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useContentStyle } from "../hooks/useContentStyle";
@@ -7,39 +7,65 @@ import {
   useFieldScrolling,
 } from "../hooks/useFieldScrolling";
 import { SPACING } from "../styles/theme";
+import { ActionBar } from "./ActionBar";
+import type { AppButtonProps } from "./AppButton";
+
+/** Below this height the actions scroll too, which leaves room for a field. */
+const MIN_HEIGHT_FOR_FIXED_ACTIONS = 240;
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   container: { flexGrow: 1 },
-  footer: { gap: SPACING, marginTop: "auto" },
+  content: { flexGrow: 1, gap: SPACING },
+  // The action bar has the bottom inset.
+  contentAboveActions: { paddingBottom: SPACING },
 });
 
 type ScreenProps = {
   children: ReactNode;
-  /** Follows the content, aligned to the bottom when the content is short. */
-  footer?: ReactNode;
+  /** The buttons at the bottom of the screen, with the main action last. */
+  actions?: AppButtonProps[];
 };
 
 /**
  * A scrolling screen. A screen with a long list renders a FlatList with
  * `useContentStyle` instead. `App` keeps both clear of the system keyboard.
  */
-export const Screen = ({ children, footer }: ScreenProps): ReactElement => {
+export const Screen = ({ children, actions }: ScreenProps): ReactElement => {
   const contentStyle = useContentStyle();
   const { contentRef, scrollViewRef, scrollViewProps, setFocusedField } =
     useFieldScrolling();
+  const [isShort, setIsShort] = useState(false);
+  const actionBar = actions && <ActionBar actions={actions} />;
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
-      {...scrollViewProps}
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) =>
+        setIsShort(nativeEvent.layout.height < MIN_HEIGHT_FOR_FIXED_ACTIONS)
+      }
     >
-      <View ref={contentRef} collapsable={false} style={contentStyle}>
-        <FocusedFieldContext value={setFocusedField}>
-          {children}
-        </FocusedFieldContext>
-        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
-      </View>
-    </ScrollView>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.container}
+        {...scrollViewProps}
+      >
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[
+            contentStyle,
+            styles.content,
+            actions && styles.contentAboveActions,
+          ]}
+        >
+          <FocusedFieldContext value={setFocusedField}>
+            {children}
+          </FocusedFieldContext>
+        </View>
+        {isShort && actionBar}
+      </ScrollView>
+      {!isShort && actionBar}
+    </View>
   );
 };

@@ -1,70 +1,149 @@
-import { type ReactElement, use, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import {
+  type ReactElement,
+  type Ref,
+  use,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
+import {
+  StyleSheet,
+  type TextInput as NativeTextInput,
+  View,
+} from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 
 import { useAppearance, usePalette } from "@/context/ThemeContext";
+import { useViewport } from "@/context/ViewportContext";
 
-import { formatNumber } from "../format";
 import { FocusedFieldContext } from "../hooks/useFieldScrolling";
-import { MONOSPACE_FONT, SPACING } from "../styles/theme";
-import { AppText } from "./AppText";
+import { MONOSPACE_FONT } from "../styles/theme";
+import { FieldFooter, type FieldFooterProps } from "./FieldFooter";
+
+/**
+ * An input lays out a paste before it reports it, so `maxLength` must truncate
+ * a huge one. This margin keeps the result over `maxUnits`, so it is rejected.
+ */
+const TRUNCATION_MARGIN_UNITS = 1_000;
+
+/** Lies between the short side and the long side of every phone. */
+const PHONE_BREAKPOINT = 480;
 
 const styles = StyleSheet.create({
   outline: { borderRadius: 12 },
   content: { fontFamily: MONOSPACE_FONT },
-  multiline: { maxHeight: 180, minHeight: 112 },
-  footer: {
-    flexDirection: "row",
-    gap: SPACING,
-    paddingHorizontal: 4,
-    paddingTop: 4,
+  // Text scrolls through padding, where it would overlap the label.
+  multiline: {
+    marginBottom: 8,
+    marginTop: 14,
+    paddingBottom: 0,
+    paddingTop: 0,
   },
-  message: { flex: 1 },
+  tall: { maxHeight: 140, minHeight: 96 },
+  // In landscape, two lines fit above the system keyboard.
+  short: { height: 40 },
 });
 
-type TextFieldProps = Omit<TextInputProps, "label" | "error" | "mode"> & {
-  label: string;
-  /** Shown below the field while there is no error. */
-  hint?: string;
-  error?: string | null;
-  counter?: { count: number; limit: number };
+/** Includes `error`, which still applies to the text in the field. */
+const formatRejection = (
+  limitMessage: string,
+  error?: string | null,
+): string => {
+  const message = `That's too long to paste. ${limitMessage}`;
+  return error && error !== limitMessage ? `${message}\n${error}` : message;
 };
+
+type TextFieldProps = Omit<
+  TextInputProps,
+  "error" | "label" | "maxLength" | "mode" | "onChangeText" | "ref"
+> &
+  FieldFooterProps & {
+    ref?: Ref<TextFieldHandle>;
+    label: string;
+    value: string;
+    /** An edit that exceeds this UTF-16 length is rejected whole. */
+    maxUnits: number;
+    /** States the field's limit after a rejected edit. */
+    limitMessage: string;
+    onChangeText: (text: string) => void;
+  };
+
+export interface TextFieldHandle {
+  /** Also scrolls to the field if it has the focus already. */
+  focus: () => void;
+}
 
 /** A monospace field that opts out of the system's text corrections. */
 export const TextField = ({
+  ref,
   label,
+  value,
   hint,
   error,
   counter,
+  maxUnits,
+  limitMessage,
+  onChangeText,
   onFocus,
   onBlur,
   ...props
 }: TextFieldProps): ReactElement => {
   const appearance = useAppearance();
   const palette = usePalette();
+  const { width, height } = useViewport();
+  const isLandscapePhone =
+    width > PHONE_BREAKPOINT && height < PHONE_BREAKPOINT;
   const containerRef = useRef<View>(null);
+  const inputRef = useRef<NativeTextInput>(null);
   const setFocusedField = use(FocusedFieldContext);
-  const hasFooter = Boolean(error || hint || counter);
+  const [valueAtRejection, setValueAtRejection] = useState<string | null>(null);
+  if (valueAtRejection !== null && valueAtRejection !== value) {
+    setValueAtRejection(null);
+  }
+
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      inputRef.current?.focus();
+      setFocusedField?.(containerRef.current);
+    },
+  }));
+
+  const handleChangeText = (text: string): void => {
+    if (text.length > maxUnits) setValueAtRejection(value);
+    else onChangeText(text);
+  };
+
+  const errorText =
+    valueAtRejection === null ? error : formatRejection(limitMessage, error);
+
   return (
     <View ref={containerRef} collapsable={false}>
       <TextInput
+        ref={inputRef}
         mode="outlined"
         label={label}
         aria-label={label}
-        accessibilityHint={error || hint}
-        error={Boolean(error)}
+        accessibilityHint={errorText ?? hint}
+        value={value}
+        maxLength={maxUnits + TRUNCATION_MARGIN_UNITS}
+        error={Boolean(errorText)}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
         smartInsertDelete={false}
-        // React Native has no other way to turn off iOS smart punctuation.
-        keyboardType="ascii-capable"
         keyboardAppearance={appearance}
         disableFullscreenUI
         activeOutlineColor={palette.primaryText}
         outlineStyle={styles.outline}
-        contentStyle={[styles.content, props.multiline && styles.multiline]}
+        contentStyle={[
+          styles.content,
+          props.multiline && [
+            styles.multiline,
+            isLandscapePhone ? styles.short : styles.tall,
+          ],
+        ]}
+        onChangeText={handleChangeText}
         onFocus={(event) => {
           setFocusedField?.(containerRef.current);
           onFocus?.(event);
@@ -75,24 +154,7 @@ export const TextField = ({
         }}
         {...props}
       />
-      {hasFooter && (
-        <View style={styles.footer}>
-          <AppText
-            variant={error ? "error" : "secondary"}
-            role={error ? "alert" : undefined}
-            style={styles.message}
-          >
-            {error || hint}
-          </AppText>
-          {counter && (
-            <AppText
-              variant={counter.count > counter.limit ? "error" : "secondary"}
-            >
-              {formatNumber(counter.count)} / {formatNumber(counter.limit)}
-            </AppText>
-          )}
-        </View>
-      )}
+      <FieldFooter hint={hint} error={errorText} counter={counter} />
     </View>
   );
 };

@@ -1,8 +1,6 @@
 import { createContext, type RefObject, useCallback, useRef } from "react";
 import type { ScrollView, ScrollViewProps, View } from "react-native";
 
-import { clamp } from "@/records/limits";
-
 import { SPACING } from "../styles/theme";
 
 /** Receives the view around the focused field and its messages, or null. */
@@ -33,7 +31,8 @@ export const useFieldScrolling = (): FieldScrolling => {
       (_x, top, _width, fieldHeight) => {
         const { offset, height } = visibleRangeRef.current;
         const minOffset = top + fieldHeight + SPACING - height;
-        const y = Math.max(0, clamp(offset, minOffset, top));
+        // A field taller than the visible range shows its top.
+        const y = Math.min(top, Math.max(0, offset, minOffset));
         if (y !== offset)
           scrollViewRef.current?.scrollTo({ y, animated: false });
       },

@@ -3,16 +3,23 @@ import { useCallback } from "react";
 
 import { useServices } from "@/context/ServicesContext";
 
+import { addRecordChangeListener } from "../recordChanges";
+
 /**
- * Calls `reload` when the screen gains focus and, while it has focus, on each
- * return to the app. `reload` must be memoised.
+ * Calls `reloadData` when the screen gains focus and, while it has focus, on
+ * each return to the app and each `notifyRecordChange`. It must be memoised.
  */
-export const useReloadOnFocus = (reload: () => void): void => {
+export const useReloadOnFocus = (reloadData: () => void): void => {
   const { keyboardSystem } = useServices();
   useFocusEffect(
     useCallback(() => {
-      reload();
-      return keyboardSystem.addChangeListener(reload);
-    }, [keyboardSystem, reload]),
+      reloadData();
+      const removeSystemListener = keyboardSystem.addChangeListener(reloadData);
+      const removeRecordListener = addRecordChangeListener(reloadData);
+      return () => {
+        removeSystemListener();
+        removeRecordListener();
+      };
+    }, [keyboardSystem, reloadData]),
   );
 };

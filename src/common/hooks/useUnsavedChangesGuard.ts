@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
+import { Keyboard } from "react-native";
 
 import { useOverlays } from "@/context/OverlayContext";
 
@@ -18,6 +19,8 @@ export const useUnsavedChangesGuard = (hasChanges: boolean): (() => void) => {
       resumeNavigation();
       return;
     }
+    // In landscape the dialog does not fit above the keyboard.
+    Keyboard.dismiss();
     showConfirmation({
       title: "Discard changes?",
       message: "Your changes haven't been saved.",

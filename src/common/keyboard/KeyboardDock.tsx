@@ -1,15 +1,16 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePalette } from "@/context/ThemeContext";
+
+import { BottomBar } from "../components/BottomBar";
 
 /** Extends a keyboard's background into the bottom and side insets. */
 export const KeyboardDock = ({ children }: PropsWithChildren): ReactElement => {
   const palette = usePalette();
   const { bottom, left, right } = useSafeAreaInsets();
   return (
-    <View
+    <BottomBar
       style={{
         backgroundColor: palette.keyboard,
         paddingBottom: bottom,
@@ -18,6 +19,6 @@ export const KeyboardDock = ({ children }: PropsWithChildren): ReactElement => {
       }}
     >
       {children}
-    </View>
+    </BottomBar>
   );
 };

@@ -10,9 +10,9 @@ import { SyncNotice } from "../components/SyncNotice";
 import { isContentKnown } from "../storedRecords";
 import { KeyboardPreview } from "./KeyboardPreview";
 
-/** The controls keep the smaller of this height and this share of the screen. */
+/** The controls keep the smaller of this height and this fraction of the screen. */
 const CONTROLS_HEIGHT = 200;
-const CONTROLS_SHARE = 0.45;
+const CONTROLS_FRACTION = 0.45;
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
@@ -33,7 +33,7 @@ export const PreviewScreen = ({
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const hasSettings = isContentKnown(record);
-  const controlsHeight = Math.min(CONTROLS_HEIGHT, height * CONTROLS_SHARE);
+  const controlsHeight = Math.min(CONTROLS_HEIGHT, height * CONTROLS_FRACTION);
 
   return (
     <View

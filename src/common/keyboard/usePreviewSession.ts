@@ -13,7 +13,7 @@ interface PreviewSession {
 }
 
 /**
- * Keeps a keyboard and the app's settings in step. A keyboard rereads its
+ * Synchronises a keyboard with the app's settings. A keyboard rereads its
  * records when its target changes, so a change made in the app replaces
  * `target`. A change made on the keyboard does not: that would close its panel.
  */

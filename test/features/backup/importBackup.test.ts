@@ -52,7 +52,7 @@ const failAfterWrites = (writeCount: number, failureCount: number) => {
   };
 };
 
-test("only the chosen clashes replace the user's macros", () => {
+test("only the chosen conflicts replace the user's macros", () => {
   importText(services, fullBackup, { replacedTriggers: ["brb"] });
   const expansions = readContent(services).macros.map(
     (macro) => macro.expansion,

@@ -70,7 +70,7 @@ describe("triggers", () => {
     ["an enabled macro", createMacro("sig"), "sig"],
     ["a disabled macro", { ...createMacro("sig"), enabled: false }, "sig"],
     ["its composed form", createMacro("\u00e9"), "e\u0301"],
-  ])("rejects a clash with %s", (_name, macro, trigger) => {
+  ])("rejects a conflict with %s", (_name, macro, trigger) => {
     seedList(store, "macros", [macro]);
     expect(saveDraft(trigger)).toMatchObject({
       errors: { trigger: "Trigger already used." },
@@ -149,5 +149,5 @@ test("a restore is refused if the trigger has been reused", () => {
   seedList(store, "macros", createMacros(1));
   const deleted = deleteMacro(store, "id-m0")!;
   saveDraft("m0");
-  expect(restoreMacro(store, deleted)).toBe("clash");
+  expect(restoreMacro(store, deleted)).toBe("conflict");
 });

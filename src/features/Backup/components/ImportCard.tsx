@@ -4,15 +4,21 @@ import { View } from "react-native";
 import { AppButton } from "@/common/components/AppButton";
 import { Card } from "@/common/components/Card";
 import { TextField } from "@/common/components/TextField";
+import { formatNumber } from "@/common/format";
 import { useKeyboardStatus } from "@/common/hooks/useKeyboardStatus";
-import { truncateText } from "@/records/textPreview";
+import { useUnsavedChangesGuard } from "@/common/hooks/useUnsavedChangesGuard";
+import { truncateText } from "@/common/textPreview";
 
-import { type BackupImport, MAX_INPUT_UNITS } from "../hooks/useBackupImport";
+import type { BackupImport } from "../hooks/useBackupImport";
+import { MAX_IMPORT_BYTES } from "../services/backupFormat";
 import { useBackupStyles } from "../styles/useBackupStyles";
 import { CardTitle } from "./CardTitle";
 
 /** A text field lays out its whole value, which stalls on a large backup. */
 const MAX_EDITABLE_UNITS = 5_000;
+const MAX_FIELD_UNITS = 500_000;
+
+const LIMIT_MESSAGE = `This field takes ${formatNumber(MAX_FIELD_UNITS)} characters. The Paste button, which needs Full Access, takes up to ${MAX_IMPORT_BYTES / 1e6} MB.`;
 
 type ImportCardProps = { backupImport: BackupImport };
 
@@ -21,6 +27,7 @@ export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
   const { hasFullAccess } = useKeyboardStatus();
   const { text, error, changeText, pasteText, openPreview } = backupImport;
   const isTruncated = text.length > MAX_EDITABLE_UNITS;
+  useUnsavedChangesGuard(text.trim() !== "");
   return (
     <Card>
       <CardTitle
@@ -32,7 +39,8 @@ export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
         multiline
         label="Backup text"
         value={truncateText(text, MAX_EDITABLE_UNITS)}
-        maxLength={MAX_INPUT_UNITS}
+        maxUnits={MAX_FIELD_UNITS}
+        limitMessage={LIMIT_MESSAGE}
         readOnly={isTruncated}
         hint={
           isTruncated ? "Only the start of this long text is shown." : undefined

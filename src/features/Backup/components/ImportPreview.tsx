@@ -1,7 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
-import { AppButton } from "@/common/components/AppButton";
 import { Card } from "@/common/components/Card";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Screen } from "@/common/components/Screen";
@@ -19,7 +18,7 @@ import {
 import type { BackupPart } from "../services/parseBackup";
 import { describeSections, formatPartName } from "../services/planDescriptions";
 import { CardTitle } from "./CardTitle";
-import { ClashCard } from "./ClashCard";
+import { ConflictCard } from "./ConflictCard";
 
 type ImportPreviewProps = {
   backup: BackupPart;
@@ -52,7 +51,7 @@ export const ImportPreview = ({
 
   if (!hasChanges(plan)) {
     return (
-      <Screen footer={<AppButton label="Done" onPress={onClose} />}>
+      <Screen actions={[{ label: "Done", onPress: onClose }]}>
         <EmptyState
           icon="check-circle-outline"
           message="Nothing would change. You already have everything in this backup."
@@ -63,16 +62,14 @@ export const ImportPreview = ({
 
   return (
     <Screen
-      footer={
-        <>
-          <AppButton
-            label="Import"
-            disabled={!hasChanges(applyChoices(plan, choices))}
-            onPress={() => onImport(backup, choices)}
-          />
-          <AppButton mode="outlined" label="Cancel" onPress={onClose} />
-        </>
-      }
+      actions={[
+        { label: "Cancel", mode: "outlined", onPress: onClose },
+        {
+          label: "Import",
+          disabled: !hasChanges(applyChoices(plan, choices)),
+          onPress: () => onImport(backup, choices),
+        },
+      ]}
     >
       <SyncNotice />
       <Card>
@@ -97,9 +94,9 @@ export const ImportPreview = ({
           ))}
         </Card>
       )}
-      {plan.macroClashes.length > 0 && (
-        <ClashCard
-          clashes={plan.macroClashes}
+      {plan.macroConflicts.length > 0 && (
+        <ConflictCard
+          conflicts={plan.macroConflicts}
           replacedTriggers={choices.replacedTriggers}
           onChange={(replacedTriggers) =>
             setChoices({ ...choices, replacedTriggers })

@@ -1,12 +1,11 @@
 import { useState } from "react";
 
-import { formatNumber } from "@/common/format";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 import { useSettings } from "@/context/SettingsContext";
 import { ignoreClipboardContent } from "@/records/clipboardState";
 
-import { getRefusalMessage, MAX_IMPORT_BYTES } from "../services/backupFormat";
+import { getBackupErrorMessage } from "../services/backupFormat";
 import { assertWithinSizeLimit } from "../services/backupText";
 import { importBackup } from "../services/importBackup";
 import {
@@ -17,16 +16,6 @@ import {
 import { type BackupPart, parseBackup } from "../services/parseBackup";
 import { formatPartName } from "../services/planDescriptions";
 import { readStoredBackup } from "../services/storedBackup";
-
-const MAX_FIELD_UNITS = 500_000;
-
-/**
- * The input's `maxLength`. It truncates a huge paste before the input lays it
- * out, to a length that `changeText` still refuses.
- */
-export const MAX_INPUT_UNITS = MAX_FIELD_UNITS + 1_000;
-
-const FIELD_LIMIT_MESSAGE = `That's too long: this field takes ${formatNumber(MAX_FIELD_UNITS)} characters. The Paste button, which needs Full Access, takes up to ${MAX_IMPORT_BYTES / 1e6} MB.`;
 
 interface Preview {
   backup: BackupPart;
@@ -55,9 +44,8 @@ export const useBackupImport = (): BackupImport => {
   const [preview, setPreview] = useState<Preview | null>(null);
 
   const changeText = (newText: string): void => {
-    const isAccepted = newText.length <= MAX_FIELD_UNITS;
-    if (isAccepted) setText(newText);
-    setError(isAccepted ? null : FIELD_LIMIT_MESSAGE);
+    setText(newText);
+    setError(null);
   };
 
   const pasteText = async (): Promise<void> => {
@@ -70,8 +58,8 @@ export const useBackupImport = (): BackupImport => {
           ? "Nothing to paste. Copy your backup first."
           : null,
       );
-    } catch (refusal) {
-      setError(getRefusalMessage(refusal));
+    } catch (cause) {
+      setError(getBackupErrorMessage(cause));
     }
   };
 
@@ -83,8 +71,8 @@ export const useBackupImport = (): BackupImport => {
         plan: planImport(readStoredBackup(services), backup),
       });
       setError(null);
-    } catch (refusal) {
-      setError(getRefusalMessage(refusal));
+    } catch (cause) {
+      setError(getBackupErrorMessage(cause));
     }
   };
 
@@ -96,8 +84,8 @@ export const useBackupImport = (): BackupImport => {
       showSnackbar(`${formatPartName(backup)} imported.`);
       setText("");
       setPreview(null);
-    } catch (refusal) {
-      showSnackbar(getRefusalMessage(refusal));
+    } catch (cause) {
+      showSnackbar(getBackupErrorMessage(cause));
     }
     reloadSettings();
   };

@@ -35,11 +35,11 @@ export const SECTION_NAMES: Record<BackupSection, string> = {
 
 export const SECTIONS = Object.keys(SECTION_NAMES) as BackupSection[];
 
-/** A refusal whose `message` is written for the user. */
+/** An error whose `message` is written for the user. */
 export class BackupError extends Error {}
 
 /** Returns the message of a BackupError, and rethrows any other error. */
-export const getRefusalMessage = (error: unknown): string => {
+export const getBackupErrorMessage = (error: unknown): string => {
   if (error instanceof BackupError) return error.message;
   throw error;
 };

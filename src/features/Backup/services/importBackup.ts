@@ -7,6 +7,7 @@ import {
   writeWithRetry,
 } from "@/records/record";
 import type { KeyRemap } from "@/records/remaps";
+import { SAVE_FAILURE_MESSAGE } from "@/records/saveFailure";
 import { writeSettings } from "@/records/settings";
 import type { SharedStore } from "@/services/sharedStore";
 
@@ -49,9 +50,11 @@ const mergeMacros = (
     };
   });
   const updated = storedMacros.map((macro) => {
-    const clash = plan.macroClashes.find(({ current }) => current === macro);
-    if (clash === undefined) return macro;
-    const { expansion, enabled } = clash.incoming;
+    const conflict = plan.macroConflicts.find(
+      ({ current }) => current === macro,
+    );
+    if (conflict === undefined) return macro;
+    const { expansion, enabled } = conflict.incoming;
     return { ...macro, expansion, enabled, updatedAt: timestamp };
   });
   return [...updated, ...added];
@@ -76,7 +79,7 @@ const prepareWrites = (
   const { records } = stored;
   const epochMs = Date.now();
   const writes = new Map<BackupSection, () => boolean>();
-  if (plan.newMacros.length + plan.macroClashes.length > 0) {
+  if (plan.newMacros.length + plan.macroConflicts.length > 0) {
     const items = mergeMacros(stored.macros, plan, epochMs);
     writes.set("macros", () => writeRecord(store, records.macros, { items }));
   }
@@ -110,7 +113,7 @@ const restoreRecord = (
   );
 
 const describeFailure = (unrestoredSections: BackupSection[]): string => {
-  if (unrestoredSections.length === 0) return "Couldn't save. Try again.";
+  if (unrestoredSections.length === 0) return SAVE_FAILURE_MESSAGE;
   const names = unrestoredSections.map((section) => SECTION_NAMES[section]);
   return `Couldn't save everything. Imported so far: ${names.join(", ")}. Try again to finish.`;
 };
@@ -128,8 +131,8 @@ export const importBackup = (
   const stored = readStoredBackup(services);
   const plan = applyChoices(planImport(stored, backup), choices);
   const writtenSections: BackupSection[] = [];
-  for (const [section, write] of prepareWrites(store, stored, plan)) {
-    if (!write()) {
+  for (const [section, writeSection] of prepareWrites(store, stored, plan)) {
+    if (!writeSection()) {
       const unrestoredSections = writtenSections.filter(
         (written) => !restoreRecord(store, stored.records[written]),
       );

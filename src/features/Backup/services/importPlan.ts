@@ -1,6 +1,7 @@
 import { LIMITS } from "@/records/limits";
 import { getTriggerKey } from "@/records/macroRules";
 import type { Macro } from "@/records/macros";
+import { getRemapId } from "@/records/remapRules";
 import type { KeyRemap } from "@/records/remaps";
 import type { Settings } from "@/records/settings";
 
@@ -11,7 +12,6 @@ import {
   type CalibrationBackup,
   SECTIONS,
 } from "./backupFormat";
-import { getRemapKey } from "./parseBackup";
 import { SETTING_NAMES, type SettingName } from "./settingLabels";
 import { assertReadable, type StoredBackup } from "./storedBackup";
 
@@ -24,7 +24,7 @@ export interface Change<Incoming, Current = Incoming> {
 export interface ImportPlan {
   settings: (Change<Settings[SettingName]> & { name: SettingName })[];
   newMacros: Macro[];
-  macroClashes: Change<Macro>[];
+  macroConflicts: Change<Macro>[];
   remaps: Change<KeyRemap, KeyRemap | null>[];
   calibration: Change<CalibrationBackup, CalibrationBackup | null> | null;
 }
@@ -45,17 +45,17 @@ const listSections = (backup: Backup): BackupSection[] =>
 const compareMacros = (
   storedMacros: Macro[],
   backupMacros: Macro[],
-): Pick<ImportPlan, "newMacros" | "macroClashes"> => {
+): Pick<ImportPlan, "newMacros" | "macroConflicts"> => {
   const macrosByTrigger = new Map(
     storedMacros.map((macro) => [getTriggerKey(macro.trigger), macro]),
   );
   const newMacros: Macro[] = [];
-  const macroClashes: Change<Macro>[] = [];
+  const macroConflicts: Change<Macro>[] = [];
   for (const incoming of backupMacros) {
     const current = macrosByTrigger.get(getTriggerKey(incoming.trigger));
     if (current === undefined) newMacros.push(incoming);
     else if (!hasSameFields(current, incoming, ["expansion", "enabled"])) {
-      macroClashes.push({ current, incoming });
+      macroConflicts.push({ current, incoming });
     }
   }
 
@@ -65,7 +65,7 @@ const compareMacros = (
       `This would make ${totalCount} macros, and the limit is ${LIMITS.macroCount}. Delete ${totalCount - LIMITS.macroCount} of yours first.`,
     );
   }
-  return { newMacros, macroClashes };
+  return { newMacros, macroConflicts };
 };
 
 /** Throws a BackupError if `backup` cannot be merged into `stored`. */
@@ -75,7 +75,7 @@ export const planImport = (
 ): ImportPlan => {
   assertReadable(stored, listSections(backup));
   const remapsByKey = new Map(
-    stored.remaps.map((remap) => [getRemapKey(remap), remap]),
+    stored.remaps.map((remap) => [getRemapId(remap), remap]),
   );
   const { calibration } = backup;
   return {
@@ -87,7 +87,7 @@ export const planImport = (
     ...compareMacros(stored.macros, backup.macros),
     remaps: backup.remaps
       .map((incoming) => ({
-        current: remapsByKey.get(getRemapKey(incoming)) ?? null,
+        current: remapsByKey.get(getRemapId(incoming)) ?? null,
         incoming,
       }))
       .filter(
@@ -108,7 +108,7 @@ export interface ImportChoices {
   replacedTriggers: string[];
 }
 
-/** Imports every section, and keeps the user's own macro on a clash. */
+/** Imports every section, and keeps the user's own macro on a conflict. */
 export const DEFAULT_CHOICES: ImportChoices = {
   skippedSections: [],
   replacedTriggers: [],
@@ -121,7 +121,7 @@ export const applyChoices = (
 ): ImportPlan => ({
   settings: skippedSections.includes("settings") ? [] : plan.settings,
   newMacros: skippedSections.includes("macros") ? [] : plan.newMacros,
-  macroClashes: plan.macroClashes.filter(({ incoming }) =>
+  macroConflicts: plan.macroConflicts.filter(({ incoming }) =>
     replacedTriggers.includes(incoming.trigger),
   ),
   remaps: skippedSections.includes("remaps") ? [] : plan.remaps,

@@ -11,6 +11,7 @@ import {
   toJsonObject,
   toText,
 } from "@/records/record";
+import { getRemapId, isStorableRemap } from "@/records/remapRules";
 import { type KeyRemap, parseRemap } from "@/records/remaps";
 import { parseSettings, type Settings } from "@/records/settings";
 import { hasUnpairedSurrogate } from "@/records/storableText";
@@ -48,9 +49,6 @@ const parseMetadata = (value: unknown): string => {
     ? ""
     : text;
 };
-
-export const getRemapKey = ({ layout, keyId }: KeyRemap): string =>
-  `${layout}:${keyId}`;
 
 interface ListRules<Item> {
   itemLabel: string;
@@ -124,11 +122,10 @@ const parseRemapItem = (
   if (!KEYS_BY_ID.get(keyId)?.isRemappable) return "Its key can't be remapped.";
   const remap = parseRemap(graphemes, {
     ...fields,
-    id: `${toText(fields.layout)}:${keyId}`,
+    id: getRemapId({ layout: toText(fields.layout), keyId }),
     updatedAt: parseMetadata(fields.updatedAt),
   });
-  return remap === null ||
-    [remap.primary, ...remap.longPress].some(hasUnpairedSurrogate)
+  return remap === null || !isStorableRemap(remap)
     ? `It needs a known layout, one character to type and at most ${LIMITS.longPressCount} long-press characters.`
     : remap;
 };
@@ -137,7 +134,7 @@ const parseRemaps = (graphemes: Graphemes, values: unknown): KeyRemap[] =>
   parseList(values, {
     itemLabel: "Remap",
     parseItem: (fields) => parseRemapItem(graphemes, fields),
-    getKey: getRemapKey,
+    getKey: getRemapId,
     keyLabel: "key",
   });
 
@@ -186,7 +183,7 @@ const parseBackupSettings = (value: unknown): Partial<Settings> => {
   return Object.fromEntries(names.map((name) => [name, settings[name]]));
 };
 
-/** Validates all of `text`. Throws a BackupError for the first fault. */
+/** Validates all of `text`. Throws a BackupError for the first invalid value. */
 export const parseBackup = (graphemes: Graphemes, text: string): BackupPart => {
   const fields = extractBackupFields(text);
   return {

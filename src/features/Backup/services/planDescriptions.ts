@@ -1,7 +1,7 @@
 import { formatCount } from "@/common/format";
+import { formatOneLine } from "@/common/textPreview";
 import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
 import { alignToCodePoint } from "@/records/characters";
-import { formatOneLine } from "@/records/textPreview";
 
 import type { BackupSection } from "./backupFormat";
 import type { ImportPlan } from "./importPlan";
@@ -17,7 +17,7 @@ interface SectionDescription {
 const MAX_LISTED_TRIGGERS = 12;
 const EXCERPT_UNITS = 70;
 /** The amount of equal text that an excerpt shows before a difference. */
-const LEAD_UNITS = 24;
+const CONTEXT_UNITS = 24;
 
 export const formatPartName = ({ part, partCount }: BackupPart): string =>
   partCount > 1 ? `Part ${part} of ${partCount}` : "Backup";
@@ -71,7 +71,7 @@ const describeCalibration = ({
     .join(" → "),
 });
 
-/** Describes each section that `plan` changes, apart from macro clashes. */
+/** Describes each section that `plan` changes, apart from macro conflicts. */
 export const describeSections = (plan: ImportPlan): SectionDescription[] =>
   [
     describeSettings(plan),
@@ -84,8 +84,8 @@ export const describeSections = (plan: ImportPlan): SectionDescription[] =>
 export const formatDifference = (text: string, other: string): string => {
   let index = 0;
   while (index < text.length && text[index] === other[index]) index += 1;
-  if (text === other || index <= LEAD_UNITS)
+  if (text === other || index <= CONTEXT_UNITS)
     return formatOneLine(text, EXCERPT_UNITS);
-  const start = alignToCodePoint(text, index - LEAD_UNITS);
+  const start = alignToCodePoint(text, index - CONTEXT_UNITS);
   return `…${formatOneLine(text.slice(start), EXCERPT_UNITS)}`;
 };

@@ -1,6 +1,6 @@
 import { formatCount } from "@/common/format";
 
-import { getRefusalMessage, SECTION_NAMES, SECTIONS } from "./backupFormat";
+import { getBackupErrorMessage, SECTION_NAMES, SECTIONS } from "./backupFormat";
 import { formatBackup } from "./formatBackup";
 import {
   type BackupServices,
@@ -52,7 +52,7 @@ export const prepareExport = (services: BackupServices): PreparedExport => {
     return {
       parts: [],
       description: "A backup made now would be incomplete.",
-      warning: getRefusalMessage(error),
+      warning: getBackupErrorMessage(error),
     };
   }
 };

@@ -12,8 +12,8 @@ export const SETTING_LABELS: Record<SettingName, string> = {
   haptics: "Haptics",
   sound: "Sound",
   popups: "Key popups",
-  longPressMs: "Long press",
-  raw: "Raw",
+  longPressMs: "Long-press time",
+  raw: "Raw mode",
   captureClipboard: "Keep what I copy in other apps",
 };
 

@@ -17,13 +17,13 @@ export const useBackupStyles = createStyleHook((palette) => ({
   },
   partLabel: { flexGrow: 1, fontWeight: "600" },
   field: { backgroundColor: palette.card },
-  clash: {
+  conflict: {
     borderTopColor: palette.cardBorder,
     borderTopWidth: 1,
     gap: 8,
     paddingTop: SPACING,
   },
-  clashTrigger: { alignSelf: "flex-start" },
+  conflictTrigger: { alignSelf: "flex-start" },
   option: {
     backgroundColor: palette.background,
     borderColor: palette.cardBorder,

@@ -13,7 +13,7 @@ import type { CalibrationState } from "../services/calibrationStore";
 import { removeToolRows } from "../services/keyboardSettings";
 
 /** A taller keyboard loses its tool rows, so that the sentence stays visible. */
-const MAX_SCREEN_SHARE = 0.5;
+const MAX_SCREEN_FRACTION = 0.5;
 
 type CalibrationKeyboardProps = {
   onTouch: CalibrationState["recordTouch"];
@@ -28,7 +28,7 @@ export const CalibrationKeyboard = ({
   const host = useKeyboardHost();
   const [target, setTarget] = useState(() => new MemoryTextTarget(graphemes));
   const isTooTall =
-    useStaticDrawing(settings).height > host.screenHeight * MAX_SCREEN_SHARE;
+    useStaticDrawing(settings).height > host.screenHeight * MAX_SCREEN_FRACTION;
   const keyboardSettings = isTooTall ? removeToolRows(settings) : settings;
 
   return (

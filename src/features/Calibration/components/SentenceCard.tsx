@@ -4,6 +4,7 @@ import { Text, View } from "react-native";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { formatCount } from "@/common/format";
+import { useAnnouncement } from "@/common/hooks/useAnnouncement";
 
 import type { Progress } from "../services/calibrationStore";
 import { describeProgress } from "../services/messages";
@@ -23,6 +24,8 @@ export const SentenceCard = ({
   const { characterIndex, completedSentenceCount, rejection } = progress;
   const sentence = getSentence(completedSentenceCount);
   const typedPct = Math.round((100 * characterIndex) / sentence.length);
+  const message = describeProgress(progress);
+  useAnnouncement(message);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -51,10 +54,10 @@ export const SentenceCard = ({
       </View>
       <AppText
         variant="secondary"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={rejection !== null && styles.rejection}
       >
-        {describeProgress(progress)}
+        {message}
       </AppText>
     </Card>
   );

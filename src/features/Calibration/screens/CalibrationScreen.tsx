@@ -35,7 +35,7 @@ export const CalibrationScreen = (): ReactElement => {
 
   const recordNotice = (
     <RecordNotice
-      status={stored.record.status}
+      status={stored.status}
       subject="calibration samples"
       onRetry={reloadCalibration}
     />

@@ -3,8 +3,9 @@ import { createStore, type StoreApi } from "zustand";
 import { getSampleCount } from "@/common/storedRecords";
 import type { Drawing } from "@/keyboard/engine/drawing/types";
 import type { Point } from "@/keyboard/engine/geometry";
-import { type KeyOffset, readKeyOffsets } from "@/records/calibration";
-import { type StoredList, writeRecord } from "@/records/record";
+import type { KeyOffset } from "@/records/calibration";
+import { writeRecord } from "@/records/record";
+import { type LoadedList, loadKeyOffsets } from "@/records/recovery";
 import type { SharedStore } from "@/services/sharedStore";
 
 import {
@@ -24,7 +25,7 @@ interface Calibration {
 }
 
 export const applySamples = (
-  stored: StoredList<KeyOffset>,
+  stored: LoadedList<KeyOffset>,
   samples: Sample[],
 ): Calibration => ({
   items: samples.reduce(addSample, stored.items),
@@ -61,7 +62,7 @@ const advanceProgress = ({
       };
 
 export interface CalibrationState {
-  stored: StoredList<KeyOffset>;
+  stored: LoadedList<KeyOffset>;
   /** Kept after a failed write, so that the next save includes them. */
   unsavedSamples: Sample[];
   progress: Progress;
@@ -77,7 +78,7 @@ export const createCalibrationStore = (
   onSaveFailure: (retryWrite: () => void) => void,
 ): StoreApi<CalibrationState> =>
   createStore<CalibrationState>((set, get) => ({
-    stored: readKeyOffsets(store),
+    stored: loadKeyOffsets(store),
     unsavedSamples: [],
     progress: INITIAL_PROGRESS,
 
@@ -109,23 +110,23 @@ export const createCalibrationStore = (
     saveSamples: () => {
       const { unsavedSamples, saveSamples } = get();
       if (unsavedSamples.length === 0) return;
-      const stored = readKeyOffsets(store);
+      const stored = loadKeyOffsets(store);
       if (
         writeRecord(store, stored.record, applySamples(stored, unsavedSamples))
       ) {
-        set({ stored: readKeyOffsets(store), unsavedSamples: [] });
+        set({ stored: loadKeyOffsets(store), unsavedSamples: [] });
       } else {
         onSaveFailure(saveSamples);
       }
     },
 
-    reloadCalibration: () => set({ stored: readKeyOffsets(store) }),
+    reloadCalibration: () => set({ stored: loadKeyOffsets(store) }),
 
     resetCalibration: () => {
       const empty: Calibration = { items: [], sampleCount: 0 };
-      if (writeRecord(store, readKeyOffsets(store).record, empty)) {
+      if (writeRecord(store, loadKeyOffsets(store).record, empty)) {
         set({
-          stored: readKeyOffsets(store),
+          stored: loadKeyOffsets(store),
           unsavedSamples: [],
           progress: INITIAL_PROGRESS,
         });

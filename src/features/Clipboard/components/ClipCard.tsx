@@ -5,9 +5,9 @@ import { IconButton } from "react-native-paper";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
+import { formatOneLine, truncateText } from "@/common/textPreview";
 import { usePalette } from "@/context/ThemeContext";
 import type { Clip } from "@/records/clips";
-import { formatOneLine, truncateText } from "@/records/textPreview";
 
 import type { ClipActions } from "../hooks/useClipActions";
 import { formatCopyTime } from "../services/clipMessages";

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { notifyRecordChange } from "@/common/recordChanges";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 import { copyText } from "@/records/clipboardState";
@@ -24,7 +25,7 @@ export interface ClipActions {
 }
 
 /** Runs the user's commands and reports their results. The object is stable. */
-export const useClipActions = (reloadHistory: () => void): ClipActions => {
+export const useClipActions = (): ClipActions => {
   const services = useServices();
   const overlays = useOverlays();
 
@@ -39,7 +40,7 @@ export const useClipActions = (reloadHistory: () => void): ClipActions => {
           const result = restoreClip(store, clip);
           if (result === "failed") offerUndo(CLIP_MESSAGES.failed, clip);
           else if (result !== "changed") showSnackbar(CLIP_MESSAGES[result]);
-          reloadHistory();
+          notifyRecordChange();
         },
       });
 
@@ -51,16 +52,16 @@ export const useClipActions = (reloadHistory: () => void): ClipActions => {
       togglePin: (clip) => {
         const result = setClipPinned(store, clip.id, !clip.pinned);
         if (result !== "changed") showSnackbar(CLIP_MESSAGES[result]);
-        reloadHistory();
+        notifyRecordChange();
       },
       removeClip: (clip) => {
         if (deleteClip(store, clip.id)) offerUndo("Clip deleted.", clip);
         else showSaveFailure();
-        reloadHistory();
+        notifyRecordChange();
       },
       saveCurrentClipboard: async () => {
         showSnackbar(CLIP_MESSAGES[await saveClipboard(services)]);
-        reloadHistory();
+        notifyRecordChange();
       },
       confirmClearAll: () => {
         const history = loadClipHistory(store);
@@ -73,10 +74,10 @@ export const useClipActions = (reloadHistory: () => void): ClipActions => {
           confirmLabel: "Clear",
           onConfirm: () => {
             if (!clearClipHistory(store, history)) showSaveFailure();
-            reloadHistory();
+            notifyRecordChange();
           },
         });
       },
     };
-  }, [overlays, reloadHistory, services]);
+  }, [overlays, services]);
 };

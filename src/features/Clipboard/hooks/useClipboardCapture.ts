@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 
+import { notifyRecordChange } from "@/common/recordChanges";
 import { useServices } from "@/context/ServicesContext";
 
-import { captureStore } from "../services/captureStore";
 import { captureClipboard } from "../services/clipboardCapture";
 
 /** Captures other apps' copies at launch and on each return to the app. */
@@ -10,10 +10,7 @@ export const useClipboardCapture = (): void => {
   const services = useServices();
   useEffect(() => {
     const runCapture = async (): Promise<void> => {
-      if (!(await captureClipboard(services))) return;
-      captureStore.setState(({ captureCount }) => ({
-        captureCount: captureCount + 1,
-      }));
+      if (await captureClipboard(services)) notifyRecordChange();
     };
     void runCapture();
     return services.keyboardSystem.addChangeListener(runCapture);

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
 import { AppButton } from "@/common/components/AppButton";
@@ -17,7 +17,6 @@ import { CaptureSwitch } from "../components/CaptureSwitch";
 import { ClipCard } from "../components/ClipCard";
 import { GrantInstructions } from "../components/GrantInstructions";
 import { useClipActions } from "../hooks/useClipActions";
-import { captureStore } from "../services/captureStore";
 import { type ClipHistory, loadClipHistory } from "../services/clipHistory";
 import { describeClipCounts } from "../services/clipMessages";
 import { useClipboardStyles } from "../styles/useClipboardStyles";
@@ -33,8 +32,7 @@ export const ClipboardScreen = ({
   const { hasFullAccess } = useKeyboardStatus();
   const [{ clips, records, status }, reloadHistory] =
     useServiceValue(readHistory);
-  const actions = useClipActions(reloadHistory);
-  useEffect(() => captureStore.subscribe(reloadHistory), [reloadHistory]);
+  const actions = useClipActions();
 
   return (
     <FlatList
@@ -43,7 +41,7 @@ export const ClipboardScreen = ({
       initialNumToRender={6}
       maxToRenderPerBatch={3}
       windowSize={5}
-      contentContainerStyle={[contentStyle, styles.list]}
+      contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <View style={styles.header}>
           {hasFullAccess ? (

@@ -37,15 +37,16 @@ export const loadClipHistory = (store: SharedStore): ClipHistory => {
     .map((key) => readRecord(store, key));
 
   const clips: Clip[] = [];
-  const faults = new Set<RecordStatus>();
+  const errorStatuses = new Set<RecordStatus>();
   for (const record of records.filter(({ key }) => isClipKey(key))) {
     const clip = parseClip(record);
     if (clip !== null) clips.push(clip);
-    else faults.add(record.status === "valid" ? "damaged" : record.status);
+    else
+      errorStatuses.add(record.status === "valid" ? "damaged" : record.status);
   }
   clips.sort((first, second) => second.sequence - first.sequence);
-  const status = (["unreadable", "newer", "damaged"] as const).find((fault) =>
-    faults.has(fault),
+  const status = (["unreadable", "newer", "damaged"] as const).find(
+    (candidate) => errorStatuses.has(candidate),
   );
   return { clips, status: status ?? "valid", records };
 };

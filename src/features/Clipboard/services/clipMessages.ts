@@ -1,8 +1,9 @@
 import { formatCount, formatNumber } from "@/common/format";
+import { formatOneLine } from "@/common/textPreview";
 import type { Clip } from "@/records/clips";
 import { LIMITS } from "@/records/limits";
+import { SAVE_FAILURE_MESSAGE } from "@/records/saveFailure";
 import { UNPAIRED_SURROGATE_MESSAGE } from "@/records/storableText";
-import { formatOneLine } from "@/records/textPreview";
 
 import type { SaveClipboardResult } from "./clipboardCapture";
 import {
@@ -25,7 +26,7 @@ export const CLIP_MESSAGES: Record<
   malformed: `Not saved: the text ${UNPAIRED_SURROGATE_MESSAGE}.`,
   unreadable: "Couldn't read the clipboard. Allow pasting and try again.",
   noFullAccess: "Clipboard History needs Full Access.",
-  failed: "Couldn't save. Try again.",
+  failed: SAVE_FAILURE_MESSAGE,
   pinLimit: `You can pin at most ${LIMITS.pinCount} clips. Unpin one first.`,
   movedToTop:
     "Unpinned and moved to the top, so your next copy won't remove it.",

@@ -2,8 +2,6 @@ import { createStyleHook } from "@/common/styles/createStyleHook";
 import { MIN_TOUCH_SIZE, SPACING } from "@/common/styles/theme";
 
 export const useClipboardStyles = createStyleHook((palette) => ({
-  // FlatList renders every row when its window ends in a gap, so rows use margins.
-  list: { gap: 0 },
   header: { gap: SPACING, marginBottom: SPACING },
   centeredText: { textAlign: "center" },
   summary: {

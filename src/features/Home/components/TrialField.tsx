@@ -1,9 +1,12 @@
 import { type ReactElement, useEffect, useState } from "react";
 
 import { TextField } from "@/common/components/TextField";
+import { formatNumber } from "@/common/format";
 import { useSettings } from "@/context/SettingsContext";
 
 const POLL_INTERVAL_MS = 500;
+const MAX_TEXT_UNITS = 50_000;
+const LIMIT_MESSAGE = `This field takes ${formatNumber(MAX_TEXT_UNITS)} characters.`;
 
 type TrialFieldProps = {
   onBlur: () => void;
@@ -11,6 +14,7 @@ type TrialFieldProps = {
 
 export const TrialField = ({ onBlur }: TrialFieldProps): ReactElement => {
   const { reloadSettings } = useSettings();
+  const [text, setText] = useState("");
   const [isFocused, setIsFocused] = useState(false);
 
   // The keyboard writes its quick settings without notifying the app.
@@ -30,6 +34,12 @@ export const TrialField = ({ onBlur }: TrialFieldProps): ReactElement => {
     <TextField
       label="Try the keyboard"
       multiline
+      // React Native has no other way to turn off iOS smart punctuation.
+      keyboardType="ascii-capable"
+      value={text}
+      maxUnits={MAX_TEXT_UNITS}
+      limitMessage={LIMIT_MESSAGE}
+      onChangeText={setText}
       onFocus={() => setIsFocused(true)}
       onBlur={handleBlur}
     />

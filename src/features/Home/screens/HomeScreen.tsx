@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 
 import { Card } from "@/common/components/Card";
 import { Notice } from "@/common/components/Notice";
@@ -22,20 +22,13 @@ import {
 } from "../services/summaries";
 import { useHomeStyles } from "../styles/useHomeStyles";
 
-type HomeScreenProps = ScreenProps<"Home"> & {
-  /** Increases when a clipboard capture, which is asynchronous, adds a clip. */
-  captureCount: number;
-};
-
 export const HomeScreen = ({
   navigation,
-  captureCount,
-}: HomeScreenProps): ReactElement => {
+}: ScreenProps<"Home">): ReactElement => {
   const styles = useHomeStyles();
   const { settings, record } = useSettings();
   const status = useKeyboardStatus();
   const [summaries, reloadSummaries] = useServiceValue(readRecordSummaries);
-  useEffect(reloadSummaries, [captureCount, reloadSummaries]);
 
   return (
     <Screen>
@@ -57,12 +50,15 @@ export const HomeScreen = ({
         <MenuRow
           routeName="Layout"
           icon="keyboard-outline"
-          summary={summarizeRecord(record, summarizeLayout(settings))}
+          summary={summarizeRecord(record.status, summarizeLayout(settings))}
         />
         <MenuRow
           routeName="Feedback"
           icon="vibrate"
-          summary={summarizeRecord(record, summarizeFeedback(settings, status))}
+          summary={summarizeRecord(
+            record.status,
+            summarizeFeedback(settings, status),
+          )}
         />
         <MenuRow
           routeName="Remaps"

@@ -1,25 +1,27 @@
 import { formatCount } from "@/common/format";
 import { getSampleCount } from "@/common/storedRecords";
 import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
-import { readKeyOffsets } from "@/records/calibration";
 import { readClips } from "@/records/clips";
-import { type Macro, readMacros } from "@/records/macros";
-import type { StoredRecord } from "@/records/record";
-import { readRemaps } from "@/records/remaps";
+import type { Macro } from "@/records/macros";
+import type { RecordStatus } from "@/records/record";
+import { loadKeyOffsets, loadMacros, loadRemaps } from "@/records/recovery";
 import type { Settings } from "@/records/settings";
 import type { KeyboardStatus } from "@/services/keyboardSystem";
 import type { Services } from "@/services/services";
 
 const UNREADABLE_SUMMARY = "Couldn't be read";
 
-/** Returns `summary` unless the content of `record` is unknown. */
-export const summarizeRecord = (
-  record: StoredRecord,
-  summary: string,
-): string => {
-  if (record.status === "unreadable") return UNREADABLE_SUMMARY;
-  return record.status === "newer" ? "Needs a newer version" : summary;
+const ERROR_SUMMARIES: Partial<Record<RecordStatus, string>> = {
+  unreadable: UNREADABLE_SUMMARY,
+  newer: "Needs a newer version",
+  damaged: "Damaged. Open to check",
 };
+
+/** Returns `summary` unless `status` is an error. */
+export const summarizeRecord = (
+  status: RecordStatus,
+  summary: string,
+): string => ERROR_SUMMARIES[status] ?? summary;
 
 export const summarizeLayout = ({ layout, rowMode, raw }: Settings): string =>
   `${LAYOUT_NAMES[layout]}, ${rowMode} rows${raw ? ", raw mode" : ""}`;
@@ -45,10 +47,10 @@ export const summarizeSetup = (status: KeyboardStatus): string => {
 };
 
 const summarizeRemaps = ({ store, graphemes }: Services): string => {
-  const { record, items } = readRemaps(store, graphemes);
+  const { status, items } = loadRemaps(store, graphemes);
   const subject =
     items.length === 0 ? "No keys" : formatCount(items.length, "key");
-  return summarizeRecord(record, `${subject} remapped`);
+  return summarizeRecord(status, `${subject} remapped`);
 };
 
 const formatMacroCount = (macros: Macro[]): string => {
@@ -59,8 +61,8 @@ const formatMacroCount = (macros: Macro[]): string => {
 };
 
 const summarizeMacros = ({ store }: Services): string => {
-  const { record, items } = readMacros(store);
-  return summarizeRecord(record, formatMacroCount(items));
+  const { status, items } = loadMacros(store);
+  return summarizeRecord(status, formatMacroCount(items));
 };
 
 const summarizeClips = ({ store, keyboardSystem }: Services): string => {
@@ -71,10 +73,10 @@ const summarizeClips = ({ store, keyboardSystem }: Services): string => {
 };
 
 const summarizeCalibration = ({ store }: Services): string => {
-  const offsets = readKeyOffsets(store);
+  const offsets = loadKeyOffsets(store);
   const sampleCount = getSampleCount(offsets);
   return summarizeRecord(
-    offsets.record,
+    offsets.status,
     sampleCount === 0 ? "Not calibrated" : formatCount(sampleCount, "sample"),
   );
 };

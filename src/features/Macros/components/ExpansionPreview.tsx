@@ -4,9 +4,10 @@ import { Text, View } from "react-native";
 import { AppButton } from "@/common/components/AppButton";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
+import { MonospaceBox } from "@/common/components/MonospaceBox";
+import { truncateText } from "@/common/textPreview";
 import { alignToCodePoint } from "@/records/characters";
 import { CURSOR_MARK, splitAtCursorMark } from "@/records/macros";
-import { truncateText } from "@/records/textPreview";
 
 import { useMacrosStyles } from "../styles/useMacrosStyles";
 
@@ -42,13 +43,15 @@ export const ExpansionPreview = ({
           onPress={onSetCursorMark}
         />
       </View>
-      <View style={styles.previewBox}>
-        <AppText style={styles.previewText}>
-          {before}
-          <Text style={styles.cursor}>|</Text>
-          {after}
-        </AppText>
-      </View>
+      <MonospaceBox
+        text={
+          <>
+            {before}
+            <Text style={styles.cursor}>|</Text>
+            {after}
+          </>
+        }
+      />
       <AppText variant="secondary">
         {expansion.includes(CURSOR_MARK)
           ? `The cursor lands at the first ${CURSOR_MARK}.`

@@ -1,22 +1,22 @@
 import { type ReactElement, useMemo, useRef, useState } from "react";
-import type { TextInput } from "react-native";
 import { useStore } from "zustand";
 
-import { AppButton } from "@/common/components/AppButton";
+import type { AppButtonProps } from "@/common/components/AppButton";
 import { Card } from "@/common/components/Card";
 import { Screen } from "@/common/components/Screen";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { SyncNotice } from "@/common/components/SyncNotice";
-import { TextField } from "@/common/components/TextField";
+import { TextField, type TextFieldHandle } from "@/common/components/TextField";
 import { useUnsavedChangesGuard } from "@/common/hooks/useUnsavedChangesGuard";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 import { LIMITS } from "@/records/limits";
+import { MACRO_FIELDS } from "@/records/macroRules";
 import type { Macro } from "@/records/macros";
 
 import { useDeleteMacro } from "../hooks/useDeleteMacro";
 import { setCursorMark } from "../services/cursorMark";
-import { createDraftStore, getMaxInputUnits } from "../services/draftStore";
+import { createDraftStore } from "../services/draftStore";
 import {
   MACRO_LIMIT_MESSAGE,
   saveMacro,
@@ -24,7 +24,7 @@ import {
 } from "../services/macroRecords";
 import { ExpansionPreview } from "./ExpansionPreview";
 
-/** One native call. The draft store bounds the length of `text`. */
+/** One native call. The field's `maxUnits` bounds the length of `text`. */
 const useGraphemeCount = (text: string): number => {
   const { graphemes } = useServices();
   return useMemo(() => graphemes.split(text).length, [graphemes, text]);
@@ -45,8 +45,8 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
   const expansionCount = useGraphemeCount(draft.expansion);
   const closeEditor = useUnsavedChangesGuard(hasChanges);
   const deleteMacro = useDeleteMacro();
-  const triggerRef = useRef<TextInput>(null);
-  const expansionRef = useRef<TextInput>(null);
+  const triggerRef = useRef<TextFieldHandle>(null);
+  const expansionRef = useRef<TextFieldHandle>(null);
   const cursorIndexRef = useRef(Infinity);
 
   const handleSave = (): void => {
@@ -65,33 +65,28 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
     }
   };
 
-  const handleDelete = (macroId: string): void => {
-    if (deleteMacro(macroId)) closeEditor();
+  const handleDelete = (): void => {
+    if (macro && deleteMacro(macro.id)) closeEditor();
+  };
+
+  const saveAction: AppButtonProps = { label: "Save", onPress: handleSave };
+  const deleteAction: AppButtonProps = {
+    label: "Delete",
+    mode: "outlined",
+    isDestructive: true,
+    onPress: handleDelete,
   };
 
   return (
-    <Screen
-      footer={
-        <>
-          <AppButton label="Save" onPress={handleSave} />
-          {macro && (
-            <AppButton
-              isDestructive
-              mode="outlined"
-              label="Delete"
-              onPress={() => handleDelete(macro.id)}
-            />
-          )}
-        </>
-      }
-    >
+    <Screen actions={macro ? [deleteAction, saveAction] : [saveAction]}>
       <SyncNotice />
       <TextField
         ref={triggerRef}
         label="Trigger"
         hint="Expands on space or punctuation."
         value={draft.trigger}
-        maxLength={getMaxInputUnits("trigger")}
+        maxUnits={MACRO_FIELDS.trigger.maxUnits}
+        limitMessage={MACRO_FIELDS.trigger.lengthError}
         error={errors.trigger}
         counter={{ count: triggerCount, limit: LIMITS.triggerLength }}
         returnKeyType="next"
@@ -104,7 +99,8 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
         multiline
         label="Expansion"
         value={draft.expansion}
-        maxLength={getMaxInputUnits("expansion")}
+        maxUnits={MACRO_FIELDS.expansion.maxUnits}
+        limitMessage={MACRO_FIELDS.expansion.lengthError}
         error={errors.expansion}
         counter={{ count: expansionCount, limit: LIMITS.expansionLength }}
         onChangeText={(text) => setText("expansion", text)}

@@ -2,7 +2,6 @@ import {
   type ReactElement,
   startTransition,
   useCallback,
-  useEffect,
   useMemo,
   useRef,
   useState,
@@ -16,20 +15,19 @@ import { SyncNotice } from "@/common/components/SyncNotice";
 import { useContentStyle } from "@/common/hooks/useContentStyle";
 import { useServiceValue } from "@/common/hooks/useServiceValue";
 import type { ScreenProps } from "@/common/routes";
-import { isContentKnown } from "@/common/storedRecords";
+import { isContentKnown, isIntact } from "@/common/storedRecords";
 import { SPACING } from "@/common/styles/theme";
+import { formatOneLine } from "@/common/textPreview";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 import { LIMITS } from "@/records/limits";
 import type { Macro } from "@/records/macros";
 import { type LoadedList, loadMacros } from "@/records/recovery";
-import { formatOneLine } from "@/records/textPreview";
 import type { Services } from "@/services/services";
 
 import { useRowHeight } from "../hooks/useRowHeight";
 import { MACRO_LIMIT_MESSAGE, setMacroEnabled } from "../services/macroRecords";
 import { buildSearchIndex, searchMacros } from "../services/macroSearch";
-import { restoreStore } from "../services/restoreStore";
 import { useMacrosStyles } from "../styles/useMacrosStyles";
 import { ADD_BUTTON_CLEARANCE, AddMacroButton } from "./AddMacroButton";
 import { MacroRow } from "./MacroRow";
@@ -51,7 +49,6 @@ export const MacroList = ({ navigation }: MacroListProps): ReactElement => {
   const { showSaveFailure, showSnackbar } = useOverlays();
   const [{ items, record, status }, reloadMacros] =
     useServiceValue(readMacroList);
-  useEffect(() => restoreStore.subscribe(reloadMacros), [reloadMacros]);
   const listRef = useRef<FlatList<Macro>>(null);
   const rowStride = useRowHeight() + SPACING;
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -125,7 +122,7 @@ export const MacroList = ({ navigation }: MacroListProps): ReactElement => {
         />
       );
     }
-    return status === "valid" || status === "absent" ? (
+    return isIntact(status) ? (
       <EmptyState
         icon="lightning-bolt-outline"
         message="No macros yet. Add a trigger and its expansion."
@@ -147,7 +144,7 @@ export const MacroList = ({ navigation }: MacroListProps): ReactElement => {
         maxToRenderPerBatch={5}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentStyle, styles.list]}
+        contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <View
             style={styles.header}

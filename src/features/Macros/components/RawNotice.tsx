@@ -9,7 +9,7 @@ export const RawNotice = (): ReactElement | null => {
   if (!settings.raw) return null;
   return (
     <Notice
-      message="Macros don't expand while Raw is on."
+      message="Macros don't expand while Raw mode is on."
       action={{
         label: "Turn off",
         onPress: () => updateSettings({ raw: false }),

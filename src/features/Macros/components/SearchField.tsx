@@ -22,7 +22,8 @@ export const SearchField = ({
     <TextField
       label="Search macros"
       value={text}
-      maxLength={MAX_QUERY_UNITS}
+      maxUnits={MAX_QUERY_UNITS}
+      limitMessage={`Search for at most ${MAX_QUERY_UNITS} characters.`}
       returnKeyType="search"
       right={
         text !== "" && (

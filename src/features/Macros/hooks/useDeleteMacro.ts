@@ -1,19 +1,20 @@
+import { notifyRecordChange } from "@/common/recordChanges";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
+import { SAVE_FAILURE_MESSAGE } from "@/records/saveFailure";
 
 import {
   type DeletedMacro,
   deleteMacro,
   MACRO_LIMIT_MESSAGE,
   restoreMacro,
-  TRIGGER_CLASH_MESSAGE,
+  TRIGGER_CONFLICT_MESSAGE,
 } from "../services/macroRecords";
-import { restoreStore } from "../services/restoreStore";
 
 const RESTORE_MESSAGES = {
-  clash: TRIGGER_CLASH_MESSAGE,
+  conflict: TRIGGER_CONFLICT_MESSAGE,
   full: MACRO_LIMIT_MESSAGE,
-  failed: "Couldn't save. Try again.",
+  failed: SAVE_FAILURE_MESSAGE,
 };
 
 /** Returns a function that deletes a macro, offers Undo and reports success. */
@@ -26,8 +27,7 @@ export const useDeleteMacro = (): ((macroId: string) => boolean) => {
       label: "Undo",
       onPress: () => {
         const result = restoreMacro(store, deleted);
-        if (result === "restored")
-          restoreStore.setState({ macroId: deleted.macro.id });
+        if (result === "restored") notifyRecordChange();
         else offerUndo(RESTORE_MESSAGES[result], deleted);
       },
     });

@@ -28,7 +28,7 @@ export interface DeletedMacro {
   index: number;
 }
 
-export const TRIGGER_CLASH_MESSAGE = "Trigger already used.";
+export const TRIGGER_CONFLICT_MESSAGE = "Trigger already used.";
 
 export const MACRO_LIMIT_MESSAGE = `You can have at most ${LIMITS.macroCount} macros. Delete one to add another.`;
 
@@ -64,7 +64,7 @@ export const saveMacro = (
   const errors: MacroErrors = {
     trigger:
       findMacroFieldError(graphemes, "trigger", trigger) ??
-      (hasTrigger(others, trigger) ? TRIGGER_CLASH_MESSAGE : null),
+      (hasTrigger(others, trigger) ? TRIGGER_CONFLICT_MESSAGE : null),
     expansion: findMacroFieldError(graphemes, "expansion", draft.expansion),
   };
   if (errors.trigger || errors.expansion) return { status: "invalid", errors };
@@ -118,9 +118,9 @@ export const deleteMacro = (
 export const restoreMacro = (
   store: SharedStore,
   { macro, index }: DeletedMacro,
-): "restored" | "clash" | "full" | "failed" => {
+): "restored" | "conflict" | "full" | "failed" => {
   const { record, items } = loadMacros(store);
-  if (hasTrigger(items, macro.trigger)) return "clash";
+  if (hasTrigger(items, macro.trigger)) return "conflict";
   if (items.length >= LIMITS.macroCount) return "full";
   items.splice(index, 0, macro);
   return writeRecord(store, record, { items }) ? "restored" : "failed";

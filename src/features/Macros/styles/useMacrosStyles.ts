@@ -1,14 +1,8 @@
 import { createStyleHook } from "@/common/styles/createStyleHook";
-import {
-  MAX_CONTENT_WIDTH,
-  MONOSPACE_FONT,
-  SPACING,
-} from "@/common/styles/theme";
+import { MAX_CONTENT_WIDTH, SPACING } from "@/common/styles/theme";
 
 export const useMacrosStyles = createStyleHook((palette) => ({
   fill: { flex: 1 },
-  // FlatList does not account for a gap, so rows use margins.
-  list: { gap: 0 },
   header: { gap: SPACING },
   count: { textAlign: "center" },
   row: { flexDirection: "row", marginBottom: SPACING },
@@ -38,14 +32,6 @@ export const useMacrosStyles = createStyleHook((palette) => ({
     justifyContent: "space-between",
     marginVertical: -8,
   },
-  previewBox: {
-    backgroundColor: palette.background,
-    borderColor: palette.cardBorder,
-    borderRadius: 8,
-    borderWidth: 1,
-    padding: 10,
-  },
-  previewText: { fontFamily: MONOSPACE_FONT },
   cursor: {
     backgroundColor: palette.primaryTint,
     color: palette.onPrimaryTint,

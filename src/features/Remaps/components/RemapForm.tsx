@@ -1,22 +1,24 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 
-import { AppButton } from "@/common/components/AppButton";
 import { Screen } from "@/common/components/Screen";
 import { SyncNotice } from "@/common/components/SyncNotice";
-import { TextField } from "@/common/components/TextField";
+import { TextField, type TextFieldHandle } from "@/common/components/TextField";
 import { useUnsavedChangesGuard } from "@/common/hooks/useUnsavedChangesGuard";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 import { LIMITS } from "@/records/limits";
 
-import { createDraft, parseDraft } from "../services/remapDraft";
+import { useDeleteRemap } from "../hooks/useDeleteRemap";
+import { createDraft, parseDraft, REMAP_FIELDS } from "../services/remapDraft";
 import {
-  deleteRemap,
   type KeyAddress,
   type KeyOutputs,
   saveRemap,
 } from "../services/remapRecords";
 import { KeySummary } from "./KeySummary";
+
+/** Well above any valid value, so that the user can shorten a paste. */
+const MAX_FIELD_UNITS = 1_000;
 
 type RemapFormProps = {
   address: KeyAddress;
@@ -40,49 +42,54 @@ export const RemapForm = ({
     primary,
     longPress,
   });
-
-  const handleWriteResult = (isSaved: boolean): void => {
-    if (isSaved) closeEditor();
-    else showSaveFailure();
-  };
+  const deleteRemap = useDeleteRemap();
+  const primaryRef = useRef<TextFieldHandle>(null);
+  const longPressRef = useRef<TextFieldHandle>(null);
 
   const handleSave = (): void => {
     setIsSubmitted(true);
-    if (outputs === null) return;
-    handleWriteResult(saveRemap(services, { ...address, ...outputs }));
+    if (outputs === null) {
+      // Focus scrolls the error into view on a small screen.
+      (errors.primary ? primaryRef : longPressRef).current?.focus();
+    } else if (saveRemap(services, { ...address, ...outputs })) {
+      closeEditor();
+    } else {
+      showSaveFailure();
+    }
+  };
+
+  const handleReset = (): void => {
+    if (deleteRemap({ ...address, ...savedOutputs })) closeEditor();
   };
 
   return (
     <Screen
-      footer={
-        <>
-          <AppButton label="Save" onPress={handleSave} />
-          <AppButton
-            label="Reset to default"
-            mode="outlined"
-            onPress={() => handleWriteResult(deleteRemap(services, address))}
-          />
-        </>
-      }
+      actions={[
+        { label: "Reset to default", mode: "outlined", onPress: handleReset },
+        { label: "Save", onPress: handleSave },
+      ]}
     >
       <SyncNotice />
       <KeySummary {...address} {...(outputs ?? savedOutputs)} />
-      {/* The default keyboard type offers emoji and other scripts on iOS. */}
       <TextField
+        ref={primaryRef}
         label="Primary output"
         hint="The one character that a tap types."
         // Clearing the field before retyping it is not an error yet.
         error={primary === "" && !isSubmitted ? null : errors.primary}
-        keyboardType="default"
+        maxUnits={MAX_FIELD_UNITS}
+        limitMessage={REMAP_FIELDS.primary.countError}
         selectTextOnFocus
         value={primary}
         onChangeText={setPrimary}
       />
       <TextField
+        ref={longPressRef}
         label="Long-press outputs"
         hint={`Up to ${LIMITS.longPressCount} characters, with or without spaces. A swipe down types the first.`}
         error={errors.longPress}
-        keyboardType="default"
+        maxUnits={MAX_FIELD_UNITS}
+        limitMessage={REMAP_FIELDS.longPress.countError}
         value={longPress}
         onChangeText={setLongPress}
       />

@@ -21,7 +21,7 @@ type RemapListProps = {
   onDelete: (remap: KeyRemap) => void;
 };
 
-/** Lists those of `remaps` that belong to `layout`, if there are any. */
+/** Lists those of `remaps` that belong to `layout`, sorted by key. */
 export const RemapList = ({
   layout,
   remaps,
@@ -30,7 +30,9 @@ export const RemapList = ({
 }: RemapListProps): ReactElement | null => {
   const styles = useRemapStyles();
   const palette = usePalette();
-  const layoutRemaps = remaps.filter((remap) => remap.layout === layout);
+  const layoutRemaps = remaps
+    .filter((remap) => remap.layout === layout)
+    .sort((first, second) => (first.keyId < second.keyId ? -1 : 1));
   if (layoutRemaps.length === 0) return null;
 
   const renderRow = (remap: KeyRemap): ReactElement => {
@@ -59,7 +61,7 @@ export const RemapList = ({
           </View>
         </TouchableRipple>
         <IconButton
-          icon="delete-outline"
+          icon="trash-can-outline"
           accessibilityLabel={`Delete remap of ${keyName}`}
           style={styles.deleteButton}
           onPress={() => onDelete(remap)}

@@ -5,16 +5,19 @@ import { Screen } from "@/common/components/Screen";
 import type { ScreenProps } from "@/common/routes";
 import { isContentKnown } from "@/common/storedRecords";
 import { useServices } from "@/context/ServicesContext";
+import { loadRemaps } from "@/records/recovery";
 
 import { RemapForm } from "../components/RemapForm";
-import { findRemap, loadRemaps } from "../services/remapRecords";
+import { findRemap } from "../services/remapRecords";
 
 export const RemapEditorScreen = ({
   route,
 }: ScreenProps<"RemapEditor">): ReactElement => {
-  const services = useServices();
+  const { store, graphemes } = useServices();
   // Not reloaded on focus: a failed read would unmount the form and its draft.
-  const [{ record, items }, setRemaps] = useState(() => loadRemaps(services));
+  const [{ record, status, items }, setRemaps] = useState(() =>
+    loadRemaps(store, graphemes),
+  );
 
   if (isContentKnown(record)) {
     const outputs = findRemap(items, route.params) ?? {
@@ -26,9 +29,9 @@ export const RemapEditorScreen = ({
   return (
     <Screen>
       <RecordNotice
-        status={record.status}
+        status={status}
         subject="remaps"
-        onRetry={() => setRemaps(loadRemaps(services))}
+        onRetry={() => setRemaps(loadRemaps(store, graphemes))}
       />
     </Screen>
   );

@@ -9,57 +9,36 @@ import { SyncNotice } from "@/common/components/SyncNotice";
 import { useServiceValue } from "@/common/hooks/useServiceValue";
 import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
 import type { ScreenProps } from "@/common/routes";
-import { isContentKnown } from "@/common/storedRecords";
-import { useOverlays } from "@/context/OverlayContext";
-import { useServices } from "@/context/ServicesContext";
+import { isContentKnown, isIntact } from "@/common/storedRecords";
 import { useSettings } from "@/context/SettingsContext";
 import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
 import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
+import { type LoadedList, loadRemaps } from "@/records/recovery";
 import type { KeyRemap } from "@/records/remaps";
 import { LAYOUTS } from "@/records/settings";
+import type { Services } from "@/services/services";
 
 import { DiagramKey } from "../components/DiagramKey";
 import { RemapList } from "../components/RemapList";
-import {
-  deleteRemap,
-  findRemap,
-  type KeyAddress,
-  loadRemaps,
-  saveRemap,
-} from "../services/remapRecords";
+import { useDeleteRemap } from "../hooks/useDeleteRemap";
+import { findRemap, type KeyAddress } from "../services/remapRecords";
 import { useRemapStyles } from "../styles/useRemapStyles";
+
+const readRemapList = ({ store, graphemes }: Services): LoadedList<KeyRemap> =>
+  loadRemaps(store, graphemes);
 
 export const RemapsScreen = ({
   navigation,
 }: ScreenProps<"Remaps">): ReactElement => {
   const styles = useRemapStyles();
-  const services = useServices();
   const { settings } = useSettings();
-  const { showSaveFailure, showSnackbar } = useOverlays();
-  const [{ record, items: remaps }, reloadRemaps] = useServiceValue(loadRemaps);
+  const deleteRemap = useDeleteRemap();
+  const [{ record, status, items: remaps }, reloadRemaps] =
+    useServiceValue(readRemapList);
   const listedLayouts = [...new Set([settings.layout, ...LAYOUTS])];
 
   const openEditor = ({ layout, keyId }: KeyAddress): void =>
     navigation.navigate("RemapEditor", { layout, keyId });
-
-  const restoreRemap = (remap: KeyRemap): void => {
-    if (!saveRemap(services, remap)) {
-      showSaveFailure(() => restoreRemap(remap));
-    }
-    reloadRemaps();
-  };
-
-  const handleDelete = (remap: KeyRemap): void => {
-    if (deleteRemap(services, remap)) {
-      showSnackbar("Remap deleted.", {
-        label: "Undo",
-        onPress: () => restoreRemap(remap),
-      });
-    } else {
-      showSaveFailure();
-    }
-    reloadRemaps();
-  };
 
   const renderKey = (key: KeyDrawing, face: ReactElement): ReactElement => {
     const address = { layout: settings.layout, keyId: key.id };
@@ -80,11 +59,7 @@ export const RemapsScreen = ({
 
   return (
     <Screen>
-      <RecordNotice
-        status={record.status}
-        subject="remaps"
-        onRetry={reloadRemaps}
-      />
+      <RecordNotice status={status} subject="remaps" onRetry={reloadRemaps} />
       {isContentKnown(record) && (
         <>
           <SyncNotice />
@@ -97,7 +72,7 @@ export const RemapsScreen = ({
             remaps={remaps}
             renderKey={renderKey}
           />
-          {remaps.length === 0 && (
+          {remaps.length === 0 && isIntact(status) && (
             <EmptyState icon="swap-horizontal" message="No keys remapped." />
           )}
           {listedLayouts.map((layout) => (
@@ -106,7 +81,7 @@ export const RemapsScreen = ({
               layout={layout}
               remaps={remaps}
               onEdit={openEditor}
-              onDelete={handleDelete}
+              onDelete={deleteRemap}
             />
           ))}
         </>

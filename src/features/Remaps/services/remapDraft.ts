@@ -38,61 +38,73 @@ const splitOutputs = (
     .flatMap((word) => takeGraphemes(graphemes, word, maxCount))
     .slice(0, maxCount);
 
-const findCharacterError = (
+interface FieldRule {
+  maxCount: number;
+  countError: string;
+}
+
+export const REMAP_FIELDS: Record<keyof RemapDraft, FieldRule> = {
+  primary: {
+    maxCount: 1,
+    countError: "Enter only one character. For longer text, add a macro.",
+  },
+  longPress: {
+    maxCount: LIMITS.longPressCount,
+    countError: `Enter at most ${LIMITS.longPressCount} characters.`,
+  },
+};
+
+const findOutputsError = (
   graphemes: Graphemes,
   outputs: string[],
+  { maxCount, countError }: FieldRule,
 ): string | null => {
-  if (outputs.some(hasUnpairedSurrogate))
-    return `This ${UNPAIRED_SURROGATE_MESSAGE}.`;
-  if (outputs.some(isInvisible))
+  if (outputs.some(isInvisible)) {
     return "A key can't type an invisible character.";
-  return outputs.every((output) => isValidKeyOutput(graphemes, output))
-    ? null
-    : "A character here has too many combining marks for a key.";
+  }
+  if (!outputs.every((output) => isValidKeyOutput(graphemes, output))) {
+    return "A character here has too many combining marks for a key.";
+  }
+  return outputs.length > maxCount ? countError : null;
 };
 
-const findPrimaryError = (
+const parseField = (
   graphemes: Graphemes,
-  outputs: string[],
-): string | null => {
-  if (outputs.length === 0) return "Enter one character. It can't be a space.";
-  return (
-    findCharacterError(graphemes, outputs) ??
-    (outputs.length > 1
-      ? "Enter only one character. For longer text, add a macro."
-      : null)
-  );
+  text: string,
+  rule: FieldRule,
+): { outputs: string[]; error: string | null } => {
+  // Checked first, because a native call can replace it with U+FFFD.
+  if (hasUnpairedSurrogate(text)) {
+    return { outputs: [], error: `This ${UNPAIRED_SURROGATE_MESSAGE}.` };
+  }
+  // One grapheme past the limit is enough to detect an excess.
+  const outputs = splitOutputs(graphemes, text, rule.maxCount + 1);
+  return { outputs, error: findOutputsError(graphemes, outputs, rule) };
 };
-
-const findLongPressError = (
-  graphemes: Graphemes,
-  outputs: string[],
-): string | null =>
-  findCharacterError(graphemes, outputs) ??
-  (outputs.length > LIMITS.longPressCount
-    ? `Enter at most ${LIMITS.longPressCount} characters.`
-    : null);
 
 export const parseDraft = (
   graphemes: Graphemes,
   draft: RemapDraft,
 ): ParsedDraft => {
-  // One grapheme past each limit is enough to detect an excess.
-  const primaries = splitOutputs(graphemes, draft.primary, 2);
-  const longPress = splitOutputs(
+  const primary = parseField(graphemes, draft.primary, REMAP_FIELDS.primary);
+  const longPress = parseField(
     graphemes,
     draft.longPress,
-    LIMITS.longPressCount + 1,
+    REMAP_FIELDS.longPress,
   );
   const errors = {
-    primary: findPrimaryError(graphemes, primaries),
-    longPress: findLongPressError(graphemes, longPress),
+    primary:
+      draft.primary.trim() === ""
+        ? "Enter one character. It can't be a space."
+        : primary.error,
+    longPress: longPress.error,
   };
-  const isValid = errors.primary === null && errors.longPress === null;
+  if (errors.primary || errors.longPress) return { outputs: null, errors };
   return {
-    outputs: isValid
-      ? { primary: primaries[0], longPress: [...new Set(longPress)] }
-      : null,
+    outputs: {
+      primary: primary.outputs[0],
+      longPress: [...new Set(longPress.outputs)],
+    },
     errors,
   };
 };

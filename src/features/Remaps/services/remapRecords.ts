@@ -1,9 +1,7 @@
-import {
-  formatTimestamp,
-  type StoredList,
-  writeRecord,
-} from "@/records/record";
-import { type KeyRemap, readRemaps } from "@/records/remaps";
+import { formatTimestamp, writeRecord } from "@/records/record";
+import { loadRemaps } from "@/records/recovery";
+import { getRemapId, isStorableRemap } from "@/records/remapRules";
+import type { KeyRemap } from "@/records/remaps";
 import type { Services } from "@/services/services";
 
 export type KeyAddress = Pick<KeyRemap, "layout" | "keyId">;
@@ -23,18 +21,13 @@ export const findRemap = (
   key: KeyAddress,
 ): KeyRemap | undefined => remaps.find((remap) => isSameKey(remap, key));
 
-export const loadRemaps = ({
-  store,
-  graphemes,
-}: RemapServices): StoredList<KeyRemap> => readRemaps(store, graphemes);
-
 /** Replaces the stored remaps of `key`. Returns whether the write succeeded. */
 const replaceRemaps = (
   { store, graphemes }: RemapServices,
   key: KeyAddress,
   replacements: KeyRemap[],
 ): boolean => {
-  const { record, items } = readRemaps(store, graphemes);
+  const { record, items } = loadRemaps(store, graphemes);
   const otherRemaps = items.filter((remap) => !isSameKey(remap, key));
   return writeRecord(store, record, {
     items: [...otherRemaps, ...replacements],
@@ -55,7 +48,8 @@ export const saveRemap = (
   if (isDefaultMapping(keyId, { primary, longPress })) {
     return deleteRemap(services, key);
   }
-  const id = `${layout}:${keyId}`;
+  if (!isStorableRemap({ primary, longPress })) return false;
+  const id = getRemapId(key);
   const updatedAt = formatTimestamp(Date.now());
   return replaceRemaps(services, key, [
     { id, ...key, primary, longPress, updatedAt },

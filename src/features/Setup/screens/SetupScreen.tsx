@@ -12,7 +12,6 @@ import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 import { writeWithRetry } from "@/records/record";
 
-import { SetupActions } from "../components/SetupActions";
 import { SetupStep } from "../components/SetupStep";
 import { StatusRow } from "../components/StatusRow";
 import { INSTRUCTIONS } from "../services/instructions";
@@ -42,55 +41,65 @@ export const SetupScreen = ({
   };
 
   return (
-    <>
-      <Screen>
-        <View style={styles.introduction}>
-          <AppIcon name="keyboard-outline" size={56} />
-          <AppText variant="subtitle" style={styles.centeredText}>
-            What you press is what you get
-          </AppText>
-          <AppText variant="secondary" style={styles.centeredText}>
-            No autocorrect. No network.
-          </AppText>
-        </View>
-        <SetupStep
-          stepNumber={1}
-          title="Enable the keyboard"
-          instruction={instructions.enableKeyboard}
-        >
-          <StatusRow label="Keyboard enabled" isOn={isEnabled} />
-        </SetupStep>
-        <SetupStep
-          stepNumber={2}
-          title="Allow Full Access (optional)"
-          instruction={instructions.allowFullAccess}
-        >
-          {isAndroid ? (
-            <SwitchRow
-              label="Full Access"
-              value={hasFullAccess}
-              onValueChange={handleFullAccessChange}
-            />
-          ) : (
-            <StatusRow label="Full Access" isOn={hasFullAccess} />
-          )}
-        </SetupStep>
-        <SetupStep
-          stepNumber={3}
-          title="Switch to it"
-          instruction={instructions.switchKeyboard}
-        >
-          {isAndroid && (
-            <AppButton
-              label="Choose keyboard"
-              mode="text"
-              disabled={!isEnabled}
-              onPress={() => keyboardSystem.showKeyboardPicker()}
-            />
-          )}
-        </SetupStep>
-      </Screen>
-      <SetupActions isKeyboardEnabled={isEnabled} onContinue={handleContinue} />
-    </>
+    <Screen
+      actions={[
+        {
+          label: "Open Settings",
+          mode: isEnabled ? "outlined" : "contained",
+          onPress: () => keyboardSystem.openSettings(),
+        },
+        {
+          label: "Continue",
+          mode: isEnabled ? "contained" : "outlined",
+          onPress: handleContinue,
+        },
+      ]}
+    >
+      <View style={styles.introduction}>
+        <AppIcon name="keyboard-outline" size={56} />
+        <AppText variant="subtitle" style={styles.centeredText}>
+          What you press is what you get
+        </AppText>
+        <AppText variant="secondary" style={styles.centeredText}>
+          No autocorrect. No network.
+        </AppText>
+      </View>
+      <SetupStep
+        stepNumber={1}
+        title="Enable the keyboard"
+        instruction={instructions.enableKeyboard}
+      >
+        <StatusRow label="Keyboard enabled" isOn={isEnabled} />
+      </SetupStep>
+      <SetupStep
+        stepNumber={2}
+        title="Allow Full Access (optional)"
+        instruction={instructions.allowFullAccess}
+      >
+        {isAndroid ? (
+          <SwitchRow
+            label="Full Access"
+            value={hasFullAccess}
+            onValueChange={handleFullAccessChange}
+          />
+        ) : (
+          <StatusRow label="Full Access" isOn={hasFullAccess} />
+        )}
+      </SetupStep>
+      <SetupStep
+        stepNumber={3}
+        title="Switch to it"
+        instruction={instructions.switchKeyboard}
+      >
+        {isAndroid && (
+          <AppButton
+            label="Choose keyboard"
+            mode="text"
+            disabled={!isEnabled}
+            onPress={() => keyboardSystem.showKeyboardPicker()}
+          />
+        )}
+      </SetupStep>
+    </Screen>
   );
 };

@@ -26,8 +26,5 @@ export const useSetupStyles = createStyleHook((palette) => ({
     paddingVertical: 10,
   },
   statusIcon: { alignItems: "center", width: BADGE_SIZE },
-  actions: { flexGrow: 0, paddingTop: SPACING },
-  actionRow: { flexDirection: "row", flexWrap: "wrap" },
-  action: { flexGrow: 1 },
   positiveStatus: { color: palette.successText },
 }));

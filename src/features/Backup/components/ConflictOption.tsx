@@ -9,22 +9,22 @@ import type { Macro } from "@/records/macros";
 import { formatDifference } from "../services/planDescriptions";
 import { useBackupStyles } from "../styles/useBackupStyles";
 
-type ClashOptionProps = {
+type ConflictOptionProps = {
   label: string;
   macro: Macro;
-  /** The other side of the clash. */
+  /** The other side of the conflict. */
   otherMacro: Macro;
   isSelected: boolean;
   onSelect: () => void;
 };
 
-export const ClashOption = ({
+export const ConflictOption = ({
   label,
   macro,
   otherMacro,
   isSelected,
   onSelect,
-}: ClashOptionProps): ReactElement => {
+}: ConflictOptionProps): ReactElement => {
   const styles = useBackupStyles();
   return (
     <TouchableRipple

@@ -1,4 +1,4 @@
-import { alignToCodePoint } from "./characters";
+import { alignToCodePoint } from "@/records/characters";
 
 /** Bounds the text that a row lays out; `numberOfLines` only bounds drawing. */
 export const truncateText = (text: string, maxUnits: number): string =>

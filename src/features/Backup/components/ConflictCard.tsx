@@ -10,25 +10,28 @@ import type { Macro } from "@/records/macros";
 import type { Change } from "../services/importPlan";
 import { useBackupStyles } from "../styles/useBackupStyles";
 import { CardTitle } from "./CardTitle";
-import { ClashOption } from "./ClashOption";
+import { ConflictOption } from "./ConflictOption";
 
 const PAGE_SIZE = 10;
 
-type ClashCardProps = {
-  clashes: Change<Macro>[];
+type ConflictCardProps = {
+  conflicts: Change<Macro>[];
   replacedTriggers: string[];
   onChange: (replacedTriggers: string[]) => void;
 };
 
-export const ClashCard = ({
-  clashes,
+export const ConflictCard = ({
+  conflicts,
   replacedTriggers,
   onChange,
-}: ClashCardProps): ReactElement => {
+}: ConflictCardProps): ReactElement => {
   const styles = useBackupStyles();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
-  const renderClash = ({ current, incoming }: Change<Macro>): ReactElement => {
+  const renderConflict = ({
+    current,
+    incoming,
+  }: Change<Macro>): ReactElement => {
     const { trigger } = incoming;
     const isReplaced = replacedTriggers.includes(trigger);
     const otherTriggers = replacedTriggers.filter((other) => other !== trigger);
@@ -37,17 +40,21 @@ export const ClashCard = ({
         key={trigger}
         role="radiogroup"
         aria-label={trigger}
-        style={styles.clash}
+        style={styles.conflict}
       >
-        <MonospaceBox isEmphasized text={trigger} style={styles.clashTrigger} />
-        <ClashOption
+        <MonospaceBox
+          isEmphasized
+          text={trigger}
+          style={styles.conflictTrigger}
+        />
+        <ConflictOption
           label="Keep mine"
           macro={current}
           otherMacro={incoming}
           isSelected={!isReplaced}
           onSelect={() => onChange(otherTriggers)}
         />
-        <ClashOption
+        <ConflictOption
           label="Use backup"
           macro={incoming}
           otherMacro={current}
@@ -62,10 +69,10 @@ export const ClashCard = ({
     <Card>
       <CardTitle
         icon="call-split"
-        title={`${formatCount(clashes.length, "trigger")} already used`}
-        description={`Choose which version stays.\nKeeping ${clashes.length - replacedTriggers.length}, replacing ${replacedTriggers.length}.`}
+        title={`${formatCount(conflicts.length, "trigger")} already used`}
+        description={`Choose which version stays.\nKeeping ${conflicts.length - replacedTriggers.length}, replacing ${replacedTriggers.length}.`}
       />
-      {clashes.length > 1 && (
+      {conflicts.length > 1 && (
         <View style={styles.buttons}>
           <AppButton
             mode="text"
@@ -78,16 +85,16 @@ export const ClashCard = ({
             label="Replace all"
             style={styles.button}
             onPress={() =>
-              onChange(clashes.map(({ incoming }) => incoming.trigger))
+              onChange(conflicts.map(({ incoming }) => incoming.trigger))
             }
           />
         </View>
       )}
-      {clashes.slice(0, visibleCount).map(renderClash)}
-      {clashes.length > visibleCount && (
+      {conflicts.slice(0, visibleCount).map(renderConflict)}
+      {conflicts.length > visibleCount && (
         <AppButton
           mode="text"
-          label={`Show more (${clashes.length - visibleCount} left)`}
+          label={`Show more (${conflicts.length - visibleCount} left)`}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

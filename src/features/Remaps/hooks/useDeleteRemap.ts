@@ -1,0 +1,38 @@
+import { notifyRecordChange } from "@/common/recordChanges";
+import { useOverlays } from "@/context/OverlayContext";
+import { useServices } from "@/context/ServicesContext";
+
+import {
+  deleteRemap,
+  isDefaultMapping,
+  type KeyAddress,
+  type KeyOutputs,
+  saveRemap,
+} from "../services/remapRecords";
+
+type KeyMapping = KeyAddress & KeyOutputs;
+
+/** Returns a function that deletes a remap, offers Undo and reports success. */
+export const useDeleteRemap = (): ((mapping: KeyMapping) => boolean) => {
+  const services = useServices();
+  const { showSaveFailure, showSnackbar } = useOverlays();
+
+  const restoreRemap = (mapping: KeyMapping): void => {
+    if (saveRemap(services, mapping)) notifyRecordChange();
+    else showSaveFailure(() => restoreRemap(mapping));
+  };
+
+  return (mapping) => {
+    if (isDefaultMapping(mapping.keyId, mapping)) return true;
+    if (!deleteRemap(services, mapping)) {
+      showSaveFailure();
+      return false;
+    }
+    notifyRecordChange();
+    showSnackbar("Remap deleted.", {
+      label: "Undo",
+      onPress: () => restoreRemap(mapping),
+    });
+    return true;
+  };
+};
