@@ -3,7 +3,10 @@ import type { Random } from "./random";
 // Scripts whose clusters depend on the Unicode version, such as Khmer and
 // Devanagari, are left out: the three runtimes segment them differently.
 export const INLINE_PIECES = [
-  ..."a Word getURL x_1 don't 42 é e\u0301 straße ΟΔΟΣ λόγος 漢字 𝒜".split(" "),
+  ..."a Word getURL x_1 don't 42 é e\u0301 straße 漢字 𝒜".split(" "),
+  // A space follows each final sigma: unlike ICU, the JDK looks past digits for
+  // another letter, so it lower-cases "ΟΣ4a" to "οσ4a" and not to "ος4a".
+  ...["ΟΔΟΣ ", "λόγος "],
   ..."😀 👨‍👩‍👧 👍🏽 🇩🇪 ❤️ , ( / @".split(" "),
   ...[" ", "  ", "\t", "\u00a0", "- ", "* [x] ", "9) ", "# ", "###### "],
 ];
