@@ -64,3 +64,16 @@ test("in landscape, a multiline field fits above the keyboard", async ({
     ratio: 0.95,
   });
 });
+
+test("a multiline field scrolls below its label", async ({ page }) => {
+  await openHome(page);
+  const field = getAppField(page, "Try the keyboard");
+  await field.fill("line\n".repeat(20));
+  await expect(async () => {
+    const labelBox = (await getAppText(page, "Try the keyboard")
+      .first()
+      .boundingBox())!;
+    const fieldBox = (await field.boundingBox())!;
+    expect(labelBox.y + labelBox.height).toBeLessThan(fieldBox.y);
+  }).toPass({ timeout: 5_000 });
+});

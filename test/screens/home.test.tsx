@@ -53,3 +53,10 @@ test("the trial field opts out of the system's corrections", async () => {
     spellCheck: false,
   });
 });
+
+test("damaged settings are reported as replaced by the defaults", async () => {
+  const store = createSeededStore();
+  store.set("settings", "{");
+  await renderApp({ store });
+  expect(screen.getByText(/the defaults are in use/)).toBeOnTheScreen();
+});

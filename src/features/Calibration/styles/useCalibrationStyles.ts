@@ -12,7 +12,12 @@ export const useCalibrationStyles = createStyleHook((palette) => ({
     flexWrap: "wrap",
     justifyContent: "space-between",
   },
-  sentence: { fontFamily: MONOSPACE_FONT, fontSize: 18, lineHeight: 28 },
+  sentence: {
+    backgroundColor: palette.card,
+    fontFamily: MONOSPACE_FONT,
+    fontSize: 18,
+    lineHeight: 28,
+  },
   typedText: { color: palette.primaryText },
   nextCharacter: { backgroundColor: palette.primary, color: palette.onPrimary },
   progressTrack: {
