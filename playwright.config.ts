@@ -1,29 +1,9 @@
-import { existsSync } from "node:fs";
-import path from "node:path";
-
 import { defineConfig } from "@playwright/test";
+
+import { createLaunchOptions } from "./test/browser/support/chromium";
 
 const port = process.env.TEST_PORT ?? "8110";
 const baseURL = `http://localhost:${port}`;
-
-const findChromium = (): string => {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? "")
-      .split(path.delimiter)
-      .flatMap((directory) =>
-        ["chromium", "chromium-browser"].map((name) =>
-          path.join(directory, name),
-        ),
-      )
-      .find((candidate) => existsSync(candidate));
-  if (executablePath === undefined) {
-    throw new Error(
-      "Chromium is not on PATH. Set CHROMIUM_PATH to its executable.",
-    );
-  }
-  return executablePath;
-};
 
 export default defineConfig({
   testDir: "test/browser",
@@ -38,16 +18,7 @@ export default defineConfig({
     hasTouch: true,
     viewport: { width: 1280, height: 720 },
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        "--disable-background-networking",
-        "--disable-component-update",
-        "--disable-sync",
-        "--disable-quic",
-        "--no-first-run",
-      ],
-    },
+    launchOptions: createLaunchOptions(),
   },
   webServer: {
     command: `npm run dev -- --port ${port}`,

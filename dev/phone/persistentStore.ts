@@ -3,24 +3,39 @@ import { MemoryStore } from "@test/standIns/memoryStore";
 /** Other projects on the same localhost port share this origin's storage. */
 export const STORAGE_PREFIX = "precision-keyboard:";
 
+export const getStorePrefix = (storeName: string): string =>
+  `${STORAGE_PREFIX}${storeName}:`;
+
 const listStorageEntries = (prefix: string): [string, string][] =>
   Object.entries<string>(localStorage).filter(([key]) =>
     key.startsWith(prefix),
   );
 
-/** Creates a store that is loaded from, and mirrored to, localStorage. */
-export const createPersistentStore = (name: string): MemoryStore => {
-  const prefix = `${STORAGE_PREFIX}${name}:`;
-  const store = new MemoryStore();
-  for (const [key, value] of listStorageEntries(prefix)) {
-    store.set(key.slice(prefix.length), value);
+/**
+ * A store that is loaded from, and mirrored to, localStorage. A write past the
+ * quota throws and changes nothing, as on a phone with a full disk.
+ */
+export class PersistentStore extends MemoryStore {
+  private readonly prefix: string;
+
+  constructor(name: string) {
+    super();
+    this.prefix = getStorePrefix(name);
+    for (const [key, value] of listStorageEntries(this.prefix)) {
+      this.entries.set(key.slice(this.prefix.length), value);
+    }
   }
-  store.onWrite = (key, value) => {
-    if (value === null) localStorage.removeItem(prefix + key);
-    else localStorage.setItem(prefix + key, value);
-  };
-  return store;
-};
+
+  override set(key: string, value: string): void {
+    localStorage.setItem(this.prefix + key, value);
+    super.set(key, value);
+  }
+
+  override remove(key: string): void {
+    localStorage.removeItem(this.prefix + key);
+    super.remove(key);
+  }
+}
 
 export const clearStorage = (): void => {
   for (const [key] of listStorageEntries(STORAGE_PREFIX)) {

@@ -3,7 +3,7 @@ import { createStandInServices } from "@test/standIns/services";
 import type { EngineDependencies } from "@/keyboard/engine/state";
 
 import { loadDrawableEmoji } from "./drawableEmoji";
-import { createPersistentStore } from "./persistentStore";
+import { PersistentStore } from "./persistentStore";
 import {
   incrementCounter,
   usePageState,
@@ -12,7 +12,7 @@ import {
 
 export const services = createStandInServices({
   ...useSystemSettings.getState(),
-  store: createPersistentStore("shared"),
+  store: new PersistentStore("shared"),
 });
 
 const { store, graphemes, haptics, keyboardSystem, shareSheet } = services;
@@ -44,7 +44,7 @@ export const systemKeyboardDependencies: EngineDependencies = {
       notifyApp();
     },
   },
-  localStore: createPersistentStore("local"),
+  localStore: new PersistentStore("local"),
   graphemes,
   loadEmojiCategory: loadDrawableEmoji,
 };
