@@ -1,6 +1,10 @@
 import { useColorScheme } from "react-native";
 import { create } from "zustand";
-import { persist } from "zustand/middleware";
+import {
+  createJSONStorage,
+  persist,
+  type StateStorage,
+} from "zustand/middleware";
 
 import type { Appearance } from "@/keyboard/blueprint/palette";
 import type { FieldKind } from "@/keyboard/engine/events";
@@ -15,6 +19,18 @@ interface SystemSettings extends KeyboardStatus {
   isLandscape: boolean;
 }
 
+const settingsStorage: StateStorage = {
+  getItem: (key) => localStorage.getItem(key),
+  removeItem: (key) => localStorage.removeItem(key),
+  setItem: (key, value) => {
+    try {
+      localStorage.setItem(key, value);
+    } catch {
+      // Past the quota, a changed setting lasts until the next reload.
+    }
+  },
+};
+
 /** The simulated phone's own settings. They survive a reload. */
 export const useSystemSettings = create<SystemSettings>()(
   persist(
@@ -25,7 +41,10 @@ export const useSystemSettings = create<SystemSettings>()(
       appearance: null,
       isLandscape: false,
     }),
-    { name: `${STORAGE_PREFIX}system` },
+    {
+      name: `${STORAGE_PREFIX}system`,
+      storage: createJSONStorage(() => settingsStorage),
+    },
   ),
 );
 

@@ -16,6 +16,7 @@ import {
   getSystemSwitch,
   openDevPage,
   pressControl,
+  setNotesText,
 } from "./support/devPage";
 import {
   getElementHeight,
@@ -100,6 +101,44 @@ test.describe("in a wide window", () => {
     await tapKeys(keyboard, "tools", "layout:coding");
     await pressControl(page, "Reset phone");
     await expect(getKey(keyboard, "space")).toHaveText("Standard");
+  });
+});
+
+test.describe("with localStorage full", () => {
+  test.beforeEach(async ({ page }) => {
+    await openHome(page);
+    await page.evaluate(() => {
+      let padding = "";
+      for (let length = 2 ** 23; length >= 1; length /= 2) {
+        try {
+          localStorage.setItem("padding", padding + "x".repeat(length));
+          padding += "x".repeat(length);
+        } catch {
+          // `length` exceeds the remaining quota; half of it may fit.
+        }
+      }
+    });
+  });
+
+  test("Notes copies and pastes", async ({ page }) => {
+    await setNotesText(page, "ab", 0, 2);
+    await tapKeys(getNotesKeyboard(page), "copy", "c", "paste");
+    await expectNotesText(page, "cab‸");
+  });
+
+  test("Notes switches to the terminal", async ({ page }) => {
+    await page.getByRole("button", { name: "Terminal" }).tap();
+    await tapKeys(getNotesKeyboard(page), "escape");
+    await expect(page.getByRole("textbox", { name: "Terminal" })).toHaveValue(
+      "<Escape>",
+    );
+  });
+
+  test("a clip that was not saved is not listed", async ({ page }) => {
+    await setNotesText(page, "ab", 0, 2);
+    await tapKeys(getNotesKeyboard(page), "copy");
+    await openScreen(page, "Clipboard History");
+    await expect(getAppText(page, "Nothing copied yet.")).toBeVisible();
   });
 });
 
