@@ -7,7 +7,9 @@ import {
   type FieldText,
 } from "@/keyboard/view/fieldText";
 import type { TextTarget } from "@/keyboard/view/textTarget";
-import { clamp } from "@/records/limits";
+
+import { findReplacement, type Replacement } from "./replacement";
+import { scrollToCursor } from "./scrollToCursor";
 
 export type FieldElement = HTMLInputElement | HTMLTextAreaElement;
 
@@ -22,88 +24,38 @@ export const readFieldText = (field: FieldElement): FieldText => {
   };
 };
 
-/** Returns the scroll size of a copy of `field` that holds only `value`. */
-const measureValue = (
-  field: FieldElement,
-  value: string,
-  axis: "width" | "height",
-): number => {
-  const copy = field.cloneNode() as FieldElement;
-  Object.assign(copy.style, {
-    position: "absolute",
-    overflow: "hidden",
-    minHeight: "0",
-    width: `${field.clientWidth}px`,
-    [axis]: "0",
-  });
-  copy.value = value;
-  field.after(copy);
-  const size = axis === "width" ? copy.scrollWidth : copy.scrollHeight;
-  copy.remove();
-  return size;
-};
-
-/** Room for one line and the field's padding. */
-const CURSOR_MARGIN = 56;
-
-/** Browsers scroll to the cursor after the user's edits, but not a script's. */
-const scrollToCursor = (field: FieldElement, before: string): void => {
-  if (before.length === field.value.length) {
-    field.scrollTo(field.scrollWidth, field.scrollHeight);
-  } else if (field.scrollHeight > field.clientHeight) {
-    const bottom = measureValue(field, before, "height");
-    field.scrollTop = clamp(
-      field.scrollTop,
-      bottom - field.clientHeight,
-      bottom - Math.min(CURSOR_MARGIN, field.clientHeight),
-    );
-  } else if (field.scrollWidth > field.clientWidth) {
-    const right = measureValue(field, before, "width");
-    field.scrollLeft = clamp(
-      field.scrollLeft,
-      right - field.clientWidth,
-      right - CURSOR_MARGIN,
-    );
-  }
-};
+/** `insertText` lays out once per inserted line, so it suits only short text. */
+const MAX_INSERT_TEXT_UNITS = 64;
 
 /**
- * Replaces only the range that differs, which keeps a long text fast. An
- * assignment to `value` would also make React ignore the next input event.
+ * `insertText` lays out only the edited paragraph, but needs the focus.
+ * `setRangeText` lays out the whole value. An assignment to `value` would make
+ * React ignore the input event.
  */
-const replaceValue = (field: FieldElement, value: string): void => {
-  const previous = field.value;
-  const maxLength = Math.min(previous.length, value.length);
-  let prefixLength = 0;
-  while (
-    prefixLength < maxLength &&
-    previous[prefixLength] === value[prefixLength]
+const applyReplacement = (
+  field: FieldElement,
+  { start, end, text }: Replacement,
+): void => {
+  if (
+    document.activeElement === field &&
+    text.length <= MAX_INSERT_TEXT_UNITS
   ) {
-    prefixLength += 1;
+    field.setSelectionRange(start, end);
+    document.execCommand("insertText", false, text);
+  } else {
+    field.setRangeText(text, start, end, "end");
+    field.dispatchEvent(new InputEvent("input", { bubbles: true }));
   }
-  let suffixLength = 0;
-  while (
-    prefixLength + suffixLength < maxLength &&
-    previous.at(-1 - suffixLength) === value.at(-1 - suffixLength)
-  ) {
-    suffixLength += 1;
-  }
-  field.setRangeText(
-    value.slice(prefixLength, value.length - suffixLength),
-    prefixLength,
-    previous.length - suffixLength,
-  );
 };
 
 const writeFieldText = (field: FieldElement, text: FieldText): void => {
   const { before, selected, after } = text;
   const value = before + selected + after;
-  const isChanged = value !== field.value;
-  if (isChanged) replaceValue(field, value);
+  if (value !== field.value) {
+    applyReplacement(field, findReplacement(field.value, value));
+  }
   field.setSelectionRange(before.length, before.length + selected.length);
-  if (isChanged)
-    field.dispatchEvent(new InputEvent("input", { bubbles: true }));
-  scrollToCursor(field, before);
+  scrollToCursor(field);
 };
 
 const applyKeyEffect = (field: FieldElement, effect: Effect): void => {

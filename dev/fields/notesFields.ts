@@ -48,6 +48,13 @@ export const NOTES_FIELDS: Record<FieldKind, NotesField> = {
     returnAction: "next",
     hint: "Swipe down on the pad for + / and :",
   },
+  pin: {
+    title: "PIN",
+    accessibleName: "PIN",
+    placeholder: "0000",
+    returnAction: "done",
+    hint: "The number pad, with no previews, clips or undo.",
+  },
   terminal: {
     title: "Terminal",
     accessibleName: "Terminal",

@@ -24,6 +24,8 @@ import { ButtonGroup } from "./ButtonGroup";
 import { PhoneFrame } from "./PhoneFrame";
 import { SystemKeyboard } from "./SystemKeyboard";
 
+const SECRET_KINDS: FieldKind[] = ["password", "pin"];
+
 const FIELD_OPTIONS = FIELD_KINDS.map((value) => ({
   value,
   title: NOTES_FIELDS[value].title,
@@ -76,7 +78,7 @@ export const NotesPhone = (): ReactElement => {
   const copySelection = (): void => {
     const selected =
       fieldRef.current && readFieldText(fieldRef.current).selected;
-    if (!selected || fieldKind === "password") return;
+    if (!selected || SECRET_KINDS.includes(fieldKind)) return;
     void services.clipboard.setText(selected);
     services.keyboardSystem.notifyListeners();
   };
@@ -92,7 +94,7 @@ export const NotesPhone = (): ReactElement => {
         className={`field field-${kind}`}
         aria-label={field.accessibleName}
         placeholder={field.placeholder}
-        type={kind === "password" ? "password" : undefined}
+        type={SECRET_KINDS.includes(kind) ? "password" : undefined}
         inputMode={isEnabled ? "none" : undefined}
         autoCapitalize="none"
         autoComplete="off"

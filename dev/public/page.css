@@ -100,16 +100,7 @@ body,
   top: 13px;
   right: 12px;
   display: flex;
-  opacity: 0;
   pointer-events: none;
-  &:not([data-count="0"]) {
-    animation: fade-out 300ms ease-in;
-  }
-}
-@keyframes fade-out {
-  from {
-    opacity: 1;
-  }
 }
 
 @media (width >= 1000px) {

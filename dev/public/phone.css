@@ -21,6 +21,7 @@
   -webkit-user-select: none;
   user-select: none;
   cursor: pointer;
+  contain: layout size;
 }
 
 .app-window {
@@ -75,6 +76,8 @@ textarea.field {
   padding: 12px 16px;
   resize: none;
   tab-size: 4;
+  /* A pressed key then does not repaint a long note. */
+  contain: strict;
 }
 input.field {
   margin: 12px 16px 0;

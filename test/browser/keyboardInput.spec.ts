@@ -123,3 +123,30 @@ for (const lineIndex of [60, 120]) {
     expect(endLine).toBeGreaterThan(lineIndex + 1);
   });
 }
+
+test("scrolling to the cursor keeps the open panel", async ({ page }) => {
+  const blankLines = "\n".repeat(120);
+  await setNotesText(page, blankLines);
+  await tapKeys(getNotesKeyboard(page), "symbols", "#", "$");
+  await expectNotesText(page, `${blankLines}#$‸`);
+});
+
+for (const [name, deleted, kept] of [
+  ["a surrogate", "😀", "😁"],
+  ["a base letter", "e\u0301", "e\u0300"],
+  ["a regional indicator", "🇩🇪", "🇩🇰"],
+]) {
+  test(`delete keeps a following grapheme that shares ${name}`, async ({
+    page,
+  }) => {
+    await setNotesText(page, deleted + kept, deleted.length);
+    await tapKeys(getNotesKeyboard(page), "delete");
+    await expectNotesText(page, `‸${kept}`);
+  });
+}
+
+test("a change of case keeps a combining accent", async ({ page }) => {
+  await setNotesText(page, "e\u0301te", 0, 4);
+  await tapKeys(getNotesKeyboard(page), "cycleCase");
+  await expectNotesText(page, "E\u0301te‸");
+});

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Platform, StyleSheet, Text, View, type ViewStyle } from "react-native";
 
 import { METRICS } from "@/keyboard/blueprint/parameters";
@@ -54,7 +54,7 @@ interface BoxViewProps {
   origin: Point;
 }
 
-export const BoxView = ({ box, origin }: BoxViewProps): ReactElement => (
+const UnmemoizedBoxView = ({ box, origin }: BoxViewProps): ReactElement => (
   <View
     aria-hidden
     style={[
@@ -81,6 +81,8 @@ export const BoxView = ({ box, origin }: BoxViewProps): ReactElement => (
     ))}
   </View>
 );
+
+export const BoxView = memo(UnmemoizedBoxView);
 
 const styles = StyleSheet.create({
   box: { pointerEvents: "none" },

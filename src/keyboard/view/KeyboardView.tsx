@@ -1,5 +1,6 @@
 import {
   type ReactElement,
+  startTransition,
   useEffectEvent,
   useLayoutEffect,
   useState,
@@ -64,7 +65,9 @@ export const KeyboardView = ({
     <View
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden screen measures 0.
-        if (layout.width > 0) setWidth(layout.width);
+        if (layout.width === 0) return;
+        // A transition mounts the keys in slices instead of one long task.
+        startTransition(() => setWidth(layout.width));
       }}
       style={{ height: drawing?.height, backgroundColor: drawing?.background }}
       testID={testID}
