@@ -40,6 +40,13 @@ const withSharedSwiftSources: ConfigPlugin = (config) =>
           targetUuid,
         });
       }
+      // Xcode's default optimizes each of the module's files on its own.
+      project.updateBuildProperty(
+        "SWIFT_COMPILATION_MODE",
+        "wholemodule",
+        "Release",
+        TARGET_NAME,
+      );
       writeFileSync(project.filepath, project.writeSync());
       return modConfig;
     },

@@ -92,6 +92,28 @@ describe("the keyboard extension", () => {
     );
   });
 
+  test("defines its principal class as an input view controller", () => {
+    const [, className] = readPropertyList(
+      `${EXTENSION_DIRECTORY}/Info.plist`,
+    ).match(/<key>NSExtensionPrincipalClass<\/key><string>[^.]+\.(\w+)</);
+    const sources = listPaths(EXTENSION_DIRECTORY)
+      .filter((path) => path.endsWith(".swift"))
+      .map((path) => readText(`${EXTENSION_DIRECTORY}/${path}`));
+    expect(sources.join("\n")).toContain(
+      `class ${className}: UIInputViewController`,
+    );
+  });
+
+  test("is compiled in Swift 5 mode, like the replay runner", () => {
+    expect(Number(getReleaseSettings(EXTENSION).SWIFT_VERSION)).toBe(5);
+  });
+
+  test("is optimized as one module", () => {
+    expect(getReleaseSettings(EXTENSION).SWIFT_COMPILATION_MODE).toBe(
+      "wholemodule",
+    );
+  });
+
   test("links no pods, and so no React Native", () => {
     expect(readText("ios/Podfile")).not.toContain(EXTENSION);
   });
