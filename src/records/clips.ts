@@ -38,8 +38,12 @@ export const parseClip = ({ key, fields }: StoredRecord): Clip | null => {
   };
 };
 
+/** Returns null if the clip is absent, unreadable or invalid. */
+export const readClip = (store: SharedStore, id: string): Clip | null =>
+  parseClip(readRecord(store, getClipKey(id)));
+
 /** Returns null if the store cannot be listed. */
-export const listClipKeys = (store: SharedStore): string[] | null => {
+const listClipKeys = (store: SharedStore): string[] | null => {
   try {
     return store.keys().filter((key) => key.startsWith(RECORD_KEYS.clipPrefix));
   } catch {
@@ -47,12 +51,20 @@ export const listClipKeys = (store: SharedStore): string[] | null => {
   }
 };
 
-/** Returns the valid clips, newest first, or null if listing them fails. */
-export const readClips = (store: SharedStore): Clip[] | null =>
+/**
+ * Returns the valid clips, newest first, or null if listing them fails. A caller
+ * passes `mapText` to avoid holding every clip's full text at once.
+ */
+export const readClips = (
+  store: SharedStore,
+  mapText: (text: string) => string = (text) => text,
+): Clip[] | null =>
   listClipKeys(store)
     ?.sort()
-    .map((key) => parseClip(readRecord(store, key)))
-    .filter((clip) => clip !== null)
+    .flatMap((key) => {
+      const clip = parseClip(readRecord(store, key));
+      return clip === null ? [] : { ...clip, text: mapText(clip.text) };
+    })
     .sort((first, second) => second.sequence - first.sequence) ?? null;
 
 export const writeClip = (store: SharedStore, clip: Clip): boolean =>
@@ -69,7 +81,7 @@ export const addClip = (
 ): AddClipResult => {
   if (text === "") return "empty";
   if (exceedsLength(graphemes, text, LIMITS.clipLength)) return "tooLong";
-  const clips = readClips(store);
+  const clips = readClips(store, (stored) => (stored === text ? text : ""));
   if (clips === null) return "failed";
 
   const duplicate = clips.find((clip) => clip.text === text);

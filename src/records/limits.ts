@@ -23,7 +23,5 @@ export const LIMITS = {
   counter: 1e15,
 };
 
-export type Limits = typeof LIMITS;
-
 export const clamp = (value: number, min: number, max: number): number =>
   Math.max(min, Math.min(max, value));

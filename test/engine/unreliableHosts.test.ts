@@ -122,3 +122,17 @@ test("a selection that the host hides is not retyped", () => {
   expect(phone.field.getText()).toBe("«word»");
   expect(phone.drawing.notice).toBe("This app didn't share the selection.");
 });
+
+test("a heading is refused if the host stops reporting before the line start", () => {
+  const text = `${"word ".repeat(40)}‸`;
+  const { phone, typist } = startKeyboard({
+    host: "ios",
+    text,
+    settings: { layout: "markdown" },
+  });
+  phone.reportDelayMs = 60_000;
+  typist.tapKey("heading");
+  phone.advanceTime(1_000);
+  expect(phone.field.getText()).toBe(text);
+  expect(phone.drawing.notice).toBe("This app didn't share the line.");
+});

@@ -29,6 +29,7 @@ export const createTraits = (random: Random): Partial<Host>[] => [
           "url",
           "email",
           "number",
+          "pin",
           "terminal",
           "terminal",
         ]),

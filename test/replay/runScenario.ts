@@ -6,7 +6,15 @@ import { seedStores } from "./seedStores";
 import { SETTLE_MS, SimulatedPhone } from "./simulatedPhone";
 import { Typist } from "./typist";
 
-const FIELD_KINDS = ["text", "password", "url", "email", "number", "terminal"];
+const FIELD_KINDS = [
+  "text",
+  "password",
+  "pin",
+  "url",
+  "email",
+  "number",
+  "terminal",
+];
 
 const FINAL_WAIT_MS = 1_000;
 

@@ -10,7 +10,7 @@ import type {
 } from "./types";
 
 /** The mean glyph width of the system font, as a fraction of its size. */
-const GLYPH_WIDTH = 0.62;
+const GLYPH_WIDTH = 0.68;
 
 export const OUTPUT_FACE: KeyFace = {
   condition: {},
@@ -34,7 +34,7 @@ export const createIconFace = (
   spokenName,
   font: "icon",
   size: 21,
-  maxSizePerWidth: 0.9,
+  maxSizePerWidth: 0.8,
   style: "function",
   ...overrides,
 });

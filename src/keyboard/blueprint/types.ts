@@ -74,7 +74,7 @@ export type EditCommand =
   | "outdent";
 
 /** Commands on the keyboard itself. They run at once. */
-export type KeyboardCommand =
+type KeyboardCommand =
   | "none"
   | "shift"
   | "ctrl"
@@ -109,7 +109,7 @@ export type Command = EditCommand | KeyboardCommand;
  * - `shift`: acts at touch-down, and as a modifier while held
  * - `grid`: swipe sideways for the next page, hold for the popup
  */
-export type KeyBehavior =
+type KeyBehavior =
   "character" | "button" | "repeat" | "delete" | "space" | "shift" | "grid";
 
 export type KeyStyleName =

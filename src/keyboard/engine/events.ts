@@ -1,8 +1,9 @@
 import type { Appearance } from "@/keyboard/blueprint/palette";
 import type { ReturnAction } from "@/keyboard/blueprint/types";
 
+/** A `pin` is a numeric password. */
 export type FieldKind =
-  "text" | "password" | "url" | "email" | "number" | "terminal";
+  "text" | "password" | "pin" | "url" | "email" | "number" | "terminal";
 
 /** What the shell knows about the platform, the screen and the focused field. */
 export interface Host {

@@ -1,9 +1,11 @@
+import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
 import type {
   EditCommand,
   KeyDefinition,
   KeyEvent,
 } from "@/keyboard/blueprint/types";
 import { isLetter } from "@/records/characters";
+import { readClip } from "@/records/clips";
 import { LIMITS } from "@/records/limits";
 
 import {
@@ -15,7 +17,7 @@ import {
 import { createAction } from "./commands/action";
 import { requestPaste } from "./commands/clipboard";
 import { enqueueAction } from "./commands/queue";
-import { isTerminal, recordsUsage } from "./policy";
+import { getSharedStore, isTerminal, recordsUsage } from "./policy";
 import { getEpochMs, type KeyboardState } from "./state";
 import { changeQuickSetting } from "./storage/quickSettings";
 import { addRecentEmoji } from "./storage/recentEmoji";
@@ -72,6 +74,14 @@ const runEditCommand = (
   }
 };
 
+const pasteClip = (state: KeyboardState, clipId: string): void => {
+  const store = getSharedStore(state.dependencies, state.host);
+  const clip = store === null ? null : readClip(store, clipId);
+  if (clip === null) state.notice = BLUEPRINT.notices.clipUnavailable;
+  else enqueueAction(state, createAction("insertText", state.time, clip.text));
+  showBasePanel(state);
+};
+
 const typeEmoji = (state: KeyboardState, emoji: string): void => {
   enqueueAction(state, createAction("type", state.time, emoji));
   if (recordsUsage(state.host))
@@ -103,8 +113,7 @@ export const runKeyCommand = (
       return requestPaste(state);
     case "pasteClip":
       consumeCtrlAndAlt(modifiers);
-      enqueueAction(state, createAction("insertText", state.time, output));
-      return showBasePanel(state);
+      return pasteClip(state, output);
     case "typeEmoji":
       consumeCtrlAndAlt(modifiers);
       return typeEmoji(state, output);

@@ -16,7 +16,7 @@ export const getSharedStore = (
     : null;
 
 export const isPassword = (host: Host): boolean =>
-  host.fieldKind === "password";
+  host.fieldKind === "password" || host.fieldKind === "pin";
 
 export const isTerminal = (host: Host): boolean =>
   host.fieldKind === "terminal" && host.acceptsKeyEvents;

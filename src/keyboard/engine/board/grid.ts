@@ -26,7 +26,7 @@ export const layOutGrid = (
 
   const keys = panel.items
     .slice(page * pageSize, (page + 1) * pageSize)
-    .map(({ id, outputs, isPinned }, index): Key => ({
+    .map(({ id, label, outputs, isPinned }, index): Key => ({
       id,
       definition: isPinned ? grid.pinnedItemKey : grid.itemKey,
       cell: {
@@ -35,6 +35,7 @@ export const layOutGrid = (
         width,
         height,
       },
+      label,
       outputs,
       shiftedOutputs: outputs,
       restriction: null,

@@ -62,6 +62,7 @@ export const createKey = (
     id: definition.id,
     definition,
     cell,
+    label: null,
     outputs,
     shiftedOutputs,
     restriction,

@@ -1,18 +1,20 @@
 import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
 import type { Panel } from "@/keyboard/blueprint/types";
-import { readClips } from "@/records/clips";
 
 import type { Host } from "../events";
-import { getSharedStore, isPassword } from "../policy";
+import { isPassword } from "../policy";
 import type { KeyboardState, PanelState } from "../state";
 import { readRecentEmoji } from "../storage/recentEmoji";
 import { getBoard } from "./board";
+import { listClipItems } from "./clipItems";
 import type { GridItem } from "./types";
 
 const RECENTS_CATEGORY = 0;
 
 export const getDefaultPanel = (host: Host): Panel =>
-  host.fieldKind === "number" ? "numbers" : "letters";
+  host.fieldKind === "number" || host.fieldKind === "pin"
+    ? "numbers"
+    : "letters";
 
 export const createPanel = (
   name: Panel,
@@ -36,22 +38,10 @@ const listEmoji = (state: KeyboardState, category: number): string[][] => {
   return readRecentEmoji(state.dependencies).items.map(({ emoji }) => [emoji]);
 };
 
-const listClipItems = (state: KeyboardState): GridItem[] => {
-  const store = getSharedStore(state.dependencies, state.host);
-  const clips = (store === null ? null : readClips(store)) ?? [];
-  return [
-    ...clips.filter((clip) => clip.pinned),
-    ...clips.filter((clip) => !clip.pinned),
-  ].map((clip, index) => ({
-    id: `clip:${index}`,
-    outputs: [clip.text],
-    isPinned: clip.pinned,
-  }));
-};
-
 export const showCategory = (state: KeyboardState, category: number): void => {
   const items = listEmoji(state, category).map((variants): GridItem => ({
     id: variants[0],
+    label: null,
     // The popup starts with the default tone, so a slow tap still types it.
     outputs: variants.length > 1 ? [variants[0], ...variants] : variants,
     isPinned: false,

@@ -11,6 +11,8 @@ export interface Key {
   definition: KeyDefinition;
   /** The key with its share of the gaps. */
   cell: Rect;
+  /** Shown instead of the output, or null. */
+  label: string | null;
   /** The tap's output, followed by the alternates. Remaps are applied. */
   outputs: string[];
   shiftedOutputs: string[];
@@ -31,6 +33,7 @@ export interface TapTarget {
 /** An emoji or a clip. */
 export interface GridItem {
   id: string;
+  label: string | null;
   outputs: string[];
   isPinned: boolean;
 }

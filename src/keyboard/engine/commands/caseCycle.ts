@@ -49,7 +49,10 @@ const listCases = (text: string): string[] => [
 /** `cursorIndex` counts from the start of `original` and may lie past its end. */
 const createCycle = (original: string, cursorIndex: number): CaseCycle => {
   const texts = listCases(original);
-  const heads = listCases(original.slice(0, cursorIndex));
+  const heads =
+    cursorIndex < original.length
+      ? listCases(original.slice(0, cursorIndex))
+      : texts;
   const gapUnits = Math.max(0, cursorIndex - original.length);
   const forms: CaseForm[] = texts
     .map((text, index) => ({

@@ -1,6 +1,7 @@
 import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
 import { isWhitespace } from "@/records/characters";
 
+import { isAtLineStart } from "../field/context";
 import { eraseText, insertText, moveCursor } from "../field/edits";
 import { runAfterReport } from "../field/field";
 import { requireCompleteSelection } from "../field/selection";
@@ -97,9 +98,14 @@ export const editLinePrefixes = (
     const selected = requireCompleteSelection(state);
     if (selected === null) return;
     const following = state.field.context.after;
-    moveToLineEdge(state, "left", (head) =>
-      rewriteLines(state, head + selected, following, (line) =>
-        rule(line, selected !== ""),
-      ),
-    );
+    moveToLineEdge(state, "left", (head) => {
+      if (isAtLineStart(state.field.context)) {
+        rewriteLines(state, head + selected, following, (line) =>
+          rule(line, selected !== ""),
+        );
+      } else {
+        moveCursor(state, head.length + selected.length);
+        state.notice = BLUEPRINT.notices.unreadableLine;
+      }
+    });
   });

@@ -1,38 +1,33 @@
 import { getBoard } from "../board/board";
 import type { Board } from "../board/types";
 import type { KeyboardState } from "../state";
-import {
-  createModifiers,
-  isUpperCase,
-  type Modifiers,
-} from "../touch/modifiers";
+import { isUpperCase, type Modifiers } from "../touch/modifiers";
 import { getTheme } from "./boxes";
 import { drawKeys } from "./keys";
 import { drawOverlays } from "./overlays";
 import type { Drawing, KeyDrawing } from "./types";
 
-const hasSameFaces = (first: Modifiers, second: Modifiers): boolean =>
-  first.shift === second.shift &&
-  first.ctrl === second.ctrl &&
-  first.alt === second.alt &&
-  isUpperCase(first) === isUpperCase(second);
+/** Modifier states with the same id draw the same keys. */
+const getFacesId = (modifiers: Modifiers): string =>
+  `${modifiers.shift}:${modifiers.ctrl}:${modifiers.alt}:${isUpperCase(modifiers)}`;
 
 /** Describes the keyboard, reusing its keys until the board or a modifier changes. */
 export class DrawingCache {
   private board: Board | null = null;
-  private modifiers: Modifiers = createModifiers();
+  private facesId = "";
+  private readonly keysByFacesId = new Map<string, KeyDrawing[]>();
   private keys: KeyDrawing[] = [];
   private keysRevision = 0;
 
   getDrawing(state: KeyboardState): Drawing {
     const board = getBoard(state);
-    if (
-      board !== this.board ||
-      !hasSameFaces(state.modifiers, this.modifiers)
-    ) {
+    const facesId = getFacesId(state.modifiers);
+    if (board !== this.board || facesId !== this.facesId) {
+      if (board !== this.board) this.keysByFacesId.clear();
       this.board = board;
-      this.modifiers = { ...state.modifiers };
-      this.keys = drawKeys(state);
+      this.facesId = facesId;
+      this.keys = this.keysByFacesId.get(facesId) ?? drawKeys(state);
+      this.keysByFacesId.set(facesId, this.keys);
       this.keysRevision += 1;
     }
     return {
@@ -51,5 +46,6 @@ export class DrawingCache {
   clear(): void {
     this.board = null;
     this.keys = [];
+    this.keysByFacesId.clear();
   }
 }

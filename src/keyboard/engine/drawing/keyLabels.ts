@@ -1,11 +1,9 @@
 import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
 import type { KeyStyle } from "@/keyboard/blueprint/themes";
 import type { KeyFace, LabelFont } from "@/keyboard/blueprint/types";
-import { alignToCodePoint, isWhitespace } from "@/records/characters";
 
 import { getBoard } from "../board/board";
 import type { Key } from "../board/types";
-import { countLeading } from "../commands/lines";
 import { insetRect, type Rect } from "../geometry";
 import type { KeyboardState } from "../state";
 import { getActiveOutputs } from "../touch/modifiers";
@@ -13,17 +11,6 @@ import { createLabel } from "./boxes";
 import type { Label } from "./types";
 
 const { metrics } = BLUEPRINT;
-
-const isClip = (key: Key): boolean => key.definition.command === "pasteClip";
-
-/** Returns the start of a clip as one line. */
-const abbreviateClip = (text: string): string => {
-  const start = countLeading(text, isWhitespace);
-  const end = alignToCodePoint(text, start + BLUEPRINT.editing.clipLabelUnits);
-  return [...text.slice(start, end)]
-    .map((character) => (isWhitespace(character) ? " " : character))
-    .join("");
-};
 
 const getStatusText = (state: KeyboardState): string => {
   if (state.panel.name === "tools")
@@ -40,8 +27,7 @@ export const getKeyText = (
   if (key.definition.behavior === "space")
     return face.label.replace("{status}", getStatusText(state));
   if (face.label !== "") return face.label;
-  const [output] = getActiveOutputs(state.modifiers, key);
-  return isClip(key) ? abbreviateClip(output) : output;
+  return key.label ?? getActiveOutputs(state.modifiers, key)[0];
 };
 
 const createHint = (
@@ -96,7 +82,7 @@ export const createKeyLabels = (
     };
     return [label, createHint(outputs[1], face.font, frame, style)];
   }
-  if (isClip(key)) {
+  if (key.definition.command === "pasteClip") {
     label.frame = insetRect(frame, metrics.clipPadding, 0);
     label.align = "left";
   }

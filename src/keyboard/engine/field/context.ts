@@ -36,6 +36,13 @@ export const isSameContext = (
   first.reachesStart === second.reachesStart &&
   first.reachesEnd === second.reachesEnd;
 
+/** Returns false if the text before the cursor is unknown. */
+export const isAtLineStart = ({
+  before,
+  reachesStart,
+}: TextContext): boolean =>
+  before === "" ? reachesStart : isLineBreak(getLastCodePoint(before));
+
 const splitsWord = (text: string, index: number): boolean =>
   isWordCharacter(getLastCodePoint(text.slice(0, index))) &&
   isWordCharacter(text.slice(index));

@@ -3,7 +3,7 @@ import type { Graphemes } from "@/services/graphemes";
 
 export type Direction = "left" | "right";
 
-export interface ScanResult {
+interface ScanResult {
   /** The UTF-16 units to cross, from the cursor's side of the text. */
   length: number;
   /** False if the scan ran out of text before it found its target. */

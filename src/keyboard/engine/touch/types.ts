@@ -12,7 +12,7 @@ export interface Popup {
   selectedIndex: number | null;
 }
 
-export type TouchMode =
+type TouchMode =
   | { type: "tap" }
   | { type: "swipe"; direction: SwipeDirection }
   | { type: "popup"; popup: Popup }
