@@ -80,6 +80,15 @@ describe("the input method", () => {
     });
   });
 
+  test("names a class that the sources declare", async () => {
+    const service = await readService();
+    const [, packageName, className] =
+      service.$["android:name"].match(/^(.+)\.(\w+)$/);
+    const source = readText(`native/android/shell/${className}.kt`);
+    expect(source).toContain(`package ${packageName}\n`);
+    expect(source).toContain(`\nclass ${className} : InputMethodService()`);
+  });
+
   test("is discoverable by the system", async () => {
     const service = await readService();
     const [action] = service["intent-filter"][0].action;
@@ -109,7 +118,7 @@ describe("the input method", () => {
     });
   });
 
-  test("is compiled from every Kotlin source except the runner's", () => {
+  test("is compiled from every Kotlin source except the runner and tests", () => {
     const directories = listSourceDirectories("java");
     const paths = listPaths("native/android")
       .filter((path) => path.endsWith(".kt"))
@@ -118,7 +127,7 @@ describe("the input method", () => {
       directories.some((directory) => path.startsWith(`${directory}/`)),
     );
     const expectedPaths = paths.filter(
-      (path) => !path.startsWith("native/android/runner/"),
+      (path) => !/^native\/android\/(runner|test)\//.test(path),
     );
     expect(compiledPaths).toEqual(expectedPaths);
   });
