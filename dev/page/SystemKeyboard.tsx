@@ -45,6 +45,7 @@ export const SystemKeyboard = ({
           acceptsKeyEvents: isAndroid,
           truncatesSelection: false,
           allowsOverflow: true,
+          maxUndoUnits: null,
         }}
         target={target}
         clipboard={services.clipboard}

@@ -42,6 +42,7 @@ export const createTraits = (random: Random): Partial<Host>[] => [
   { hasFullAccess: random.getBoolean(0.8) },
   { isLocked: random.getBoolean(0.1) },
   { allowsLearning: random.getBoolean(0.9) },
+  { maxUndoUnits: random.getBoolean(0.8) ? null : 4 },
   { globe: random.pickItem(["none", "bottomRow", "toolsPanel"]) },
 ];
 

@@ -36,6 +36,7 @@ const DEFAULT_TRAITS: Host = {
   truncatesSelection: false,
   acceptsKeyEvents: true,
   allowsOverflow: true,
+  maxUndoUnits: null,
 };
 
 export const UNREADABLE_REPORT: FieldReport = {

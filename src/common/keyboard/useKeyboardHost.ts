@@ -30,6 +30,7 @@ export const useKeyboardHost = (): Host => {
       truncatesSelection: false,
       acceptsKeyEvents: false,
       allowsOverflow: true,
+      maxUndoUnits: null,
     }),
     [appearance, hasFullAccess, height, width],
   );

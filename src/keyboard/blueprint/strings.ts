@@ -17,6 +17,7 @@ export const NOTICES = {
   truncatedSelection: "iOS cuts long selections. Select one sentence.",
   unreadableSelection: "This app didn't share the selection.",
   unrecordedStep: "Can't undo: part of that selection was hidden.",
+  oversizedStep: "That change is too long to reverse on iOS.",
   unreadableLine: "This app didn't share the line.",
   clipUnavailable: "That clip is no longer available.",
   clipTooLong: "Copied, but too long to keep in your clips.",

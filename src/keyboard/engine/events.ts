@@ -28,6 +28,8 @@ export interface Host {
   acceptsKeyEvents: boolean;
   /** False on iOS: nothing can be drawn above the keyboard's top edge. */
   allowsOverflow: boolean;
+  /** The most that one undo or redo may erase, or null. iOS erases slowly. */
+  maxUndoUnits: number | null;
 }
 
 /**

@@ -68,22 +68,33 @@ const applyStep = (state: KeyboardState, step: Step): void => {
   );
 };
 
+/** Returns false, with a notice, if `step` cannot be applied. */
+const checkStep = (state: KeyboardState, step: Step): boolean => {
+  if (!step.isReversible) {
+    state.notice = BLUEPRINT.notices.unrecordedStep;
+    return false;
+  }
+  if (step.removed.length > (state.host.maxUndoUnits ?? Infinity)) {
+    state.notice = BLUEPRINT.notices.oversizedStep;
+    return false;
+  }
+  return true;
+};
+
 export const undoStep = (state: KeyboardState): void => {
   const { undoSteps, redoSteps } = state.history;
   const step = undoSteps.at(-1);
-  if (step === undefined) return;
-  if (!step.isReversible) {
-    state.notice = BLUEPRINT.notices.unrecordedStep;
-    return;
-  }
+  if (step === undefined || !checkStep(state, invertStep(step))) return;
   undoSteps.pop();
   redoSteps.push(step);
   applyStep(state, invertStep(step));
 };
 
 export const redoStep = (state: KeyboardState): void => {
-  const step = state.history.redoSteps.pop();
-  if (step === undefined) return;
-  state.history.undoSteps.push(step);
+  const { undoSteps, redoSteps } = state.history;
+  const step = redoSteps.at(-1);
+  if (step === undefined || !checkStep(state, step)) return;
+  redoSteps.pop();
+  undoSteps.push(step);
   applyStep(state, step);
 };
