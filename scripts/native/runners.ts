@@ -1,18 +1,33 @@
 import { join } from "node:path";
 
 import { writeNativeResources } from "../blueprint/nativeResources";
-import { buildKotlinRunner } from "./kotlinRunner";
-import { buildSwiftRunner } from "./swiftRunner";
+import { buildKotlinProgram } from "./kotlin";
+import { buildSwiftRunner } from "./swift";
 import { PROJECT_ROOT } from "./tools";
 
-/**
- * Builds an engine's runner if needed. Returns the command that starts it, whose
- * last argument is the directory of the blueprint and the emoji catalogue.
- */
-export const buildNativeRunner = (engine: "swift" | "kotlin"): string[] => {
+type NativeEngine = "swift" | "kotlin";
+
+interface BuildDirectories {
+  buildDirectory: string;
+  /** Holds the blueprint and the emoji catalogue. */
+  resourceDirectory: string;
+}
+
+export const prepareBuild = (engine: NativeEngine): BuildDirectories => {
   const buildDirectory = join(PROJECT_ROOT, "build", engine);
   const resourceDirectory = join(buildDirectory, "resources");
   writeNativeResources(resourceDirectory);
-  const buildRunner = engine === "swift" ? buildSwiftRunner : buildKotlinRunner;
-  return [...buildRunner(buildDirectory), resourceDirectory];
+  return { buildDirectory, resourceDirectory };
+};
+
+/** Builds an engine's runner if needed, and returns the command that starts it. */
+export const buildNativeRunner = (engine: NativeEngine): string[] => {
+  const { buildDirectory, resourceDirectory } = prepareBuild(engine);
+  return engine === "swift"
+    ? ["swift", ...buildSwiftRunner(buildDirectory), resourceDirectory]
+    : [
+        "java",
+        ...buildKotlinProgram("runner", buildDirectory),
+        resourceDirectory,
+      ];
 };

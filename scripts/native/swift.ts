@@ -5,16 +5,24 @@ import { PROJECT_ROOT, runTool } from "./tools";
 
 const PACKAGE_DIRECTORY = join(PROJECT_ROOT, "native/ios");
 
-/** Returns the command that starts the runner. */
-export const buildSwiftRunner = (buildDirectory: string): string[] => {
+/** Returns the options that every `swift` command on the package takes. */
+export const prepareSwiftPackage = (buildDirectory: string): string[] => {
   // Package.swift excludes this ignored directory, and warns if it is missing.
   mkdirSync(join(PACKAGE_DIRECTORY, "Keyboard/Generated"), { recursive: true });
-  const options = [
+  return [
     ...["--package-path", PACKAGE_DIRECTORY],
     ...["--scratch-path", buildDirectory],
-    ...["--configuration", "release"],
     ...["-Xswiftc", "-warnings-as-errors"],
   ];
+};
+
+/** Returns the arguments with which `swift` starts the runner. */
+export const buildSwiftRunner = (buildDirectory: string): string[] => {
+  const options = [
+    ...prepareSwiftPackage(buildDirectory),
+    "--configuration",
+    "release",
+  ];
   runTool("swift", ["build", ...options]);
-  return ["swift", "run", ...options, "--skip-build", "Runner"];
+  return ["run", ...options, "--skip-build", "Runner"];
 };

@@ -5,23 +5,26 @@ import { isOutdated, listSourceFiles, runTool } from "./tools";
 
 const GSON_JAR = process.env.GSON_JAR ?? "/usr/share/java/gson.jar";
 
-const SOURCE_DIRECTORIES = [
-  "native/android/engine",
-  "native/android/runner",
-  // The runner does not use it, but only this build compiles it without the SDK.
-  "native/android/shell/core",
-];
+/** Each program's directories under native/android. */
+const SOURCE_DIRECTORIES = {
+  runner: ["engine", "runner"],
+  // The tests reuse the runner's JSON codec and in-memory store.
+  test: ["engine", "runner", "shell/core", "test"],
+};
 
-/** Returns the command that starts the runner. */
-export const buildKotlinRunner = (buildDirectory: string): string[] => {
+/** Returns the arguments with which `java` starts `program`. */
+export const buildKotlinProgram = (
+  program: keyof typeof SOURCE_DIRECTORIES,
+  buildDirectory: string,
+): string[] => {
   if (!existsSync(GSON_JAR)) {
     throw new Error(
       `Gson is not at ${GSON_JAR}. Install it or set GSON_JAR; see docs/testing.md.`,
     );
   }
-  const jar = join(buildDirectory, "runner.jar");
-  const sources = SOURCE_DIRECTORIES.flatMap((directory) =>
-    listSourceFiles(directory, ".kt"),
+  const jar = join(buildDirectory, `${program}.jar`);
+  const sources = SOURCE_DIRECTORIES[program].flatMap((directory) =>
+    listSourceFiles(`native/android/${directory}`, ".kt"),
   );
   if (isOutdated(jar, sources)) {
     runTool("kotlinc", [
@@ -34,9 +37,8 @@ export const buildKotlinRunner = (buildDirectory: string): string[] => {
     ]);
   }
   return [
-    "java",
     "-classpath",
     jar + delimiter + GSON_JAR,
-    "app.precisionkeyboard.runner.MainKt",
+    `app.precisionkeyboard.${program}.MainKt`,
   ];
 };
