@@ -94,6 +94,29 @@ test("a held spacebar moves the cursor one character per 8 pt", async ({
   await expectNotesText(page, "abc‸def");
 });
 
+test("a mouse can hold the delete key", async ({ page }) => {
+  await setNotesText(page, "one two three four five six");
+  await getKey(getNotesKeyboard(page), "delete").hover();
+  await page.mouse.down();
+  await expectNotesText(page, "‸");
+});
+
+test("a mouse can slide the cursor in a note that scrolls", async ({
+  page,
+}) => {
+  const blankLines = "\n".repeat(60);
+  await setNotesText(page, `${blankLines}abcdef`);
+  const { x, y } = await getElementCenter(
+    getKey(getNotesKeyboard(page), "space"),
+  );
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.waitForTimeout(1_000);
+  await page.mouse.move(x - 26, y, { steps: 4 });
+  await page.mouse.up();
+  await expectNotesText(page, `${blankLines}abc‸def`);
+});
+
 test("a swipe up from the spacebar hides the keyboard until the field is tapped", async ({
   page,
 }) => {

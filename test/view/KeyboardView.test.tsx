@@ -9,7 +9,10 @@ import { pressKey, renderKeyboard } from "./renderKeyboard";
 
 jest.mock("@/keyboard/view/BoxView", () => {
   const original = jest.requireActual("@/keyboard/view/BoxView");
-  return { ...original, BoxView: jest.fn(original.BoxView) };
+  return {
+    ...original,
+    BoxView: jest.fn((props) => <original.BoxView {...props} />),
+  };
 });
 
 /** Returns the first label of each box that renders during `action`. */
