@@ -8,12 +8,12 @@ const findChromium = (): string => {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? "")
       .split(path.delimiter)
-      .flatMap((directory) =>
+      .flatMap((directory: string) =>
         ["chromium", "chromium-browser"].map((name) =>
           path.join(directory, name),
         ),
       )
-      .find((candidate) => existsSync(candidate));
+      .find((candidate: string) => existsSync(candidate));
   if (executablePath === undefined) {
     throw new Error(
       "Chromium is not on PATH. Set CHROMIUM_PATH to its executable.",
