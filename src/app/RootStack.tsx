@@ -20,6 +20,8 @@ import { RemapsScreen } from "@/features/Remaps/screens/RemapsScreen";
 import { SetupScreen } from "@/features/Setup/screens/SetupScreen";
 import { isFirstLaunch } from "@/features/Setup/services/setupRecord";
 
+import { DeferredScreen } from "./DeferredScreen";
+
 const Stack = createNativeStackNavigator<RouteParams>();
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
@@ -43,6 +45,9 @@ export const RootStack = (): ReactElement => {
       initialRouteName={startsWithSetup ? "Setup" : "Home"}
       // The keyboard may have changed a setting from a field of any screen.
       screenListeners={{ focus: reloadSettings }}
+      screenLayout={({ children }) => (
+        <DeferredScreen>{children}</DeferredScreen>
+      )}
       screenOptions={({ route }) => ({
         ...SCREEN_OPTIONS,
         title: ROUTE_TITLES[route.name],

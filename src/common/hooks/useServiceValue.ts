@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { startTransition, useCallback, useRef, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
 import type { Services } from "@/services/services";
@@ -18,6 +18,13 @@ export const useServiceValue = <Value>(
     () => setValue(readValue(services)),
     [readValue, services],
   );
-  useReloadOnFocus(reloadValue);
+  // The first focus directly follows the initial read.
+  const isFirstFocusRef = useRef(true);
+  useReloadOnFocus(
+    useCallback(() => {
+      if (!isFirstFocusRef.current) startTransition(reloadValue);
+      isFirstFocusRef.current = false;
+    }, [reloadValue]),
+  );
   return [value, reloadValue];
 };

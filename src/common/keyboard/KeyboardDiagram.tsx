@@ -1,4 +1,9 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  startTransition,
+  useState,
+} from "react";
 import { View } from "react-native";
 
 import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
@@ -44,7 +49,8 @@ export const KeyboardDiagram = ({
       style={[styles.frame, width === undefined && styles.unmeasured]}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden screen measures 0.
-        if (layout.width > 0) setWidth(layout.width - 2 * PADDING);
+        if (layout.width === 0) return;
+        startTransition(() => setWidth(layout.width - 2 * PADDING));
       }}
     >
       <StaticKeyboard drawing={drawing} renderKey={renderKey}>

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 
 import type { ScreenProps } from "@/common/routes";
 
@@ -6,8 +6,6 @@ import { MacroList } from "../components/MacroList";
 
 export const MacrosScreen = ({
   navigation,
-}: ScreenProps<"Macros">): ReactElement | null => {
-  // The transition starts at once, and the list follows in a background render.
-  const hasList = useDeferredValue(true, false);
-  return hasList ? <MacroList navigation={navigation} /> : null;
-};
+}: ScreenProps<"Macros">): ReactElement => (
+  <MacroList navigation={navigation} />
+);

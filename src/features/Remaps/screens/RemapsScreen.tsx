@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { AppText } from "@/common/components/AppText";
 import { EmptyState } from "@/common/components/EmptyState";
 import { RecordNotice } from "@/common/components/RecordNotice";
-import { Screen } from "@/common/components/Screen";
 import { SyncNotice } from "@/common/components/SyncNotice";
+import { useContentStyle } from "@/common/hooks/useContentStyle";
 import { useServiceValue } from "@/common/hooks/useServiceValue";
 import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
 import type { ScreenProps } from "@/common/routes";
@@ -19,7 +19,7 @@ import { LAYOUTS } from "@/records/settings";
 import type { Services } from "@/services/services";
 
 import { DiagramKey } from "../components/DiagramKey";
-import { RemapList } from "../components/RemapList";
+import { RemapRow } from "../components/RemapRow";
 import { useDeleteRemap } from "../hooks/useDeleteRemap";
 import { findRemap, type KeyAddress } from "../services/remapRecords";
 import { useRemapStyles } from "../styles/useRemapStyles";
@@ -31,11 +31,17 @@ export const RemapsScreen = ({
   navigation,
 }: ScreenProps<"Remaps">): ReactElement => {
   const styles = useRemapStyles();
+  const contentStyle = useContentStyle();
   const { settings } = useSettings();
   const deleteRemap = useDeleteRemap();
   const [{ record, status, items: remaps }, reloadRemaps] =
     useServiceValue(readRemapList);
   const listedLayouts = [...new Set([settings.layout, ...LAYOUTS])];
+  const listedRemaps = listedLayouts.flatMap((layout) =>
+    remaps
+      .filter((remap) => remap.layout === layout)
+      .sort((first, second) => (first.keyId < second.keyId ? -1 : 1)),
+  );
 
   const openEditor = ({ layout, keyId }: KeyAddress): void =>
     navigation.navigate("RemapEditor", { layout, keyId });
@@ -57,8 +63,8 @@ export const RemapsScreen = ({
     );
   };
 
-  return (
-    <Screen>
+  const header = (
+    <View style={styles.header}>
       <RecordNotice status={status} subject="remaps" onRetry={reloadRemaps} />
       {isContentKnown(record) && (
         <>
@@ -75,17 +81,27 @@ export const RemapsScreen = ({
           {remaps.length === 0 && isIntact(status) && (
             <EmptyState icon="swap-horizontal" message="No keys remapped." />
           )}
-          {listedLayouts.map((layout) => (
-            <RemapList
-              key={layout}
-              layout={layout}
-              remaps={remaps}
-              onEdit={openEditor}
-              onDelete={deleteRemap}
-            />
-          ))}
         </>
       )}
-    </Screen>
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={isContentKnown(record) ? listedRemaps : []}
+      renderItem={({ item, index }) => (
+        <RemapRow
+          remap={item}
+          hasHeading={item.layout !== listedRemaps[index - 1]?.layout}
+          onEdit={openEditor}
+          onDelete={deleteRemap}
+        />
+      )}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      contentContainerStyle={[contentStyle, styles.list]}
+      ListHeaderComponent={header}
+    />
   );
 };

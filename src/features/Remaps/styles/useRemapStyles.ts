@@ -16,6 +16,7 @@ export const useRemapStyles = createStyleHook((palette) => ({
     pointerEvents: "none",
   },
   pressedKey: { backgroundColor: `${palette.primary}55` },
+  header: { gap: SPACING },
   list: { gap: 8 },
   row: { alignItems: "center", flexDirection: "row" },
   rowButton: { flex: 1 },

@@ -1,6 +1,6 @@
-import { Fragment, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Divider, IconButton, TouchableRipple } from "react-native-paper";
+import { IconButton, TouchableRipple } from "react-native-paper";
 
 import { AppIcon } from "@/common/components/AppIcon";
 import { AppText } from "@/common/components/AppText";
@@ -9,36 +9,36 @@ import { MonospaceBox } from "@/common/components/MonospaceBox";
 import { usePalette } from "@/context/ThemeContext";
 import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
 import type { KeyRemap } from "@/records/remaps";
-import type { Layout } from "@/records/settings";
 
 import { getSpokenName } from "../services/keyDescriptions";
 import { useRemapStyles } from "../styles/useRemapStyles";
 
-type RemapListProps = {
-  layout: Layout;
-  remaps: KeyRemap[];
+type RemapRowProps = {
+  remap: KeyRemap;
+  /** True for the first remap of a layout. */
+  hasHeading: boolean;
   onEdit: (remap: KeyRemap) => void;
   onDelete: (remap: KeyRemap) => void;
 };
 
-/** Lists those of `remaps` that belong to `layout`, sorted by key. */
-export const RemapList = ({
-  layout,
-  remaps,
+export const RemapRow = ({
+  remap,
+  hasHeading,
   onEdit,
   onDelete,
-}: RemapListProps): ReactElement | null => {
+}: RemapRowProps): ReactElement => {
   const styles = useRemapStyles();
   const palette = usePalette();
-  const layoutRemaps = remaps
-    .filter((remap) => remap.layout === layout)
-    .sort((first, second) => (first.keyId < second.keyId ? -1 : 1));
-  if (layoutRemaps.length === 0) return null;
-
-  const renderRow = (remap: KeyRemap): ReactElement => {
-    const keyName = `${getSpokenName(remap.keyId)} on ${LAYOUT_NAMES[layout]}`;
-    return (
-      <View style={styles.row}>
+  const layoutName = LAYOUT_NAMES[remap.layout];
+  const keyName = `${getSpokenName(remap.keyId)} on ${layoutName}`;
+  return (
+    <View style={styles.list}>
+      {hasHeading && (
+        <AppText variant="heading" role="heading" style={styles.caption}>
+          {layoutName} layout
+        </AppText>
+      )}
+      <Card hasPadding={false} style={styles.row}>
         <TouchableRipple
           role="button"
           aria-label={`${keyName} types ${getSpokenName(remap.primary)}`}
@@ -66,22 +66,6 @@ export const RemapList = ({
           style={styles.deleteButton}
           onPress={() => onDelete(remap)}
         />
-      </View>
-    );
-  };
-
-  return (
-    <View style={styles.list}>
-      <AppText variant="heading" role="heading" style={styles.caption}>
-        {LAYOUT_NAMES[layout]} layout
-      </AppText>
-      <Card hasPadding={false}>
-        {layoutRemaps.map((remap, index) => (
-          <Fragment key={remap.id}>
-            {index > 0 && <Divider />}
-            {renderRow(remap)}
-          </Fragment>
-        ))}
       </Card>
     </View>
   );
