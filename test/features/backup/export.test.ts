@@ -1,6 +1,7 @@
 import {
   createMacro,
   createMacros,
+  createRemap,
   FAMILY_EMOJI,
   listTriggers,
   seedList,
@@ -125,4 +126,11 @@ test("damaged settings are not exported as the defaults", () => {
   const source = createFullPhone();
   source.store.set("settings", '{"version":1,"lay');
   expect(JSON.parse(exportParts(source)[0]).settings).toEqual({});
+});
+
+test("remaps of keys that other panels repeat survive a backup", () => {
+  const services = createStandInServices();
+  const remaps = [..."1234567890,."].map((keyId) => createRemap(keyId, "ä"));
+  seedList(services.store, "remaps", remaps);
+  expectRoundTrip(services);
 });

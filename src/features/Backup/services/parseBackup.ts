@@ -31,10 +31,13 @@ export interface BackupPart extends Backup {
   partCount: number;
 }
 
-const KEYS_BY_ID = new Map(
-  BLUEPRINT.rows
-    .flatMap((row) => row.slots)
-    .flatMap(({ key }) => (key ? [[key.id, key] as const] : [])),
+/** An id can repeat: the number pad's "1" is not the remappable "1". */
+const KEYS = BLUEPRINT.rows
+  .flatMap((row) => row.slots)
+  .flatMap(({ key }) => key ?? []);
+const KEY_IDS = new Set(KEYS.map(({ id }) => id));
+const REMAPPABLE_KEY_IDS = new Set(
+  KEYS.filter((key) => key.isRemappable).map(({ id }) => id),
 );
 
 const MAX_METADATA_UNITS = 64;
@@ -119,7 +122,7 @@ const parseRemapItem = (
   fields: JsonObject,
 ): KeyRemap | string => {
   const keyId = toText(fields.keyId);
-  if (!KEYS_BY_ID.get(keyId)?.isRemappable) return "Its key can't be remapped.";
+  if (!REMAPPABLE_KEY_IDS.has(keyId)) return "Its key can't be remapped.";
   const remap = parseRemap(graphemes, {
     ...fields,
     id: getRemapId({ layout: toText(fields.layout), keyId }),
@@ -139,7 +142,7 @@ const parseRemaps = (graphemes: Graphemes, values: unknown): KeyRemap[] =>
   });
 
 const parseOffsetItem = (fields: JsonObject): KeyOffset | string => {
-  if (!KEYS_BY_ID.has(toText(fields.keyId))) return "Its key is unknown.";
+  if (!KEY_IDS.has(toText(fields.keyId))) return "Its key is unknown.";
   const offset = parseKeyOffset(fields);
   const isInRange =
     offset?.dx === fields.dx &&
