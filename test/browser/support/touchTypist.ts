@@ -2,6 +2,8 @@ import { setTimeout } from "node:timers/promises";
 
 import type { Locator } from "@playwright/test";
 
+import type { Point } from "@/keyboard/engine/geometry";
+
 import { getElementCenter, getKey } from "./keyboard";
 import { Touchscreen } from "./touchscreen";
 
@@ -12,6 +14,19 @@ const WHITESPACE_KEY_IDS: Record<string, string> = {
   "\n": "return",
   "\t": "tab",
 };
+
+export interface KeyTouch {
+  center: Point;
+  distanceY: number;
+}
+
+const locateTouch = async (
+  key: Locator,
+  distanceY: number,
+): Promise<KeyTouch> => ({
+  center: await getElementCenter(key),
+  distanceY,
+});
 
 /** Types with one finger, by touch events at the centres of the drawn keys. */
 export class TouchTypist {
@@ -42,20 +57,44 @@ export class TouchTypist {
     return this.touchKey(this.getKeyById(keyId), -SWIPE_DISTANCE);
   }
 
-  /**
-   * Stays on the current panel: a capital follows a tap on shift, and a symbol
-   * without a key is a swipe down on the key that shows it as its hint.
-   */
   async typeText(text: string) {
     for (const character of text) {
+      await this.sendTouches(await this.locateText(character));
+    }
+  }
+
+  /**
+   * Returns the touches that type `text` on the current panel: a capital follows
+   * a tap on shift, and a symbol without a key is a swipe down on the key that
+   * shows it as its hint.
+   */
+  async locateText(text: string) {
+    const touches: KeyTouch[] = [];
+    for (const character of text) {
       const lowercase = character.toLowerCase();
-      const keyId = WHITESPACE_KEY_IDS[character] ?? lowercase;
-      if (character !== lowercase) await this.tapKeys("shift");
-      if (await this.getKeyById(keyId).isVisible()) {
-        await this.tapKeys(keyId);
-      } else {
-        await this.touchKey(this.getKeyByHint(character), SWIPE_DISTANCE);
+      const key = this.getKeyById(WHITESPACE_KEY_IDS[character] ?? lowercase);
+      if (character !== lowercase) {
+        touches.push(await locateTouch(this.getKeyById("shift"), 0));
       }
+      touches.push(
+        (await key.isVisible())
+          ? await locateTouch(key, 0)
+          : await locateTouch(this.getKeyByHint(character), SWIPE_DISTANCE),
+      );
+    }
+    return touches;
+  }
+
+  /** Sends input only, and runs no script in the page. */
+  async sendTouches(touches: KeyTouch[]) {
+    for (const { center, distanceY } of touches) {
+      // Sent without round trips, so a slow machine cannot turn it into a hold.
+      await Promise.all([
+        this.touchscreen.press(center),
+        distanceY !== 0 && this.touchscreen.moveBy(0, distanceY),
+        setTimeout(this.phaseMs).then(() => this.touchscreen.release()),
+      ]);
+      await setTimeout(this.phaseMs);
     }
   }
 
@@ -72,13 +111,6 @@ export class TouchTypist {
   }
 
   private async touchKey(key: Locator, distanceY: number) {
-    const center = await getElementCenter(key);
-    // Sent without round trips, so a slow machine cannot turn it into a hold.
-    await Promise.all([
-      this.touchscreen.press(center),
-      distanceY !== 0 && this.touchscreen.moveBy(0, distanceY),
-      setTimeout(this.phaseMs).then(() => this.touchscreen.release()),
-    ]);
-    await setTimeout(this.phaseMs);
+    await this.sendTouches([await locateTouch(key, distanceY)]);
   }
 }
