@@ -44,6 +44,14 @@
   padding: 0 8px;
   border-bottom: 1px solid var(--divider);
   font-size: 12.5px;
+  overflow-x: auto;
+  scrollbar-width: none;
+  &.button-group button {
+    flex-shrink: 0;
+  }
+  &.button-group span {
+    padding-inline: 6px;
+  }
 }
 
 .notes-body {

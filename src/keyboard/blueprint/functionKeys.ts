@@ -95,7 +95,7 @@ export const RETURN = createKey(
     createReturnFace("previous", "Back"),
     createReturnFace("done", "Done"),
     createIconFace("keyboard-return", "Return", { style: "solid" }),
-  ].map((face) => ({ ...face, hintIcon: "format-indent-increase" })),
+  ].map((face) => ({ ...face, hintIcon: "subdirectory-arrow-right" })),
   {
     keyEvent: createKeyEvent("enter"),
     swipe: createSwipeKey("continueLine", "New line with indentation", {
