@@ -6,7 +6,7 @@ import { type ReactElement, useState } from "react";
 
 import { ROUTE_TITLES, type RouteParams } from "@/common/routes";
 import { useServices } from "@/context/ServicesContext";
-import { useSettings } from "@/context/SettingsContext";
+import { useSettingsState } from "@/context/SettingsContext";
 import { BackupScreen } from "@/features/Backup/screens/BackupScreen";
 import { CalibrationScreen } from "@/features/Calibration/screens/CalibrationScreen";
 import { ClipboardScreen } from "@/features/Clipboard/screens/ClipboardScreen";
@@ -37,7 +37,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 export const RootStack = (): ReactElement => {
   const { store } = useServices();
-  const { reloadSettings } = useSettings();
+  const reloadSettings = useSettingsState((state) => state.reloadSettings);
   const [startsWithSetup] = useState(() => isFirstLaunch(store));
 
   return (

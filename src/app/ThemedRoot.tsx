@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 
 import { createNavigationTheme, createPaperTheme } from "@/common/styles/theme";
-import { useSettings } from "@/context/SettingsContext";
+import { useSettingsState } from "@/context/SettingsContext";
 import { ThemeContext } from "@/context/ThemeContext";
 import { type Appearance, PALETTES } from "@/keyboard/blueprint/palette";
 
@@ -27,7 +27,7 @@ export const ThemedRoot = ({
   systemAppearance,
   children,
 }: ThemedRootProps): ReactElement => {
-  const { theme } = useSettings().settings;
+  const theme = useSettingsState((state) => state.settings.theme);
   const appearance = theme === "auto" ? systemAppearance : theme;
   const backgroundColor = PALETTES[appearance].background;
   const paperTheme = useMemo(() => createPaperTheme(appearance), [appearance]);

@@ -1,9 +1,13 @@
+import { useFocusEffect } from "@react-navigation/native";
 import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
+  startTransition,
+  useCallback,
   useEffect,
   useMemo,
+  useState,
 } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 
@@ -77,5 +81,23 @@ export const SettingsProvider = ({
   return <SettingsContext value={settingsStore}>{children}</SettingsContext>;
 };
 
-export const useSettings = (): SettingsState =>
-  useStore(useRequiredContext(SettingsContext, "SettingsProvider"));
+const useSettingsStore = (): StoreApi<SettingsState> =>
+  useRequiredContext(SettingsContext, "SettingsProvider");
+
+/** Re-renders only when the slice changes. It also works outside a screen. */
+export const useSettingsState = <Slice,>(
+  selectSlice: (state: SettingsState) => Slice,
+): Slice => useStore(useSettingsStore(), selectSlice);
+
+/** For a screen. While covered it skips changes, until it regains focus. */
+export const useSettings = (): SettingsState => {
+  const settingsStore = useSettingsStore();
+  const [state, setState] = useState(settingsStore.getState);
+  useFocusEffect(
+    useCallback(() => {
+      startTransition(() => setState(settingsStore.getState()));
+      return settingsStore.subscribe((nextState) => setState(nextState));
+    }, [settingsStore]),
+  );
+  return state;
+};

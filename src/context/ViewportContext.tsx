@@ -2,6 +2,7 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
+  startTransition,
   useState,
 } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -25,7 +26,9 @@ export const ViewportProvider = ({
   return (
     <View
       style={styles.fill}
-      onLayout={({ nativeEvent }) => setMeasuredSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        startTransition(() => setMeasuredSize(layout))
+      }
     >
       <ViewportContext value={measuredSize ?? windowSize}>
         {children}

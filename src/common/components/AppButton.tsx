@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { Button, type ButtonProps } from "react-native-paper";
 
@@ -14,7 +14,7 @@ const styles = StyleSheet.create({
 
 export type AppButtonProps = Pick<
   ButtonProps,
-  "accessibilityLabel" | "disabled" | "icon" | "style"
+  "accessibilityLabel" | "disabled" | "icon" | "loading" | "style"
 > & {
   label: string;
   mode?: "contained" | "outlined" | "text";
@@ -33,12 +33,17 @@ export const AppButton = ({
 }: AppButtonProps): ReactElement => {
   const palette = usePalette();
   const textColor = isDestructive ? palette.errorText : palette.primaryText;
+  // Paper deep-merges each new `theme` object with the whole theme.
+  const theme = useMemo(
+    () => ({ colors: { outline: textColor } }),
+    [textColor],
+  );
   return (
     <Button
       mode={mode}
       accessibilityLabel={label}
       textColor={mode === "contained" ? palette.onPrimary : textColor}
-      theme={{ colors: { outline: textColor } }}
+      theme={theme}
       // Paper truncates a label to one line.
       maxFontSizeMultiplier={1.6}
       style={[styles.button, style]}

@@ -1,4 +1,5 @@
 import {
+  memo,
   type ReactElement,
   type Ref,
   use,
@@ -53,7 +54,7 @@ const formatRejection = (
   return error && error !== limitMessage ? `${message}\n${error}` : message;
 };
 
-type TextFieldProps = Omit<
+export type TextFieldProps = Omit<
   TextInputProps,
   "error" | "label" | "maxLength" | "mode" | "onChangeText" | "ref"
 > &
@@ -74,7 +75,7 @@ export interface TextFieldHandle {
 }
 
 /** A monospace field that opts out of the system's text corrections. */
-export const TextField = ({
+export const TextField = memo(function TextField({
   ref,
   label,
   value,
@@ -87,7 +88,7 @@ export const TextField = ({
   onFocus,
   onBlur,
   ...props
-}: TextFieldProps): ReactElement => {
+}: TextFieldProps): ReactElement {
   const appearance = useAppearance();
   const palette = usePalette();
   const { width, height } = useViewport();
@@ -157,4 +158,4 @@ export const TextField = ({
       <FieldFooter hint={hint} error={errorText} counter={counter} />
     </View>
   );
-};
+});

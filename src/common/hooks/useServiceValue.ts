@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useRef, useState } from "react";
+import { startTransition, useCallback, useReducer, useRef } from "react";
 
 import { useServices } from "@/context/ServicesContext";
 import type { Services } from "@/services/services";
@@ -6,23 +6,25 @@ import type { Services } from "@/services/services";
 import { useReloadOnFocus } from "./useReloadOnFocus";
 
 /**
- * Returns the result of `readValue` and a function that reloads it. It also
- * reloads as `useReloadOnFocus` does. `readValue` must be a stable function.
+ * Returns the result of `readValue` and a function that reloads it in a
+ * transition. It also reloads as `useReloadOnFocus` does.
  */
 export const useServiceValue = <Value>(
   readValue: (services: Services) => Value,
 ): [value: Value, reloadValue: () => void] => {
   const services = useServices();
-  const [value, setValue] = useState(() => readValue(services));
-  const reloadValue = useCallback(
-    () => setValue(readValue(services)),
-    [readValue, services],
+  // A reducer runs in the background render, so a read never delays its caller.
+  const [value, readAgain] = useReducer(
+    () => readValue(services),
+    services,
+    readValue,
   );
+  const reloadValue = useCallback(() => startTransition(readAgain), []);
   // The first focus directly follows the initial read.
   const isFirstFocusRef = useRef(true);
   useReloadOnFocus(
     useCallback(() => {
-      if (!isFirstFocusRef.current) startTransition(reloadValue);
+      if (!isFirstFocusRef.current) reloadValue();
       isFirstFocusRef.current = false;
     }, [reloadValue]),
   );

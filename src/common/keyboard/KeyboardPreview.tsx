@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
+  useSharedValue,
   withTiming,
 } from "react-native-reanimated";
 
@@ -62,13 +63,17 @@ export const KeyboardPreview = ({
 }: KeyboardPreviewProps): ReactElement => {
   const styles = useStyles();
   const { clipboard, haptics } = useServices();
-  const { settings } = useSettings();
+  const settings = useDeferredValue(useSettings().settings);
   const host = useKeyboardHost();
   const { dependencies, target } = usePreviewSession();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const { height } = useStaticDrawing(settings);
-  const fitted = useStaticDrawing({ ...settings, heightPct: fittedHeightPct });
+  const fittedSettings = useMemo(
+    () => ({ ...settings, heightPct: fittedHeightPct }),
+    [fittedHeightPct, settings],
+  );
+  const fitted = useStaticDrawing(fittedSettings);
   const fittingScale = (maxHeight - TOOLBAR_HEIGHT) / fitted.height;
   const isTooTall = fittingScale < 1;
   const isScaled = isTooTall && !isExpanded;
@@ -78,11 +83,13 @@ export const KeyboardPreview = ({
   const animatedHeight = useDerivedValue(() =>
     withTiming(height * scale, TIMING),
   );
+  // During a slide the keys keep their layout, and only the transform changes.
+  const layoutHeight = useSharedValue(height);
   const frameStyle = useAnimatedStyle(() => ({ height: animatedHeight.get() }));
   const keyboardStyle = useAnimatedStyle(() => ({
     transform: [
       { scaleX: animatedScale.get() },
-      { scaleY: animatedHeight.get() / height },
+      { scaleY: animatedHeight.get() / layoutHeight.get() },
     ],
   }));
 
@@ -105,11 +112,18 @@ export const KeyboardPreview = ({
         )}
       </View>
       <Animated.View aria-hidden={isScaled} style={frameStyle}>
-        <Animated.View style={[styles.keyboard, keyboardStyle]}>
+        <Animated.View
+          style={[styles.keyboard, keyboardStyle]}
+          onLayout={({ nativeEvent: { layout } }) => {
+            // A hidden screen measures 0.
+            if (layout.height > 0) layoutHeight.set(layout.height);
+          }}
+        >
           <KeyboardView
             dependencies={dependencies}
             host={host}
             target={target}
+            defersReopening
             clipboard={clipboard}
             haptics={haptics}
             testID="preview-keyboard"

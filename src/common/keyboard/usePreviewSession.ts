@@ -5,7 +5,11 @@ import { useSettings } from "@/context/SettingsContext";
 import type { EngineDependencies } from "@/keyboard/engine/state";
 import { MemoryTextTarget } from "@/keyboard/view/textTarget";
 
+import { useDebouncedValue } from "../hooks/useDebouncedValue";
 import { createConnectedDependencies } from "./dependencies";
+
+/** The keyboard reopens once a slider has paused for this long, not at each step. */
+const SLIDER_DEBOUNCE_MS = 200;
 
 interface PreviewSession {
   dependencies: EngineDependencies;
@@ -19,7 +23,7 @@ interface PreviewSession {
  */
 export const usePreviewSession = (): PreviewSession => {
   const services = useServices();
-  const { record, reloadSettings } = useSettings();
+  const { record, settings, reloadSettings } = useSettings();
   const [target, setTarget] = useState(
     () => new MemoryTextTarget(services.graphemes),
   );
@@ -31,7 +35,11 @@ export const usePreviewSession = (): PreviewSession => {
     }),
   );
 
-  if (record.text !== keyboardRecordText) {
+  const sliderValues = `${settings.heightPct},${settings.longPressMs}`;
+  const isSliding =
+    useDebouncedValue(sliderValues, SLIDER_DEBOUNCE_MS) !== sliderValues;
+
+  if (record.text !== keyboardRecordText && !isSliding) {
     setKeyboardRecordText(record.text);
     setTarget(new MemoryTextTarget(services.graphemes, target.getText()));
   }

@@ -1,6 +1,7 @@
 import {
   type ReactElement,
   startTransition,
+  useDeferredValue,
   useEffectEvent,
   useLayoutEffect,
   useState,
@@ -21,6 +22,8 @@ interface KeyboardViewProps extends KeyboardOutputs {
   dependencies: EngineDependencies;
   host: Omit<Host, "width">;
   target: TextTarget;
+  /** Keeps the old keys on screen while those for a new `target` render. */
+  defersReopening?: boolean;
   onTouchDown?: TouchDownListener;
   testID?: string;
 }
@@ -33,6 +36,7 @@ export const KeyboardView = ({
   dependencies,
   host,
   target,
+  defersReopening = false,
   onTouchDown,
   testID,
   ...outputs
@@ -41,10 +45,16 @@ export const KeyboardView = ({
     () => new KeyboardController(dependencies, outputs),
   );
   const [tracker] = useState(() => new TouchTracker(controller));
-  const drawing = useSyncExternalStore(
+  const currentDrawing = useSyncExternalStore(
     controller.addDrawingListener,
     controller.getDrawing,
   );
+  const deferredDrawing = useDeferredValue(
+    defersReopening ? currentDrawing : null,
+  );
+  const isReopening = useDeferredValue(target) !== target;
+  const drawing =
+    defersReopening && isReopening ? deferredDrawing : currentDrawing;
   const [width, setWidth] = useState<number | null>(null);
   const windowWidth = useWindowDimensions().width;
   const sizedHost: Host = { ...host, width: width ?? windowWidth };

@@ -25,7 +25,8 @@ type ImportCardProps = { backupImport: BackupImport };
 export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
   const styles = useBackupStyles();
   const { hasFullAccess } = useKeyboardStatus();
-  const { text, error, changeText, pasteText, openPreview } = backupImport;
+  const { text, error, isBusy, changeText, pasteText, openPreview } =
+    backupImport;
   const isTruncated = text.length > MAX_EDITABLE_UNITS;
   useUnsavedChangesGuard(text.trim() !== "");
   return (
@@ -53,6 +54,8 @@ export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
         <AppButton
           label="Preview"
           icon="eye-outline"
+          loading={isBusy}
+          disabled={isBusy}
           style={styles.button}
           onPress={openPreview}
         />
@@ -61,6 +64,7 @@ export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
             mode="outlined"
             icon="close"
             label="Clear"
+            disabled={isBusy}
             style={styles.button}
             onPress={() => changeText("")}
           />

@@ -23,6 +23,7 @@ import { ConflictCard } from "./ConflictCard";
 type ImportPreviewProps = {
   backup: BackupPart;
   plan: ImportPlan;
+  isBusy: boolean;
   onImport: (backup: BackupPart, choices: ImportChoices) => void;
   onClose: () => void;
 };
@@ -30,6 +31,7 @@ type ImportPreviewProps = {
 export const ImportPreview = ({
   backup,
   plan,
+  isBusy,
   onImport,
   onClose,
 }: ImportPreviewProps): ReactElement => {
@@ -63,10 +65,16 @@ export const ImportPreview = ({
   return (
     <Screen
       actions={[
-        { label: "Cancel", mode: "outlined", onPress: onClose },
+        {
+          label: "Cancel",
+          mode: "outlined",
+          disabled: isBusy,
+          onPress: onClose,
+        },
         {
           label: "Import",
-          disabled: !hasChanges(applyChoices(plan, choices)),
+          loading: isBusy,
+          disabled: isBusy || !hasChanges(applyChoices(plan, choices)),
           onPress: () => onImport(backup, choices),
         },
       ]}

@@ -1,8 +1,8 @@
-import { useState } from "react";
+import { startTransition, useState, useTransition } from "react";
 
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
-import { useSettings } from "@/context/SettingsContext";
+import { useSettingsState } from "@/context/SettingsContext";
 import { ignoreClipboardContent } from "@/records/clipboardState";
 
 import { getBackupErrorMessage } from "../services/backupFormat";
@@ -26,6 +26,8 @@ export interface BackupImport {
   text: string;
   error: string | null;
   preview: Preview | null;
+  /** True while a preview is being prepared or an import is running. */
+  isBusy: boolean;
   changeText: (text: string) => void;
   /** Fills the field from the clipboard. Call it only with Full Access. */
   pasteText: () => void;
@@ -34,14 +36,19 @@ export interface BackupImport {
   confirmImport: (backup: BackupPart, choices: ImportChoices) => void;
 }
 
+/** Lets pending input and the busy state through before more work. */
+const yieldToEventLoop = (): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve));
+
 /** The steps of an import: paste, preview, confirm. */
 export const useBackupImport = (): BackupImport => {
   const services = useServices();
-  const { reloadSettings } = useSettings();
+  const reloadSettings = useSettingsState((state) => state.reloadSettings);
   const { showSnackbar } = useOverlays();
   const [text, setText] = useState("");
   const [error, setError] = useState<string | null>(null);
   const [preview, setPreview] = useState<Preview | null>(null);
+  const [isBusy, startStep] = useTransition();
 
   const changeText = (newText: string): void => {
     setText(newText);
@@ -63,39 +70,47 @@ export const useBackupImport = (): BackupImport => {
     }
   };
 
-  const openPreview = (): void => {
-    try {
-      const backup = parseBackup(services.graphemes, text);
-      setPreview({
-        backup,
-        plan: planImport(readStoredBackup(services), backup),
-      });
-      setError(null);
-    } catch (cause) {
-      setError(getBackupErrorMessage(cause));
-    }
-  };
+  const openPreview = (): void =>
+    startStep(async () => {
+      try {
+        await yieldToEventLoop();
+        const backup = parseBackup(services.graphemes, text);
+        await yieldToEventLoop();
+        const plan = planImport(readStoredBackup(services), backup);
+        startTransition(() => {
+          setPreview({ backup, plan });
+          setError(null);
+        });
+      } catch (cause) {
+        setError(getBackupErrorMessage(cause));
+      }
+    });
 
-  const confirmImport = (backup: BackupPart, choices: ImportChoices): void => {
-    try {
-      importBackup(services, backup, choices);
-      // The backup may have turned capture on, and may still be on the clipboard.
-      void ignoreClipboardContent(services);
-      showSnackbar(`${formatPartName(backup)} imported.`);
-      setText("");
-      setPreview(null);
-    } catch (cause) {
-      showSnackbar(getBackupErrorMessage(cause));
-    }
-    reloadSettings();
-  };
+  const confirmImport = (backup: BackupPart, choices: ImportChoices): void =>
+    startStep(async () => {
+      try {
+        await yieldToEventLoop();
+        importBackup(services, backup, choices);
+        // The backup may have turned capture on, and may still be on the clipboard.
+        void ignoreClipboardContent(services);
+        showSnackbar(`${formatPartName(backup)} imported.`);
+        startTransition(() => {
+          setText("");
+          setPreview(null);
+        });
+      } catch (cause) {
+        showSnackbar(getBackupErrorMessage(cause));
+      }
+      reloadSettings();
+    });
 
-  const closePreview = (): void => setPreview(null);
+  const closePreview = (): void => startTransition(() => setPreview(null));
 
   return {
     text,
     error,
     preview,
+    isBusy,
     changeText,
     pasteText,
     openPreview,

@@ -9,11 +9,12 @@ import { useBackupImport } from "../hooks/useBackupImport";
 
 export const BackupScreen = (): ReactElement => {
   const backupImport = useBackupImport();
-  const { preview, confirmImport, closePreview } = backupImport;
+  const { preview, isBusy, confirmImport, closePreview } = backupImport;
   if (preview !== null) {
     return (
       <ImportPreview
         {...preview}
+        isBusy={isBusy}
         onImport={confirmImport}
         onClose={closePreview}
       />

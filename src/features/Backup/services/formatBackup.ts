@@ -26,11 +26,13 @@ const SEPARATOR_UNITS = 6;
  */
 const REWRITTEN_CHARACTERS = /[*_~`“”\p{Cf}]|\|{2,}|[^\S ]| {2,}/gu;
 
-const escapeUnits = (text: string): string =>
-  text
-    .split("")
-    .map((unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`)
-    .join("");
+const escapeUnits = (text: string): string => {
+  let escaped = "";
+  for (let index = 0; index < text.length; index += 1) {
+    escaped += `\\u${text.charCodeAt(index).toString(16).padStart(4, "0")}`;
+  }
+  return escaped;
+};
 
 const createEntry = (section: BackupSection, value: object): Entry => ({
   section,

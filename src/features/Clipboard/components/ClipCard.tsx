@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton } from "react-native-paper";
 
@@ -19,7 +19,10 @@ const SPOKEN_NAME_UNITS = 40;
 
 type ClipCardProps = { clip: Clip; actions: ClipActions };
 
-export const ClipCard = ({ clip, actions }: ClipCardProps): ReactElement => {
+export const ClipCard = memo(function ClipCard({
+  clip,
+  actions,
+}: ClipCardProps): ReactElement {
   const styles = useClipboardStyles();
   const palette = usePalette();
   const name = formatOneLine(clip.text, SPOKEN_NAME_UNITS);
@@ -61,4 +64,4 @@ export const ClipCard = ({ clip, actions }: ClipCardProps): ReactElement => {
       </View>
     </Card>
   );
-};
+});

@@ -1,5 +1,5 @@
 import { type NavigationProp, useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Keyboard, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
@@ -20,11 +20,11 @@ type MenuRowProps = {
   summary: string;
 };
 
-export const MenuRow = ({
+export const MenuRow = memo(function MenuRow({
   routeName,
   icon,
   summary,
-}: MenuRowProps): ReactElement => {
+}: MenuRowProps): ReactElement {
   const styles = useHomeStyles();
   const palette = usePalette();
   const navigation = useNavigation<NavigationProp<RouteParams>>();
@@ -51,4 +51,4 @@ export const MenuRow = ({
       </View>
     </TouchableRipple>
   );
-};
+});

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from "react";
 
 import { TextField } from "@/common/components/TextField";
 import { formatNumber } from "@/common/format";
-import { useSettings } from "@/context/SettingsContext";
+import { useSettingsState } from "@/context/SettingsContext";
 
 const POLL_INTERVAL_MS = 500;
 const MAX_TEXT_UNITS = 50_000;
@@ -13,7 +13,7 @@ type TrialFieldProps = {
 };
 
 export const TrialField = ({ onBlur }: TrialFieldProps): ReactElement => {
-  const { reloadSettings } = useSettings();
+  const reloadSettings = useSettingsState((state) => state.reloadSettings);
   const [text, setText] = useState("");
   const [isFocused, setIsFocused] = useState(false);
 

@@ -1,9 +1,8 @@
 import { formatCount } from "@/common/format";
 import { getSampleCount } from "@/common/storedRecords";
 import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
-import { readClips } from "@/records/clips";
 import type { Macro } from "@/records/macros";
-import type { RecordStatus } from "@/records/record";
+import { RECORD_KEYS, type RecordStatus } from "@/records/record";
 import { loadKeyOffsets, loadMacros, loadRemaps } from "@/records/recovery";
 import type { Settings } from "@/records/settings";
 import type { KeyboardStatus } from "@/services/keyboardSystem";
@@ -65,11 +64,17 @@ const summarizeMacros = ({ store }: Services): string => {
   return summarizeRecord(status, formatMacroCount(items));
 };
 
+/** Counts the store's keys, because the clips' texts can total megabytes. */
 const summarizeClips = ({ store, keyboardSystem }: Services): string => {
   if (!keyboardSystem.getStatus().hasFullAccess) return "Needs Full Access";
-  const clips = readClips(store);
-  if (clips === null) return UNREADABLE_SUMMARY;
-  return clips.length === 0 ? "Empty" : formatCount(clips.length, "item");
+  try {
+    const clipCount = store
+      .keys()
+      .filter((key) => key.startsWith(RECORD_KEYS.clipPrefix)).length;
+    return clipCount === 0 ? "Empty" : formatCount(clipCount, "item");
+  } catch {
+    return UNREADABLE_SUMMARY;
+  }
 };
 
 const summarizeCalibration = ({ store }: Services): string => {

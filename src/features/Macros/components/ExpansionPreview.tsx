@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
+import { useStore } from "zustand";
 
 import { AppButton } from "@/common/components/AppButton";
 import { AppText } from "@/common/components/AppText";
@@ -9,6 +10,7 @@ import { truncateText } from "@/common/textPreview";
 import { alignToCodePoint } from "@/records/characters";
 import { CURSOR_MARK, splitAtCursorMark } from "@/records/macros";
 
+import type { DraftStore } from "../services/draftStore";
 import { useMacrosStyles } from "../styles/useMacrosStyles";
 
 /** The amount of text shown on each side of the cursor. */
@@ -20,15 +22,16 @@ const truncateStart = (text: string): string =>
     : text;
 
 type ExpansionPreviewProps = {
-  expansion: string;
+  draftStore: DraftStore;
   onSetCursorMark: () => void;
 };
 
 export const ExpansionPreview = ({
-  expansion,
+  draftStore,
   onSetCursorMark,
 }: ExpansionPreviewProps): ReactElement => {
   const styles = useMacrosStyles();
+  const expansion = useStore(draftStore, (state) => state.draft.expansion);
   const { beforeCursor, afterCursor } = splitAtCursorMark(expansion);
   const before = truncateStart(beforeCursor);
   const after = truncateText(afterCursor, CONTEXT_UNITS);

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useStore } from "zustand";
 
 import type { AppButtonProps } from "@/common/components/AppButton";
@@ -6,29 +6,18 @@ import { Card } from "@/common/components/Card";
 import { Screen } from "@/common/components/Screen";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { SyncNotice } from "@/common/components/SyncNotice";
-import { TextField, type TextFieldHandle } from "@/common/components/TextField";
+import type { TextFieldHandle } from "@/common/components/TextField";
 import { useUnsavedChangesGuard } from "@/common/hooks/useUnsavedChangesGuard";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
-import { LIMITS } from "@/records/limits";
-import { MACRO_FIELDS } from "@/records/macroRules";
 import type { Macro } from "@/records/macros";
 
 import { useDeleteMacro } from "../hooks/useDeleteMacro";
 import { setCursorMark } from "../services/cursorMark";
 import { createDraftStore } from "../services/draftStore";
-import {
-  MACRO_LIMIT_MESSAGE,
-  saveMacro,
-  trimTrigger,
-} from "../services/macroRecords";
+import { MACRO_LIMIT_MESSAGE, saveMacro } from "../services/macroRecords";
+import { DraftField } from "./DraftField";
 import { ExpansionPreview } from "./ExpansionPreview";
-
-/** One native call. The field's `maxUnits` bounds the length of `text`. */
-const useGraphemeCount = (text: string): number => {
-  const { graphemes } = useServices();
-  return useMemo(() => graphemes.split(text).length, [graphemes, text]);
-};
 
 type MacroFormProps = {
   /** Undefined for a new macro. */
@@ -39,10 +28,9 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
   const { graphemes, store } = useServices();
   const { showSaveFailure, showSnackbar } = useOverlays();
   const [draftStore] = useState(() => createDraftStore(macro));
-  const { draft, errors, hasChanges, setText, setEnabled, setErrors } =
-    useStore(draftStore);
-  const triggerCount = useGraphemeCount(trimTrigger(draft.trigger));
-  const expansionCount = useGraphemeCount(draft.expansion);
+  const { setText, setEnabled, setErrors } = draftStore.getState();
+  const isEnabled = useStore(draftStore, (state) => state.draft.enabled);
+  const hasChanges = useStore(draftStore, (state) => state.hasChanges);
   const closeEditor = useUnsavedChangesGuard(hasChanges);
   const deleteMacro = useDeleteMacro();
   const triggerRef = useRef<TextFieldHandle>(null);
@@ -50,6 +38,7 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
   const cursorIndexRef = useRef(Infinity);
 
   const handleSave = (): void => {
+    const { draft } = draftStore.getState();
     const result = saveMacro(store, graphemes, draft, macro?.id);
     switch (result.status) {
       case "saved":
@@ -69,6 +58,11 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
     if (macro && deleteMacro(macro.id)) closeEditor();
   };
 
+  const handleSetCursorMark = (): void => {
+    const { expansion } = draftStore.getState().draft;
+    setText("expansion", setCursorMark(expansion, cursorIndexRef.current));
+  };
+
   const saveAction: AppButtonProps = { label: "Save", onPress: handleSave };
   const deleteAction: AppButtonProps = {
     label: "Delete",
@@ -80,47 +74,32 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
   return (
     <Screen actions={macro ? [deleteAction, saveAction] : [saveAction]}>
       <SyncNotice />
-      <TextField
+      <DraftField
         ref={triggerRef}
-        label="Trigger"
+        draftStore={draftStore}
+        field="trigger"
         hint="Expands on space or punctuation."
-        value={draft.trigger}
-        maxUnits={MACRO_FIELDS.trigger.maxUnits}
-        limitMessage={MACRO_FIELDS.trigger.lengthError}
-        error={errors.trigger}
-        counter={{ count: triggerCount, limit: LIMITS.triggerLength }}
         returnKeyType="next"
         submitBehavior="submit"
-        onChangeText={(text) => setText("trigger", text)}
         onSubmitEditing={() => expansionRef.current?.focus()}
       />
-      <TextField
+      <DraftField
         ref={expansionRef}
+        draftStore={draftStore}
+        field="expansion"
         multiline
-        label="Expansion"
-        value={draft.expansion}
-        maxUnits={MACRO_FIELDS.expansion.maxUnits}
-        limitMessage={MACRO_FIELDS.expansion.lengthError}
-        error={errors.expansion}
-        counter={{ count: expansionCount, limit: LIMITS.expansionLength }}
-        onChangeText={(text) => setText("expansion", text)}
         onSelectionChange={({ nativeEvent }) => {
           cursorIndexRef.current = nativeEvent.selection.end;
         }}
       />
       <ExpansionPreview
-        expansion={draft.expansion}
-        onSetCursorMark={() =>
-          setText(
-            "expansion",
-            setCursorMark(draft.expansion, cursorIndexRef.current),
-          )
-        }
+        draftStore={draftStore}
+        onSetCursorMark={handleSetCursorMark}
       />
       <Card hasPadding={false}>
         <SwitchRow
           label="Enabled"
-          value={draft.enabled}
+          value={isEnabled}
           onValueChange={setEnabled}
         />
       </Card>

@@ -1,6 +1,5 @@
 import {
   type ReactElement,
-  startTransition,
   useCallback,
   useMemo,
   useRef,
@@ -73,7 +72,7 @@ export const MacroList = ({ navigation }: MacroListProps): ReactElement => {
   const handleEnabledChange = useCallback(
     (macroId: string, enabled: boolean) => {
       if (!setMacroEnabled(store, macroId, enabled)) showSaveFailure();
-      startTransition(reloadMacros);
+      reloadMacros();
     },
     [reloadMacros, showSaveFailure, store],
   );

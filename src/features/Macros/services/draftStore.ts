@@ -14,11 +14,13 @@ interface DraftState {
   setErrors: (errors: MacroErrors) => void;
 }
 
+export type DraftStore = StoreApi<DraftState>;
+
 const EMPTY_DRAFT: MacroDraft = { trigger: "", expansion: "", enabled: true };
 
 export const createDraftStore = (
   initial: MacroDraft = EMPTY_DRAFT,
-): StoreApi<DraftState> =>
+): DraftStore =>
   createStore<DraftState>((set, get) => {
     const updateDraft = (changes: Partial<MacroDraft>): void => {
       const draft = { ...get().draft, ...changes };

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton, TouchableRipple } from "react-native-paper";
 
@@ -21,20 +21,20 @@ type RemapRowProps = {
   onDelete: (remap: KeyRemap) => void;
 };
 
-export const RemapRow = ({
+export const RemapRow = memo(function RemapRow({
   remap,
   hasHeading,
   onEdit,
   onDelete,
-}: RemapRowProps): ReactElement => {
+}: RemapRowProps): ReactElement {
   const styles = useRemapStyles();
   const palette = usePalette();
   const layoutName = LAYOUT_NAMES[remap.layout];
   const keyName = `${getSpokenName(remap.keyId)} on ${layoutName}`;
   return (
-    <View style={styles.list}>
+    <View style={styles.listItem}>
       {hasHeading && (
-        <AppText variant="heading" role="heading" style={styles.caption}>
+        <AppText variant="heading" role="heading" style={styles.listHeading}>
           {layoutName} layout
         </AppText>
       )}
@@ -69,4 +69,4 @@ export const RemapRow = ({
       </Card>
     </View>
   );
-};
+});

@@ -1,3 +1,5 @@
+import { useCallback } from "react";
+
 import { notifyRecordChange } from "@/common/recordChanges";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
@@ -17,22 +19,25 @@ export const useDeleteRemap = (): ((mapping: KeyMapping) => boolean) => {
   const services = useServices();
   const { showSaveFailure, showSnackbar } = useOverlays();
 
-  const restoreRemap = (mapping: KeyMapping): void => {
-    if (saveRemap(services, mapping)) notifyRecordChange();
-    else showSaveFailure(() => restoreRemap(mapping));
-  };
+  return useCallback(
+    (mapping) => {
+      const restoreRemap = (): void => {
+        if (saveRemap(services, mapping)) notifyRecordChange();
+        else showSaveFailure(restoreRemap);
+      };
 
-  return (mapping) => {
-    if (isDefaultMapping(mapping.keyId, mapping)) return true;
-    if (!deleteRemap(services, mapping)) {
-      showSaveFailure();
-      return false;
-    }
-    notifyRecordChange();
-    showSnackbar("Remap deleted.", {
-      label: "Undo",
-      onPress: () => restoreRemap(mapping),
-    });
-    return true;
-  };
+      if (isDefaultMapping(mapping.keyId, mapping)) return true;
+      if (!deleteRemap(services, mapping)) {
+        showSaveFailure();
+        return false;
+      }
+      notifyRecordChange();
+      showSnackbar("Remap deleted.", {
+        label: "Undo",
+        onPress: restoreRemap,
+      });
+      return true;
+    },
+    [services, showSaveFailure, showSnackbar],
+  );
 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 import { FlatList, View } from "react-native";
 
 import { AppText } from "@/common/components/AppText";
@@ -7,21 +7,19 @@ import { RecordNotice } from "@/common/components/RecordNotice";
 import { SyncNotice } from "@/common/components/SyncNotice";
 import { useContentStyle } from "@/common/hooks/useContentStyle";
 import { useServiceValue } from "@/common/hooks/useServiceValue";
-import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
 import type { ScreenProps } from "@/common/routes";
 import { isContentKnown, isIntact } from "@/common/storedRecords";
 import { useSettings } from "@/context/SettingsContext";
 import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
-import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
 import { type LoadedList, loadRemaps } from "@/records/recovery";
 import type { KeyRemap } from "@/records/remaps";
 import { LAYOUTS } from "@/records/settings";
 import type { Services } from "@/services/services";
 
-import { DiagramKey } from "../components/DiagramKey";
+import { RemapDiagram } from "../components/RemapDiagram";
 import { RemapRow } from "../components/RemapRow";
 import { useDeleteRemap } from "../hooks/useDeleteRemap";
-import { findRemap, type KeyAddress } from "../services/remapRecords";
+import type { KeyAddress } from "../services/remapRecords";
 import { useRemapStyles } from "../styles/useRemapStyles";
 
 const readRemapList = ({ store, graphemes }: Services): LoadedList<KeyRemap> =>
@@ -43,25 +41,11 @@ export const RemapsScreen = ({
       .sort((first, second) => (first.keyId < second.keyId ? -1 : 1)),
   );
 
-  const openEditor = ({ layout, keyId }: KeyAddress): void =>
-    navigation.navigate("RemapEditor", { layout, keyId });
-
-  const renderKey = (key: KeyDrawing, face: ReactElement): ReactElement => {
-    const address = { layout: settings.layout, keyId: key.id };
-    return key.isRemappable ? (
-      <DiagramKey
-        keyId={key.id}
-        isRemapped={findRemap(remaps, address) !== undefined}
-        onPress={() => openEditor(address)}
-      >
-        {face}
-      </DiagramKey>
-    ) : (
-      <View aria-hidden style={styles.fixedKey}>
-        {face}
-      </View>
-    );
-  };
+  const openEditor = useCallback(
+    ({ layout, keyId }: KeyAddress) =>
+      navigation.navigate("RemapEditor", { layout, keyId }),
+    [navigation],
+  );
 
   const header = (
     <View style={styles.header}>
@@ -73,10 +57,10 @@ export const RemapsScreen = ({
             Tap a key to change what it types on the{" "}
             {LAYOUT_NAMES[settings.layout]} layout.
           </AppText>
-          <KeyboardDiagram
-            settings={{ ...settings, heightPct: 100 }}
+          <RemapDiagram
+            settings={settings}
             remaps={remaps}
-            renderKey={renderKey}
+            onKeyPress={openEditor}
           />
           {remaps.length === 0 && isIntact(status) && (
             <EmptyState icon="swap-horizontal" message="No keys remapped." />
@@ -100,7 +84,7 @@ export const RemapsScreen = ({
       initialNumToRender={6}
       maxToRenderPerBatch={3}
       windowSize={3}
-      contentContainerStyle={[contentStyle, styles.list]}
+      contentContainerStyle={contentStyle}
       ListHeaderComponent={header}
     />
   );

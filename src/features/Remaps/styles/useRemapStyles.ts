@@ -17,7 +17,8 @@ export const useRemapStyles = createStyleHook((palette) => ({
   },
   pressedKey: { backgroundColor: `${palette.primary}55` },
   header: { gap: SPACING },
-  list: { gap: 8 },
+  listItem: { gap: 8, paddingTop: 8 },
+  listHeading: { paddingHorizontal: 4, paddingTop: 8 },
   row: { alignItems: "center", flexDirection: "row" },
   rowButton: { flex: 1 },
   rowContent: {

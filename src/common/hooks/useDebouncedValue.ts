@@ -1,0 +1,14 @@
+import { useEffect, useState } from "react";
+
+/** Returns the last `value` that stayed unchanged for `delayMs`. */
+export const useDebouncedValue = <Value>(
+  value: Value,
+  delayMs: number,
+): Value => {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs, value]);
+  return debouncedValue;
+};

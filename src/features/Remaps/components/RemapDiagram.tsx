@@ -1,0 +1,54 @@
+import { memo, type ReactElement, useMemo } from "react";
+import { View } from "react-native";
+
+import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
+import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
+import type { KeyRemap } from "@/records/remaps";
+import type { Settings } from "@/records/settings";
+
+import { findRemap, type KeyAddress } from "../services/remapRecords";
+import { useRemapStyles } from "../styles/useRemapStyles";
+import { DiagramKey } from "./DiagramKey";
+
+type RemapDiagramProps = {
+  settings: Settings;
+  remaps: KeyRemap[];
+  onKeyPress: (address: KeyAddress) => void;
+};
+
+export const RemapDiagram = memo(function RemapDiagram({
+  settings,
+  remaps,
+  onKeyPress,
+}: RemapDiagramProps): ReactElement {
+  const styles = useRemapStyles();
+  const diagramSettings = useMemo(
+    () => ({ ...settings, heightPct: 100 }),
+    [settings],
+  );
+
+  const renderKey = (key: KeyDrawing, face: ReactElement): ReactElement => {
+    const address = { layout: settings.layout, keyId: key.id };
+    return key.isRemappable ? (
+      <DiagramKey
+        keyId={key.id}
+        isRemapped={findRemap(remaps, address) !== undefined}
+        onPress={() => onKeyPress(address)}
+      >
+        {face}
+      </DiagramKey>
+    ) : (
+      <View aria-hidden style={styles.fixedKey}>
+        {face}
+      </View>
+    );
+  };
+
+  return (
+    <KeyboardDiagram
+      settings={diagramSettings}
+      remaps={remaps}
+      renderKey={renderKey}
+    />
+  );
+});
