@@ -7,7 +7,7 @@ import {
 
 import type { ClipboardPurpose } from "../events";
 import { requireCompleteSelection } from "../field/selection";
-import { getSharedStore, recordsClips } from "../policy";
+import { getSharedStore, isPassword, recordsClips } from "../policy";
 import { getEpochMs, type KeyboardState } from "../state";
 
 /** Returns null if the field or the device permits no clip history. */
@@ -43,7 +43,11 @@ export const requestPaste = (state: KeyboardState): void => {
 };
 
 export const requestCapture = (state: KeyboardState): void => {
-  if (state.records.settings.captureClipboard && recordsClips(state.host)) {
+  const { host, records } = state;
+  if (isPassword(host) && host.hasFullAccess) {
+    // The system's menu can paste a password without the Paste key.
+    ignoreClipboardContent(state);
+  } else if (records.settings.captureClipboard && recordsClips(host)) {
     state.effects.push({ type: "readClipboardMetadata", purpose: "capture" });
   }
 };
