@@ -85,8 +85,10 @@ export const createDomTextTarget = (field: FieldElement): TextTarget => ({
   getReport: () => createFieldReport(readFieldText(field)),
   addChangeListener: (listener) => {
     const subscription = new AbortController();
+    // The window's listeners run after React's. A render before React has seen
+    // the input event would reset a controlled field to its previous value.
     for (const type of CHANGE_EVENT_TYPES) {
-      field.addEventListener(type, listener, { signal: subscription.signal });
+      window.addEventListener(type, listener, { signal: subscription.signal });
     }
     return () => subscription.abort();
   },

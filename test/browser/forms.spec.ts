@@ -77,3 +77,20 @@ test("a multiline field scrolls below its label", async ({ page }) => {
     expect(labelBox.y + labelBox.height).toBeLessThan(fieldBox.y);
   }).toPass({ timeout: 5_000 });
 });
+
+test("a physical keyboard loses no character right after a focus change", async ({
+  page,
+}) => {
+  const labels = ["Trigger", "Expansion"];
+  const roundCount = 10;
+  await openHome(page);
+  await openScreen(page, "Macros");
+  await getAppButton(page, "Add macro").tap();
+  for (let round = 0; round < roundCount; round += 1) {
+    const field = getAppField(page, labels[round % labels.length]);
+    // The label of an empty field animates on focus, so a render is pending.
+    await field.pressSequentially("abcdefghij");
+    expect(await field.inputValue()).toBe("abcdefghij");
+    await field.clear();
+  }
+});
