@@ -30,6 +30,20 @@ export interface MacroIndex {
 const isTerminator = (character: string): boolean =>
   character === " " || (isPunctuation(character) && character !== "_");
 
+const addTrigger = (
+  index: MacroIndex,
+  trigger: string,
+  expansion: string,
+): void => {
+  index.expansions.set(trigger, expansion);
+  index.maxTriggerUnits = Math.max(index.maxTriggerUnits, trigger.length);
+  let prefix = "";
+  for (const character of trigger) {
+    prefix += character;
+    if (isTerminator(character)) index.prefixes.add(prefix);
+  }
+};
+
 export const buildMacroIndex = (macros: Macro[]): MacroIndex => {
   const index: MacroIndex = {
     expansions: new Map(),
@@ -38,13 +52,10 @@ export const buildMacroIndex = (macros: Macro[]): MacroIndex => {
   };
   for (const { trigger, expansion, enabled } of macros) {
     if (!enabled) continue;
-    index.expansions.set(trigger, expansion);
-    index.maxTriggerUnits = Math.max(index.maxTriggerUnits, trigger.length);
-    let prefix = "";
-    for (const character of trigger) {
-      prefix += character;
-      if (isTerminator(character)) index.prefixes.add(prefix);
-    }
+    addTrigger(index, trigger, expansion);
+    // A pasted trigger can be decomposed, but the keys type composed accents.
+    const composed = trigger.normalize("NFC");
+    if (composed !== trigger) addTrigger(index, composed, expansion);
   }
   return index;
 };
