@@ -75,6 +75,15 @@ describe.each(
     expect(findFaultyBoard(hasOverlap)).toBeUndefined();
   });
 
+  // A screen reader activates a key by its id. A terminal's two Tabs act alike.
+  test("no two keys other than Tab share an id", () => {
+    const hasDuplicateId = ({ drawing }: Board) => {
+      const ids = drawing.keys.map(({ id }) => id).filter((id) => id !== "tab");
+      return new Set(ids).size < ids.length;
+    };
+    expect(findFaultyBoard(hasDuplicateId)).toBeUndefined();
+  });
+
   test("every key lies inside the keyboard", () => {
     const hasOverflow = ({
       host: { width },

@@ -84,7 +84,15 @@ export const TOP_ROWS: Row[] = [
   ),
   createRow(
     NUMBER_ROW_PANELS,
-    [...createMainSlots("1234567890"), ...createMainSlots("[]\\", CODING)],
+    [
+      ...createMainSlots("1234567890"),
+      // The symbols panel has its own brackets and backslash.
+      ...createMainSlots("[]\\", { ...CODING, "panel:symbols": false }),
+      ...createSlots(createSymbolKeys("£ ¥ °"), {
+        ...CODING,
+        "panel:symbols": true,
+      }),
+    ],
     { height: ROW_HEIGHTS.numbers },
   ),
 ];
