@@ -63,7 +63,7 @@ describe("unusable records", () => {
     expect(listEntries(keyboard)).toEqual(stores);
   });
 
-  test("good items are salvaged and the damaged text is set aside", () => {
+  test("valid items are recovered and the damaged text is preserved", () => {
     const recentEmoji = '{"version":1,"items":[7,{"emoji":"😃","count":1}]}';
     const keyboard = startKeyboard({ stores: { local: { recentEmoji } } });
     tapKeys(keyboard, "emoji 😀");

@@ -143,7 +143,7 @@ describe("the calibration store", () => {
     expect(readSavedRecord().sampleCount).toBe(40);
   });
 
-  test("leaves a newer record alone", () => {
+  test("leaves a newer record unchanged", () => {
     const { actions, typeCharacters, readSavedRecord } = setUpCalibration({
       calibration: '{"version":2}',
     });

@@ -8,7 +8,7 @@ import type { SimulatedPhone } from "./simulatedPhone";
 export type Offset = [number, number];
 
 const TAP_MS = 40;
-const REST_MS = 60;
+const STEP_DELAY_MS = 60;
 const MOVE_INTERVAL_MS = 10;
 /** Whole gestures use their own pointer, so they can overlap any held finger. */
 const GESTURE_POINTER_ID = 1_000;
@@ -162,7 +162,7 @@ export class Typist {
 
   private finishGesture() {
     this.releasePointer(GESTURE_POINTER_ID);
-    this.phone.advanceTime(REST_MS);
+    this.phone.advanceTime(STEP_DELAY_MS);
   }
 
   private getPointer(pointerId: number) {

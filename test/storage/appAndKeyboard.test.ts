@@ -20,7 +20,7 @@ import { writeSettings } from "@/records/settings";
 import { addMacro } from "./appWrites";
 import { startPhoneWithApp } from "./phoneWithApp";
 
-test("the keyboard expands a salvaged macro once the app has opened", () => {
+test("the keyboard expands a recovered macro once the app has opened", () => {
   const items = [createMacro("sig", "Best regards"), createMacro("cut")];
   const { appStore, runSteps } = startPhoneWithApp({
     stores: { shared: { macros: formatRecord({ items }).slice(0, -20) } },

@@ -86,7 +86,7 @@ describe.each([
     expect(store.get(key)).toBe(truncatedText);
   });
 
-  test("a truncated record in a newer format is left alone", () => {
+  test("a truncated record in a newer format is unchanged", () => {
     const text = truncatedText.replace('"version":1', '"version":2');
     const store = new MemoryStore({ [key]: text });
     expect(loadInApp(store)).toMatchObject({ status: "newer", items: [] });
@@ -115,7 +115,7 @@ test("a lost sample count becomes the sum of the per-key counts", () => {
   );
 });
 
-test("items after one with invalid syntax are salvaged", () => {
+test("items after one with invalid syntax are recovered", () => {
   const macros = formatRecord({ items: createMacros(3) }).replace(
     '"m1",',
     '"m1"#',

@@ -44,7 +44,7 @@ describe.each(APP_WRITES)("$name", ({ key, runWrite }) => {
     expect(getEntries()).toEqual(storeVersion1.shared);
   });
 
-  test("leaves a newer format alone", () => {
+  test("leaves a newer format unchanged", () => {
     const newerText = '{"version":2,"entries":[]}';
     store.set(key, newerText);
     expect(runWrite(store)).toBe(false);

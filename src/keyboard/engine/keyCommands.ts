@@ -52,8 +52,8 @@ const getKeyEvent = (
   // `deleteBackward` sends the terminal's delete key unless it reverts a macro.
   if (isTerminal(state.host))
     return key.command === "delete" ? null : key.keyEvent;
-  const isBlindCursorKey = key.behavior === "repeat" && !state.field.isReadable;
-  return key.command === "sendKey" || isBlindCursorKey ? key.keyEvent : null;
+  const needsCursorEvent = key.behavior === "repeat" && !state.field.isReadable;
+  return key.command === "sendKey" || needsCursorEvent ? key.keyEvent : null;
 };
 
 const runEditCommand = (

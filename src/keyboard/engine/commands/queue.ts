@@ -128,7 +128,7 @@ export const enqueueAction = (
   state: KeyboardState,
   action: EditAction,
 ): void => {
-  // Repeats that piled up behind a suspended command would outlast the touch.
+  // Repeats queued behind a suspended command would outlast the touch.
   if (action.isRepeat && state.field.continuation !== null) return;
   state.queue.push(action);
   drainQueue(state);

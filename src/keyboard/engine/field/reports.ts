@@ -14,7 +14,7 @@ import { expectsReport, type Field } from "./field";
 
 const { echoTimeoutMs, maxPendingEchoes } = BLUEPRINT.editing;
 
-/** Ends an event: if it edited the field, the host owes one report for it. */
+/** Ends an event: if it edited the field, the host must send one report. */
 export const expectEcho = (state: KeyboardState): void => {
   const { field } = state;
   if (!field.isDirty) return;
@@ -38,7 +38,7 @@ export const expireEchoes = (state: KeyboardState): void => {
   const { field } = state;
   if (state.time < field.echoDeadline) return;
   // If the last report shows the current text, the host skipped the pending
-  // echoes. Otherwise they may still arrive, and must not pass for host changes.
+  // echoes. Otherwise they may still arrive, and must be classified as echoes.
   if (
     field.lastReport !== null &&
     field.pendingEchoes.length > 0 &&

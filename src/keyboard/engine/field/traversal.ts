@@ -40,7 +40,7 @@ const getScannableText = (
  * Moves one character per entry of `offsets` through unknown text, then passes
  * on the grapheme before the cursor. Without a report, the command is abandoned.
  */
-const moveBlindly = (
+const moveWithoutContext = (
   state: KeyboardState,
   offsets: number[],
   onComplete: (grapheme: string) => void,
@@ -59,7 +59,7 @@ const moveBlindly = (
 
 /**
  * Crosses the line break after the cursor, if there is one. iOS reports the end
- * of a line and the end of the text alike, so the cursor steps right blindly.
+ * of a line and the end of the text alike, so the cursor steps right unverified.
  * Consecutive empty lines look alike too, so the cursor then goes back by the
  * line breaks that preceded it: it follows a line break only if the step worked.
  */
@@ -72,8 +72,8 @@ const probeLineBreak = (state: KeyboardState, onComplete: Completion): void => {
     const known = field.context;
     const backward = graphemes.split(lineBreaks).map(() => -1);
     const forward = backward.map(() => 1);
-    moveBlindly(state, [1, ...backward], (firstLineBreak) =>
-      moveBlindly(state, forward, (lastLineBreak) => {
+    moveWithoutContext(state, [1, ...backward], (firstLineBreak) =>
+      moveWithoutContext(state, forward, (lastLineBreak) => {
         const reachesEnd = !isLineBreak(firstLineBreak);
         const crossed = reachesEnd ? "" : lastLineBreak;
         const expected = {
@@ -95,7 +95,7 @@ const probeLineBreak = (state: KeyboardState, onComplete: Completion): void => {
  * Applies `cross` to the known text that `scanner` accepts, then suspends until
  * the host reports more, until the scanner completes or the text ends.
  */
-const traverse = (
+const traverseText = (
   state: KeyboardState,
   scanner: Scanner,
   cross: (span: string) => void,
@@ -122,7 +122,7 @@ const traverse = (
   }
   if (expectsReport(field)) {
     runAfterReport(field, () =>
-      traverse(state, scanner, cross, onComplete, crossed),
+      traverseText(state, scanner, cross, onComplete, crossed),
     );
     return;
   }
@@ -134,7 +134,7 @@ const traverse = (
   probeLineBreak(state, (lineBreak) => {
     if (lineBreak === "" || lineBreakScan.isComplete)
       onComplete(crossed + lineBreak);
-    else traverse(state, scanner, cross, onComplete, crossed + lineBreak);
+    else traverseText(state, scanner, cross, onComplete, crossed + lineBreak);
   });
 };
 
@@ -145,7 +145,7 @@ export const moveAcross = (
   onComplete: Completion = () => {},
 ): void => {
   const sign = scanner.direction === "left" ? -1 : 1;
-  traverse(
+  traverseText(
     state,
     scanner,
     (span) => moveCursor(state, sign * span.length),
@@ -155,7 +155,7 @@ export const moveAcross = (
 
 /** `scanner` must scan left, and there must be no selection. */
 export const eraseAcross = (state: KeyboardState, scanner: Scanner): void =>
-  traverse(
+  traverseText(
     state,
     scanner,
     (span) => eraseText(state, span),
