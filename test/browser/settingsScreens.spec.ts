@@ -5,6 +5,7 @@ import {
   getAppButton,
   getAppField,
   getAppText,
+  navigateBack,
   openHome,
   openScreen,
 } from "./support/app";
@@ -32,6 +33,14 @@ test("Home shows a quick setting changed while typing in its field", async ({
   await getAppField(page, "Try the keyboard").tap();
   await tapKeys(getAppKeyboard(page), "tools", "taller");
   await expect(getApp(page).getByLabel("Height: 105%")).toBeVisible();
+});
+
+test("Home shows a setting changed while it was covered", async ({ page }) => {
+  await openHome(page);
+  await openScreen(page, "Layout & Size");
+  await dragSlider(page, 0);
+  await navigateBack(page);
+  await expect(getApp(page).getByLabel("Height: 75%")).toBeVisible();
 });
 
 test("the preview follows the height slider", async ({ page }) => {

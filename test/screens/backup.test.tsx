@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import {
   createBackupText,
@@ -97,6 +97,14 @@ test("a backup that the field shows truncated is imported whole", async () => {
   await previewBackup({ macros });
   await pressControl("Import");
   expect(readContent(services).macros).toEqual(macros);
+});
+
+test("Import is disabled while an import runs", async () => {
+  await openBackup();
+  await previewBackup({ macros: [createMacro("new")] });
+  fireEvent.press(screen.getByRole("button", { name: "Import" }));
+  expect(screen.getByRole("button", { name: "Import" })).toBeDisabled();
+  await act(() => jest.advanceTimersByTimeAsync(500));
 });
 
 test("a failed import keeps the choices for another try", async () => {

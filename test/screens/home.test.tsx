@@ -39,6 +39,13 @@ test("the clip count includes a copy captured on return to the app", async () =>
   expect(screen.getByLabelText("Clipboard History, 1 item")).toBeOnTheScreen();
 });
 
+test("Home counts the clips without reading their texts", async () => {
+  const store = createSeededStore({ "clip:1": { text: "a", sequence: 1 } });
+  const readSpy = jest.spyOn(store, "get");
+  await renderApp({ store });
+  expect(readSpy).not.toHaveBeenCalledWith("clip:1");
+});
+
 test("Home says when the keyboard is not enabled", async () => {
   await renderApp({ isEnabled: false });
   expect(screen.getByText("The keyboard isn't enabled yet.")).toBeOnTheScreen();

@@ -73,3 +73,15 @@ test("repeated quick settings on the preview move the slider", async () => {
     text: "110%",
   });
 });
+
+test("a slide rereads the preview's records once, when it pauses", async () => {
+  const { store } = await openPreview();
+  const readSpy = jest.spyOn(store, "get");
+  for (const heightPct of [105, 110, 115]) {
+    fireEvent(screen.getByLabelText("Height"), "valueChange", heightPct);
+  }
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(readSpy.mock.calls.filter(([key]) => key === "macros")).toHaveLength(
+    1,
+  );
+});
