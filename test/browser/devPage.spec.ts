@@ -44,6 +44,15 @@ test("no request leaves localhost", async ({ page }) => {
 test.describe("in a wide window", () => {
   test.beforeEach(({ page }) => openDevPage(page));
 
+  test("only the system's switches carry their labels", async ({ page }) => {
+    const labelled = page.getByLabel(/Keyboard enabled|Full Access/);
+    await getAppButton(page, "Continue").waitFor();
+    await expect(labelled).toHaveCount(2);
+    await getAppButton(page, "Continue").tap();
+    await getAppField(page, "Try the keyboard").waitFor();
+    await expect(labelled).toHaveCount(2);
+  });
+
   test("both phones are in view", async ({ page }) => {
     await expect(getNotesKeyboard(page)).toBeInViewport({ ratio: 0.99 });
     await expect(getApp(page)).toBeInViewport({ ratio: 0.99 });

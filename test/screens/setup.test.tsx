@@ -19,9 +19,13 @@ test("after Continue, the next launch opens Home", async () => {
 
 test("the status refreshes on return to the app", async () => {
   const { keyboardSystem } = await renderFirstLaunch("ios");
-  expect(screen.getByLabelText("Full Access: No")).toBeOnTheScreen();
+  expect(screen.getByRole("status", { name: "Full Access" })).toHaveTextContent(
+    /No$/,
+  );
   await act(async () => keyboardSystem.setStatus({ hasFullAccess: true }));
-  expect(screen.getByLabelText("Full Access: Yes")).toBeOnTheScreen();
+  expect(screen.getByRole("status", { name: "Full Access" })).toHaveTextContent(
+    /Yes$/,
+  );
 });
 
 test("Open Settings opens the system settings", async () => {

@@ -27,17 +27,11 @@ export const Overview = ({
   return (
     <Card style={styles.overview}>
       {items.map(({ label, value }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={styles.overviewItem}
-        >
+        <View key={label} accessible role="group" style={styles.overviewItem}>
+          <AppText variant="secondary">{label}</AppText>
           <AppText variant="subtitle" style={styles.overviewValue}>
             {value}
           </AppText>
-          <AppText variant="secondary">{label}</AppText>
         </View>
       ))}
     </Card>

@@ -8,7 +8,8 @@ export const useHomeStyles = createStyleHook((palette) => ({
     gap: 8,
     justifyContent: "space-around",
   },
-  overviewItem: { alignItems: "center" },
+  // The label is read first and drawn below its value.
+  overviewItem: { alignItems: "center", flexDirection: "column-reverse" },
   overviewValue: { color: palette.primaryText },
   menu: { paddingVertical: 4 },
   menuRow: {

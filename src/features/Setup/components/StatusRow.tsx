@@ -17,12 +17,7 @@ export const StatusRow = ({ label, isOn }: StatusRowProps): ReactElement => {
   const palette = usePalette();
   const valueText = isOn ? "Yes" : "No";
   return (
-    <View
-      accessible
-      role="status"
-      aria-label={`${label}: ${valueText}`}
-      style={styles.status}
-    >
+    <View accessible role="status" style={styles.status}>
       <View style={styles.statusIcon}>
         <AppIcon
           name={isOn ? "check-circle" : "minus-circle-outline"}
