@@ -26,7 +26,7 @@ export const isValidKeyOutput = (graphemes: Graphemes, text: string): boolean =>
   text !== "" &&
   text.length <= LIMITS.keyOutputUnits &&
   !isInvisible(text) &&
-  graphemes.getFirst(text) === text;
+  (text.length === 1 || graphemes.getFirst(text) === text);
 
 export const parseRemap = (
   graphemes: Graphemes,
