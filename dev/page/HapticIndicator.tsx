@@ -1,13 +1,11 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import { memo, type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 
 import { PALETTES } from "@/keyboard/blueprint/palette";
 
 import { useAppearance, usePageState } from "../phone/phoneState";
 
 const VISIBLE_DURATION_MS = 300;
-
-const MemoizedIcon = memo(MaterialCommunityIcons);
 
 /**
  * Appears whenever a phone would vibrate. It is not animated, because the
@@ -32,7 +30,7 @@ export const HapticIndicator = (): ReactElement => {
       data-testid="haptic-indicator"
       style={{ opacity: hapticCount > expiredCount ? 1 : 0 }}
     >
-      <MemoizedIcon name="vibrate" size={18} color={primaryText} />
+      <MaterialCommunityIcons name="vibrate" size={18} color={primaryText} />
     </span>
   );
 };

@@ -1,17 +1,10 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { memo, type ReactElement } from "react";
-import {
-  Platform,
-  StyleSheet,
-  Text,
-  type TextStyle,
-  View,
-  type ViewStyle,
-} from "react-native";
+import { Platform, StyleSheet, Text, View, type ViewStyle } from "react-native";
 
 import { METRICS } from "@/keyboard/blueprint/parameters";
 import type { Box, Label } from "@/keyboard/engine/drawing/types";
-import { getCenter, type Point, type Rect } from "@/keyboard/engine/geometry";
+import type { Point, Rect } from "@/keyboard/engine/geometry";
 
 type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -28,36 +21,30 @@ export const getFrameStyle = (frame: Rect, origin: Point): ViewStyle => ({
 
 interface LabelViewProps {
   label: Label;
-  boxFrame: Rect;
+  origin: Point;
 }
 
-const LabelView = ({ label, boxFrame }: LabelViewProps): ReactElement => {
+const LabelView = ({ label, origin }: LabelViewProps): ReactElement => {
   const { text, frame, font, size, color, align } = label;
-  // The box centres the line, and the margins move it to the centre of `frame`.
-  const offsetY = getCenter(frame).y - getCenter(boxFrame).y;
-  const style: TextStyle = {
-    left: frame.x - boxFrame.x,
-    width: frame.width,
-    marginTop: offsetY,
-    marginBottom: -offsetY,
-    color,
-    fontSize: size,
-    textAlign: align,
-  };
-  return font === "icon" ? (
-    <MaterialCommunityIcons
-      allowFontScaling={false}
-      name={text as IconName}
-      style={[styles.label, style]}
-    />
-  ) : (
-    <Text
-      allowFontScaling={false}
-      numberOfLines={1}
-      style={[styles.label, styles.text, styles[font], style]}
-    >
-      {text}
-    </Text>
+  const style = { color, fontSize: size, textAlign: align };
+  return (
+    <View style={[styles.label, getFrameStyle(frame, origin)]}>
+      {font === "icon" ? (
+        <MaterialCommunityIcons
+          allowFontScaling={false}
+          name={text as IconName}
+          style={style}
+        />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.text, styles[font], style]}
+        >
+          {text}
+        </Text>
+      )}
+    </View>
   );
 };
 
@@ -90,7 +77,7 @@ const UnmemoizedBoxView = ({ box, origin }: BoxViewProps): ReactElement => (
       />
     )}
     {box.labels.map((label, index) => (
-      <LabelView key={index} label={label} boxFrame={box.frame} />
+      <LabelView key={index} label={label} origin={box.frame} />
     ))}
   </View>
 );
@@ -98,9 +85,9 @@ const UnmemoizedBoxView = ({ box, origin }: BoxViewProps): ReactElement => (
 export const BoxView = memo(UnmemoizedBoxView);
 
 const styles = StyleSheet.create({
-  box: { justifyContent: "center", pointerEvents: "none" },
+  box: { pointerEvents: "none" },
   border: { borderWidth: METRICS.borderWidth },
-  label: { position: "absolute" },
+  label: { justifyContent: "center" },
   text: { includeFontPadding: false },
   regular: { fontWeight: "400" },
   medium: { fontWeight: "500" },
