@@ -11,7 +11,7 @@ const SAMPLE_EXPANSIONS: Record<string, string> = {
   ";log": `console.log(${CURSOR_MARK});`,
   ";gc": `git commit -m "${CURSOR_MARK}"`,
   ";todo": "- [ ]",
-  ";shrug": "¯\\_(ツ)_/¯",
+  ";lgtm": "Looks good to me 👍",
 };
 
 const SAMPLE_CLIPS = [
