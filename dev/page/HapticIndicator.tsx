@@ -1,11 +1,13 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import { type ReactElement, useEffect, useState } from "react";
+import { memo, type ReactElement, useEffect, useState } from "react";
 
 import { PALETTES } from "@/keyboard/blueprint/palette";
 
 import { useAppearance, usePageState } from "../phone/phoneState";
 
 const VISIBLE_DURATION_MS = 300;
+
+const MemoizedIcon = memo(MaterialCommunityIcons);
 
 /**
  * Appears whenever a phone would vibrate. It is not animated, because the
@@ -30,7 +32,7 @@ export const HapticIndicator = (): ReactElement => {
       data-testid="haptic-indicator"
       style={{ opacity: hapticCount > expiredCount ? 1 : 0 }}
     >
-      <MaterialCommunityIcons name="vibrate" size={18} color={primaryText} />
+      <MemoizedIcon name="vibrate" size={18} color={primaryText} />
     </span>
   );
 };

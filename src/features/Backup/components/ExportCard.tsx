@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppButton } from "@/common/components/AppButton";
@@ -14,7 +14,7 @@ import { prepareExport } from "../services/prepareExport";
 import { useBackupStyles } from "../styles/useBackupStyles";
 import { CardTitle } from "./CardTitle";
 
-export const ExportCard = (): ReactElement => {
+export const ExportCard = memo(function ExportCard(): ReactElement {
   const styles = useBackupStyles();
   const services = useServices();
   const { showSnackbar } = useOverlays();
@@ -96,4 +96,4 @@ export const ExportCard = (): ReactElement => {
       )}
     </Card>
   );
-};
+});

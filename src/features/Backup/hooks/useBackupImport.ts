@@ -1,4 +1,4 @@
-import { startTransition, useState, useTransition } from "react";
+import { startTransition, useCallback, useState, useTransition } from "react";
 
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
@@ -50,16 +50,16 @@ export const useBackupImport = (): BackupImport => {
   const [preview, setPreview] = useState<Preview | null>(null);
   const [isBusy, startStep] = useTransition();
 
-  const changeText = (newText: string): void => {
+  const changeText = useCallback((newText: string) => {
     setText(newText);
     setError(null);
-  };
+  }, []);
 
   const pasteText = async (): Promise<void> => {
     const clipboardText = await services.clipboard.getText().catch(() => "");
     try {
       assertWithinSizeLimit(clipboardText);
-      setText(clipboardText);
+      startTransition(() => setText(clipboardText));
       setError(
         clipboardText === ""
           ? "Nothing to paste. Copy your backup first."
