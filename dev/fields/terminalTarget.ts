@@ -1,5 +1,5 @@
 import type { Effect } from "@/keyboard/engine/effects";
-import { EMPTY_FIELD_TEXT } from "@/keyboard/view/fieldText";
+import { UNKNOWN_CONTEXT } from "@/keyboard/engine/field/context";
 import type { TextTarget } from "@/keyboard/view/textTarget";
 
 import type { FieldElement } from "./domTextTarget";
@@ -19,11 +19,6 @@ export const createTerminalTarget = (field: FieldElement): TextTarget => ({
     field.value += effects.map(formatEffect).join("");
     field.scrollTop = field.scrollHeight;
   },
-  getReport: () => ({
-    ...EMPTY_FIELD_TEXT,
-    isReadable: false,
-    reachesStart: false,
-    reachesEnd: false,
-  }),
+  getReport: () => ({ ...UNKNOWN_CONTEXT, isReadable: false }),
   addChangeListener: () => () => {},
 });

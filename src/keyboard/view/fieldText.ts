@@ -1,7 +1,6 @@
-import { EDITING } from "@/keyboard/blueprint/parameters";
 import type { Effect } from "@/keyboard/engine/effects";
 import type { FieldReport } from "@/keyboard/engine/events";
-import { alignToCodePoint } from "@/records/characters";
+import { trimContext } from "@/keyboard/engine/field/context";
 import type { Graphemes } from "@/services/graphemes";
 
 /** A field's whole text, split at the ends of its selection. */
@@ -69,23 +68,7 @@ export const applyTextEffects = (
   );
 
 /** Reports about `EDITING.contextUnits` on each side of the selection. */
-export const createFieldReport = ({
-  before,
-  selected,
-  after,
-}: FieldText): FieldReport => {
-  const { contextUnits } = EDITING;
-  const start = alignToCodePoint(
-    before,
-    Math.max(0, before.length - contextUnits),
-  );
-  const end = alignToCodePoint(after, Math.min(after.length, contextUnits));
-  return {
-    isReadable: true,
-    before: before.slice(start),
-    selected,
-    after: after.slice(0, end),
-    reachesStart: start === 0,
-    reachesEnd: end === after.length,
-  };
-};
+export const createFieldReport = (text: FieldText): FieldReport => ({
+  isReadable: true,
+  ...trimContext({ ...text, reachesStart: true, reachesEnd: true }),
+});
