@@ -3,7 +3,7 @@ import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
 
-import { PALETTES } from "./src/keyboard/blueprint/palette";
+import { PALETTES } from "./src/keyboard/config/palette";
 
 const APP_IDENTIFIER = "app.precisionkeyboard";
 const BUILD_NUMBER = 1;

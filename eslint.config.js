@@ -9,8 +9,9 @@ const LAYERS = [
   "context",
   "keyboard/view",
   "keyboard/engine",
-  "keyboard/blueprint",
+  "keyboard/config",
   "records",
+  "schema",
   "services",
 ].map((layer) => `./src/${layer}`);
 

@@ -1,6 +1,6 @@
 import { intlGraphemes } from "@test/standIns/graphemes";
 
-import type { Effect } from "@/keyboard/engine/effects";
+import type { Effect } from "@/schema/effects";
 import {
   applyTextEffects,
   createFieldReport,

@@ -1,5 +1,5 @@
-import type { ReturnAction } from "@/keyboard/blueprint/types";
-import type { FieldKind } from "@/keyboard/engine/events";
+import type { ReturnAction } from "@/schema/keyboardConfig";
+import type { FieldKind } from "@/schema/events";
 
 interface NotesField {
   /** The text of the button that selects the field. */

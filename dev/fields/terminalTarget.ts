@@ -1,4 +1,4 @@
-import type { Effect } from "@/keyboard/engine/effects";
+import type { Effect } from "@/schema/effects";
 import { UNKNOWN_CONTEXT } from "@/keyboard/engine/field/context";
 import type { TextTarget } from "@/keyboard/view/textTarget";
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useEffect, useMemo, useRef } from "react";
 
 import { App } from "@/app/App";
-import type { ReturnAction } from "@/keyboard/blueprint/types";
+import type { ReturnAction } from "@/schema/keyboardConfig";
 
 import {
   createDomTextTarget,

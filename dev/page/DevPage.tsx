@@ -1,6 +1,6 @@
 import type { CSSProperties, ReactElement } from "react";
 
-import { type Appearance, PALETTES } from "@/keyboard/blueprint/palette";
+import { type Appearance, PALETTES } from "@/keyboard/config/palette";
 
 import { showView } from "../phone/actions";
 import {

@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactElement } from "react";
 
-import { PALETTES } from "@/keyboard/blueprint/palette";
+import { PALETTES } from "@/keyboard/config/palette";
 
 import { useAppearance } from "../phone/phoneState";
 

@@ -7,7 +7,7 @@ import {
   useState,
 } from "react";
 
-import type { FieldKind } from "@/keyboard/engine/events";
+import type { FieldKind } from "@/schema/events";
 import type { TextTarget } from "@/keyboard/view/textTarget";
 
 import {

@@ -7,7 +7,7 @@ import {
   useState,
 } from "react";
 
-import { PALETTES } from "@/keyboard/blueprint/palette";
+import { PALETTES } from "@/keyboard/config/palette";
 
 import { useAppearance } from "../phone/phoneState";
 

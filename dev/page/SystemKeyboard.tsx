@@ -1,6 +1,6 @@
 import { type ReactElement, use } from "react";
 
-import type { Host } from "@/keyboard/engine/events";
+import type { Host } from "@/schema/events";
 import { KeyboardView } from "@/keyboard/view/KeyboardView";
 import type { TextTarget } from "@/keyboard/view/textTarget";
 

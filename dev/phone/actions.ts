@@ -1,4 +1,4 @@
-import type { FieldKind } from "@/keyboard/engine/events";
+import type { FieldKind } from "@/schema/events";
 import type { PhonePlatform } from "@/services/keyboardSystem";
 
 import { clearStorage } from "./persistentStore";

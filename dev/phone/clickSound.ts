@@ -1,4 +1,4 @@
-import type { ClickSound } from "@/keyboard/blueprint/types";
+import type { ClickSound } from "@/schema/keyboardConfig";
 
 const FREQUENCIES_HZ: Record<ClickSound, number> = {
   character: 1_400,

@@ -1,5 +1,5 @@
-import { loadEmojiCategory } from "@/keyboard/blueprint/emoji";
-import type { EmojiCategory } from "@/keyboard/blueprint/types";
+import { loadEmojiCategory } from "@/keyboard/config/emoji";
+import type { EmojiCategory } from "@/schema/keyboardConfig";
 
 /** The largest deviation from the width of a known emoji, as a fraction. */
 const WIDTH_TOLERANCE = 0.15;

@@ -6,8 +6,8 @@ import {
   type StateStorage,
 } from "zustand/middleware";
 
-import type { Appearance } from "@/keyboard/blueprint/palette";
-import type { FieldKind } from "@/keyboard/engine/events";
+import type { Appearance } from "@/keyboard/config/palette";
+import type { FieldKind } from "@/schema/events";
 import type { KeyboardStatus, PhonePlatform } from "@/services/keyboardSystem";
 
 import { STORAGE_PREFIX } from "./persistentStore";

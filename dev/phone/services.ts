@@ -1,6 +1,6 @@
 import { createStandInServices } from "@test/standIns/services";
 
-import type { EngineDependencies } from "@/keyboard/engine/state";
+import type { EngineDependencies } from "@/keyboard/engine/environment";
 
 import { loadDrawableEmoji } from "./drawableEmoji";
 import { PersistentStore } from "./persistentStore";

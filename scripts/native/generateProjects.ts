@@ -1,7 +1,7 @@
 // Usage: npm run native:generate -- [ios | android]
 import { join } from "node:path";
 
-import { writeNativeResources } from "../blueprint/nativeResources";
+import { writeNativeResources } from "../resources/nativeResources";
 import { PLATFORMS, runExpoOffline } from "./expoCli";
 import { PROJECT_ROOT } from "./tools";
 

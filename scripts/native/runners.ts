@@ -1,6 +1,6 @@
 import { join } from "node:path";
 
-import { writeNativeResources } from "../blueprint/nativeResources";
+import { writeNativeResources } from "../resources/nativeResources";
 import { buildKotlinProgram } from "./kotlin";
 import { buildSwiftRunner } from "./swift";
 import { PROJECT_ROOT } from "./tools";
@@ -9,7 +9,7 @@ type NativeEngine = "swift" | "kotlin";
 
 interface BuildDirectories {
   buildDirectory: string;
-  /** Holds the blueprint and the emoji catalogue. */
+  /** Holds the keyboard config and the emoji catalogue. */
   resourceDirectory: string;
 }
 

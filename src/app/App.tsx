@@ -7,7 +7,7 @@ import { ServicesContext } from "@/context/ServicesContext";
 import { SettingsProvider } from "@/context/SettingsContext";
 import { ViewportProvider } from "@/context/ViewportContext";
 import { useClipboardCapture } from "@/features/Clipboard/hooks/useClipboardCapture";
-import type { Appearance } from "@/keyboard/blueprint/palette";
+import type { Appearance } from "@/keyboard/config/palette";
 import type { Services } from "@/services/services";
 
 import { RootStack } from "./RootStack";

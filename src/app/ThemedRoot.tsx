@@ -9,7 +9,7 @@ import { PaperProvider } from "react-native-paper";
 import { createNavigationTheme, createPaperTheme } from "@/common/styles/theme";
 import { useSettingsState } from "@/context/SettingsContext";
 import { ThemeContext } from "@/context/ThemeContext";
-import { type Appearance, PALETTES } from "@/keyboard/blueprint/palette";
+import { type Appearance, PALETTES } from "@/keyboard/config/palette";
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 

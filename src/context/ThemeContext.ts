@@ -4,7 +4,7 @@ import {
   type Appearance,
   type Palette,
   PALETTES,
-} from "@/keyboard/blueprint/palette";
+} from "@/keyboard/config/palette";
 
 /** The system appearance, unless the theme setting overrides it. */
 export const ThemeContext = createContext<Appearance>("light");

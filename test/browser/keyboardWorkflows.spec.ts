@@ -7,23 +7,23 @@ import {
   getNotesKeyboard,
   openDevPage,
 } from "./support/devPage";
-import { TouchTypist } from "./support/touchTypist";
+import { BrowserTouchDriver } from "./support/browserTouchDriver";
 
 const selectLayout = async (page: Page, layout: string) => {
-  const typist = await TouchTypist.connect(getNotesKeyboard(page));
-  await typist.tapKeys("tools", `layout:${layout}`, "letters");
-  return typist;
+  const driver = await BrowserTouchDriver.connect(getNotesKeyboard(page));
+  await driver.tapKeys("tools", `layout:${layout}`, "letters");
+  return driver;
 };
 
 /** A swipe down on Return repeats the indentation and the list marker. */
-const typeNextLine = async (typist: TouchTypist, text: string) => {
-  await typist.swipeDown("return");
-  await typist.typeText(text);
+const typeNextLine = async (driver: BrowserTouchDriver, text: string) => {
+  await driver.swipeDown("return");
+  await driver.typeText(text);
 };
 
-const closeBlock = async (typist: TouchTypist) => {
-  await typist.swipeDown("return");
-  await typist.tapKeys("delete", "}");
+const closeBlock = async (driver: BrowserTouchDriver) => {
+  await driver.swipeDown("return");
+  await driver.tapKeys("delete", "}");
 };
 
 test.beforeEach(({ page }) =>
@@ -34,17 +34,17 @@ test.beforeEach(({ page }) =>
 );
 
 test("a ten-line function on the Coding layout", async ({ page }) => {
-  const typist = await selectLayout(page, "coding");
-  await typist.typeText("function sumEven(items: number[]): string {");
-  await typeNextLine(typist, "\tlet total = 0;");
-  await typeNextLine(typist, "for (const item of items) {");
-  await typeNextLine(typist, "\tif (item % 2 !== 0 || item < 0) {");
-  await typeNextLine(typist, "\tcontinue;");
-  await closeBlock(typist);
-  await typeNextLine(typist, "total += Math.min(item, 99);");
-  await closeBlock(typist);
-  await typeNextLine(typist, 'return `"${total}"`;');
-  await closeBlock(typist);
+  const driver = await selectLayout(page, "coding");
+  await driver.typeText("function sumEven(items: number[]): string {");
+  await typeNextLine(driver, "\tlet total = 0;");
+  await typeNextLine(driver, "for (const item of items) {");
+  await typeNextLine(driver, "\tif (item % 2 !== 0 || item < 0) {");
+  await typeNextLine(driver, "\tcontinue;");
+  await closeBlock(driver);
+  await typeNextLine(driver, "total += Math.min(item, 99);");
+  await closeBlock(driver);
+  await typeNextLine(driver, 'return `"${total}"`;');
+  await closeBlock(driver);
 
   await expect(getNotesField(page)).toHaveValue(
     [
@@ -64,14 +64,14 @@ test("a ten-line function on the Coding layout", async ({ page }) => {
 
 test("a shell session in the terminal", async ({ page }) => {
   await page.getByRole("button", { name: "Terminal" }).tap();
-  const typist = await selectLayout(page, "coding");
-  await typist.typeText("cd ~/pro\t\n");
-  await typist.typeText("grep -R 'a_b' *.ts | less\n");
-  await typist.tapKeys("q", "up", "ctrl", "w");
-  await typist.typeText("wc -l > $OUT && vi ");
-  await typist.tapKeys("alt", ".", "return", "escape");
-  await typist.typeText(":q!\n");
-  await typist.tapKeys("ctrl", "d");
+  const driver = await selectLayout(page, "coding");
+  await driver.typeText("cd ~/pro\t\n");
+  await driver.typeText("grep -R 'a_b' *.ts | less\n");
+  await driver.tapKeys("q", "up", "ctrl", "w");
+  await driver.typeText("wc -l > $OUT && vi ");
+  await driver.tapKeys("alt", ".", "return", "escape");
+  await driver.typeText(":q!\n");
+  await driver.tapKeys("ctrl", "d");
 
   await expect(page.getByRole("textbox", { name: "Terminal" })).toHaveValue(
     [
@@ -85,21 +85,21 @@ test("a shell session in the terminal", async ({ page }) => {
 });
 
 test("a Markdown note with a nested list and a link", async ({ page }) => {
-  const typist = await selectLayout(page, "markdown");
-  await typist.tapKeys("heading");
-  await typist.typeText("Release\n\n");
-  await typist.tapKeys("list");
-  await typist.typeText("Build");
-  await typeNextLine(typist, "iOS");
-  await typist.tapKeys("indent");
-  await typeNextLine(typist, "Android");
-  await typeNextLine(typist, "Read the ");
-  await typist.tapKeys("outdent", "link");
-  await typist.typeText("guide");
-  await typist.tapKeys("wordRight", "deleteWord");
-  await typist.typeText("https://example.com/a?b=1");
-  await typist.tapKeys("wordRight");
-  await typist.typeText("\n\nDone.");
+  const driver = await selectLayout(page, "markdown");
+  await driver.tapKeys("heading");
+  await driver.typeText("Release\n\n");
+  await driver.tapKeys("list");
+  await driver.typeText("Build");
+  await typeNextLine(driver, "iOS");
+  await driver.tapKeys("indent");
+  await typeNextLine(driver, "Android");
+  await typeNextLine(driver, "Read the ");
+  await driver.tapKeys("outdent", "link");
+  await driver.typeText("guide");
+  await driver.tapKeys("wordRight", "deleteWord");
+  await driver.typeText("https://example.com/a?b=1");
+  await driver.tapKeys("wordRight");
+  await driver.typeText("\n\nDone.");
 
   await expect(getNotesField(page)).toHaveValue(
     [
@@ -116,12 +116,12 @@ test("a Markdown note with a nested list and a link", async ({ page }) => {
 });
 
 test("an e-mail with a signature macro", async ({ page }) => {
-  const typist = await TouchTypist.connect(getNotesKeyboard(page));
-  await typist.typeText("Hi Grace,\n\n");
-  await typist.swipeUp("i");
-  await typist.typeText("'ve read the drfat");
-  await typist.tapKeys("deleteWord");
-  await typist.typeText("draft. Can we talk at 10:30?\n\n;sig ");
+  const driver = await BrowserTouchDriver.connect(getNotesKeyboard(page));
+  await driver.typeText("Hi Grace,\n\n");
+  await driver.swipeUp("i");
+  await driver.typeText("'ve read the drfat");
+  await driver.tapKeys("deleteWord");
+  await driver.typeText("draft. Can we talk at 10:30?\n\n;sig ");
 
   await expect(getNotesField(page)).toHaveValue(
     [

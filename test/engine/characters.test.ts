@@ -1,8 +1,8 @@
-import catalog from "@/keyboard/blueprint/emojiCatalog.json";
+import catalog from "@/keyboard/config/emojiCatalog.json";
 import { isValidKeyOutput } from "@/records/remaps";
 import { LAYOUTS } from "@/records/settings";
 
-import { buildEmojiCatalog } from "../../scripts/blueprint/emojiCatalog";
+import { buildEmojiCatalog } from "../../scripts/resources/emojiCatalog";
 import { intlGraphemes } from "../standIns/graphemes";
 import { type Keyboard, startKeyboard } from "./keyboard";
 
@@ -18,8 +18,8 @@ const listCharacterKeys = ({ phone }: Keyboard) =>
 
 const listPopupCharacters = (...keyIds: string[]) => {
   const keyboard = startKeyboard();
-  const { phone, typist } = keyboard;
-  for (const keyId of keyIds) typist.tapKey(keyId);
+  const { phone, driver } = keyboard;
+  for (const keyId of keyIds) driver.tapKey(keyId);
   for (const { id, actions } of listCharacterKeys(keyboard)) {
     for (const actionIndex of actions.keys())
       phone.sendEvent({ type: "activateKey", keyId: id, actionIndex });
@@ -32,9 +32,9 @@ describe.each(LAYOUTS)("on %s", (layout) => {
     "every printable ASCII character is one touch in %i rows",
     (rowMode) => {
       const keyboard = startKeyboard({ settings: { layout, rowMode } });
-      keyboard.typist.tapKey("space");
+      keyboard.driver.tapKey("space");
       for (const { id } of listCharacterKeys(keyboard)) {
-        for (const dy of [0, 24, -24]) keyboard.typist.swipeKey(id, [0, dy]);
+        for (const dy of [0, 24, -24]) keyboard.driver.swipeKey(id, [0, dy]);
       }
       expect(findMissing(PRINTABLE_ASCII, keyboard.phone.field.before)).toEqual(
         [],
@@ -45,7 +45,7 @@ describe.each(LAYOUTS)("on %s", (layout) => {
 
 test("the symbols panel has a key for every ASCII symbol", () => {
   const keyboard = startKeyboard();
-  keyboard.typist.tapKey("symbols");
+  keyboard.driver.tapKey("symbols");
   const keyIds = listCharacterKeys(keyboard).map(({ id }) => id);
   expect(
     findMissing(PRINTABLE_ASCII.replace(/[ a-z]/gi, ""), keyIds.join("")),

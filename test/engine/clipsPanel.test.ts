@@ -4,26 +4,26 @@ const openPanelWithClip = (text: string) => {
   const keyboard = startKeyboard({
     stores: { shared: { "clip:a": { version: 1, text, sequence: 1 } } },
   });
-  keyboard.typist.tapKey("clips");
+  keyboard.driver.tapKey("clips");
   return keyboard;
 };
 
 test("a clip's label is its start on one line", () => {
-  const { typist } = openPanelWithClip("\n  if (a) {\r\n    b();");
-  expect(typist.findKey("clip:0")?.spokenName).toBe("if (a) { b();");
+  const { driver } = openPanelWithClip("\n  if (a) {\r\n    b();");
+  expect(driver.findKey("clip:0")?.spokenName).toBe("if (a) { b();");
 });
 
 test("a clip that is longer than its label is pasted whole", () => {
   const text = " word\n".repeat(100);
-  const { phone, typist } = openPanelWithClip(text);
-  typist.tapKey("clip:0");
+  const { phone, driver } = openPanelWithClip(text);
+  driver.tapKey("clip:0");
   expect(phone.field.getText()).toBe(`${text}‸`);
 });
 
 test("a clip that the app deleted while the panel was open is not pasted", () => {
-  const { phone, typist } = openPanelWithClip("secret");
+  const { phone, driver } = openPanelWithClip("secret");
   phone.setEntry("shared", "clip:a", null);
-  typist.tapKey("clip:0");
+  driver.tapKey("clip:0");
   expect(phone.field.getText()).toBe("‸");
   expect(phone.drawing.notice).toBe("That clip is no longer available.");
 });

@@ -60,7 +60,7 @@ const startEditor = (host: HostName, notation: string) =>
 
 /** Returns the resulting text. */
 const pressKeys = (
-  { phone, typist }: Keyboard,
+  { phone, driver }: Keyboard,
   keyIds: string[],
   pause: number,
 ) => {
@@ -70,7 +70,7 @@ const pressKeys = (
     if (keyId in SWIPED_KEYS) {
       activateKey(SWIPED_KEYS[keyId], 0);
     } else {
-      if (typist.findKey(keyId) === undefined) activateKey("tools");
+      if (driver.findKey(keyId) === undefined) activateKey("tools");
       activateKey(keyId);
     }
     phone.advanceTime(pause);

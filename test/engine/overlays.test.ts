@@ -1,4 +1,4 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { METRICS } from "@/keyboard/config/parameters/metrics";
 
 import { SCREENS } from "../fuzz/hostActions";
 import type { Scenario } from "../replay/scenario";
@@ -10,13 +10,13 @@ const pressKey = (
   keyId: string,
   durationMs = 0,
 ) => {
-  const { phone, typist } = startKeyboard(scenario);
-  typist.pressKey(keyId);
+  const { phone, driver } = startKeyboard(scenario);
+  driver.pressKey(keyId);
   phone.advanceTime(durationMs);
   // The first overlay is the pressed key.
   return {
     overlay: phone.drawing.overlays[1],
-    cell: typist.findKey(keyId)!.cell,
+    cell: driver.findKey(keyId)!.cell,
   };
 };
 
@@ -55,12 +55,12 @@ describe.each(["ios", "android"] as const)("on %s", (host) => {
     "every popup cell is drawable and selectable at $width × $screenHeight",
     (screen) => {
       for (const heightPct of [75, 140]) {
-        const { phone, typist } = startKeyboard({
+        const { phone, driver } = startKeyboard({
           host,
           traits: screen,
           settings: { rowMode: 5, heightPct },
         });
-        const top = host === "ios" ? 0 : -BLUEPRINT.metrics.overflowHeight;
+        const top = host === "ios" ? 0 : -METRICS.overflowHeight;
         const bounds = {
           x: 0,
           y: top,
@@ -68,19 +68,19 @@ describe.each(["ios", "android"] as const)("on %s", (host) => {
           height: phone.drawing.height - top,
         };
         for (const keyId of [..."10eopal.", "🤝"]) {
-          if (keyId === "🤝") typist.tapKey("emoji");
-          typist.pressKey(keyId);
+          if (keyId === "🤝") driver.tapKey("emoji");
+          driver.pressKey(keyId);
           phone.advanceTime(400);
           const [, popup, ...cells] = phone.drawing.overlays;
           expect(containsRect(bounds, popup.frame)).toBe(true);
           const selectedIndices = cells.map((cell) => {
-            typist.choosePopupCell(cell.labels[0].text);
+            driver.choosePopupCell(cell.labels[0].text);
             return phone.drawing.overlays
               .slice(2)
               .findIndex((box) => box.fill !== null);
           });
           expect(selectedIndices).toEqual([...cells.keys()]);
-          typist.cancelPointer();
+          driver.cancelPointer();
         }
       }
     },
@@ -88,8 +88,8 @@ describe.each(["ios", "android"] as const)("on %s", (host) => {
 });
 
 test("a plain keystroke redraws no key", () => {
-  const { phone, typist } = startKeyboard();
+  const { phone, driver } = startKeyboard();
   const { keysRevision } = phone.drawing;
-  typist.typeText("plain text");
+  driver.typeText("plain text");
   expect(phone.drawing.keysRevision).toBe(keysRevision);
 });

@@ -1,4 +1,4 @@
-import type { Rect } from "@/keyboard/engine/geometry";
+import type { Rect } from "@/schema/geometry";
 
 const TOLERANCE = 1e-6;
 

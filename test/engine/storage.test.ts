@@ -18,13 +18,13 @@ const listEntries = ({ phone }: Keyboard) => ({
   local: Object.fromEntries(phone.stores.local.entries),
 });
 
-const tapKeys = ({ typist }: Keyboard, keyIds: string) => {
-  for (const keyId of keyIds.split(" ")) typist.tapKey(keyId);
+const tapKeys = ({ driver }: Keyboard, keyIds: string) => {
+  for (const keyId of keyIds.split(" ")) driver.tapKey(keyId);
 };
 
-const copyText = ({ phone, typist }: Keyboard, text: string) => {
+const copyText = ({ phone, driver }: Keyboard, text: string) => {
   phone.setFieldText(`«${text}»`);
-  typist.tapKey("copy");
+  driver.tapKey("copy");
 };
 
 describe("unusable records", () => {

@@ -1,4 +1,4 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { KEYBOARD_THEMES } from "@/keyboard/config/parameters/themes";
 
 import { startKeyboard } from "./keyboard";
 
@@ -21,7 +21,7 @@ const getContrast = (first: string, second: string) => {
   return Math.max(ratio, 1 / ratio);
 };
 
-describe.each(Object.entries(BLUEPRINT.themes))(
+describe.each(Object.entries(KEYBOARD_THEMES))(
   "in the %s theme",
   (_, theme) => {
     test.each(Object.entries({ ...theme.styles, pressed: theme.pressed }))(
@@ -45,8 +45,6 @@ test.each([
   (theme, appearance, expected) => {
     const { phone } = startKeyboard({ settings: { theme } });
     phone.changeHost({ appearance });
-    expect(phone.drawing.background).toBe(
-      BLUEPRINT.themes[expected].background,
-    );
+    expect(phone.drawing.background).toBe(KEYBOARD_THEMES[expected].background);
   },
 );

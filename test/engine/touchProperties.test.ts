@@ -58,8 +58,8 @@ test("taps in the middle half of keys type those keys under any calibration", ()
   );
   fc.assert(
     fc.property(scenarios, tapLists, (scenario, taps) => {
-      const { phone, typist } = startKeyboard(scenario);
-      for (const [id, dx, dy] of taps) typist.tapKey(id, [dx, dy]);
+      const { phone, driver } = startKeyboard(scenario);
+      for (const [id, dx, dy] of taps) driver.tapKey(id, [dx, dy]);
       expect(phone.field.before).toBe(taps.map(([id]) => id).join(""));
     }),
     PARAMETERS,

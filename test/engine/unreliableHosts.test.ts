@@ -4,25 +4,25 @@ const macros = [{ trigger: "sig", expansion: "Best regards" }];
 
 describe("a late timer", () => {
   test("deletes once instead of catching up", () => {
-    const { phone, typist } = startKeyboard({ text: "abcdefgh‸" });
-    typist.pressKey("delete");
+    const { phone, driver } = startKeyboard({ text: "abcdefgh‸" });
+    driver.pressKey("delete");
     phone.time += 1_000;
     phone.advanceTime(99);
     expect(phone.field.getText()).toBe("abcdefg‸");
   });
 
   test("does not turn a long press into a tap", () => {
-    const { phone, typist } = startKeyboard();
-    typist.pressKey("2");
+    const { phone, driver } = startKeyboard();
+    driver.pressKey("2");
     phone.time += 400;
-    typist.releasePointer();
+    driver.releasePointer();
     expect(phone.field.getText()).toBe("@‸");
   });
 });
 
 test("an early timer starts no hold", () => {
-  const { phone, typist } = startKeyboard({ text: "ab‸" });
-  typist.pressKey("delete");
+  const { phone, driver } = startKeyboard({ text: "ab‸" });
+  driver.pressKey("delete");
   phone.sendEvent({ type: "wake" });
   expect(phone.field.getText()).toBe("ab‸");
 });
@@ -36,24 +36,24 @@ describe("a host that never reports", () => {
   };
 
   test("gets macros", () => {
-    const { phone, typist } = startSilentHost("‸");
-    typist.typeText("a sig ");
+    const { phone, driver } = startSilentHost("‸");
+    driver.typeText("a sig ");
     expect(phone.field.getText()).toBe("a Best regards ‸");
   });
 
   test("gets its own backspace, then the keys that followed", () => {
-    const { phone, typist } = startSilentHost("a👍🏽‸");
-    typist.tapKey("delete");
-    typist.typeText("bc");
+    const { phone, driver } = startSilentHost("a👍🏽‸");
+    driver.tapKey("delete");
+    driver.typeText("bc");
     phone.advanceTime(1_000);
     expect(phone.field.getText()).toBe("abc‸");
     expect(phone.wakeTime).toBeNull();
   });
 
   test("loses no unseen text to a line delete", () => {
-    const { phone, typist } = startSilentHost("unseen ‸");
-    typist.typeText("new");
-    typist.tapKey("deleteLine");
+    const { phone, driver } = startSilentHost("unseen ‸");
+    driver.typeText("new");
+    driver.tapKey("deleteLine");
     phone.advanceTime(1_000);
     expect(phone.field.getText()).toBe("unseen ‸");
   });
@@ -69,18 +69,18 @@ describe.each(["ios", "android"] as const)(
     };
 
     test("keep the trigger being typed", () => {
-      const { phone, typist } = startLateHost();
-      typist.typeText("si");
+      const { phone, driver } = startLateHost();
+      driver.typeText("si");
       phone.advanceTime(2_000);
-      typist.typeText("g ");
+      driver.typeText("g ");
       expect(phone.field.getText()).toBe("keep Best regards ‸");
     });
 
     test("do not make a word delete act on outdated text", () => {
-      const { phone, typist } = startLateHost();
-      typist.typeText("abcd");
+      const { phone, driver } = startLateHost();
+      driver.typeText("abcd");
       phone.advanceTime(600);
-      typist.tapKey("deleteWord");
+      driver.tapKey("deleteWord");
       expect(phone.field.getText()).toBe("keep ‸");
     });
   },
@@ -91,11 +91,11 @@ describe.each(["ios", "android"] as const)(
   (host) => {
     const typeRejectedCharacter = () => {
       const keyboard = startKeyboard({ host, text: "keep ‸", macros });
-      keyboard.typist.typeText("si");
+      keyboard.driver.typeText("si");
       jest
         .spyOn(keyboard.phone.field, "applyEffect")
         .mockImplementation((effect) => effect.type === "insert");
-      keyboard.typist.typeText("g");
+      keyboard.driver.typeText("g");
       jest.restoreAllMocks();
       return keyboard;
     };
@@ -105,33 +105,33 @@ describe.each(["ios", "android"] as const)(
       ["deleteWord", "keep ‸"],
       ["undo", "keep si‸"],
     ])("%s acts on the host's text", (keyId, expected) => {
-      const { phone, typist } = typeRejectedCharacter();
-      typist.tapKey(keyId);
+      const { phone, driver } = typeRejectedCharacter();
+      driver.tapKey(keyId);
       expect(phone.field.getText()).toBe(expected);
     });
   },
 );
 
 test("a selection that the host hides is not retyped", () => {
-  const { phone, typist } = startKeyboard({ text: "«word»" });
+  const { phone, driver } = startKeyboard({ text: "«word»" });
   phone.sendEvent({
     type: "fieldReport",
     report: { ...phone.createReport(), selected: null },
   });
-  typist.tapKey("cycleCase");
+  driver.tapKey("cycleCase");
   expect(phone.field.getText()).toBe("«word»");
   expect(phone.drawing.notice).toBe("This app didn't share the selection.");
 });
 
 test("a heading is refused if the host stops reporting before the line start", () => {
   const text = `${"word ".repeat(40)}‸`;
-  const { phone, typist } = startKeyboard({
+  const { phone, driver } = startKeyboard({
     host: "ios",
     text,
     settings: { layout: "markdown" },
   });
   phone.reportDelayMs = 60_000;
-  typist.tapKey("heading");
+  driver.tapKey("heading");
   phone.advanceTime(1_000);
   expect(phone.field.getText()).toBe(text);
   expect(phone.drawing.notice).toBe("This app didn't share the line.");

@@ -6,7 +6,7 @@ import {
   measureTouch,
 } from "@/features/Calibration/services/samples";
 import { getSentence } from "@/features/Calibration/services/sentences";
-import type { Host } from "@/keyboard/engine/events";
+import type { Host } from "@/schema/events";
 import { createStaticDrawing } from "@/keyboard/view/staticDrawing";
 import { DEFAULT_SETTINGS } from "@/records/settings";
 import { intlGraphemes } from "@test/standIns/graphemes";

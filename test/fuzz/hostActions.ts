@@ -1,4 +1,4 @@
-import type { Host } from "@/keyboard/engine/events";
+import type { Host } from "@/schema/events";
 import { LIMITS } from "@/records/limits";
 
 import { UNREADABLE_REPORT } from "../replay/hosts";

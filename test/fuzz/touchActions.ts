@@ -1,6 +1,7 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
-import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
-import type { Rect } from "@/keyboard/engine/geometry";
+import { EDITING } from "@/keyboard/config/parameters/editing";
+import { GESTURES } from "@/keyboard/config/parameters/gestures";
+import type { KeyDrawing } from "@/schema/drawing";
+import type { Rect } from "@/schema/geometry";
 
 import type { SimulatedPhone } from "../replay/simulatedPhone";
 import type { Action } from "./hostActions";
@@ -8,13 +9,12 @@ import type { Random } from "./random";
 import { TRIGGERS } from "./records";
 import { createText } from "./texts";
 
-const { editing, gestures } = BLUEPRINT;
 const DISTANCES = [
-  gestures.popupSlop,
-  gestures.trackpadStep,
-  gestures.swipeDistance,
-  gestures.dismissDistance,
-  gestures.pageSwipeDistance,
+  GESTURES.popupSlop,
+  GESTURES.trackpadStep,
+  GESTURES.swipeDistance,
+  GESTURES.dismissDistance,
+  GESTURES.pageSwipeDistance,
   90,
 ];
 const DELAYS_MS = [
@@ -22,8 +22,8 @@ const DELAYS_MS = [
   20,
   20,
   100,
-  gestures.swipeTimeoutMs,
-  gestures.swipeTimeoutMs + 1,
+  GESTURES.swipeTimeoutMs,
+  GESTURES.swipeTimeoutMs + 1,
   850,
 ];
 
@@ -100,8 +100,8 @@ const undoAndRedo: Action = (random, phone) => {
 
 const overflowHistory: Action = (_, phone) =>
   activateKeys(phone, [
-    ...Array(editing.undoStepCount + 2).fill("return"),
-    ...Array(editing.undoStepCount + 2).fill("undo"),
+    ...Array(EDITING.undoStepCount + 2).fill("return"),
+    ...Array(EDITING.undoStepCount + 2).fill("undo"),
   ]);
 
 /** On iOS, the host's move to another empty line gives an identical report. */
@@ -114,10 +114,10 @@ const undoOnEmptyLine: Action = (random, phone) => {
   tapKeys(random, phone, ["undo"]);
 };
 
-/** The echoes of two edits that cancel out are overdue. */
+/** The acknowledgements of two edits that cancel out are overdue. */
 const stallAfterCorrection: Action = (random, phone) => {
   tapKeys(random, phone, ["1", "delete"]);
-  phone.time += editing.echoTimeoutMs;
+  phone.time += EDITING.acknowledgementTimeoutMs;
 };
 
 const copyNewSelection: Action = (random, phone) => {

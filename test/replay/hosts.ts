@@ -1,4 +1,4 @@
-import type { FieldReport, Host } from "@/keyboard/engine/events";
+import type { FieldReport, Host } from "@/schema/events";
 import { alignToCodePoint } from "@/records/characters";
 
 import { intlGraphemes } from "../standIns/graphemes";

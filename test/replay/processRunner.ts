@@ -11,7 +11,7 @@ import {
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import type { EngineEvent } from "@/keyboard/engine/events";
+import type { EngineEvent } from "@/schema/events";
 
 import type {
   Measurement,

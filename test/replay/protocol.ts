@@ -1,6 +1,6 @@
-import type { Drawing } from "@/keyboard/engine/drawing/types";
-import type { Effect } from "@/keyboard/engine/effects";
-import type { EngineEvent } from "@/keyboard/engine/events";
+import type { Drawing } from "@/schema/drawing";
+import type { Effect } from "@/schema/effects";
+import type { EngineEvent } from "@/schema/events";
 
 // A runner reads one request per line and writes one response per line, as JSON.
 
@@ -50,7 +50,7 @@ export interface MeasureRequest {
 export interface Measurement {
   /** Per event: `handleEvent`, `getWakeTime` and `getDrawing`, without decoding. */
   durationsMs: number[];
-  /** The blueprint's load time, or 0 until it loads. No duration includes it. */
+  /** The keyboard config's load time, or 0 until it loads. No duration includes it. */
   blueprintLoadMs: number;
   /** Swift's peak resident size, or the used heap (collected if `events` is empty). */
   memoryBytes: number;

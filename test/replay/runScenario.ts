@@ -4,7 +4,7 @@ import { collectResult } from "./results";
 import type { Scenario, Step } from "./scenario";
 import { seedStores } from "./seedStores";
 import { SETTLE_MS, SimulatedPhone } from "./simulatedPhone";
-import { Typist } from "./typist";
+import { TouchDriver } from "./touchDriver";
 
 const FIELD_KINDS = [
   "text",
@@ -48,18 +48,22 @@ const validateStep = (step: Step) => {
   }
 };
 
-export const runStep = (phone: SimulatedPhone, typist: Typist, step: Step) => {
+export const runStep = (
+  phone: SimulatedPhone,
+  driver: TouchDriver,
+  step: Step,
+) => {
   validateStep(step);
-  if ("tap" in step) typist.tapKey(step.tap, step.at);
-  else if ("type" in step) typist.typeText(step.type);
+  if ("tap" in step) driver.tapKey(step.tap, step.at);
+  else if ("type" in step) driver.typeText(step.type);
   else if ("swipe" in step)
-    typist.swipeKey(step.swipe, step.by, requireDuration(step.ms ?? 120));
-  else if ("hold" in step) typist.holdKey(step.hold, requireDuration(step.ms));
-  else if ("down" in step) typist.pressKey(step.down, step.at, step.finger);
-  else if ("move" in step) typist.movePointer(step.move, step.finger);
-  else if ("choose" in step) typist.choosePopupCell(step.choose, step.finger);
-  else if ("up" in step) typist.releasePointer(step.up);
-  else if ("cancel" in step) typist.cancelPointer(step.cancel);
+    driver.swipeKey(step.swipe, step.by, requireDuration(step.ms ?? 120));
+  else if ("hold" in step) driver.holdKey(step.hold, requireDuration(step.ms));
+  else if ("down" in step) driver.pressKey(step.down, step.at, step.finger);
+  else if ("move" in step) driver.movePointer(step.move, step.finger);
+  else if ("choose" in step) driver.choosePopupCell(step.choose, step.finger);
+  else if ("up" in step) driver.releasePointer(step.up);
+  else if ("cancel" in step) driver.cancelPointer(step.cancel);
   else if ("wait" in step) phone.advanceTime(requireDuration(step.wait));
   else if ("traits" in step) phone.changeHost(step.traits);
   else if ("clipboard" in step)
@@ -97,15 +101,15 @@ export const startScenario = (runner: Runner, scenario: Partial<Scenario>) => {
   phone.setClipboard(scenario.clipboard ?? "");
   phone.openKeyboard();
   phone.advanceTime(SETTLE_MS);
-  return { phone, typist: new Typist(phone) };
+  return { phone, driver: new TouchDriver(phone) };
 };
 
 export const runScenario = (runner: Runner, scenario: Scenario) => {
   if (typeof scenario?.name !== "string" || !Array.isArray(scenario.steps)) {
     throw new Error('A scenario needs a "name" string and a "steps" array');
   }
-  const { phone, typist } = startScenario(runner, scenario);
-  for (const step of scenario.steps) runStep(phone, typist, step);
+  const { phone, driver } = startScenario(runner, scenario);
+  for (const step of scenario.steps) runStep(phone, driver, step);
   phone.advanceTime(FINAL_WAIT_MS);
   return collectResult(phone);
 };

@@ -1,9 +1,9 @@
-import type { FieldKind, Host } from "@/keyboard/engine/events";
+import type { FieldKind, Host } from "@/schema/events";
 
 import type { HostName } from "./hosts";
 import type { StoreName } from "./protocol";
 import type { ScenarioResult } from "./results";
-import type { Offset } from "./typist";
+import type { Offset } from "./touchDriver";
 
 /** docs/scenarios.md describes this format. */
 export interface Scenario {

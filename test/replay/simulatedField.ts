@@ -1,4 +1,4 @@
-import type { Effect } from "@/keyboard/engine/effects";
+import type { Effect } from "@/schema/effects";
 import { alignToCodePoint } from "@/records/characters";
 
 import { intlGraphemes } from "../standIns/graphemes";

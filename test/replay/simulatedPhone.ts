@@ -1,6 +1,6 @@
-import type { Drawing } from "@/keyboard/engine/drawing/types";
-import type { Effect } from "@/keyboard/engine/effects";
-import type { EventPayload, Host } from "@/keyboard/engine/events";
+import type { Drawing } from "@/schema/drawing";
+import type { Effect } from "@/schema/effects";
+import type { EventPayload, Host } from "@/schema/events";
 
 import { createMemoryStores } from "../standIns/memoryStore";
 import { type HostName, HOSTS, UNREADABLE_REPORT } from "./hosts";

@@ -11,7 +11,7 @@ let blueprintLoadMs = 0;
 
 const loadRunner = async () => {
   const startMs = performance.now();
-  await import("@/keyboard/blueprint/blueprint");
+  await import("@/keyboard/config/keyboardConfig");
   blueprintLoadMs = performance.now() - startMs;
   const { TypeScriptRunner } = await import("./typescriptRunner");
   return new TypeScriptRunner();

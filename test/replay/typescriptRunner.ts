@@ -1,6 +1,6 @@
-import { loadEmojiCategory } from "@/keyboard/blueprint/emoji";
+import { loadEmojiCategory } from "@/keyboard/config/emoji";
 import { Engine } from "@/keyboard/engine/engine";
-import type { EngineEvent } from "@/keyboard/engine/events";
+import type { EngineEvent } from "@/schema/events";
 
 import { intlGraphemes } from "../standIns/graphemes";
 import { createMemoryStores } from "../standIns/memoryStore";

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setBackgroundColorAsync } from "expo-system-ui";
 
-import { PALETTES } from "@/keyboard/blueprint/palette";
+import { PALETTES } from "@/keyboard/config/palette";
 
 import {
   createSeededStore,

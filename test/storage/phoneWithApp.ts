@@ -7,7 +7,7 @@ import type { SharedStore } from "@/services/sharedStore";
 
 /** Opens the real engine, and returns the app's side of its shared store. */
 export const startPhoneWithApp = (scenario: Partial<Scenario>) => {
-  const { phone, typist } = startScenario(new TypeScriptRunner(), scenario);
+  const { phone, driver } = startScenario(new TypeScriptRunner(), scenario);
   const appStore: SharedStore = {
     get: (key) => phone.stores.shared.get(key),
     keys: () => phone.stores.shared.keys(),
@@ -15,7 +15,7 @@ export const startPhoneWithApp = (scenario: Partial<Scenario>) => {
     remove: (key) => phone.setEntry("shared", key, null),
   };
   const runSteps = (...steps: Step[]) => {
-    for (const step of steps) runStep(phone, typist, step);
+    for (const step of steps) runStep(phone, driver, step);
     return collectResult(phone);
   };
   return { phone, appStore, runSteps };

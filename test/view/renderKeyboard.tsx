@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 
-import { loadEmojiCategory } from "@/keyboard/blueprint/emoji";
+import { loadEmojiCategory } from "@/keyboard/config/emoji";
 import { KeyboardView } from "@/keyboard/view/KeyboardView";
 import { MemoryTextTarget } from "@/keyboard/view/textTarget";
 

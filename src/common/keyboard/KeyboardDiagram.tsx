@@ -6,7 +6,7 @@ import {
 } from "react";
 import { View } from "react-native";
 
-import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
+import type { KeyDrawing } from "@/schema/drawing";
 import { StaticKeyboard } from "@/keyboard/view/StaticKeyboard";
 import type { KeyRemap } from "@/records/remaps";
 import type { Settings } from "@/records/settings";
@@ -29,7 +29,7 @@ const useStyles = createStyleHook((palette) => ({
 type KeyboardDiagramProps = {
   settings: Settings;
   remaps?: KeyRemap[];
-  renderKey: (key: KeyDrawing, face: ReactElement) => ReactNode;
+  renderKey: (key: KeyDrawing, variant: ReactElement) => ReactNode;
   /** Painted over all keys, in keyboard coordinates. */
   renderOverlay?: (keys: KeyDrawing[]) => ReactNode;
 };

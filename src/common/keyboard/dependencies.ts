@@ -1,5 +1,5 @@
-import { loadEmojiCategory } from "@/keyboard/blueprint/emoji";
-import type { EngineDependencies } from "@/keyboard/engine/state";
+import { loadEmojiCategory } from "@/keyboard/config/emoji";
+import type { EngineDependencies } from "@/keyboard/engine/environment";
 import { FORMAT_VERSION, RECORD_KEYS } from "@/records/record";
 import type { KeyRemap } from "@/records/remaps";
 import type { Settings } from "@/records/settings";

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { useAppearance } from "@/context/ThemeContext";
 import { useViewport } from "@/context/ViewportContext";
-import type { Host } from "@/keyboard/engine/events";
+import type { Host } from "@/schema/events";
 
 import { useKeyboardStatus } from "../hooks/useKeyboardStatus";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
 import { useSettings } from "@/context/SettingsContext";
-import type { EngineDependencies } from "@/keyboard/engine/state";
+import type { EngineDependencies } from "@/keyboard/engine/environment";
 import { MemoryTextTarget } from "@/keyboard/view/textTarget";
 
 import { useDebouncedValue } from "../hooks/useDebouncedValue";

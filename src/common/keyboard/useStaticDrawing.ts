@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import type { Drawing } from "@/keyboard/engine/drawing/types";
+import type { Drawing } from "@/schema/drawing";
 import { createStaticDrawing } from "@/keyboard/view/staticDrawing";
 import type { KeyRemap } from "@/records/remaps";
 import type { Settings } from "@/records/settings";

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { useAppearance } from "@/context/ThemeContext";
-import { type Palette, PALETTES } from "@/keyboard/blueprint/palette";
+import { type Palette, PALETTES } from "@/keyboard/config/palette";
 
 /** Builds one style sheet per appearance and returns a hook that selects it. */
 export const createStyleHook = <Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -1,13 +1,10 @@
-import { createAction } from "./commands/action";
-import { handleClipboardMetadata, recordClip } from "./commands/clipboard";
-import { drainQueue, enqueueAction } from "./commands/queue";
 import { DrawingCache } from "./drawing/drawingCache";
-import type { Drawing } from "./drawing/types";
-import type { Effect } from "./effects";
-import type { ClipboardPurpose, EngineEvent } from "./events";
-import { expectEcho, expireEchoes, handleReport } from "./field/reports";
+import type { Drawing } from "@/schema/drawing";
+import type { Effect } from "@/schema/effects";
+import type { EngineEvent } from "@/schema/events";
 import { changeHost, openKeyboard } from "./lifecycle";
-import type { EngineDependencies, KeyboardState } from "./state";
+import type { EngineDependencies } from "./environment";
+import type { KeyboardState } from "./state";
 import {
   activateKey,
   handleTouchCancel,
@@ -17,20 +14,8 @@ import {
 } from "./touch/gestures";
 import { advanceHold } from "./touch/holds";
 
-const handleClipboardText = (
-  state: KeyboardState,
-  purpose: ClipboardPurpose,
-  text: string,
-): void => {
-  if (purpose === "capture") recordClip(state, text);
-  else enqueueAction(state, createAction("insertText", state.time, text));
-};
-
 const dispatchEvent = (state: KeyboardState, event: EngineEvent): void => {
   switch (event.type) {
-    case "open":
-    case "close":
-      return;
     case "hostChange":
       return changeHost(state, event.host);
     case "touchDown":
@@ -43,17 +28,6 @@ const dispatchEvent = (state: KeyboardState, event: EngineEvent): void => {
       return handleTouchCancel(state, event.pointerId);
     case "activateKey":
       return activateKey(state, event.keyId, event.actionIndex);
-    case "fieldReport":
-      return handleReport(state, event.report);
-    case "clipboardText":
-      return handleClipboardText(state, event.purpose, event.text);
-    case "clipboardMetadata":
-      return handleClipboardMetadata(
-        state,
-        event.purpose,
-        event.changeToken,
-        event.isSensitive,
-      );
     case "wake":
       return advanceHold(state);
   }
@@ -86,21 +60,21 @@ export class Engine {
     if (state === null) return [];
 
     // A touch carries its hardware timestamp, which can precede the last wake.
-    state.time = Math.max(state.time, event.time);
-    expireEchoes(state);
+    state.environment.time = Math.max(state.environment.time, event.time);
+    state.fieldTarget.beginEvent(event);
     dispatchEvent(state, event);
-    drainQueue(state);
-    expectEcho(state);
-    return state.effects.splice(0);
+    state.fieldTarget.finishEvent();
+    return state.output.effects.splice(0);
   }
 
   /** Returns when the shell must send `wake`. Ask again after every event. */
   getWakeTime(): number | null {
     if (this.state === null) return null;
-    const { field, time, touch } = this.state;
-    const holdTime = touch?.holdTime ?? null;
-    if (field.continuation === null) return holdTime;
-    return Math.min(holdTime ?? Infinity, Math.max(time, field.echoDeadline));
+    const { fieldTarget, touch } = this.state;
+    const times = [touch?.holdTime ?? null, fieldTarget.getWakeTime()].filter(
+      (time) => time !== null,
+    );
+    return times.length === 0 ? null : Math.min(...times);
   }
 
   /** Returns null while the keyboard is hidden. */

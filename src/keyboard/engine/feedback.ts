@@ -1,14 +1,17 @@
-import type { ClickSound } from "@/keyboard/blueprint/types";
+import type { ClickSound } from "@/schema/keyboardConfig";
 
 import type { KeyboardState } from "./state";
 
 export const playHaptic = (state: KeyboardState): void => {
-  if (state.records.settings.haptics && state.host.hasFullAccess) {
-    state.effects.push({ type: "haptic" });
+  if (
+    state.environment.settings.haptics &&
+    state.environment.host.hasFullAccess
+  ) {
+    state.output.effects.push({ type: "haptic" });
   }
 };
 
 export const playClick = (state: KeyboardState, sound: ClickSound): void => {
-  if (state.records.settings.sound)
-    state.effects.push({ type: "click", sound });
+  if (state.environment.settings.sound)
+    state.output.effects.push({ type: "click", sound });
 };

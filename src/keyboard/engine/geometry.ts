@@ -1,12 +1,4 @@
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Rect extends Point {
-  width: number;
-  height: number;
-}
+import type { Point, Rect } from "@/schema/geometry";
 
 export const getCenter = (rect: Rect): Point => ({
   x: rect.x + rect.width / 2,

@@ -1,9 +1,6 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
-import type {
-  EditCommand,
-  KeyDefinition,
-  KeyEvent,
-} from "@/keyboard/blueprint/types";
+import { NOTICES } from "@/keyboard/config/parameters/strings";
+import type { EditCommand, KeyEvent } from "@/schema/editCommands";
+import type { EditCommandName, KeyDefinition } from "@/schema/keyboardConfig";
 import { isLetter } from "@/records/characters";
 import { readClip } from "@/records/clips";
 import { LIMITS } from "@/records/limits";
@@ -13,79 +10,133 @@ import {
   showCategory,
   togglePanel,
   turnPage,
-} from "./board/panels";
-import { createAction } from "./commands/action";
-import { requestPaste } from "./commands/clipboard";
-import { enqueueAction } from "./commands/queue";
-import { getSharedStore, isTerminal, recordsUsage } from "./policy";
-import { getEpochMs, type KeyboardState } from "./state";
+} from "./layout/panels";
+import { getSharedStore, recordsUsage } from "./policy";
+import { getEpochMs } from "./environment";
+import type { KeyboardState } from "./state";
 import { changeQuickSetting } from "./storage/quickSettings";
 import { addRecentEmoji } from "./storage/recentEmoji";
 import { consumeCtrlAndAlt, consumeShift, cycleShift } from "./touch/modifiers";
 
-const getCharacterKeyEvent = (character: string): KeyEvent | null => {
-  const isPrintableAscii =
-    character.length === 1 && character >= " " && character <= "~";
-  if (!isPrintableAscii) return null;
-  return {
-    key: character === " " ? "space" : character,
-    ctrl: false,
-    alt: false,
-  };
+const TEXT_COMMANDS: Partial<Record<EditCommandName, EditCommand>> = {
+  delete: {
+    type: "text",
+    operation: "delete",
+    unit: "character",
+    direction: "backward",
+  },
+  deleteForward: {
+    type: "text",
+    operation: "delete",
+    unit: "character",
+    direction: "forward",
+  },
+  deleteWord: {
+    type: "text",
+    operation: "delete",
+    unit: "word",
+    direction: "backward",
+  },
+  deleteLine: {
+    type: "text",
+    operation: "delete",
+    unit: "lineEdge",
+    direction: "backward",
+  },
+  left: {
+    type: "text",
+    operation: "move",
+    unit: "character",
+    direction: "backward",
+  },
+  right: {
+    type: "text",
+    operation: "move",
+    unit: "character",
+    direction: "forward",
+  },
+  up: { type: "text", operation: "move", unit: "line", direction: "backward" },
+  down: { type: "text", operation: "move", unit: "line", direction: "forward" },
+  wordLeft: {
+    type: "text",
+    operation: "move",
+    unit: "word",
+    direction: "backward",
+  },
+  wordRight: {
+    type: "text",
+    operation: "move",
+    unit: "word",
+    direction: "forward",
+  },
+  lineStart: {
+    type: "text",
+    operation: "move",
+    unit: "lineEdge",
+    direction: "backward",
+  },
+  lineEnd: {
+    type: "text",
+    operation: "move",
+    unit: "lineEdge",
+    direction: "forward",
+  },
 };
 
-/** Returns the key event that replaces the key's own command, if any. */
-const getKeyEvent = (
+const sendInput = (
   state: KeyboardState,
-  key: KeyDefinition,
-  output: string,
-): KeyEvent | null => {
-  const { ctrl, alt } = state.modifiers;
-  if (!state.host.acceptsKeyEvents) return null;
-  if (ctrl || alt) {
-    const event =
-      key.command === "type" ? getCharacterKeyEvent(output) : key.keyEvent;
-    return event === null
-      ? null
-      : { key: event.key, ctrl: ctrl || event.ctrl, alt: alt || event.alt };
-  }
-  // `deleteBackward` sends the terminal's delete key unless it reverts a macro.
-  if (isTerminal(state.host))
-    return key.command === "delete" ? null : key.keyEvent;
-  const needsCursorEvent = key.behavior === "repeat" && !state.field.isReadable;
-  return key.command === "sendKey" || needsCursorEvent ? key.keyEvent : null;
-};
-
-const runEditCommand = (
-  state: KeyboardState,
-  command: EditCommand,
-  output: string,
-  keyEvent: KeyEvent | null,
-  isRepeat: boolean,
+  command: EditCommandName,
+  text: string,
+  keyEvent: KeyEvent | null = null,
+  isRepeat = false,
 ): void => {
-  const { modifiers, time } = state;
+  const { modifiers } = state;
+  const { ctrl, alt } = modifiers;
+  const { time } = state.environment;
   consumeCtrlAndAlt(modifiers);
-  if (command === "type" && isLetter(output)) consumeShift(modifiers);
-  if (keyEvent === null) {
-    enqueueAction(state, { ...createAction(command, time, output), isRepeat });
-  } else {
-    const { key, ctrl, alt } = keyEvent;
-    enqueueAction(state, { ...createAction("sendKey", time, key), ctrl, alt });
-  }
+  if (command === "type" && isLetter(text)) consumeShift(modifiers);
+  state.fieldTarget.handleInput({
+    command: TEXT_COMMANDS[command] ?? ({ type: command } as EditCommand),
+    text,
+    keyEvent,
+    ctrl,
+    alt,
+    time,
+    isRepeat,
+  });
+  if (state.fieldTarget.hasAutomaticCapital() && modifiers.shift === "off")
+    modifiers.shift = "shifted";
+  state.fieldTarget.setAutomaticCapital(false);
 };
 
 const pasteClip = (state: KeyboardState, clipId: string): void => {
-  const store = getSharedStore(state.dependencies, state.host);
+  const store = getSharedStore(
+    state.environment.dependencies,
+    state.environment.host,
+  );
   const clip = store === null ? null : readClip(store, clipId);
-  if (clip === null) state.notice = BLUEPRINT.notices.clipUnavailable;
-  else enqueueAction(state, createAction("insertText", state.time, clip.text));
+  if (clip === null) state.output.notice = NOTICES.clipUnavailable;
+  else sendInput(state, "insertText", clip.text);
   showBasePanel(state);
 };
 
 const typeEmoji = (state: KeyboardState, emoji: string): void => {
-  enqueueAction(state, createAction("type", state.time, emoji));
-  if (recordsUsage(state.host))
-    addRecentEmoji(state.dependencies, emoji, getEpochMs(state));
+  sendInput(state, "type", emoji);
+  if (recordsUsage(state.environment.host))
+    addRecentEmoji(
+      state.environment.dependencies,
+      emoji,
+      getEpochMs(state.environment),
+    );
+};
+
+const changeSetting = (
+  state: KeyboardState,
+  name: "layout" | "rowMode" | "heightPct" | "raw",
+  value: string | number | boolean,
+): void => {
+  changeQuickSetting(state.environment, state.output, name, value);
+  state.layout = null;
 };
 
 /** `output` is the command's argument, after remaps, shift and gestures. */
@@ -96,7 +147,7 @@ export const runKeyCommand = (
   isRepeat = false,
 ): void => {
   const { modifiers } = state;
-  const { settings } = state.records;
+  const { settings } = state.environment;
   switch (key.command) {
     case "none":
       return;
@@ -108,9 +159,6 @@ export const runKeyCommand = (
     case "alt":
       modifiers.alt = !modifiers.alt;
       return;
-    case "paste":
-      consumeCtrlAndAlt(modifiers);
-      return requestPaste(state);
     case "pasteClip":
       consumeCtrlAndAlt(modifiers);
       return pasteClip(state, output);
@@ -134,40 +182,34 @@ export const runKeyCommand = (
     case "nextPage":
       return turnPage(state, 1);
     case "setLayout":
-      return changeQuickSetting(state, "layout", output);
+      return changeSetting(state, "layout", output);
     case "toggleRows": {
       const { min, max } = LIMITS.rowMode;
-      return changeQuickSetting(
+      return changeSetting(
         state,
         "rowMode",
         settings.rowMode === min ? max : min,
       );
     }
     case "shorter":
-      return changeQuickSetting(
+      return changeSetting(
         state,
         "heightPct",
         settings.heightPct - LIMITS.heightPct.step,
       );
     case "taller":
-      return changeQuickSetting(
+      return changeSetting(
         state,
         "heightPct",
         settings.heightPct + LIMITS.heightPct.step,
       );
     case "toggleRaw":
-      return changeQuickSetting(state, "raw", !settings.raw);
+      return changeSetting(state, "raw", !settings.raw);
     case "nextKeyboard":
     case "dismiss":
-      state.effects.push({ type: key.command });
+      state.output.effects.push({ type: key.command });
       return;
     default:
-      return runEditCommand(
-        state,
-        key.command,
-        output,
-        getKeyEvent(state, key, output),
-        isRepeat,
-      );
+      return sendInput(state, key.command, output, key.keyEvent, isRepeat);
   }
 };

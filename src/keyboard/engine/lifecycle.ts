@@ -1,19 +1,17 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import type { Host } from "@/schema/events";
 
-import { createPanel, getDefaultPanel, showBasePanel } from "./board/panels";
-import { createEditMemory } from "./commands/action";
-import { requestCapture } from "./commands/clipboard";
-import type { Host } from "./events";
-import { createField } from "./field/field";
-import { createHistory } from "./field/history";
-import { showsClips } from "./policy";
 import {
   type EngineDependencies,
+  type Environment,
   getEpochMs,
-  type KeyboardState,
-  resetEditing,
-} from "./state";
+} from "./environment";
+import { FieldTarget } from "./fieldTarget";
+import { createPanel, getDefaultPanel, showBasePanel } from "./layout/panels";
+import type { Output } from "./output";
+import { showsClips } from "./policy";
+import type { KeyboardState } from "./state";
 import { loadUserRecords } from "./storage/userRecords";
+import { TapResolver } from "./tap/tapResolver";
 import { cancelAllTouches } from "./touch/gestures";
 import { createModifiers } from "./touch/modifiers";
 
@@ -23,33 +21,36 @@ export const openKeyboard = (
   time: number,
   epochMs: number,
 ): KeyboardState => {
-  const basePanel = getDefaultPanel(host);
-  const state: KeyboardState = {
+  const records = loadUserRecords(dependencies, host, epochMs);
+  const environment: Environment = {
     dependencies,
     epochOffset: epochMs - time,
     time,
-    effects: [],
     host,
-    records: loadUserRecords(dependencies, host, epochMs),
+    settings: records.settings,
+  };
+  const output: Output = { effects: [], notice: null };
+  const basePanel = getDefaultPanel(host);
+  return {
+    environment,
+    output,
+    fieldTarget: new FieldTarget(environment, output, records.macros),
+    tapResolver: new TapResolver(environment, records.keyOffsets),
+    records,
     panel: createPanel(basePanel),
     basePanel,
-    board: null,
+    layout: null,
     modifiers: createModifiers(),
     touch: null,
-    notice: null,
-    field: createField(time + BLUEPRINT.editing.echoTimeoutMs),
-    history: createHistory(),
-    memory: createEditMemory(),
-    queue: [],
   };
-  requestCapture(state);
-  return state;
 };
 
 export const changeHost = (state: KeyboardState, host: Host): void => {
-  const previous = state.host;
-  state.host = host;
-  state.board = null;
+  const { environment } = state;
+  const previous = environment.host;
+  environment.host = host;
+  state.layout = null;
+  state.fieldTarget.handleHostChange(previous);
 
   const isResized =
     host.width !== previous.width ||
@@ -65,15 +66,18 @@ export const changeHost = (state: KeyboardState, host: Host): void => {
   ) {
     cancelAllTouches(state);
   }
-  if (hasNewAccess)
-    state.records = loadUserRecords(
-      state.dependencies,
+  if (hasNewAccess) {
+    const records = loadUserRecords(
+      environment.dependencies,
       host,
-      getEpochMs(state),
+      getEpochMs(environment),
     );
+    state.records = records;
+    environment.settings = records.settings;
+    state.fieldTarget.setMacros(records.macros);
+    state.tapResolver = new TapResolver(environment, records.keyOffsets);
+  }
   if (hasNewField) {
-    resetEditing(state);
-    state.queue = [];
     state.modifiers = createModifiers();
     showBasePanel(state, getDefaultPanel(host));
   } else if (state.panel.name === "clips" && !showsClips(host)) {

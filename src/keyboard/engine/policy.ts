@@ -1,8 +1,8 @@
 import type { Settings } from "@/records/settings";
 import type { SharedStore } from "@/services/sharedStore";
 
-import type { Host } from "./events";
-import type { EngineDependencies } from "./state";
+import type { Host } from "@/schema/events";
+import type { EngineDependencies } from "./environment";
 
 // What Full Access, the field's kind and the settings permit.
 

@@ -2,9 +2,9 @@ import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { memo, type ReactElement } from "react";
 import { Platform, StyleSheet, Text, View, type ViewStyle } from "react-native";
 
-import { METRICS } from "@/keyboard/blueprint/parameters";
-import type { Box, Label } from "@/keyboard/engine/drawing/types";
-import type { Point, Rect } from "@/keyboard/engine/geometry";
+import { METRICS } from "@/keyboard/config/parameters/metrics";
+import type { Box, Label } from "@/schema/drawing";
+import type { Point, Rect } from "@/schema/geometry";
 
 type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 

@@ -7,8 +7,8 @@ import {
   View,
 } from "react-native";
 
-import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
-import type { Point } from "@/keyboard/engine/geometry";
+import type { KeyDrawing } from "@/schema/drawing";
+import type { Point } from "@/schema/geometry";
 
 import { BoxView, getFrameStyle, KEYBOARD_ORIGIN } from "./BoxView";
 

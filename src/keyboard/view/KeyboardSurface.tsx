@@ -7,7 +7,7 @@ import {
   View,
 } from "react-native";
 
-import type { Drawing, KeyDrawing } from "@/keyboard/engine/drawing/types";
+import type { Drawing, KeyDrawing } from "@/schema/drawing";
 
 import { BoxView, KEYBOARD_ORIGIN } from "./BoxView";
 import { KeyView } from "./KeyView";

@@ -9,8 +9,8 @@ import {
 } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import type { Host } from "@/keyboard/engine/events";
-import type { EngineDependencies } from "@/keyboard/engine/state";
+import type { Host } from "@/schema/events";
+import type { EngineDependencies } from "@/keyboard/engine/environment";
 
 import { KeyboardController, type KeyboardOutputs } from "./keyboardController";
 import { KeyboardSurface } from "./KeyboardSurface";

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
-import type { Drawing, KeyDrawing } from "@/keyboard/engine/drawing/types";
+import type { Drawing, KeyDrawing } from "@/schema/drawing";
 
 import { BoxView, getFrameStyle, KEYBOARD_ORIGIN } from "./BoxView";
 
@@ -9,9 +9,9 @@ interface StaticKeyboardProps {
   drawing: Drawing;
   /**
    * Wraps or decorates a painted key. The result is laid out in a view that
-   * covers the key's cell, and `face` positions itself absolutely in it.
+   * covers the key's cell, and `variant` positions itself absolutely in it.
    */
-  renderKey?: (key: KeyDrawing, face: ReactElement) => ReactNode;
+  renderKey?: (key: KeyDrawing, variant: ReactElement) => ReactNode;
   /** Painted over the keys, in keyboard coordinates. */
   children?: ReactNode;
   testID?: string;
@@ -20,7 +20,7 @@ interface StaticKeyboardProps {
 /** A picture of the keyboard; see `createStaticDrawing`. */
 export const StaticKeyboard = ({
   drawing,
-  renderKey = (_key, face) => face,
+  renderKey = (_key, variant) => variant,
   children,
   testID,
 }: StaticKeyboardProps): ReactElement => (

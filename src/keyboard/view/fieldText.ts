@@ -1,5 +1,5 @@
-import type { Effect } from "@/keyboard/engine/effects";
-import type { FieldReport } from "@/keyboard/engine/events";
+import type { Effect } from "@/schema/effects";
+import type { FieldReport } from "@/schema/events";
 import { trimContext } from "@/keyboard/engine/field/context";
 import type { Graphemes } from "@/services/graphemes";
 

@@ -1,9 +1,9 @@
-import type { ClickSound } from "@/keyboard/blueprint/types";
-import type { Drawing } from "@/keyboard/engine/drawing/types";
-import type { Effect } from "@/keyboard/engine/effects";
+import type { ClickSound } from "@/schema/keyboardConfig";
+import type { Drawing } from "@/schema/drawing";
+import type { Effect } from "@/schema/effects";
 import { Engine } from "@/keyboard/engine/engine";
-import type { EventPayload, FieldReport, Host } from "@/keyboard/engine/events";
-import type { EngineDependencies } from "@/keyboard/engine/state";
+import type { EventPayload, FieldReport, Host } from "@/schema/events";
+import type { EngineDependencies } from "@/keyboard/engine/environment";
 import type { Clipboard } from "@/services/clipboard";
 import type { Haptics } from "@/services/haptics";
 

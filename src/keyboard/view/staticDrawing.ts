@@ -1,7 +1,7 @@
-import type { Drawing } from "@/keyboard/engine/drawing/types";
+import type { Drawing } from "@/schema/drawing";
 import { Engine } from "@/keyboard/engine/engine";
-import type { Host } from "@/keyboard/engine/events";
-import type { EngineDependencies } from "@/keyboard/engine/state";
+import type { Host } from "@/schema/events";
+import type { EngineDependencies } from "@/keyboard/engine/environment";
 
 /** Describes the keyboard as it would appear now in `host`. */
 export const createStaticDrawing = (

@@ -4,8 +4,8 @@ import type {
   NativeTouchEvent,
 } from "react-native";
 
-import type { Drawing, KeyDrawing } from "@/keyboard/engine/drawing/types";
-import type { Point } from "@/keyboard/engine/geometry";
+import type { Drawing, KeyDrawing } from "@/schema/drawing";
+import type { Point } from "@/schema/geometry";
 
 import type { KeyboardController } from "./keyboardController";
 import type { KeyHandlers } from "./KeyView";

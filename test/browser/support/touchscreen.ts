@@ -1,6 +1,6 @@
 import type { CDPSession, Page } from "@playwright/test";
 
-import type { Point } from "@/keyboard/engine/geometry";
+import type { Point } from "@/schema/geometry";
 
 /** Sends real multi-touch input through the DevTools protocol. */
 export class Touchscreen {

@@ -1,5 +1,5 @@
 import { formatNumber } from "@/common/format";
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { KEYBOARD_CONFIG } from "@/keyboard/config/keyboardConfig";
 import { type KeyOffset, parseKeyOffset } from "@/records/calibration";
 import { LIMITS } from "@/records/limits";
 import { findMacroFieldError, getTriggerKey } from "@/records/macroRules";
@@ -32,7 +32,7 @@ export interface BackupPart extends Backup {
 }
 
 /** An id can repeat: the number pad's "1" is not the remappable "1". */
-const KEYS = BLUEPRINT.rows
+const KEYS = KEYBOARD_CONFIG.rows
   .flatMap((row) => row.slots)
   .flatMap(({ key }) => key ?? []);
 const KEY_IDS = new Set(KEYS.map(({ id }) => id));

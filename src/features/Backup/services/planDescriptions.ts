@@ -1,6 +1,6 @@
 import { formatCount } from "@/common/format";
 import { formatOneLine } from "@/common/textPreview";
-import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
+import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
 import { alignToCodePoint } from "@/records/characters";
 
 import type { BackupSection } from "./backupFormat";

@@ -6,7 +6,7 @@ import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
 import { useSettings } from "@/context/SettingsContext";
-import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
+import type { KeyDrawing } from "@/schema/drawing";
 import { getCenter } from "@/keyboard/engine/geometry";
 import type { KeyOffset } from "@/records/calibration";
 import { LIMITS } from "@/records/limits";
@@ -60,7 +60,9 @@ export const TapMap = ({ offsets, onReset }: TapMapProps): ReactElement => {
       >
         <KeyboardDiagram
           settings={mapSettings}
-          renderKey={(_key, face) => <View style={styles.mapKey}>{face}</View>}
+          renderKey={(_key, variant) => (
+            <View style={styles.mapKey}>{variant}</View>
+          )}
           renderOverlay={(keys) => keys.map(renderDot)}
         />
       </View>

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from "zustand";
 
 import { getSampleCount } from "@/common/storedRecords";
-import type { Drawing } from "@/keyboard/engine/drawing/types";
-import type { Point } from "@/keyboard/engine/geometry";
+import type { Drawing } from "@/schema/drawing";
+import type { Point } from "@/schema/geometry";
 import type { KeyOffset } from "@/records/calibration";
 import { writeRecord } from "@/records/record";
 import { type LoadedList, loadKeyOffsets } from "@/records/recovery";

@@ -1,5 +1,5 @@
 import { formatCount } from "@/common/format";
-import { getMeanOffset } from "@/keyboard/engine/board/tapTargets";
+import { getMeanOffset } from "@/keyboard/engine/tap/tapTargets";
 import type { KeyOffset } from "@/records/calibration";
 
 import type { Progress } from "./calibrationStore";

@@ -1,9 +1,6 @@
-import type { Drawing, KeyDrawing } from "@/keyboard/engine/drawing/types";
-import {
-  findNearestIndex,
-  getCenter,
-  type Point,
-} from "@/keyboard/engine/geometry";
+import type { Drawing, KeyDrawing } from "@/schema/drawing";
+import type { Point } from "@/schema/geometry";
+import { findNearestIndex, getCenter } from "@/keyboard/engine/geometry";
 import type { KeyOffset } from "@/records/calibration";
 import { clamp, LIMITS } from "@/records/limits";
 

@@ -1,6 +1,6 @@
 import { formatCount } from "@/common/format";
 import { getSampleCount } from "@/common/storedRecords";
-import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
+import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
 import type { Macro } from "@/records/macros";
 import { RECORD_KEYS, type RecordStatus } from "@/records/record";
 import { loadKeyOffsets, loadMacros, loadRemaps } from "@/records/recovery";

@@ -6,7 +6,7 @@ import { SliderField } from "@/common/components/SliderField";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { PreviewScreen } from "@/common/keyboard/PreviewScreen";
 import { useSettings } from "@/context/SettingsContext";
-import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
+import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
 import { LIMITS } from "@/records/limits";
 import { LAYOUTS, type Theme, THEMES } from "@/records/settings";
 

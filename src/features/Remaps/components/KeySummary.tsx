@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
-import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
+import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
 
 import { listAlternates } from "../services/keyDescriptions";
 import type { KeyAddress, KeyOutputs } from "../services/remapRecords";

@@ -2,7 +2,7 @@ import { memo, type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
 import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
-import type { KeyDrawing } from "@/keyboard/engine/drawing/types";
+import type { KeyDrawing } from "@/schema/drawing";
 import type { KeyRemap } from "@/records/remaps";
 import type { Settings } from "@/records/settings";
 
@@ -27,7 +27,7 @@ export const RemapDiagram = memo(function RemapDiagram({
     [settings],
   );
 
-  const renderKey = (key: KeyDrawing, face: ReactElement): ReactElement => {
+  const renderKey = (key: KeyDrawing, variant: ReactElement): ReactElement => {
     const address = { layout: settings.layout, keyId: key.id };
     return key.isRemappable ? (
       <DiagramKey
@@ -35,11 +35,11 @@ export const RemapDiagram = memo(function RemapDiagram({
         isRemapped={findRemap(remaps, address) !== undefined}
         onPress={() => onKeyPress(address)}
       >
-        {face}
+        {variant}
       </DiagramKey>
     ) : (
       <View aria-hidden style={styles.fixedKey}>
-        {face}
+        {variant}
       </View>
     );
   };

@@ -7,7 +7,7 @@ import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
 import { usePalette } from "@/context/ThemeContext";
-import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
+import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
 import type { KeyRemap } from "@/records/remaps";
 
 import { getSpokenName } from "../services/keyDescriptions";

@@ -10,7 +10,7 @@ import { useServiceValue } from "@/common/hooks/useServiceValue";
 import type { ScreenProps } from "@/common/routes";
 import { isContentKnown, isIntact } from "@/common/storedRecords";
 import { useSettings } from "@/context/SettingsContext";
-import { LAYOUT_NAMES } from "@/keyboard/blueprint/strings";
+import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
 import { type LoadedList, loadRemaps } from "@/records/recovery";
 import type { KeyRemap } from "@/records/remaps";
 import { LAYOUTS } from "@/records/settings";

@@ -1,12 +1,13 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { KEYBOARD_CONFIG } from "@/keyboard/config/keyboardConfig";
+import { CHARACTER_NAMES } from "@/keyboard/config/parameters/strings";
 
 import { isDefaultMapping, type KeyOutputs } from "./remapRecords";
 
-const { characterNames, rows } = BLUEPRINT;
+const { rows } = KEYBOARD_CONFIG;
 
 export const getSpokenName = (character: string): string =>
-  Object.hasOwn(characterNames, character)
-    ? characterNames[character]
+  Object.hasOwn(CHARACTER_NAMES, character)
+    ? CHARACTER_NAMES[character]
     : character;
 
 const getDefaultAlternates = (keyId: string): string[] =>

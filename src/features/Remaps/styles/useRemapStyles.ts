@@ -1,6 +1,6 @@
 import { createStyleHook } from "@/common/styles/createStyleHook";
 import { MIN_TOUCH_SIZE, MONOSPACE_FONT, SPACING } from "@/common/styles/theme";
-import { METRICS } from "@/keyboard/blueprint/parameters";
+import { METRICS } from "@/keyboard/config/parameters/metrics";
 
 export const useRemapStyles = createStyleHook((palette) => ({
   caption: { paddingHorizontal: 4 },

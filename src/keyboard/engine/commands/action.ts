@@ -1,4 +1,4 @@
-import type { EditCommand } from "@/keyboard/blueprint/types";
+import type { EditCommand } from "@/schema/editCommands";
 
 export interface EditAction {
   command: EditCommand;
@@ -34,7 +34,7 @@ export interface CaseCycle {
  * What one edit passes to the next. Each edit starts with an empty memory, so a
  * value survives only as long as consecutive edits set it.
  */
-export interface EditMemory {
+export interface PreviousEdit {
   /** The UTF-16 units before the cursor that were typed key by key. */
   typedUnits: number;
   lastCharacter: string;
@@ -45,7 +45,7 @@ export interface EditMemory {
   goalColumn: number | null;
 }
 
-export const createEditMemory = (): EditMemory => ({
+export const createPreviousEdit = (): PreviousEdit => ({
   typedUnits: 0,
   lastCharacter: "",
   lastSpaceTime: null,

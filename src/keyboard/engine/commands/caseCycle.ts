@@ -1,4 +1,4 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import { isLetterOrDigit, isWordCharacter } from "@/records/characters";
 
 import { eraseText, insertText, moveCursor } from "../field/edits";
@@ -6,7 +6,7 @@ import { hasSelection } from "../field/field";
 import { createRunScanner, createWordScanner } from "../field/scanners";
 import { requireCompleteSelection } from "../field/selection";
 import { moveAcross } from "../field/traversal";
-import type { KeyboardState } from "../state";
+import type { Editor } from "../field/editor";
 import type { CaseCycle, CaseForm } from "./action";
 
 /** A mark belongs to the character before it, such as an emoji. */
@@ -14,8 +14,7 @@ const startsWord = (character: string): boolean =>
   isLetterOrDigit(character) || character === "_";
 
 const continuesWord = (character: string): boolean =>
-  isWordCharacter(character) ||
-  BLUEPRINT.punctuation.apostrophes.includes(character);
+  isWordCharacter(character) || PUNCTUATION.apostrophes.includes(character);
 
 const capitalizeWord = (word: string): string => {
   const [first = ""] = word;
@@ -63,41 +62,35 @@ const createCycle = (original: string, cursorIndex: number): CaseCycle => {
   return { forms, index: forms.findIndex((form) => form.text === original) };
 };
 
-const advanceCycle = (
-  state: KeyboardState,
-  { forms, index }: CaseCycle,
-): void => {
+const advanceCycle = (editor: Editor, { forms, index }: CaseCycle): void => {
   if (forms.length < 2) return;
   const nextIndex = (index + 1) % forms.length;
-  if (!hasSelection(state.field)) {
-    moveCursor(state, -forms[index].cursorOffset);
-    eraseText(state, forms[index].text);
+  if (!hasSelection(editor.field)) {
+    moveCursor(editor, -forms[index].cursorOffset);
+    eraseText(editor, forms[index].text);
   }
-  insertText(state, forms[nextIndex].text);
-  moveCursor(state, forms[nextIndex].cursorOffset);
-  state.memory.caseCycle = { forms, index: nextIndex };
+  insertText(editor, forms[nextIndex].text);
+  moveCursor(editor, forms[nextIndex].cursorOffset);
+  editor.previousEdit.caseCycle = { forms, index: nextIndex };
 };
 
-const cycleWordAtCursor = (state: KeyboardState): void => {
-  const { graphemes } = state.dependencies;
+const cycleWordAtCursor = (editor: Editor): void => {
+  const { graphemes } = editor.environment.dependencies;
   const wordRun = createRunScanner(graphemes, "right", isWordCharacter);
-  moveAcross(state, wordRun, (tail) =>
-    moveAcross(state, createWordScanner(graphemes, "left"), (crossed) => {
+  moveAcross(editor, wordRun, (tail) =>
+    moveAcross(editor, createWordScanner(graphemes, "left"), (crossed) => {
       const cursorIndex = crossed.length - tail.length;
       const word = crossed.slice(0, wordRun.scan(crossed).length);
-      moveCursor(state, cursorIndex);
-      advanceCycle(state, createCycle(word, Math.max(0, cursorIndex)));
+      moveCursor(editor, cursorIndex);
+      advanceCycle(editor, createCycle(word, Math.max(0, cursorIndex)));
     }),
   );
 };
 
-export const cycleCase = (
-  state: KeyboardState,
-  cycle: CaseCycle | null,
-): void => {
-  const selected = requireCompleteSelection(state);
+export const cycleCase = (editor: Editor, cycle: CaseCycle | null): void => {
+  const selected = requireCompleteSelection(editor);
   if (selected === null) return;
-  if (cycle !== null) advanceCycle(state, cycle);
-  else if (selected === "") cycleWordAtCursor(state);
-  else advanceCycle(state, createCycle(selected, selected.length));
+  if (cycle !== null) advanceCycle(editor, cycle);
+  else if (selected === "") cycleWordAtCursor(editor);
+  else advanceCycle(editor, createCycle(selected, selected.length));
 };

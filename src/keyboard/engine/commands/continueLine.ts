@@ -1,13 +1,12 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { MARKDOWN } from "@/keyboard/config/parameters/markdown";
 
 import { eraseSelection, insertText, moveCursor } from "../field/edits";
 import { hasSelection } from "../field/field";
-import type { KeyboardState } from "../state";
+import type { Editor } from "../field/editor";
 import { countLeading } from "./lines";
 import { moveToLineEdge } from "./movement";
 
-const { bullets, taskBoxes, numberSuffixes, maxNumberDigits } =
-  BLUEPRINT.markdown;
+const { bullets, taskBoxes, numberSuffixes, maxNumberDigits } = MARKDOWN;
 
 /** Returns the marker of the list item after `item`, or "" if it is not one. */
 const getNextMarker = (item: string): string => {
@@ -26,16 +25,16 @@ const getNextMarker = (item: string): string => {
 };
 
 /** Breaks the line and repeats its indentation and list marker. */
-export const continueLine = (state: KeyboardState): void => {
-  if (hasSelection(state.field)) eraseSelection(state);
-  moveToLineEdge(state, "left", (line) => {
+export const continueLine = (editor: Editor): void => {
+  if (hasSelection(editor.field)) eraseSelection(editor);
+  moveToLineEdge(editor, "left", (line) => {
     const indentUnits = countLeading(
       line,
       (unit) => unit === " " || unit === "\t",
     );
-    moveCursor(state, line.length);
+    moveCursor(editor, line.length);
     insertText(
-      state,
+      editor,
       `\n${line.slice(0, indentUnits)}${getNextMarker(line.slice(indentUnits))}`,
     );
   });

@@ -3,59 +3,64 @@ import { hasSelection, runAfterReport } from "../field/field";
 import { createCharacterScanner, type Scanner } from "../field/scanners";
 import { eraseAcross, moveAcross } from "../field/traversal";
 import { isTerminal } from "../policy";
-import type { KeyboardState } from "../state";
-import type { EditMemory } from "./action";
+import type { Editor } from "../field/editor";
+import type { PreviousEdit } from "./action";
 import { revertExpansion } from "./macros";
 
-const eraseLastGrapheme = (state: KeyboardState, typedUnits: number): void => {
-  const { context } = state.field;
-  const grapheme = state.dependencies.graphemes.getLast(context.before);
-  state.memory.typedUnits = Math.max(0, typedUnits - grapheme.length);
-  state.field.isDirty = true;
-  if (isTerminal(state.host)) {
+const eraseLastGrapheme = (editor: Editor, typedUnits: number): void => {
+  const { context } = editor.field;
+  const grapheme = editor.environment.dependencies.graphemes.getLast(
+    context.before,
+  );
+  editor.previousEdit.typedUnits = Math.max(0, typedUnits - grapheme.length);
+  editor.field.isDirty = true;
+  if (isTerminal(editor.environment.host)) {
     // Unlike other key events, this one keeps the trigger that is being typed.
-    state.effects.push({
+    editor.output.effects.push({
       type: "sendKey",
       key: "delete",
       ctrl: false,
       alt: false,
     });
     const end = context.before.length - grapheme.length;
-    state.field.context = { ...context, before: context.before.slice(0, end) };
+    editor.field.context = { ...context, before: context.before.slice(0, end) };
   } else if (grapheme === "") {
-    state.effects.push({ type: "backspace" });
+    editor.output.effects.push({ type: "backspace" });
   } else {
-    eraseText(state, grapheme);
+    eraseText(editor, grapheme);
   }
 };
 
 export const deleteBackward = (
-  state: KeyboardState,
-  previous: EditMemory,
+  editor: Editor,
+  previous: PreviousEdit,
 ): void => {
-  const { field } = state;
+  const { field } = editor;
   if (previous.expansion !== null) {
-    revertExpansion(state, previous.expansion);
+    revertExpansion(editor, previous.expansion);
   } else if (hasSelection(field)) {
-    eraseSelection(state);
+    eraseSelection(editor);
   } else if (field.context.before === "" && !field.context.reachesStart) {
-    runAfterReport(field, () => eraseLastGrapheme(state, previous.typedUnits));
+    runAfterReport(field, () => eraseLastGrapheme(editor, previous.typedUnits));
   } else {
-    eraseLastGrapheme(state, previous.typedUnits);
+    eraseLastGrapheme(editor, previous.typedUnits);
   }
 };
 
-export const deleteForward = (state: KeyboardState): void => {
-  if (hasSelection(state.field)) {
-    eraseSelection(state);
+export const deleteForward = (editor: Editor): void => {
+  if (hasSelection(editor.field)) {
+    eraseSelection(editor);
     return;
   }
-  const scanner = createCharacterScanner(state.dependencies.graphemes, "right");
-  moveAcross(state, scanner, (grapheme) => eraseText(state, grapheme));
+  const scanner = createCharacterScanner(
+    editor.environment.dependencies.graphemes,
+    "right",
+  );
+  moveAcross(editor, scanner, (grapheme) => eraseText(editor, grapheme));
 };
 
 /** Deletes the selection if there is one, or else what `scanner` crosses. */
-export const deleteSpan = (state: KeyboardState, scanner: Scanner): void => {
-  if (hasSelection(state.field)) eraseSelection(state);
-  else eraseAcross(state, scanner);
+export const deleteSpan = (editor: Editor, scanner: Scanner): void => {
+  if (hasSelection(editor.field)) eraseSelection(editor);
+  else eraseAcross(editor, scanner);
 };

@@ -1,10 +1,10 @@
-import type { KeyEvent } from "@/keyboard/blueprint/types";
+import type { KeyEvent } from "@/schema/editCommands";
 
-import { discardContext, type KeyboardState } from "../state";
+import { discardContext, type Editor } from "../field/editor";
 
 /** A key event can do anything to the text, so the model is discarded. */
-export const sendKeyEvent = (state: KeyboardState, event: KeyEvent): void => {
-  state.effects.push({ type: "sendKey", ...event });
-  state.field.isDirty = true;
-  discardContext(state);
+export const sendKeyEvent = (editor: Editor, event: KeyEvent): void => {
+  editor.output.effects.push({ type: "sendKey", ...event });
+  editor.field.isDirty = true;
+  discardContext(editor);
 };

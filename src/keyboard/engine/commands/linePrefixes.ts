@@ -1,15 +1,14 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
+import { MARKDOWN } from "@/keyboard/config/parameters/markdown";
 import { isWhitespace } from "@/records/characters";
 
 import { isAtLineStart } from "../field/context";
 import { eraseText, insertText, moveCursor } from "../field/edits";
 import { runAfterReport } from "../field/field";
 import { requireCompleteSelection } from "../field/selection";
-import type { KeyboardState } from "../state";
+import type { Editor } from "../field/editor";
 import { countLeading, isBlank, splitLines } from "./lines";
 import { moveToLineEdge } from "./movement";
-
-const { markdown } = BLUEPRINT;
 
 /** A change at the start of a line. */
 interface PrefixEdit {
@@ -30,7 +29,7 @@ const addMarker = (
   isSelected && isBlank(line) ? NO_EDIT : { removedUnits: 0, inserted: marker };
 
 export const addHeading: PrefixRule = (line, isSelected) => {
-  const { headingMarker, maxHeadingLevel } = markdown;
+  const { headingMarker, maxHeadingLevel } = MARKDOWN;
   const level = countLeading(line, (unit) => unit === headingMarker);
   const isHeading =
     level > 0 && (level === line.length || isWhitespace(line[level]));
@@ -41,12 +40,12 @@ export const addHeading: PrefixRule = (line, isSelected) => {
 };
 
 export const addListMarker: PrefixRule = (line, isSelected) =>
-  line.startsWith(markdown.listMarker, countLeading(line, isWhitespace))
+  line.startsWith(MARKDOWN.listMarker, countLeading(line, isWhitespace))
     ? NO_EDIT
-    : addMarker(line, isSelected, markdown.listMarker);
+    : addMarker(line, isSelected, MARKDOWN.listMarker);
 
 export const addIndent: PrefixRule = (line, isSelected) =>
-  addMarker(line, isSelected, markdown.indent);
+  addMarker(line, isSelected, MARKDOWN.indent);
 
 export const addTab: PrefixRule = () => ({ removedUnits: 0, inserted: "\t" });
 
@@ -54,7 +53,7 @@ export const removeIndent: PrefixRule = (line) => {
   const spaceCount = countLeading(line, (unit) => unit === " ");
   const removedUnits = line.startsWith("\t")
     ? 1
-    : Math.min(spaceCount, markdown.indent.length);
+    : Math.min(spaceCount, MARKDOWN.indent.length);
   return { removedUnits, inserted: "" };
 };
 
@@ -64,7 +63,7 @@ export const removeIndent: PrefixRule = (line) => {
  * last line is retyped only as far as its prefix.
  */
 const rewriteLines = (
-  state: KeyboardState,
+  editor: Editor,
   text: string,
   following: string,
   getEdit: (line: string) => PrefixEdit,
@@ -81,31 +80,28 @@ const rewriteLines = (
     lines.join("") + wholeLastLine.slice(0, lastEdit.removedUnits);
   const inserted = lines.map(applyEdit).join("") + lastEdit.inserted;
 
-  moveCursor(state, removed.length);
+  moveCursor(editor, removed.length);
   if (inserted !== removed) {
-    eraseText(state, removed);
-    insertText(state, inserted);
+    eraseText(editor, removed);
+    insertText(editor, inserted);
   }
-  moveCursor(state, Math.max(0, lastLine.length - lastEdit.removedUnits));
+  moveCursor(editor, Math.max(0, lastLine.length - lastEdit.removedUnits));
 };
 
 /** Applies `rule` to the cursor's line, or to each selected line. */
-export const editLinePrefixes = (
-  state: KeyboardState,
-  rule: PrefixRule,
-): void =>
-  runAfterReport(state.field, () => {
-    const selected = requireCompleteSelection(state);
+export const editLinePrefixes = (editor: Editor, rule: PrefixRule): void =>
+  runAfterReport(editor.field, () => {
+    const selected = requireCompleteSelection(editor);
     if (selected === null) return;
-    const following = state.field.context.after;
-    moveToLineEdge(state, "left", (head) => {
-      if (isAtLineStart(state.field.context)) {
-        rewriteLines(state, head + selected, following, (line) =>
+    const following = editor.field.context.after;
+    moveToLineEdge(editor, "left", (head) => {
+      if (isAtLineStart(editor.field.context)) {
+        rewriteLines(editor, head + selected, following, (line) =>
           rule(line, selected !== ""),
         );
       } else {
-        moveCursor(state, head.length + selected.length);
-        state.notice = BLUEPRINT.notices.unreadableLine;
+        moveCursor(editor, head.length + selected.length);
+        editor.output.notice = EDIT_NOTICES.unreadableLine;
       }
     });
   });

@@ -1,4 +1,4 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import {
   containsLineBreak,
   getLastCodePoint,
@@ -15,7 +15,7 @@ import {
   moveCursor,
 } from "../field/edits";
 import { expandsMacros, isTerminal } from "../policy";
-import type { KeyboardState } from "../state";
+import type { Editor } from "../field/editor";
 import type { Expansion } from "./action";
 import { sendKeyEvent } from "./keyEvents";
 
@@ -60,22 +60,21 @@ export const buildMacroIndex = (macros: Macro[]): MacroIndex => {
   return index;
 };
 
-const endsAtBoundary = (state: KeyboardState, text: string): boolean => {
-  const last = state.dependencies.graphemes.getLast(text);
-  if (!BLUEPRINT.punctuation.joiners.includes(last))
-    return !isWordCharacter(last);
+const endsAtBoundary = (editor: Editor, text: string): boolean => {
+  const last = editor.environment.dependencies.graphemes.getLast(text);
+  if (!PUNCTUATION.joiners.includes(last)) return !isWordCharacter(last);
   const beforeJoiner = getLastCodePoint(text.slice(0, -last.length));
   return beforeJoiner === "" || isWhitespace(beforeJoiner);
 };
 
 /** Returns the longest trigger that was just typed, unless a longer may follow. */
 const findTrigger = (
-  state: KeyboardState,
+  editor: Editor,
   typedUnits: number,
   terminator: string,
 ): string | null => {
-  const { expansions, prefixes, maxTriggerUnits } = state.records.macros;
-  const { before } = state.field.context;
+  const { expansions, prefixes, maxTriggerUnits } = editor.macros;
+  const { before } = editor.field.context;
   const minStart =
     before.length - Math.min(before.length, typedUnits, maxTriggerUnits);
   let start = before.length;
@@ -86,7 +85,7 @@ const findTrigger = (
     const mayContinue =
       terminator !== " " && prefixes.has(candidate + terminator);
     if (!mayContinue && !expansions.has(candidate)) continue;
-    if (endsAtBoundary(state, before.slice(0, start)))
+    if (endsAtBoundary(editor, before.slice(0, start)))
       return mayContinue ? null : candidate;
   }
   return null;
@@ -94,29 +93,29 @@ const findTrigger = (
 
 /** A terminal's cursor moves only by arrow keys, so delete cannot revert this. */
 const insertAroundTerminalCursor = (
-  state: KeyboardState,
+  editor: Editor,
   beforeCursor: string,
   afterCursor: string,
 ): void => {
-  insertText(state, beforeCursor + afterCursor);
-  const stepCount = state.dependencies.graphemes.split(afterCursor).length;
+  insertText(editor, beforeCursor + afterCursor);
+  const stepCount =
+    editor.environment.dependencies.graphemes.split(afterCursor).length;
   for (let step = 0; step < stepCount; step += 1) {
-    sendKeyEvent(state, { key: "left", ctrl: false, alt: false });
+    sendKeyEvent(editor, { key: "left", ctrl: false, alt: false });
   }
 };
 
 /** Returns false, having changed nothing, if `terminator` fires no macro. */
 export const expandMacro = (
-  state: KeyboardState,
+  editor: Editor,
   typedUnits: number,
   terminator: string,
 ): boolean => {
-  const { host, records } = state;
-  if (!isTerminator(terminator) || !expandsMacros(host, records.settings))
-    return false;
-  const trigger = findTrigger(state, typedUnits, terminator);
+  const { host, settings } = editor.environment;
+  if (!isTerminator(terminator) || !expandsMacros(host, settings)) return false;
+  const trigger = findTrigger(editor, typedUnits, terminator);
   if (trigger === null) return false;
-  const expansion = records.macros.expansions.get(trigger) ?? "";
+  const expansion = editor.macros.expansions.get(trigger) ?? "";
   // In a terminal, a line break would run the command.
   if (host.fieldKind === "terminal" && containsLineBreak(expansion))
     return false;
@@ -125,12 +124,12 @@ export const expandMacro = (
   if (expansion.includes(CURSOR_MARK)) afterCursor += terminator;
   else beforeCursor += terminator;
 
-  eraseText(state, trigger);
+  eraseText(editor, trigger);
   if (isTerminal(host) && afterCursor !== "") {
-    insertAroundTerminalCursor(state, beforeCursor, afterCursor);
+    insertAroundTerminalCursor(editor, beforeCursor, afterCursor);
   } else {
-    insertAroundCursor(state, beforeCursor, afterCursor);
-    state.memory.expansion = {
+    insertAroundCursor(editor, beforeCursor, afterCursor);
+    editor.previousEdit.expansion = {
       typed: trigger + terminator,
       beforeCursor,
       afterCursor,
@@ -139,11 +138,8 @@ export const expandMacro = (
   return true;
 };
 
-export const revertExpansion = (
-  state: KeyboardState,
-  expansion: Expansion,
-): void => {
-  moveCursor(state, expansion.afterCursor.length);
-  eraseText(state, expansion.beforeCursor + expansion.afterCursor);
-  insertText(state, expansion.typed);
+export const revertExpansion = (editor: Editor, expansion: Expansion): void => {
+  moveCursor(editor, expansion.afterCursor.length);
+  eraseText(editor, expansion.beforeCursor + expansion.afterCursor);
+  insertText(editor, expansion.typed);
 };

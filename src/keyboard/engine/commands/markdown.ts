@@ -1,4 +1,4 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { MARKDOWN } from "@/keyboard/config/parameters/markdown";
 import {
   getLastCodePoint,
   isLineBreak,
@@ -12,21 +12,19 @@ import {
 } from "../field/edits";
 import { runAfterReport } from "../field/field";
 import { requireCompleteSelection } from "../field/selection";
-import type { KeyboardState } from "../state";
+import type { Editor } from "../field/editor";
 import { countLeading, isBlank, splitLines } from "./lines";
-
-const { markdown } = BLUEPRINT;
 
 const endsLine = (text: string): boolean => isLineBreak(getLastCodePoint(text));
 
 /** Returns the line break that an insertion needs to start a line, if any. */
-const getLeadingBreak = (state: KeyboardState): string => {
-  const { before } = state.field.context;
+const getLeadingBreak = (editor: Editor): string => {
+  const { before } = editor.field.context;
   return before === "" || endsLine(before) ? "" : "\n";
 };
 
-const getTrailingBreak = (state: KeyboardState): string => {
-  const { after } = state.field.context;
+const getTrailingBreak = (editor: Editor): string => {
+  const { after } = editor.field.context;
   return after === "" || isLineBreak(after) ? "" : "\n";
 };
 
@@ -45,17 +43,14 @@ const wrapLine = (line: string, delimiter: string): string => {
   );
 };
 
-export const wrapSelection = (
-  state: KeyboardState,
-  delimiter: string,
-): void => {
-  const selected = requireCompleteSelection(state);
+export const wrapSelection = (editor: Editor, delimiter: string): void => {
+  const selected = requireCompleteSelection(editor);
   if (selected === null) return;
   if (selected === "") {
-    insertAroundCursor(state, delimiter, delimiter);
+    insertAroundCursor(editor, delimiter, delimiter);
   } else if (!isBlank(selected)) {
     insertText(
-      state,
+      editor,
       splitLines(selected)
         .map((line) => wrapLine(line, delimiter))
         .join(""),
@@ -63,38 +58,38 @@ export const wrapSelection = (
   }
 };
 
-export const insertLink = (state: KeyboardState): void => {
-  const { linkStart, linkTarget, linkEnd } = markdown;
-  const selected = requireCompleteSelection(state);
+export const insertLink = (editor: Editor): void => {
+  const { linkStart, linkTarget, linkEnd } = MARKDOWN;
+  const selected = requireCompleteSelection(editor);
   if (selected === null) return;
   if (selected === "")
-    insertAroundCursor(state, linkStart, linkTarget + linkEnd);
-  else insertAroundCursor(state, linkStart + selected + linkTarget, linkEnd);
+    insertAroundCursor(editor, linkStart, linkTarget + linkEnd);
+  else insertAroundCursor(editor, linkStart + selected + linkTarget, linkEnd);
 };
 
-export const insertCodeBlock = (state: KeyboardState): void =>
-  runAfterReport(state.field, () => {
-    const selected = requireCompleteSelection(state);
+export const insertCodeBlock = (editor: Editor): void =>
+  runAfterReport(editor.field, () => {
+    const selected = requireCompleteSelection(editor);
     if (selected === null) return;
-    const opening = `${getLeadingBreak(state)}${markdown.fence}\n`;
-    const closing = `\n${markdown.fence}`;
+    const opening = `${getLeadingBreak(editor)}${MARKDOWN.fence}\n`;
+    const closing = `\n${MARKDOWN.fence}`;
     if (selected === "") {
-      insertAroundCursor(state, opening, closing + getTrailingBreak(state));
+      insertAroundCursor(editor, opening, closing + getTrailingBreak(editor));
     } else if (endsLine(selected)) {
-      insertAroundCursor(state, opening + selected + markdown.fence, "\n");
+      insertAroundCursor(editor, opening + selected + MARKDOWN.fence, "\n");
     } else {
       insertAroundCursor(
-        state,
+        editor,
         opening + selected + closing,
-        getTrailingBreak(state),
+        getTrailingBreak(editor),
       );
     }
   });
 
-export const insertRule = (state: KeyboardState): void => {
-  collapseSelection(state, true);
+export const insertRule = (editor: Editor): void => {
+  collapseSelection(editor, true);
   // Without a blank line above it, a rule turns the text above into a heading.
-  runAfterReport(state.field, () =>
-    insertText(state, getLeadingBreak(state) + markdown.rule),
+  runAfterReport(editor.field, () =>
+    insertText(editor, getLeadingBreak(editor) + MARKDOWN.rule),
   );
 };

@@ -9,83 +9,88 @@ import {
   type Scanner,
 } from "../field/scanners";
 import { moveAcross } from "../field/traversal";
-import type { KeyboardState } from "../state";
+import type { Editor } from "../field/editor";
 
 /** Collapses the selection if there is one, or else crosses `scanner`'s span. */
-export const moveBySpan = (state: KeyboardState, scanner: Scanner): void => {
-  if (!collapseSelection(state, scanner.direction === "right"))
-    moveAcross(state, scanner);
+export const moveBySpan = (editor: Editor, scanner: Scanner): void => {
+  if (!collapseSelection(editor, scanner.direction === "right"))
+    moveAcross(editor, scanner);
 };
 
 export const moveToLineEdge = (
-  state: KeyboardState,
+  editor: Editor,
   direction: Direction,
   onComplete?: (crossed: string) => void,
 ): void => {
-  collapseSelection(state, direction === "right");
-  moveAcross(state, createLineScanner(direction), onComplete);
+  collapseSelection(editor, direction === "right");
+  moveAcross(editor, createLineScanner(direction), onComplete);
 };
 
 /** The cursor must be at a line start. It stops early in a shorter line. */
-const moveToColumn = (state: KeyboardState, column: number): void => {
-  const { graphemes } = state.dependencies;
+const moveToColumn = (editor: Editor, column: number): void => {
+  const { graphemes } = editor.environment.dependencies;
   const isInsideLine = (grapheme: string): boolean => !isLineBreak(grapheme);
-  moveAcross(state, createRunScanner(graphemes, "right", isInsideLine, column));
+  moveAcross(
+    editor,
+    createRunScanner(graphemes, "right", isInsideLine, column),
+  );
 };
 
 /** Moves to the line start and stores the goal column unless one is given. */
 const measureColumn = (
-  state: KeyboardState,
+  editor: Editor,
   goalColumn: number | null,
   onComplete: (column: number) => void,
 ): void =>
-  moveToLineEdge(state, "left", (crossed) => {
+  moveToLineEdge(editor, "left", (crossed) => {
     const column =
       goalColumn ??
-      takeGraphemes(state.dependencies.graphemes, crossed, crossed.length)
-        .length;
-    state.memory.goalColumn = column;
+      takeGraphemes(
+        editor.environment.dependencies.graphemes,
+        crossed,
+        crossed.length,
+      ).length;
+    editor.previousEdit.goalColumn = column;
     onComplete(column);
   });
 
 /** Crosses the adjacent line break, or returns to `origin` if there is none. */
 const crossLineBreak = (
-  state: KeyboardState,
+  editor: Editor,
   direction: Direction,
   origin: number,
   onCrossed: () => void,
 ): void =>
   moveAcross(
-    state,
-    createCharacterScanner(state.dependencies.graphemes, direction),
+    editor,
+    createCharacterScanner(
+      editor.environment.dependencies.graphemes,
+      direction,
+    ),
     (lineBreak) => {
-      if (lineBreak === "") moveCursor(state, origin - state.field.position);
+      if (lineBreak === "") moveCursor(editor, origin - editor.field.position);
       else onCrossed();
     },
   );
 
-export const moveUp = (
-  state: KeyboardState,
-  goalColumn: number | null,
-): void => {
-  collapseSelection(state, false);
-  const origin = state.field.position;
-  measureColumn(state, goalColumn, (column) =>
-    crossLineBreak(state, "left", origin, () =>
-      moveToLineEdge(state, "left", () => moveToColumn(state, column)),
+export const moveUp = (editor: Editor, goalColumn: number | null): void => {
+  collapseSelection(editor, false);
+  const origin = editor.field.position;
+  measureColumn(editor, goalColumn, (column) =>
+    crossLineBreak(editor, "left", origin, () =>
+      moveToLineEdge(editor, "left", () => moveToColumn(editor, column)),
     ),
   );
 };
 
-export const moveDown = (
-  state: KeyboardState,
-  goalColumn: number | null,
-): void => {
-  collapseSelection(state, true);
-  const origin = state.field.position;
-  measureColumn(state, goalColumn, (column) =>
-    moveToLineEdge(state, "right", () =>
-      crossLineBreak(state, "right", origin, () => moveToColumn(state, column)),
+export const moveDown = (editor: Editor, goalColumn: number | null): void => {
+  collapseSelection(editor, true);
+  const origin = editor.field.position;
+  measureColumn(editor, goalColumn, (column) =>
+    moveToLineEdge(editor, "right", () =>
+      crossLineBreak(editor, "right", origin, () =>
+        moveToColumn(editor, column),
+      ),
     ),
   );
 };

@@ -1,16 +1,10 @@
 import { beginUndoStep, insertText } from "../field/edits";
 import { hasSelection, runAfterReport } from "../field/field";
-import {
-  createCharacterScanner,
-  createLineScanner,
-  createWordScanner,
-} from "../field/scanners";
-import type { KeyboardState } from "../state";
-import { createEditMemory, type EditAction } from "./action";
+import type { Editor } from "../field/editor";
+import { createPreviousEdit, type EditAction } from "./action";
 import { cycleCase } from "./caseCycle";
-import { copySelection } from "./clipboard";
+import { copySelection, requestPaste } from "./clipboard";
 import { continueLine } from "./continueLine";
-import { deleteBackward, deleteForward, deleteSpan } from "./deletion";
 import { sendKeyEvent } from "./keyEvents";
 import {
   addHeading,
@@ -26,84 +20,61 @@ import {
   insertRule,
   wrapSelection,
 } from "./markdown";
-import { moveBySpan, moveDown, moveToLineEdge, moveUp } from "./movement";
+import { runTextCommand } from "./textCommands";
 import { typeCharacter } from "./typing";
 import { redoStep, undoStep } from "./undo";
 
-const runAction = (state: KeyboardState, action: EditAction): void => {
-  const { graphemes } = state.dependencies;
-  const previous = state.memory;
-  state.memory = createEditMemory();
-  if (action.command !== "type" && !action.isRepeat) beginUndoStep(state);
+const runAction = (editor: Editor, action: EditAction): void => {
+  const previous = editor.previousEdit;
+  editor.previousEdit = createPreviousEdit();
+  if (action.command.type !== "type" && !action.isRepeat) beginUndoStep(editor);
 
-  switch (action.command) {
+  switch (action.command.type) {
     case "type":
-      return typeCharacter(state, previous, action.argument, action.time);
+      return typeCharacter(editor, previous, action.argument, action.time);
     case "insertText":
-      return insertText(state, action.argument);
+      return insertText(editor, action.argument);
     case "return":
-      if (state.host.returnAction === "newline") {
-        return typeCharacter(state, previous, "\n", action.time);
+      if (editor.environment.host.returnAction === "newline") {
+        return typeCharacter(editor, previous, "\n", action.time);
       }
-      state.effects.push({ type: "performReturnAction" });
+      editor.output.effects.push({ type: "performReturnAction" });
       return;
     case "continueLine":
-      return continueLine(state);
+      return continueLine(editor);
     case "tab":
-      if (hasSelection(state.field)) return editLinePrefixes(state, addTab);
-      return typeCharacter(state, previous, "\t", action.time);
-    case "delete":
-      return deleteBackward(state, previous);
-    case "deleteForward":
-      return deleteForward(state);
-    case "deleteWord":
-      return deleteSpan(state, createWordScanner(graphemes, "left"));
-    case "deleteLine":
-      return deleteSpan(state, createLineScanner("left"));
-    case "left":
-    case "right":
-      return moveBySpan(
-        state,
-        createCharacterScanner(graphemes, action.command),
-      );
-    case "wordLeft":
-      return moveBySpan(state, createWordScanner(graphemes, "left"));
-    case "wordRight":
-      return moveBySpan(state, createWordScanner(graphemes, "right"));
-    case "lineStart":
-      return moveToLineEdge(state, "left");
-    case "lineEnd":
-      return moveToLineEdge(state, "right");
-    case "up":
-      return moveUp(state, previous.goalColumn);
-    case "down":
-      return moveDown(state, previous.goalColumn);
+      if (hasSelection(editor.field)) return editLinePrefixes(editor, addTab);
+      return typeCharacter(editor, previous, "\t", action.time);
+    case "text":
+      return runTextCommand(editor, previous, action.command);
     case "cycleCase":
-      return cycleCase(state, previous.caseCycle);
+      return cycleCase(editor, previous.caseCycle);
     case "copy":
-      return copySelection(state);
+      return copySelection(editor);
+    case "paste":
+      return requestPaste(editor);
     case "undo":
-      return undoStep(state);
+      return undoStep(editor);
     case "redo":
-      return redoStep(state);
+      return redoStep(editor);
     case "wrap":
-      return wrapSelection(state, action.argument);
+      return wrapSelection(editor, action.argument);
     case "codeBlock":
-      return insertCodeBlock(state);
+      return insertCodeBlock(editor);
     case "link":
-      return insertLink(state);
+      return insertLink(editor);
     case "rule":
-      return insertRule(state);
+      return insertRule(editor);
     case "heading":
-      return editLinePrefixes(state, addHeading);
+      return editLinePrefixes(editor, addHeading);
     case "list":
-      return editLinePrefixes(state, addListMarker);
+      return editLinePrefixes(editor, addListMarker);
     case "indent":
-      return editLinePrefixes(state, addIndent);
+      return editLinePrefixes(editor, addIndent);
     case "outdent":
-      return editLinePrefixes(state, removeIndent);
+      return editLinePrefixes(editor, removeIndent);
     case "sendKey":
-      return sendKeyEvent(state, {
+      return sendKeyEvent(editor, {
         key: action.argument,
         ctrl: action.ctrl,
         alt: action.alt,
@@ -112,24 +83,21 @@ const runAction = (state: KeyboardState, action: EditAction): void => {
 };
 
 /** Runs queued actions in order until one of them suspends. */
-export const drainQueue = (state: KeyboardState): void => {
-  const { field, queue } = state;
+export const drainQueue = (editor: Editor): void => {
+  const { field, queue } = editor;
   while (field.continuation === null) {
     const action = queue.shift();
     if (action === undefined) return;
     // Typing needs no context. Other commands must know about a selection.
-    if (action.command === "type" || field.lastReport !== null)
-      runAction(state, action);
-    else runAfterReport(field, () => runAction(state, action));
+    if (action.command.type === "type" || field.lastReport !== null)
+      runAction(editor, action);
+    else runAfterReport(field, () => runAction(editor, action));
   }
 };
 
-export const enqueueAction = (
-  state: KeyboardState,
-  action: EditAction,
-): void => {
+export const enqueueAction = (editor: Editor, action: EditAction): void => {
   // Repeats queued behind a suspended command would outlast the touch.
-  if (action.isRepeat && state.field.continuation !== null) return;
-  state.queue.push(action);
-  drainQueue(state);
+  if (action.isRepeat && editor.field.continuation !== null) return;
+  editor.queue.push(action);
+  drainQueue(editor);
 };

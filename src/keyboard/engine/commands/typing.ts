@@ -1,4 +1,4 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { EDITING } from "@/keyboard/config/parameters/editing";
 import {
   isLetterOrDigit,
   isWhitespace,
@@ -7,8 +7,8 @@ import {
 
 import { beginUndoStep, eraseText, insertText } from "../field/edits";
 import { usesDoubleSpace } from "../policy";
-import type { KeyboardState } from "../state";
-import type { EditMemory } from "./action";
+import type { Editor } from "../field/editor";
+import type { PreviousEdit } from "./action";
 import { expandMacro } from "./macros";
 
 /** An undo step is a word with the punctuation and whitespace that follow it. */
@@ -18,41 +18,43 @@ const startsUndoStep = (previous: string, character: string): boolean =>
   (!isWordCharacter(previous) && isWordCharacter(character));
 
 const isSecondSpace = (
-  state: KeyboardState,
-  previous: EditMemory,
+  editor: Editor,
+  previous: PreviousEdit,
   time: number,
 ): boolean => {
   if (previous.lastSpaceTime === null) return false;
-  if (time - previous.lastSpaceTime > BLUEPRINT.gestures.doubleSpaceMs)
+  if (time - previous.lastSpaceTime > EDITING.doubleSpaceMs) return false;
+  if (!usesDoubleSpace(editor.environment.host, editor.environment.settings))
     return false;
-  if (!usesDoubleSpace(state.host, state.records.settings)) return false;
-  const beforeSpace = state.field.context.before.slice(0, -1);
-  return isLetterOrDigit(state.dependencies.graphemes.getLast(beforeSpace));
+  const beforeSpace = editor.field.context.before.slice(0, -1);
+  return isLetterOrDigit(
+    editor.environment.dependencies.graphemes.getLast(beforeSpace),
+  );
 };
 
-const endSentence = (state: KeyboardState): void => {
-  eraseText(state, " ");
-  insertText(state, ". ");
-  if (state.modifiers.shift === "off") state.modifiers.shift = "shifted";
+const endSentence = (editor: Editor): void => {
+  eraseText(editor, " ");
+  insertText(editor, ". ");
+  editor.hasAutomaticCapital = true;
 };
 
 export const typeCharacter = (
-  state: KeyboardState,
-  previous: EditMemory,
+  editor: Editor,
+  previous: PreviousEdit,
   character: string,
   time: number,
 ): void => {
-  if (startsUndoStep(previous.lastCharacter, character)) beginUndoStep(state);
-  const { memory } = state;
-  memory.lastCharacter = character;
-  if (character === " " && isSecondSpace(state, previous, time)) {
-    endSentence(state);
+  if (startsUndoStep(previous.lastCharacter, character)) beginUndoStep(editor);
+  const { previousEdit } = editor;
+  previousEdit.lastCharacter = character;
+  if (character === " " && isSecondSpace(editor, previous, time)) {
+    endSentence(editor);
     return;
   }
-  if (!expandMacro(state, previous.typedUnits, character)) {
-    insertText(state, character);
-    memory.typedUnits = previous.typedUnits + character.length;
+  if (!expandMacro(editor, previous.typedUnits, character)) {
+    insertText(editor, character);
+    previousEdit.typedUnits = previous.typedUnits + character.length;
   }
-  const precedesCursor = (memory.expansion?.afterCursor ?? "") === "";
-  if (character === " " && precedesCursor) memory.lastSpaceTime = time;
+  const precedesCursor = (previousEdit.expansion?.afterCursor ?? "") === "";
+  if (character === " " && precedesCursor) previousEdit.lastSpaceTime = time;
 };

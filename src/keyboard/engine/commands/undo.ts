@@ -1,11 +1,12 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
+import { EDITING } from "@/keyboard/config/parameters/editing";
 
 import { eraseText, insertText, moveCursor } from "../field/edits";
 import { runAfterReport } from "../field/field";
 import { createHistory, type Step } from "../field/history";
 import { createRunScanner } from "../field/scanners";
 import { moveAcross } from "../field/traversal";
-import type { KeyboardState } from "../state";
+import type { Editor } from "../field/editor";
 
 const invertStep = (step: Step): Step => ({
   ...step,
@@ -20,81 +21,83 @@ const invertStep = (step: Step): Step => ({
  * the host can move the cursor unnoticed; the cursor then visits the text first.
  */
 const verifyPrecedingText = (
-  state: KeyboardState,
+  editor: Editor,
   text: string,
   onComplete: (isPresent: boolean) => void,
 ): void => {
-  const { field } = state;
+  const { field } = editor;
   const compareText = (): void => {
     const { before, reachesStart } = field.context;
     onComplete(
       before.endsWith(text) || (!reachesStart && text.endsWith(before)),
     );
   };
-  const minUnits = Math.min(text.length, BLUEPRINT.editing.minWindowUnits);
+  const minUnits = Math.min(text.length, EDITING.minWindowUnits);
   if (field.context.before.length >= minUnits) {
     compareText();
     return;
   }
   const scanner = createRunScanner(
-    state.dependencies.graphemes,
+    editor.environment.dependencies.graphemes,
     "left",
     () => true,
     minUnits,
   );
-  moveAcross(state, scanner, (crossed) => {
-    moveCursor(state, crossed.length);
+  moveAcross(editor, scanner, (crossed) => {
+    moveCursor(editor, crossed.length);
     compareText();
   });
 };
 
 /** Applies `step` without recording it. A text mismatch clears the history. */
-const applyStep = (state: KeyboardState, step: Step): void => {
-  const { field, history } = state;
+const applyStep = (editor: Editor, step: Step): void => {
+  const { field, history } = editor;
   const origin = field.position;
-  moveCursor(state, step.start + step.removed.length - origin);
+  moveCursor(editor, step.start + step.removed.length - origin);
   runAfterReport(field, () =>
-    verifyPrecedingText(state, step.preceding + step.removed, (isPresent) => {
-      state.history = createHistory();
+    verifyPrecedingText(editor, step.preceding + step.removed, (isPresent) => {
+      editor.history = createHistory();
       if (!isPresent) {
-        moveCursor(state, origin - field.position);
+        moveCursor(editor, origin - field.position);
         return;
       }
-      eraseText(state, step.removed);
-      insertText(state, step.inserted);
-      moveCursor(state, step.cursorAfter - field.position);
-      state.history = history;
+      eraseText(editor, step.removed);
+      insertText(editor, step.inserted);
+      moveCursor(editor, step.cursorAfter - field.position);
+      editor.history = history;
     }),
   );
 };
 
 /** Returns false, with a notice, if `step` cannot be applied. */
-const checkStep = (state: KeyboardState, step: Step): boolean => {
+const checkStep = (editor: Editor, step: Step): boolean => {
   if (!step.isReversible) {
-    state.notice = BLUEPRINT.notices.unrecordedStep;
+    editor.output.notice = EDIT_NOTICES.unrecordedStep;
     return false;
   }
-  if (step.removed.length > (state.host.maxUndoUnits ?? Infinity)) {
-    state.notice = BLUEPRINT.notices.oversizedStep;
+  if (
+    step.removed.length > (editor.environment.host.maxUndoUnits ?? Infinity)
+  ) {
+    editor.output.notice = EDIT_NOTICES.oversizedStep;
     return false;
   }
   return true;
 };
 
-export const undoStep = (state: KeyboardState): void => {
-  const { undoSteps, redoSteps } = state.history;
+export const undoStep = (editor: Editor): void => {
+  const { undoSteps, redoSteps } = editor.history;
   const step = undoSteps.at(-1);
-  if (step === undefined || !checkStep(state, invertStep(step))) return;
+  if (step === undefined || !checkStep(editor, invertStep(step))) return;
   undoSteps.pop();
   redoSteps.push(step);
-  applyStep(state, invertStep(step));
+  applyStep(editor, invertStep(step));
 };
 
-export const redoStep = (state: KeyboardState): void => {
-  const { undoSteps, redoSteps } = state.history;
+export const redoStep = (editor: Editor): void => {
+  const { undoSteps, redoSteps } = editor.history;
   const step = redoSteps.at(-1);
-  if (step === undefined || !checkStep(state, step)) return;
+  if (step === undefined || !checkStep(editor, step)) return;
   redoSteps.pop();
   undoSteps.push(step);
-  applyStep(state, step);
+  applyStep(editor, step);
 };

@@ -1,14 +1,20 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
-import type { KeyboardTheme, KeyStyle } from "@/keyboard/blueprint/themes";
-import type { LabelFont } from "@/keyboard/blueprint/types";
+import { METRICS } from "@/keyboard/config/parameters/metrics";
+import { KEYBOARD_THEMES } from "@/keyboard/config/parameters/themes";
+import type {
+  KeyboardTheme,
+  KeyStyle,
+} from "@/keyboard/config/parameters/themes";
+import type { LabelFont } from "@/schema/keyboardConfig";
 
-import type { Rect } from "../geometry";
+import type { Rect } from "@/schema/geometry";
 import type { KeyboardState } from "../state";
-import type { Box, Label } from "./types";
+import type { Box, Label } from "@/schema/drawing";
 
-export const getTheme = ({ host, records }: KeyboardState): KeyboardTheme => {
-  const { theme } = records.settings;
-  return BLUEPRINT.themes[theme === "auto" ? host.appearance : theme];
+export const getTheme = ({
+  environment: { host, settings },
+}: KeyboardState): KeyboardTheme => {
+  const { theme } = settings;
+  return KEYBOARD_THEMES[theme === "auto" ? host.appearance : theme];
 };
 
 export const createLabel = (
@@ -25,7 +31,7 @@ export const createBox = (
   labels: Label[],
 ): Box => ({
   frame,
-  radius: BLUEPRINT.metrics.keyRadius,
+  radius: METRICS.keyRadius,
   fill: style.fill,
   border: null,
   shadow: style.shadow,

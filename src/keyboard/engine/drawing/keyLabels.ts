@@ -1,32 +1,31 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
-import type { KeyStyle } from "@/keyboard/blueprint/themes";
-import type { KeyFace, LabelFont } from "@/keyboard/blueprint/types";
+import { METRICS } from "@/keyboard/config/parameters/metrics";
+import type { KeyStyle } from "@/keyboard/config/parameters/themes";
+import type { KeyVariant, LabelFont } from "@/schema/keyboardConfig";
 
-import { getBoard } from "../board/board";
-import type { Key } from "../board/types";
-import { insetRect, type Rect } from "../geometry";
+import { getLayout } from "../layout/layout";
+import type { Key } from "../layout/types";
+import type { Rect } from "@/schema/geometry";
+import { insetRect } from "../geometry";
 import type { KeyboardState } from "../state";
 import { getActiveOutputs } from "../touch/modifiers";
 import { createLabel } from "./boxes";
-import type { Label } from "./types";
-
-const { metrics } = BLUEPRINT;
+import type { Label } from "@/schema/drawing";
 
 const getStatusText = (state: KeyboardState): string => {
   if (state.panel.name === "tools")
-    return `${state.records.settings.heightPct}%`;
-  const { page, pageCount } = getBoard(state);
+    return `${state.environment.settings.heightPct}%`;
+  const { page, pageCount } = getLayout(state);
   return `${page + 1} / ${pageCount}`;
 };
 
 export const getKeyText = (
   state: KeyboardState,
   key: Key,
-  face: KeyFace,
+  variant: KeyVariant,
 ): string => {
   if (key.definition.behavior === "space")
-    return face.label.replace("{status}", getStatusText(state));
-  if (face.label !== "") return face.label;
+    return variant.label.replace("{status}", getStatusText(state));
+  if (variant.label !== "") return variant.label;
   return key.label ?? getActiveOutputs(state.modifiers, key)[0];
 };
 
@@ -37,13 +36,13 @@ const createHint = (
   style: KeyStyle,
 ): Label => {
   const size = Math.min(
-    metrics.hintSize,
-    keyFrame.height * metrics.maxHintSizePerHeight,
+    METRICS.hintSize,
+    keyFrame.height * METRICS.maxHintSizePerHeight,
   );
-  const side = size + 2 * metrics.hintInset;
+  const side = size + 2 * METRICS.hintInset;
   const frame = {
     x: keyFrame.x + keyFrame.width - side,
-    y: keyFrame.y + metrics.hintInset,
+    y: keyFrame.y + METRICS.hintInset,
     width: side,
     height: side,
   };
@@ -53,7 +52,7 @@ const createHint = (
 export const createKeyLabels = (
   state: KeyboardState,
   key: Key,
-  face: KeyFace,
+  variant: KeyVariant,
   frame: Rect,
   style: KeyStyle,
 ): Label[] => {
@@ -61,32 +60,32 @@ export const createKeyLabels = (
   const hasSwipeHint =
     key.definition.behavior === "character" && outputs.length > 1;
   const maxSizePerHeight = hasSwipeHint
-    ? metrics.maxHintedLabelSizePerHeight
-    : metrics.maxLabelSizePerHeight;
+    ? METRICS.maxHintedLabelSizePerHeight
+    : METRICS.maxLabelSizePerHeight;
   const size = Math.min(
-    face.size,
-    frame.width * face.maxSizePerWidth,
+    variant.size,
+    frame.width * variant.maxSizePerWidth,
     frame.height * maxSizePerHeight,
   );
   const label = createLabel(
-    getKeyText(state, key, face),
+    getKeyText(state, key, variant),
     frame,
-    face.font,
+    variant.font,
     size,
     style.text,
   );
   if (hasSwipeHint) {
     label.frame = {
       ...frame,
-      y: frame.y + frame.height * metrics.hintedLabelOffset,
+      y: frame.y + frame.height * METRICS.hintedLabelOffset,
     };
-    return [label, createHint(outputs[1], face.font, frame, style)];
+    return [label, createHint(outputs[1], variant.font, frame, style)];
   }
   if (key.definition.command === "pasteClip") {
-    label.frame = insetRect(frame, metrics.clipPadding, 0);
+    label.frame = insetRect(frame, METRICS.clipPadding, 0);
     label.align = "left";
   }
-  return face.hintIcon === ""
+  return variant.hintIcon === ""
     ? [label]
-    : [label, createHint(face.hintIcon, "icon", frame, style)];
+    : [label, createHint(variant.hintIcon, "icon", frame, style)];
 };

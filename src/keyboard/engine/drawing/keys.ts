@@ -1,79 +1,80 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
-import type { KeyStyle } from "@/keyboard/blueprint/themes";
-import type { Flag, KeyFace } from "@/keyboard/blueprint/types";
+import { METRICS } from "@/keyboard/config/parameters/metrics";
+import { CHARACTER_NAMES } from "@/keyboard/config/parameters/strings";
+import type { KeyStyle } from "@/keyboard/config/parameters/themes";
+import type { Flag, KeyVariant } from "@/schema/keyboardConfig";
 
-import { getBoard } from "../board/board";
-import { matchesCondition } from "../board/flags";
-import type { Key } from "../board/types";
+import { getLayout } from "../layout/layout";
+import { matchesCondition } from "../layout/flags";
+import type { Key } from "../layout/types";
 import { insetRect } from "../geometry";
 import type { KeyboardState } from "../state";
 import { getActiveOutputs } from "../touch/modifiers";
 import { createBox, getTheme } from "./boxes";
 import { createKeyLabels, getKeyText } from "./keyLabels";
-import type { Box, KeyDrawing } from "./types";
+import type { Box, KeyDrawing } from "@/schema/drawing";
 
-const { characterNames, metrics } = BLUEPRINT;
-
-const getFaceFlags = (state: KeyboardState): Set<Flag> => {
+const getVariantFlags = (state: KeyboardState): Set<Flag> => {
   const { shift, ctrl, alt } = state.modifiers;
-  const flags = new Set(getBoard(state).flags).add(`shift:${shift}`);
+  const flags = new Set(getLayout(state).flags).add(`shift:${shift}`);
   if (ctrl) flags.add("ctrl");
   if (alt) flags.add("alt");
   return flags;
 };
 
-const findFace = (flags: Set<Flag>, key: Key): KeyFace | undefined =>
-  key.definition.faces.find((face) => matchesCondition(flags, face.condition));
+const findVariant = (flags: Set<Flag>, key: Key): KeyVariant | undefined =>
+  key.definition.variants.find((variant) =>
+    matchesCondition(flags, variant.condition),
+  );
 
 const getSpokenText = (text: string): string =>
-  Object.hasOwn(characterNames, text) ? characterNames[text] : text;
+  Object.hasOwn(CHARACTER_NAMES, text) ? CHARACTER_NAMES[text] : text;
 
 const listActions = (state: KeyboardState, key: Key): string[] => {
   const { swipe } = key.definition;
-  if (swipe !== null) return [swipe.faces[0].spokenName];
+  if (swipe !== null) return [swipe.variants[0].spokenName];
   return getActiveOutputs(state.modifiers, key).slice(1).map(getSpokenText);
 };
 
 const getKeyStyle = (
   state: KeyboardState,
   key: Key,
-  face: KeyFace,
+  variant: KeyVariant,
 ): KeyStyle => {
   const { styles, disabledText } = getTheme(state);
-  const style = styles[face.style];
+  const style = styles[variant.style];
   return key.restriction === null ? style : { ...style, text: disabledText };
 };
 
 const drawKeyBox = (
   state: KeyboardState,
   key: Key,
-  face: KeyFace,
+  variant: KeyVariant,
   style: KeyStyle,
 ): Box => {
-  const frame = insetRect(key.cell, metrics.keyInsetX, metrics.keyInsetY);
+  const frame = insetRect(key.cell, METRICS.keyInsetX, METRICS.keyInsetY);
   return createBox(
     frame,
     style,
-    createKeyLabels(state, key, face, frame, style),
+    createKeyLabels(state, key, variant, frame, style),
   );
 };
 
 export const drawKeys = (state: KeyboardState): KeyDrawing[] => {
-  const flags = getFaceFlags(state);
-  return getBoard(state).keys.flatMap((key) => {
-    const face = findFace(flags, key);
-    if (face === undefined) return [];
+  const flags = getVariantFlags(state);
+  return getLayout(state).keys.flatMap((key) => {
+    const variant = findVariant(flags, key);
+    if (variant === undefined) return [];
     return {
       id: key.id,
       cell: key.cell,
-      box: drawKeyBox(state, key, face, getKeyStyle(state, key, face)),
+      box: drawKeyBox(state, key, variant, getKeyStyle(state, key, variant)),
       spokenName:
-        face.spokenName === ""
-          ? getSpokenText(getKeyText(state, key, face))
-          : face.spokenName,
+        variant.spokenName === ""
+          ? getSpokenText(getKeyText(state, key, variant))
+          : variant.spokenName,
       actions: listActions(state, key),
       isEnabled: key.restriction === null,
-      isSelected: face.isSelected,
+      isSelected: variant.isSelected,
       isRemappable: key.definition.isRemappable,
     };
   });
@@ -81,7 +82,7 @@ export const drawKeys = (state: KeyboardState): KeyDrawing[] => {
 
 /** Returns no box for a key that does nothing when pressed. */
 export const drawPressedKey = (state: KeyboardState, key: Key): Box[] => {
-  const face = findFace(getFaceFlags(state), key);
-  if (face === undefined || key.definition.command === "none") return [];
-  return [drawKeyBox(state, key, face, getTheme(state).pressed)];
+  const variant = findVariant(getVariantFlags(state), key);
+  if (variant === undefined || key.definition.command === "none") return [];
+  return [drawKeyBox(state, key, variant, getTheme(state).pressed)];
 };

@@ -1,7 +1,8 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { METRICS } from "@/keyboard/config/parameters/metrics";
 import { clamp } from "@/records/limits";
 
-import { getCenter, insetRect, type Rect } from "../geometry";
+import type { Rect } from "@/schema/geometry";
+import { getCenter, insetRect } from "../geometry";
 import { isPassword } from "../policy";
 import type { KeyboardState } from "../state";
 import { getOverlayTop } from "../touch/popup";
@@ -9,9 +10,7 @@ import { getPendingOutput } from "../touch/swipes";
 import type { Popup, Touch } from "../touch/types";
 import { createBox, createLabel, getTheme } from "./boxes";
 import { drawPressedKey } from "./keys";
-import type { Box, Label } from "./types";
-
-const { metrics } = BLUEPRINT;
+import type { Box, Label } from "@/schema/drawing";
 
 const drawOutlinedBox = (
   state: KeyboardState,
@@ -21,7 +20,7 @@ const drawOutlinedBox = (
   const theme = getTheme(state);
   return {
     ...createBox(frame, theme.styles.character, labels),
-    radius: metrics.overlayRadius,
+    radius: METRICS.overlayRadius,
     border: theme.outline,
   };
 };
@@ -31,10 +30,14 @@ const drawPreview = (state: KeyboardState, touch: Touch): Box => {
     previewWidth: width,
     previewHeight: height,
     previewLabelSize,
-  } = metrics;
+  } = METRICS;
   const { cell } = touch.key;
   const frame = {
-    x: clamp(getCenter(cell).x - width / 2, 0, state.host.width - width),
+    x: clamp(
+      getCenter(cell).x - width / 2,
+      0,
+      state.environment.host.width - width,
+    ),
     y: getOverlayTop(state, cell, height),
     width,
     height,
@@ -52,7 +55,7 @@ const drawPreview = (state: KeyboardState, touch: Touch): Box => {
 
 const drawPopup = (state: KeyboardState, touch: Touch, popup: Popup): Box[] => {
   const { styles } = getTheme(state);
-  const { font, size } = touch.key.definition.faces[0];
+  const { font, size } = touch.key.definition.variants[0];
   const cells = popup.cells.map((cell, index) => {
     const style = index === popup.selectedIndex ? styles.solid : styles.flat;
     const label = createLabel(
@@ -73,15 +76,15 @@ const drawTouch = (state: KeyboardState, touch: Touch): Box[] => {
     return [...pressedKey, ...drawPopup(state, touch, touch.mode.popup)];
   const showsPreview =
     touch.key.definition.behavior === "character" &&
-    state.records.settings.popups &&
-    !isPassword(state.host);
+    state.environment.settings.popups &&
+    !isPassword(state.environment.host);
   return showsPreview ? [...pressedKey, drawPreview(state, touch)] : pressedKey;
 };
 
 /** The notice lasts until the next press, and touches pass through it. */
 const drawNotice = (state: KeyboardState, notice: string): Box => {
-  const { host } = state;
-  const { noticeHeight, noticeLabelSize, keyInsetX } = metrics;
+  const { host } = state.environment;
+  const { noticeHeight, noticeLabelSize, keyInsetX } = METRICS;
   const y = host.allowsOverflow ? -noticeHeight : 0;
   const frame = insetRect(
     { x: 0, y, width: host.width, height: noticeHeight },
@@ -96,6 +99,7 @@ const drawNotice = (state: KeyboardState, notice: string): Box => {
 
 export const drawOverlays = (state: KeyboardState): Box[] => {
   const overlays = state.touch === null ? [] : drawTouch(state, state.touch);
-  if (state.notice !== null) overlays.push(drawNotice(state, state.notice));
+  if (state.output.notice !== null)
+    overlays.push(drawNotice(state, state.output.notice));
   return overlays;
 };

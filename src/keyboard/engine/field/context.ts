@@ -1,4 +1,4 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { EDITING } from "@/keyboard/config/parameters/editing";
 import {
   alignToCodePoint,
   getLastCodePoint,
@@ -24,7 +24,7 @@ export const UNKNOWN_CONTEXT: TextContext = {
   reachesEnd: false,
 };
 
-const { contextUnits, minWindowUnits } = BLUEPRINT.editing;
+const { contextUnits, minWindowUnits } = EDITING;
 
 export const isSameContext = (
   first: TextContext,

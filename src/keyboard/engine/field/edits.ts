@@ -1,8 +1,8 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { EDITING } from "@/keyboard/config/parameters/editing";
 import { alignToCodePoint } from "@/records/characters";
 
 import { recordsHistory } from "../policy";
-import type { KeyboardState } from "../state";
+import type { Editor } from "./editor";
 import { shiftContext, type TextContext } from "./context";
 import { beginStep, recordEdit } from "./history";
 import { getCompleteSelection } from "./selection";
@@ -10,105 +10,99 @@ import { getCompleteSelection } from "./selection";
 // Each primitive emits one effect and applies it to the model and the history.
 
 const setContext = (
-  state: KeyboardState,
+  editor: Editor,
   context: TextContext,
   offset: number,
 ): void => {
-  state.field.context = context;
-  state.field.position += offset;
-  state.field.isDirty = true;
+  editor.field.context = context;
+  editor.field.position += offset;
+  editor.field.isDirty = true;
 };
 
 /** Replaces `removed`, which starts at the cursor, with `inserted`. */
 const replaceText = (
-  state: KeyboardState,
+  editor: Editor,
   removed: string | null,
   inserted: string,
 ): void => {
-  const { context, position } = state.field;
-  if (recordsHistory(state.host)) {
-    const start = Math.max(
-      0,
-      context.before.length - BLUEPRINT.editing.minWindowUnits,
-    );
+  const { context, position } = editor.field;
+  if (recordsHistory(editor.environment.host)) {
+    const start = Math.max(0, context.before.length - EDITING.minWindowUnits);
     const preceding = context.before.slice(
       alignToCodePoint(context.before, start),
     );
-    recordEdit(state.history, position, preceding, removed, inserted);
+    recordEdit(editor.history, position, preceding, removed, inserted);
   }
   setContext(
-    state,
+    editor,
     { ...context, before: context.before + inserted, selected: "" },
     inserted.length,
   );
 };
 
-export const beginUndoStep = (state: KeyboardState): void => {
-  const { context, position } = state.field;
-  beginStep(state.history, position + (context.selected ?? "").length);
+export const beginUndoStep = (editor: Editor): void => {
+  const { context, position } = editor.field;
+  beginStep(editor.history, position + (context.selected ?? "").length);
 };
 
-export const insertText = (state: KeyboardState, text: string): void => {
+export const insertText = (editor: Editor, text: string): void => {
   if (text === "") return;
-  state.effects.push({ type: "insert", text });
-  replaceText(state, getCompleteSelection(state), text);
+  editor.output.effects.push({ type: "insert", text });
+  replaceText(editor, getCompleteSelection(editor), text);
 };
 
-export const eraseSelection = (state: KeyboardState): void => {
-  state.effects.push({ type: "eraseSelection" });
-  replaceText(state, getCompleteSelection(state), "");
+export const eraseSelection = (editor: Editor): void => {
+  editor.output.effects.push({ type: "eraseSelection" });
+  replaceText(editor, getCompleteSelection(editor), "");
 };
 
 /** `text` may extend past the known context if the keyboard inserted it. */
-export const eraseText = (state: KeyboardState, text: string): void => {
+export const eraseText = (editor: Editor, text: string): void => {
   if (text === "") return;
-  const { context } = state.field;
-  state.effects.push({ type: "erase", text });
+  const { context } = editor.field;
+  editor.output.effects.push({ type: "erase", text });
   const end = Math.max(0, context.before.length - text.length);
   setContext(
-    state,
+    editor,
     { ...context, before: context.before.slice(0, end) },
     -text.length,
   );
-  replaceText(state, text, "");
+  replaceText(editor, text, "");
 };
 
 /** `offset` is in UTF-16 units. There must be no selection. */
-export const moveCursor = (state: KeyboardState, offset: number): void => {
+export const moveCursor = (editor: Editor, offset: number): void => {
   if (offset === 0) return;
-  state.effects.push({ type: "move", offset });
-  setContext(state, shiftContext(state.field.context, offset), offset);
-  const { openStep } = state.history;
-  if (openStep !== null) openStep.cursorAfter = state.field.position;
+  editor.output.effects.push({ type: "move", offset });
+  setContext(editor, shiftContext(editor.field.context, offset), offset);
+  const { openStep } = editor.history;
+  if (openStep !== null) openStep.cursorAfter = editor.field.position;
 };
 
 /** Returns false if there was no selection. */
-export const collapseSelection = (
-  state: KeyboardState,
-  toEnd: boolean,
-): boolean => {
-  if (state.field.context.selected === "") return false;
-  const selected = getCompleteSelection(state);
-  const context = { ...state.field.context, selected: "" };
-  state.effects.push({ type: "collapseSelection", toEnd });
+export const collapseSelection = (editor: Editor, toEnd: boolean): boolean => {
+  if (editor.field.context.selected === "") return false;
+  const selected = getCompleteSelection(editor);
+  const context = { ...editor.field.context, selected: "" };
+  editor.output.effects.push({ type: "collapseSelection", toEnd });
   if (selected !== null) {
     const atStart = { ...context, after: selected + context.after };
     const offset = toEnd ? selected.length : 0;
-    setContext(state, shiftContext(atStart, offset), offset);
+    setContext(editor, shiftContext(atStart, offset), offset);
   } else if (toEnd) {
-    setContext(state, { ...context, before: "", reachesStart: false }, 0);
+    setContext(editor, { ...context, before: "", reachesStart: false }, 0);
   } else {
-    setContext(state, { ...context, after: "", reachesEnd: false }, 0);
+    setContext(editor, { ...context, after: "", reachesEnd: false }, 0);
   }
   return true;
 };
 
 /** Inserts both parts and leaves the cursor between them. */
 export const insertAroundCursor = (
-  state: KeyboardState,
+  editor: Editor,
   beforeCursor: string,
   afterCursor: string,
 ): void => {
-  insertText(state, beforeCursor + afterCursor);
-  moveCursor(state, -afterCursor.length);
+  insertText(editor, beforeCursor + afterCursor);
+  moveCursor(editor, -afterCursor.length);
 };

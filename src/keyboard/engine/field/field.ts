@@ -9,21 +9,21 @@ export interface Field {
   /** The event in progress has changed the text or the cursor. */
   isDirty: boolean;
   /** The contexts that the host has yet to report back, oldest first. */
-  pendingEchoes: TextContext[];
+  pendingAcknowledgements: TextContext[];
   /** When the engine stops expecting a report. */
-  echoDeadline: number;
+  acknowledgementDeadline: number;
   lastReport: TextContext | null;
   /** The remainder of a command that is suspended until the host reports. */
   continuation: (() => void) | null;
 }
 
-export const createField = (echoDeadline: number): Field => ({
+export const createField = (acknowledgementDeadline: number): Field => ({
   context: UNKNOWN_CONTEXT,
   position: 0,
   isReadable: true,
   isDirty: false,
-  pendingEchoes: [],
-  echoDeadline,
+  pendingAcknowledgements: [],
+  acknowledgementDeadline,
   lastReport: null,
   continuation: null,
 });
@@ -34,7 +34,7 @@ export const hasSelection = (field: Field): boolean =>
 export const expectsReport = (field: Field): boolean =>
   field.isReadable &&
   (field.isDirty ||
-    field.pendingEchoes.length > 0 ||
+    field.pendingAcknowledgements.length > 0 ||
     field.lastReport === null);
 
 /** Runs `continuation` once the host has reported every edit made so far. */

@@ -1,4 +1,4 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { EDITING } from "@/keyboard/config/parameters/editing";
 
 /** One contiguous replacement. Positions are those of `Field.position`. */
 export interface Step {
@@ -22,7 +22,7 @@ export interface History {
   initialCursor: number;
 }
 
-const { undoStepCount, undoUnits } = BLUEPRINT.editing;
+const { undoStepCount, undoUnits } = EDITING;
 
 export const createHistory = (): History => ({
   undoSteps: [],

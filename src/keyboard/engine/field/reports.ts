@@ -1,7 +1,7 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { EDITING } from "@/keyboard/config/parameters/editing";
 
-import type { FieldReport } from "../events";
-import { discardContext, type KeyboardState, resetEditing } from "../state";
+import type { FieldReport } from "@/schema/events";
+import { discardContext, type Editor, resetEditing } from "./editor";
 import {
   isSameContext,
   matchesContext,
@@ -12,18 +12,19 @@ import {
 } from "./context";
 import { expectsReport, type Field } from "./field";
 
-const { echoTimeoutMs, maxPendingEchoes } = BLUEPRINT.editing;
+const { acknowledgementTimeoutMs, maxPendingAcknowledgements } = EDITING;
 
 /** Ends an event: if it edited the field, the host must send one report. */
-export const expectEcho = (state: KeyboardState): void => {
-  const { field } = state;
+export const expectAcknowledgement = (editor: Editor): void => {
+  const { field } = editor;
   if (!field.isDirty) return;
   field.isDirty = false;
   field.context = trimContext(field.context);
-  field.echoDeadline = state.time + echoTimeoutMs;
-  field.pendingEchoes.push(field.context);
-  if (field.pendingEchoes.length > maxPendingEchoes)
-    field.pendingEchoes.shift();
+  field.acknowledgementDeadline =
+    editor.environment.time + acknowledgementTimeoutMs;
+  field.pendingAcknowledgements.push(field.context);
+  if (field.pendingAcknowledgements.length > maxPendingAcknowledgements)
+    field.pendingAcknowledgements.shift();
 };
 
 const resumeCommand = (field: Field): void => {
@@ -34,60 +35,59 @@ const resumeCommand = (field: Field): void => {
 };
 
 /** After the deadline, a suspended command finishes with the text it knows. */
-export const expireEchoes = (state: KeyboardState): void => {
-  const { field } = state;
-  if (state.time < field.echoDeadline) return;
+export const expireAcknowledgements = (editor: Editor): void => {
+  const { field } = editor;
+  if (editor.environment.time < field.acknowledgementDeadline) return;
   // If the last report shows the current text, the host skipped the pending
-  // echoes. Otherwise they may still arrive, and must be classified as echoes.
+  // acknowledgements. Otherwise they may still arrive, and must be classified as acknowledgements.
   if (
     field.lastReport !== null &&
-    field.pendingEchoes.length > 0 &&
+    field.pendingAcknowledgements.length > 0 &&
     matchesContext(field.context, field.lastReport)
   ) {
-    field.pendingEchoes = [];
+    field.pendingAcknowledgements = [];
   }
   if (field.continuation !== null) field.isReadable = false;
   resumeCommand(field);
 };
 
-const reconcileReport = (state: KeyboardState, report: TextContext): void => {
-  const { field } = state;
-  const { pendingEchoes, lastReport } = field;
-  const echoIndex = pendingEchoes.findIndex((expected) =>
+const reconcileReport = (editor: Editor, report: TextContext): void => {
+  const { field } = editor;
+  const { pendingAcknowledgements, lastReport } = field;
+  const acknowledgementIndex = pendingAcknowledgements.findIndex((expected) =>
     matchesContext(expected, report),
   );
-  if (echoIndex >= 0) {
-    field.pendingEchoes = pendingEchoes.slice(echoIndex + 1);
-    if (field.pendingEchoes.length === 0) {
+  if (acknowledgementIndex >= 0) {
+    field.pendingAcknowledgements = pendingAcknowledgements.slice(
+      acknowledgementIndex + 1,
+    );
+    if (field.pendingAcknowledgements.length === 0) {
       field.context = mergeContexts(field.context, report);
     }
     return;
   }
   // The first report may predate characters that were typed right after opening.
-  if (lastReport === null && pendingEchoes.length > 0) return;
+  if (lastReport === null && pendingAcknowledgements.length > 0) return;
 
   const isHostChange =
     !field.isReadable ||
-    pendingEchoes.length > 0 ||
+    pendingAcknowledgements.length > 0 ||
     (lastReport !== null && !isSameContext(lastReport, report));
-  if (isHostChange) resetEditing(state);
-  field.pendingEchoes = [];
+  if (isHostChange) resetEditing(editor);
+  field.pendingAcknowledgements = [];
   field.context = mergeContexts(UNKNOWN_CONTEXT, report);
 };
 
-/** Classifies `report` as an echo of the engine's edits or a change by the host. */
-export const handleReport = (
-  state: KeyboardState,
-  report: FieldReport,
-): void => {
-  const { field } = state;
+/** Classifies `report` as an acknowledgement of the engine's edits or a change by the host. */
+export const handleReport = (editor: Editor, report: FieldReport): void => {
+  const { field } = editor;
   if (report.isReadable) {
-    reconcileReport(state, report);
+    reconcileReport(editor, report);
     field.lastReport = report;
-  } else if (field.pendingEchoes.length > 0) {
-    field.pendingEchoes.shift();
+  } else if (field.pendingAcknowledgements.length > 0) {
+    field.pendingAcknowledgements.shift();
   } else if (!expectsReport(field)) {
-    discardContext(state);
+    discardContext(editor);
   }
   field.isReadable = report.isReadable;
   resumeCommand(field);

@@ -1,13 +1,14 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
+import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import {
   containsLineBreak,
   isPunctuation,
   isWhitespace,
 } from "@/records/characters";
 
-import type { KeyboardState } from "../state";
+import type { Editor } from "./editor";
 
-const { sentenceEnds, fullWidthSentenceEnds } = BLUEPRINT.punctuation;
+const { sentenceEnds, fullWidthSentenceEnds } = PUNCTUATION;
 
 const spansSentences = (text: string): boolean => {
   let followsTerminator = false;
@@ -29,23 +30,22 @@ const spansSentences = (text: string): boolean => {
 };
 
 /** Returns the selected text, or null if part of it may be missing. */
-export const getCompleteSelection = (state: KeyboardState): string | null => {
-  const { selected } = state.field.context;
-  if (selected === null || !state.host.truncatesSelection) return selected;
+export const getCompleteSelection = (editor: Editor): string | null => {
+  const { selected } = editor.field.context;
+  if (selected === null || !editor.environment.host.truncatesSelection)
+    return selected;
   return containsLineBreak(selected) || spansSentences(selected)
     ? null
     : selected;
 };
 
 /** Like `getCompleteSelection`, but shows a notice when it returns null. */
-export const requireCompleteSelection = (
-  state: KeyboardState,
-): string | null => {
-  const selected = getCompleteSelection(state);
+export const requireCompleteSelection = (editor: Editor): string | null => {
+  const selected = getCompleteSelection(editor);
   if (selected === null) {
-    state.notice = state.host.truncatesSelection
-      ? BLUEPRINT.notices.truncatedSelection
-      : BLUEPRINT.notices.unreadableSelection;
+    editor.output.notice = editor.environment.host.truncatesSelection
+      ? EDIT_NOTICES.truncatedSelection
+      : EDIT_NOTICES.unreadableSelection;
   }
   return selected;
 };

@@ -1,7 +1,7 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { EDITING } from "@/keyboard/config/parameters/editing";
 import { isLineBreak } from "@/records/characters";
 
-import { type KeyboardState, resetEditing } from "../state";
+import { type Editor, resetEditing } from "./editor";
 import { matchesContext, mergeContexts, UNKNOWN_CONTEXT } from "./context";
 import { eraseText, moveCursor } from "./edits";
 import { expectsReport, runAfterReport } from "./field";
@@ -10,23 +10,17 @@ import { createRunScanner, type Direction, type Scanner } from "./scanners";
 /** Receives the text that the cursor crossed, in reading order. */
 type Completion = (crossed: string) => void;
 
-const reachesEdge = (state: KeyboardState, direction: Direction): boolean =>
+const reachesEdge = (editor: Editor, direction: Direction): boolean =>
   direction === "left"
-    ? state.field.context.reachesStart
-    : state.field.context.reachesEnd;
+    ? editor.field.context.reachesStart
+    : editor.field.context.reachesEnd;
 
 /** Returns the known text on one side, less a grapheme that may be cut off. */
-const getScannableText = (
-  state: KeyboardState,
-  direction: Direction,
-): string => {
-  const { graphemes } = state.dependencies;
-  const { before, after } = state.field.context;
+const getScannableText = (editor: Editor, direction: Direction): string => {
+  const { graphemes } = editor.environment.dependencies;
+  const { before, after } = editor.field.context;
   const text = direction === "left" ? before : after;
-  if (
-    reachesEdge(state, direction) ||
-    text.length < BLUEPRINT.editing.minWindowUnits
-  ) {
+  if (reachesEdge(editor, direction) || text.length < EDITING.minWindowUnits) {
     return text;
   }
   const trimmed =
@@ -41,19 +35,22 @@ const getScannableText = (
  * on the grapheme before the cursor. Without a report, the command is abandoned.
  */
 const moveWithoutContext = (
-  state: KeyboardState,
+  editor: Editor,
   offsets: number[],
   onComplete: (grapheme: string) => void,
 ): void => {
-  const { field } = state;
+  const { field } = editor;
   for (const offset of offsets) {
-    state.effects.push({ type: "move", offset });
+    editor.output.effects.push({ type: "move", offset });
     field.context = UNKNOWN_CONTEXT;
     field.isDirty = true;
   }
   runAfterReport(field, () => {
-    if (!field.isReadable) resetEditing(state);
-    else onComplete(state.dependencies.graphemes.getLast(field.context.before));
+    if (!field.isReadable) resetEditing(editor);
+    else
+      onComplete(
+        editor.environment.dependencies.graphemes.getLast(field.context.before),
+      );
   });
 };
 
@@ -63,17 +60,17 @@ const moveWithoutContext = (
  * Consecutive empty lines look alike too, so the cursor then goes back by the
  * line breaks that preceded it: it follows a line break only if the step worked.
  */
-const probeLineBreak = (state: KeyboardState, onComplete: Completion): void => {
-  const { field } = state;
-  const { graphemes } = state.dependencies;
+const probeLineBreak = (editor: Editor, onComplete: Completion): void => {
+  const { field } = editor;
+  const { graphemes } = editor.environment.dependencies;
   const scanner = createRunScanner(graphemes, "left", isLineBreak);
-  moveAcross(state, scanner, (lineBreaks) => {
-    moveCursor(state, lineBreaks.length);
+  moveAcross(editor, scanner, (lineBreaks) => {
+    moveCursor(editor, lineBreaks.length);
     const known = field.context;
     const backward = graphemes.split(lineBreaks).map(() => -1);
     const forward = backward.map(() => 1);
-    moveWithoutContext(state, [1, ...backward], (firstLineBreak) =>
-      moveWithoutContext(state, forward, (lastLineBreak) => {
+    moveWithoutContext(editor, [1, ...backward], (firstLineBreak) =>
+      moveWithoutContext(editor, forward, (lastLineBreak) => {
         const reachesEnd = !isLineBreak(firstLineBreak);
         const crossed = reachesEnd ? "" : lastLineBreak;
         const expected = {
@@ -82,7 +79,7 @@ const probeLineBreak = (state: KeyboardState, onComplete: Completion): void => {
           reachesEnd,
         };
         if (!matchesContext(expected, field.context))
-          return resetEditing(state);
+          return resetEditing(editor);
         field.context = mergeContexts(expected, field.context);
         field.position += crossed.length;
         onComplete(crossed);
@@ -96,15 +93,15 @@ const probeLineBreak = (state: KeyboardState, onComplete: Completion): void => {
  * the host reports more, until the scanner completes or the text ends.
  */
 const traverseText = (
-  state: KeyboardState,
+  editor: Editor,
   scanner: Scanner,
   cross: (span: string) => void,
   onComplete: Completion,
   crossedSoFar = "",
 ): void => {
-  const { field } = state;
+  const { field } = editor;
   const isLeft = scanner.direction === "left";
-  const text = getScannableText(state, scanner.direction);
+  const text = getScannableText(editor, scanner.direction);
   const { length, isComplete } = scanner.scan(text);
   const span = isLeft
     ? text.slice(text.length - length)
@@ -114,7 +111,7 @@ const traverseText = (
 
   if (
     isComplete ||
-    reachesEdge(state, scanner.direction) ||
+    reachesEdge(editor, scanner.direction) ||
     !field.isReadable
   ) {
     onComplete(crossed);
@@ -122,7 +119,7 @@ const traverseText = (
   }
   if (expectsReport(field)) {
     runAfterReport(field, () =>
-      traverseText(state, scanner, cross, onComplete, crossed),
+      traverseText(editor, scanner, cross, onComplete, crossed),
     );
     return;
   }
@@ -131,33 +128,33 @@ const traverseText = (
     onComplete(crossed);
     return;
   }
-  probeLineBreak(state, (lineBreak) => {
+  probeLineBreak(editor, (lineBreak) => {
     if (lineBreak === "" || lineBreakScan.isComplete)
       onComplete(crossed + lineBreak);
-    else traverseText(state, scanner, cross, onComplete, crossed + lineBreak);
+    else traverseText(editor, scanner, cross, onComplete, crossed + lineBreak);
   });
 };
 
 /** There must be no selection. */
 export const moveAcross = (
-  state: KeyboardState,
+  editor: Editor,
   scanner: Scanner,
   onComplete: Completion = () => {},
 ): void => {
   const sign = scanner.direction === "left" ? -1 : 1;
   traverseText(
-    state,
+    editor,
     scanner,
-    (span) => moveCursor(state, sign * span.length),
+    (span) => moveCursor(editor, sign * span.length),
     onComplete,
   );
 };
 
 /** `scanner` must scan left, and there must be no selection. */
-export const eraseAcross = (state: KeyboardState, scanner: Scanner): void =>
+export const eraseAcross = (editor: Editor, scanner: Scanner): void =>
   traverseText(
-    state,
+    editor,
     scanner,
-    (span) => eraseText(state, span),
+    (span) => eraseText(editor, span),
     () => {},
   );

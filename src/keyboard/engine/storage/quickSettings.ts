@@ -1,4 +1,4 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { NOTICES } from "@/keyboard/config/parameters/strings";
 import {
   formatTimestamp,
   type JsonObject,
@@ -17,7 +17,8 @@ import {
 import type { SharedStore } from "@/services/sharedStore";
 
 import { getSharedStore } from "../policy";
-import { getEpochMs, type KeyboardState } from "../state";
+import { type Environment, getEpochMs } from "../environment";
+import type { Output } from "../output";
 
 // The local `quickSettings` record has `values`, the settings changed on the
 // keyboard, and `pending`, the timestamps of those not yet in the shared store.
@@ -62,17 +63,17 @@ export const loadSettings = (
 };
 
 export const changeQuickSetting = (
-  state: KeyboardState,
+  environment: Environment,
+  output: Output,
   name: QuickSettingName,
   value: string | number | boolean,
 ): void => {
-  const { records, dependencies } = state;
-  records.settings = parseSettings({ [name]: value }, records.settings);
-  state.board = null;
+  const { dependencies } = environment;
+  environment.settings = parseSettings({ [name]: value }, environment.settings);
 
-  const changes = { [name]: records.settings[name] };
-  const epochMs = getEpochMs(state);
-  const sharedStore = getSharedStore(dependencies, state.host);
+  const changes = { [name]: environment.settings[name] };
+  const epochMs = getEpochMs(environment);
+  const sharedStore = getSharedStore(dependencies, environment.host);
   const isShared =
     sharedStore !== null &&
     writeSharedSettings(
@@ -91,6 +92,5 @@ export const changeQuickSetting = (
     values,
     pending,
   });
-  if (!isShared && !isStoredLocally)
-    state.notice = BLUEPRINT.notices.saveFailed;
+  if (!isShared && !isStoredLocally) output.notice = NOTICES.saveFailed;
 };

@@ -10,7 +10,7 @@ import {
 } from "@/records/record";
 import { isValidKeyOutput } from "@/records/remaps";
 
-import type { EngineDependencies } from "../state";
+import type { EngineDependencies } from "../environment";
 
 interface RecentEmoji {
   emoji: string;

@@ -1,18 +1,17 @@
 import { type KeyOffset, readKeyOffsets } from "@/records/calibration";
-import { readMacros } from "@/records/macros";
+import { type Macro, readMacros } from "@/records/macros";
 import { type KeyRemap, readRemaps } from "@/records/remaps";
 import type { Settings } from "@/records/settings";
 
-import { buildMacroIndex, type MacroIndex } from "../commands/macros";
-import type { Host } from "../events";
+import type { Host } from "@/schema/events";
 import { getSharedStore } from "../policy";
-import type { EngineDependencies } from "../state";
+import type { EngineDependencies } from "../environment";
 import { loadSettings } from "./quickSettings";
 
 /** The records that typing depends on, read when the keyboard appears. */
 export interface UserRecords {
   settings: Settings;
-  macros: MacroIndex;
+  macros: Macro[];
   remaps: KeyRemap[];
   keyOffsets: KeyOffset[];
 }
@@ -27,14 +26,14 @@ export const loadUserRecords = (
   if (store === null) {
     return {
       settings,
-      macros: buildMacroIndex([]),
+      macros: [],
       remaps: [],
       keyOffsets: [],
     };
   }
   return {
     settings,
-    macros: buildMacroIndex(readMacros(store).items),
+    macros: readMacros(store).items,
     remaps: readRemaps(store, dependencies.graphemes).items,
     keyOffsets: readKeyOffsets(store).items,
   };

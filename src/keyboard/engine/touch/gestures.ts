@@ -1,25 +1,26 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { GESTURES } from "@/keyboard/config/parameters/gestures";
+import { NOTICES } from "@/keyboard/config/parameters/strings";
 
-import { getBoard } from "../board/board";
-import { turnPage } from "../board/panels";
-import type { Key } from "../board/types";
+import { getLayout } from "../layout/layout";
+import { turnPage } from "../layout/panels";
+import type { Key } from "../layout/types";
 import { playClick, playHaptic } from "../feedback";
-import type { Point } from "../geometry";
+import type { Point } from "@/schema/geometry";
 import { runKeyCommand } from "../keyCommands";
 import type { KeyboardState } from "../state";
 import { advanceHold, getHoldTime, moveTrackpad } from "./holds";
 import { cycleShift, getActiveOutputs, releaseShift } from "./modifiers";
 import { findPopupSelection } from "./popup";
 import { detectSwipe, getPendingOutput, getTravelDirection } from "./swipes";
-import { resolveTap } from "./tapResolution";
 import type { SwipeDirection, Touch } from "./types";
 
 /** Gives feedback for a press. Returns false, with a notice, if `key` is disabled. */
 const pressKey = (state: KeyboardState, key: Key): boolean => {
-  state.notice =
-    key.restriction === null ? null : BLUEPRINT.notices[key.restriction];
+  state.output.notice =
+    key.restriction === null ? null : NOTICES[key.restriction];
   if (key.restriction !== null) return false;
-  if (key.definition.behavior !== "space") state.memory.lastSpaceTime = null;
+  if (key.definition.behavior !== "space")
+    state.fieldTarget.cancelDoubleSpace();
   if (key.definition.command !== "none") {
     playHaptic(state);
     playClick(state, key.definition.sound);
@@ -84,7 +85,12 @@ export const handleTouchDown = (
   commitTouch(state);
   // A reused id means that the shell lost the end of the earlier touch.
   handleTouchCancel(state, pointerId);
-  const key = resolveTap(state, point);
+  const key = state.tapResolver.resolveTap(getLayout(state), {
+    point,
+    time: state.environment.time,
+    textBeforeCursor: state.fieldTarget.getTextBeforeCursor(),
+    isChord: state.modifiers.ctrl || state.modifiers.alt,
+  });
   if (!pressKey(state, key)) return;
   if (key.definition.behavior === "shift") {
     cycleShift(state.modifiers);
@@ -96,7 +102,7 @@ export const handleTouchDown = (
     key,
     outputs: getActiveOutputs(state.modifiers, key),
     start: point,
-    startTime: state.time,
+    startTime: state.environment.time,
     position: point,
     mode: { type: "tap" },
     holdTime: getHoldTime(state, key),
@@ -116,12 +122,11 @@ export const handleTouchMove = (
   if (mode.type === "trackpad") {
     moveTrackpad(state, touch, mode.anchorX);
   } else if (touch.key.definition.behavior === "space") {
-    if (getTravelDirection(touch, BLUEPRINT.gestures.dismissDistance) !== "up")
-      return;
+    if (getTravelDirection(touch, GESTURES.dismissDistance) !== "up") return;
     state.touch = null;
     commitSwipe(state, touch, "up");
   } else if (mode.type === "tap" || mode.type === "popup") {
-    const direction = detectSwipe(touch, state.time);
+    const direction = detectSwipe(touch, state.environment.time);
     if (direction !== null) {
       touch.mode = { type: "swipe", direction };
       touch.holdTime = null;
@@ -149,7 +154,7 @@ export const activateKey = (
   actionIndex: number | null,
 ): void => {
   commitTouch(state);
-  const key = getBoard(state).keys.find(({ id }) => id === keyId);
+  const key = getLayout(state).keys.find(({ id }) => id === keyId);
   if (key === undefined || !pressKey(state, key)) return;
   const { definition } = key;
   if (actionIndex !== null && definition.swipe !== null) {

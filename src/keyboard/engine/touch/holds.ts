@@ -1,24 +1,27 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { KEYBOARD_CONFIG } from "@/keyboard/config/keyboardConfig";
+import { GESTURES } from "@/keyboard/config/parameters/gestures";
 
-import type { Key } from "../board/types";
+import type { Key } from "../layout/types";
 import { playHaptic } from "../feedback";
 import { runKeyCommand } from "../keyCommands";
 import type { KeyboardState } from "../state";
 import { createPopup } from "./popup";
 import type { Touch } from "./types";
 
-const { gestures, gestureKeys } = BLUEPRINT;
+const { gestureKeys } = KEYBOARD_CONFIG;
 
 const isRepeating = ({ definition }: Key): boolean =>
   definition.behavior === "delete" || definition.behavior === "repeat";
 
 /** Returns when a touch on `key` that starts now becomes a hold, if it can. */
 export const getHoldTime = (state: KeyboardState, key: Key): number | null => {
-  const { longPressMs } = state.records.settings;
+  const { longPressMs } = state.environment.settings;
   if (isRepeating(key))
-    return state.time + Math.max(longPressMs, gestures.minRepeatDelayMs);
+    return (
+      state.environment.time + Math.max(longPressMs, GESTURES.minRepeatDelayMs)
+    );
   const canHold = key.definition.behavior === "space" || key.outputs.length > 1;
-  return canHold ? state.time + longPressMs : null;
+  return canHold ? state.environment.time + longPressMs : null;
 };
 
 /** Schedules from the current time, so a late timer never causes a burst. */
@@ -27,15 +30,15 @@ const repeatKey = (state: KeyboardState, touch: Touch): void => {
   const isRepeat = touch.mode.type === "repeat";
   const wordDeleteTime =
     definition.behavior === "delete"
-      ? touch.startTime + gestures.wordDeleteDelayMs
+      ? touch.startTime + GESTURES.wordDeleteDelayMs
       : Infinity;
   touch.mode = { type: "repeat" };
-  if (state.time >= wordDeleteTime) {
-    touch.holdTime = state.time + gestures.wordDeleteIntervalMs;
+  if (state.environment.time >= wordDeleteTime) {
+    touch.holdTime = state.environment.time + GESTURES.wordDeleteIntervalMs;
     runKeyCommand(state, gestureKeys.deleteWord, "", isRepeat);
   } else {
     touch.holdTime = Math.min(
-      state.time + gestures.repeatIntervalMs,
+      state.environment.time + GESTURES.repeatIntervalMs,
       wordDeleteTime,
     );
     runKeyCommand(state, definition, "", isRepeat);
@@ -45,14 +48,18 @@ const repeatKey = (state: KeyboardState, touch: Touch): void => {
 /** Starts or repeats the hold of the current touch, if it is due. */
 export const advanceHold = (state: KeyboardState): void => {
   const { touch } = state;
-  if (touch === null || touch.holdTime === null || state.time < touch.holdTime)
+  if (
+    touch === null ||
+    touch.holdTime === null ||
+    state.environment.time < touch.holdTime
+  )
     return;
   if (isRepeating(touch.key)) {
     repeatKey(state, touch);
     return;
   }
   touch.holdTime = null;
-  state.memory.lastSpaceTime = null;
+  state.fieldTarget.cancelDoubleSpace();
   touch.mode =
     touch.key.definition.behavior === "space"
       ? { type: "trackpad", anchorX: touch.position.x }
@@ -70,12 +77,12 @@ export const moveTrackpad = (
 ): void => {
   const travel = touch.position.x - anchorX;
   const stepCount = Math.floor(
-    (Math.abs(travel) + gestures.travelTolerance) / gestures.trackpadStep,
+    (Math.abs(travel) + GESTURES.travelTolerance) / GESTURES.trackpadStep,
   );
   const key = travel < 0 ? gestureKeys.left : gestureKeys.right;
   for (let step = 0; step < stepCount; step += 1) runKeyCommand(state, key, "");
   touch.mode = {
     type: "trackpad",
-    anchorX: anchorX + Math.sign(travel) * stepCount * gestures.trackpadStep,
+    anchorX: anchorX + Math.sign(travel) * stepCount * GESTURES.trackpadStep,
   };
 };

@@ -1,6 +1,6 @@
-import type { ShiftState } from "@/keyboard/blueprint/types";
+import type { ShiftState } from "@/schema/keyboardConfig";
 
-import type { Key } from "../board/types";
+import type { Key } from "../layout/types";
 
 export interface Modifiers {
   shift: ShiftState;

@@ -1,18 +1,17 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { GESTURES } from "@/keyboard/config/parameters/gestures";
+import { METRICS } from "@/keyboard/config/parameters/metrics";
 import { clamp } from "@/records/limits";
 
-import { getBoard } from "../board/board";
+import { getLayout } from "../layout/layout";
+import type { Rect } from "@/schema/geometry";
 import {
   containsPoint,
   findNearestIndex,
   getCenter,
   insetRect,
-  type Rect,
 } from "../geometry";
 import type { KeyboardState } from "../state";
 import type { Popup, Touch } from "./types";
-
-const { gestures, metrics } = BLUEPRINT;
 
 /** Returns the top edge for a preview or popup of `height` above `cell`. */
 export const getOverlayTop = (
@@ -20,9 +19,10 @@ export const getOverlayTop = (
   cell: Rect,
   height: number,
 ): number => {
-  if (!state.host.allowsOverflow) return Math.max(0, cell.y - height);
+  if (!state.environment.host.allowsOverflow)
+    return Math.max(0, cell.y - height);
   const isRaised =
-    state.records.settings.heightPct < metrics.raisedPopupHeightPct;
+    state.environment.settings.heightPct < METRICS.raisedPopupHeightPct;
   return (isRaised ? 0 : cell.y) - height;
 };
 
@@ -35,8 +35,8 @@ export const createPopup = (
   cell: Rect,
   characters: string[],
 ): Popup => {
-  const { popupPadding: padding, popupCellWidth: width } = metrics;
-  const { host } = state;
+  const { popupPadding: padding, popupCellWidth: width } = METRICS;
+  const { host } = state.environment;
   const center = getCenter(cell);
   const growsRight = center.x < host.width / 2;
   const firstX = clamp(
@@ -53,10 +53,10 @@ export const createPopup = (
   const columnCount = Math.ceil(characters.length / rowCount);
 
   const maxHeight = host.allowsOverflow
-    ? metrics.overflowHeight
-    : getBoard(state).height;
+    ? METRICS.overflowHeight
+    : getLayout(state).height;
   const height = Math.min(
-    metrics.popupCellHeight,
+    METRICS.popupCellHeight,
     (maxHeight - 2 * padding) / rowCount,
   );
   const top =
@@ -96,12 +96,12 @@ export const findPopupSelection = (
     Math.abs(position.x - start.x),
     Math.abs(position.y - start.y),
   );
-  if (travel < gestures.popupSlop) return 0;
+  if (travel < GESTURES.popupSlop) return 0;
   const { frame } = popup;
   if (!containsPoint(frame, position) && containsPoint(key.cell, position))
     return 0;
 
-  const hitArea = insetRect(frame, -metrics.popupMargin, -metrics.popupMargin);
+  const hitArea = insetRect(frame, -METRICS.popupMargin, -METRICS.popupMargin);
   hitArea.height = Math.max(
     hitArea.height,
     key.cell.y + key.cell.height - hitArea.y,

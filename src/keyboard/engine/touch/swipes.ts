@@ -1,9 +1,7 @@
-import { BLUEPRINT } from "@/keyboard/blueprint/blueprint";
+import { GESTURES } from "@/keyboard/config/parameters/gestures";
 
-import type { Key } from "../board/types";
+import type { Key } from "../layout/types";
 import type { SwipeDirection, Touch } from "./types";
-
-const { gestures } = BLUEPRINT;
 
 /** Returns the dominant direction, or null if the travel is under `distance`. */
 export const getTravelDirection = (
@@ -12,7 +10,7 @@ export const getTravelDirection = (
 ): SwipeDirection | null => {
   const dx = touch.position.x - touch.start.x;
   const dy = touch.position.y - touch.start.y;
-  const { travelTolerance } = gestures;
+  const { travelTolerance } = GESTURES;
   if (Math.max(Math.abs(dx), Math.abs(dy)) + travelTolerance < distance)
     return null;
   if (Math.abs(dy) + travelTolerance >= Math.abs(dx))
@@ -35,11 +33,11 @@ export const detectSwipe = (
 ): SwipeDirection | null => {
   const { key, mode } = touch;
   if (key.definition.behavior === "grid") {
-    const direction = getTravelDirection(touch, gestures.pageSwipeDistance);
+    const direction = getTravelDirection(touch, GESTURES.pageSwipeDistance);
     return mode.type === "tap" ? direction : null;
   }
-  if (time - touch.startTime > gestures.swipeTimeoutMs) return null;
-  const direction = getTravelDirection(touch, gestures.swipeDistance);
+  if (time - touch.startTime > GESTURES.swipeTimeoutMs) return null;
+  const direction = getTravelDirection(touch, GESTURES.swipeDistance);
   if (direction === "down" && acceptsSwipeDown(key)) return direction;
   return direction === "up" && acceptsSwipeUp(key) ? direction : null;
 };

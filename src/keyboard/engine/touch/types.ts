@@ -1,5 +1,5 @@
-import type { Key } from "../board/types";
-import type { Point, Rect } from "../geometry";
+import type { Key } from "../layout/types";
+import type { Point, Rect } from "@/schema/geometry";
 
 export type SwipeDirection = "up" | "down" | "left" | "right";
 

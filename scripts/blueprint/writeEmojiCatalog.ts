@@ -1,9 +1,0 @@
-import { writeFileSync } from "node:fs";
-
-import { buildEmojiCatalog } from "./emojiCatalog";
-
-const lines = buildEmojiCatalog().map((category) => JSON.stringify(category));
-writeFileSync(
-  "src/keyboard/blueprint/emojiCatalog.json",
-  `[\n${lines.join(",\n")}\n]\n`,
-);

@@ -1,6 +1,0 @@
-import catalog from "./emojiCatalog.json";
-import type { EmojiCategory } from "./types";
-
-/** `index` counts the catalogue's categories, which exclude Recents. */
-export const loadEmojiCategory = (index: number): EmojiCategory =>
-  catalog[index].map((entry) => entry.split(" "));

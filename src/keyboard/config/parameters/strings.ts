@@ -1,0 +1,67 @@
+import type { Layout } from "@/records/settings";
+
+export const LAYOUT_NAMES: Record<Layout, string> = {
+  standard: "Standard",
+  coding: "Coding",
+  markdown: "Markdown",
+};
+
+/** Each fits on one line of a 320 pt keyboard. */
+export const NOTICES = {
+  noFullAccess: "This needs Full Access. See the Setup Guide.",
+  password: "This is off in password fields.",
+  deviceLocked: "Unlock your phone to use the clipboard.",
+  terminal: "This is off in terminals.",
+  minHeight: "The keyboard is at its shortest.",
+  maxHeight: "The keyboard is at its tallest.",
+  clipUnavailable: "That clip is no longer available.",
+  saveFailed: "Couldn't save. Try again.",
+};
+
+/** Screen readers skip punctuation at their default verbosity. */
+export const CHARACTER_NAMES: Record<string, string> = {
+  "!": "Exclamation mark",
+  '"': "Quotation mark",
+  "#": "Hash",
+  $: "Dollar",
+  "%": "Percent",
+  "&": "Ampersand",
+  "'": "Apostrophe",
+  "(": "Left parenthesis",
+  ")": "Right parenthesis",
+  "*": "Asterisk",
+  "+": "Plus",
+  ",": "Comma",
+  "-": "Minus",
+  ".": "Period",
+  "/": "Slash",
+  ":": "Colon",
+  ";": "Semicolon",
+  "<": "Less than",
+  "=": "Equals",
+  ">": "Greater than",
+  "?": "Question mark",
+  "@": "At sign",
+  "[": "Left bracket",
+  "\\": "Backslash",
+  "]": "Right bracket",
+  "^": "Caret",
+  _: "Underscore",
+  "`": "Backtick",
+  "{": "Left brace",
+  "|": "Vertical bar",
+  "}": "Right brace",
+  "~": "Tilde",
+  "…": "Ellipsis",
+  "–": "En dash",
+  "—": "Em dash",
+  "‘": "Left single quote",
+  "’": "Right single quote",
+  "“": "Left double quote",
+  "”": "Right double quote",
+  "„": "Low double quote",
+  "«": "Left guillemet",
+  "»": "Right guillemet",
+  "¡": "Inverted exclamation mark",
+  "¿": "Inverted question mark",
+};

@@ -1,0 +1,29 @@
+import type { Settings } from "@/records/settings";
+import type { Host } from "@/schema/events";
+import type { EmojiCategory } from "@/schema/keyboardConfig";
+import type { Graphemes } from "@/services/graphemes";
+import type { SharedStore } from "@/services/sharedStore";
+
+export interface EngineDependencies {
+  /** Use it only through `getSharedStore`, which applies Full Access. */
+  sharedStore: SharedStore;
+  /** The keyboard's private store. */
+  localStore: SharedStore;
+  graphemes: Graphemes;
+  /** Returns one category, without the emoji that the system cannot draw. */
+  loadEmojiCategory: (index: number) => EmojiCategory;
+}
+
+/** The inputs that every part of the engine reads. */
+export interface Environment {
+  readonly dependencies: EngineDependencies;
+  /** Added to an event's time to get the wall-clock time. */
+  readonly epochOffset: number;
+  /** The latest time of any event so far. */
+  time: number;
+  host: Host;
+  settings: Settings;
+}
+
+export const getEpochMs = ({ epochOffset, time }: Environment): number =>
+  Math.floor(epochOffset + time);

@@ -1,0 +1,52 @@
+import type { Flag, KeyDefinition, Restriction } from "@/schema/keyboardConfig";
+
+import type { Rect } from "@/schema/geometry";
+
+/** Where a key is, whatever its letter and the keyboard's size. */
+export interface KeyPosition {
+  /** Counted upward: 0 has the spacebar, 1 to 3 the letters and 4 the digits. */
+  row: number;
+  /** The key's centre, as a fraction of the row's width. */
+  x: number;
+}
+
+export interface Key {
+  id: string;
+  definition: KeyDefinition;
+  /** The key with its share of the gaps. */
+  cell: Rect;
+  /** Null for an item of a grid. */
+  position: KeyPosition | null;
+  /** Shown instead of the output, or null. */
+  label: string | null;
+  /** The tap's output, followed by the alternates. Remaps are applied. */
+  outputs: string[];
+  shiftedOutputs: string[];
+  /** Why the key is disabled, or null. */
+  restriction: Restriction | null;
+}
+
+/** An emoji or a clip. */
+export interface GridItem {
+  id: string;
+  label: string | null;
+  outputs: string[];
+  isPinned: boolean;
+}
+
+/** The current panel, laid out for the current host and settings. */
+export interface ComputedLayout {
+  height: number;
+  flags: Set<Flag>;
+  keys: Key[];
+  /** The cells of `keys`, in the same order. */
+  cells: Rect[];
+  /** The width of a letter key in pt, whichever panel is shown. */
+  letterWidth: number;
+  /** The height relative to that of a phone in portrait at 100%. */
+  heightScale: number;
+  /** True if `keys` includes the letter rows. */
+  hasLetters: boolean;
+  page: number;
+  pageCount: number;
+}

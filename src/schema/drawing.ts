@@ -1,0 +1,63 @@
+import type { LabelFont, Panel, ShiftState } from "@/schema/keyboardConfig";
+
+import type { Rect } from "@/schema/geometry";
+
+// Frames are in pt from the keyboard's top left corner. Colours are #rrggbb.
+
+/**
+ * One line of text, vertically centred in `frame` and truncated with an
+ * ellipsis if it is wider. In the "icon" font, `text` is the name of a
+ * Material Community icon.
+ */
+export interface Label {
+  text: string;
+  frame: Rect;
+  font: LabelFont;
+  size: number;
+  color: string;
+  align: "center" | "left";
+}
+
+/** A rounded rectangle and its labels. */
+export interface Box {
+  frame: Rect;
+  radius: number;
+  fill: string | null;
+  /** Stroked inside `frame`, `metrics.borderWidth` wide. */
+  border: string | null;
+  /** The same shape, unblurred, `metrics.shadowOffset` lower and behind. */
+  shadow: string | null;
+  labels: Label[];
+}
+
+export interface KeyDrawing {
+  id: string;
+  /** The key with its share of the gaps. */
+  cell: Rect;
+  box: Box;
+  spokenName: string;
+  /** Spoken names of the key's gestures, indexed by `activateKey`. */
+  actions: string[];
+  isEnabled: boolean;
+  isSelected: boolean;
+  isRemappable: boolean;
+}
+
+export interface Drawing {
+  height: number;
+  background: string;
+  panel: Panel;
+  shift: ShiftState;
+  /** Ids are unique, except that Coding has two `tab` keys in a terminal. */
+  keys: KeyDrawing[];
+  /** Changes whenever `keys` may have. A plain keystroke leaves it alone. */
+  keysRevision: number;
+  /**
+   * The pressed key, its preview or popup, and the notice, painted in order
+   * over `keys`. With `Host.allowsOverflow` they reach up to
+   * `metrics.overflowHeight` above the keyboard.
+   */
+  overlays: Box[];
+  /** The text of the visible notice, for screen readers to announce. */
+  notice: string | null;
+}
