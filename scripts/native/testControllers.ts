@@ -1,4 +1,4 @@
-// Runs the tests of the shell code that needs no platform SDK.
+// Runs the tests of the Swift and Kotlin controllers, which need no platform SDK.
 import { buildKotlinProgram } from "./kotlin";
 import { prepareBuild } from "./runners";
 import { prepareSwiftPackage } from "./swift";
