@@ -57,6 +57,17 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    [
+      "expo-build-properties",
+      {
+        // Without it, an app built with the iOS 27 SDK crashes at launch.
+        ios: { enableSceneSupport: true },
+        android: {
+          enableMinifyInReleaseBuilds: true,
+          enableShrinkResourcesInReleaseBuilds: true,
+        },
+      },
+    ],
     ["@bacons/apple-targets", { root: "./native/ios" }],
     "./scripts/plugins/withSharedSwiftSources.ts",
     "./scripts/plugins/withInputMethod.ts",
