@@ -1,40 +1,45 @@
+import { LIMITS } from "@/schema/limits";
+import {
+  type AddClipResult,
+  type Clip,
+  type ClipSummary,
+  RECORD_KEYS,
+  type WriteResult,
+} from "@/schema/records";
 import type { Graphemes } from "@/services/graphemes";
 import type { SharedStore } from "@/services/sharedStore";
 
-import { exceedsLength } from "./characters";
-import { clamp, LIMITS } from "./limits";
+import { createExcerpt, shortenClipJson } from "./clipExcerpt";
+import { exceedsLength } from "./graphemeCount";
+import { toCounter, toText } from "./json";
 import {
   formatTimestamp,
-  isFiniteNumber,
+  listKeys,
+  parseEntry,
+  readEntry,
   readRecord,
-  RECORD_KEYS,
-  removeRecord,
+  removeRecords,
   type StoredRecord,
-  toText,
   writeRecord,
 } from "./record";
 
-export interface Clip {
-  /** The store key without its prefix. */
-  id: string;
-  text: string;
-  pinned: boolean;
-  copiedAt: string;
-  /** Orders clips independently of the clock: the highest is the newest. */
-  sequence: number;
-}
+// Transitional re-exports.
+export type { AddClipResult, Clip };
+
+const CLIP_FIELD_NAMES = ["text", "pinned", "copiedAt", "sequence"];
 
 export const getClipKey = (id: string): string => RECORD_KEYS.clipPrefix + id;
 
 export const parseClip = ({ key, fields }: StoredRecord): Clip | null => {
   const text = toText(fields.text);
-  if (text === "" || !isFiniteNumber(fields.sequence)) return null;
+  const sequence = toCounter(fields.sequence);
+  if (text === "" || sequence === null) return null;
   return {
     id: key.slice(RECORD_KEYS.clipPrefix.length),
     text,
     pinned: fields.pinned === true,
     copiedAt: toText(fields.copiedAt),
-    sequence: Math.floor(clamp(fields.sequence, 0, LIMITS.counter)),
+    sequence,
   };
 };
 
@@ -42,35 +47,28 @@ export const parseClip = ({ key, fields }: StoredRecord): Clip | null => {
 export const readClip = (store: SharedStore, id: string): Clip | null =>
   parseClip(readRecord(store, getClipKey(id)));
 
-/** Returns null if the store cannot be listed. */
-const listClipKeys = (store: SharedStore): string[] | null => {
-  try {
-    return store.keys().filter((key) => key.startsWith(RECORD_KEYS.clipPrefix));
-  } catch {
-    return null;
-  }
+/** Parses only the two ends of the entry, unless a field lies between them. */
+const readClipSummary = (
+  store: SharedStore,
+  key: string,
+): ClipSummary | null => {
+  const entry = readEntry(store, key);
+  const shortened = parseEntry({ ...entry, text: shortenClipJson(entry.text) });
+  const isComplete = CLIP_FIELD_NAMES.every((name) => name in shortened.fields);
+  const clip = parseClip(isComplete ? shortened : parseEntry(entry));
+  if (clip === null) return null;
+  const { id, pinned, copiedAt, sequence, text } = clip;
+  return { id, pinned, copiedAt, sequence, excerpt: createExcerpt(text) };
 };
 
-/**
- * Returns the valid clips, newest first, or null if listing them fails. A caller
- * passes `mapText` to avoid holding every clip's full text at once.
- */
-export const readClips = (
-  store: SharedStore,
-  mapText: (text: string) => string = (text) => text,
-): Clip[] | null =>
-  listClipKeys(store)
-    ?.sort()
-    .flatMap((key) => {
-      const clip = parseClip(readRecord(store, key));
-      return clip === null ? [] : { ...clip, text: mapText(clip.text) };
-    })
+/** Returns the valid clips, newest first, or null if listing them fails. */
+export const readClipSummaries = (store: SharedStore): ClipSummary[] | null =>
+  listKeys(store, RECORD_KEYS.clipPrefix)
+    ?.flatMap((key) => readClipSummary(store, key) ?? [])
     .sort((first, second) => second.sequence - first.sequence) ?? null;
 
-export const writeClip = (store: SharedStore, clip: Clip): boolean =>
+export const writeClip = (store: SharedStore, clip: Clip): WriteResult =>
   writeRecord(store, readRecord(store, getClipKey(clip.id)), clip);
-
-export type AddClipResult = "added" | "empty" | "tooLong" | "failed";
 
 /** Makes `text` the newest clip and evicts unpinned clips over the limit. */
 export const addClip = (
@@ -80,27 +78,34 @@ export const addClip = (
   epochMs: number,
 ): AddClipResult => {
   if (text === "") return "empty";
+  if (text.length > LIMITS.clipUnits) return "tooLong";
   if (exceedsLength(graphemes, text, LIMITS.clipLength)) return "tooLong";
-  const clips = readClips(store, (stored) => (stored === text ? text : ""));
+  const clips = readClipSummaries(store);
   if (clips === null) return "failed";
 
-  const duplicate = clips.find((clip) => clip.text === text);
+  const excerpt = createExcerpt(text);
+  const duplicate = clips.find(
+    (clip) =>
+      clip.excerpt === excerpt && readClip(store, clip.id)?.text === text,
+  );
   const sequence = clips.length > 0 ? clips[0].sequence + 1 : 1;
-  const added: Clip = {
+  const pinned = duplicate?.pinned ?? false;
+  const result = writeClip(store, {
     id: duplicate?.id ?? `${epochMs}-${sequence}`,
     text,
-    pinned: duplicate?.pinned ?? false,
+    pinned,
     copiedAt: formatTimestamp(epochMs),
     sequence,
-  };
-  if (!writeClip(store, added)) return "failed";
+  });
+  if (result !== "saved") return result;
 
-  const others = clips.filter((clip) => clip !== duplicate);
-  const unpinned = [added, ...others].filter((clip) => !clip.pinned);
-  for (const clip of unpinned.slice(LIMITS.clipCount)) {
-    removeRecord(store, getClipKey(clip.id));
-  }
-  return "added";
+  const others = clips.filter((clip) => clip !== duplicate && !clip.pinned);
+  const evicted = others.slice(LIMITS.clipCount - (pinned ? 0 : 1));
+  removeRecords(
+    store,
+    evicted.map(({ id }) => getClipKey(id)),
+  );
+  return "saved";
 };
 
 /**
@@ -113,5 +118,5 @@ export const updateChangeToken = (
 ): boolean => {
   const record = readRecord(store, RECORD_KEYS.clipboardState);
   if (record.fields.changeToken === changeToken) return false;
-  return writeRecord(store, record, { changeToken });
+  return writeRecord(store, record, { changeToken }) === "saved";
 };

@@ -24,12 +24,3 @@ export const findClosedObjects = (text: string): string[] => {
   }
   return sources;
 };
-
-/** Returns undefined if `source` is not valid JSON. */
-export const parseJson = (source: string): unknown => {
-  try {
-    return JSON.parse(source);
-  } catch {
-    return undefined;
-  }
-};

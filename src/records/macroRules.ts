@@ -1,7 +1,9 @@
+import { LIMITS } from "@/schema/limits";
 import type { Graphemes } from "@/services/graphemes";
 
-import { containsWhitespace, exceedsLength } from "./characters";
-import { LIMITS } from "./limits";
+import { containsFiller, startsWithBlank } from "./blankCharacters";
+import { containsWhitespace } from "./characters";
+import { exceedsLength } from "./graphemeCount";
 import {
   hasUnpairedSurrogate,
   UNPAIRED_SURROGATE_MESSAGE,
@@ -35,13 +37,13 @@ export const MACRO_FIELDS: Record<MacroField, FieldRule> = {
 };
 
 /**
- * Controls and the zero-width marks that come along with copied text. Joiners
- * and tags are absent, because they are parts of emoji and of some scripts.
+ * Controls, fillers and the zero-width marks that come along with copied text.
+ * Joiners and tags are absent: they are parts of emoji and of some scripts.
  */
 export const containsUntypeableCharacter = (text: string): boolean =>
   /[\p{Cc}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/u.test(
     text,
-  );
+  ) || containsFiller(text);
 
 /** Returns the message for the user, or null if `text` is valid. */
 export const findMacroFieldError = (
@@ -55,7 +57,10 @@ export const findMacroFieldError = (
   if (field === "trigger" && containsWhitespace(text)) {
     return "Trigger can't contain spaces.";
   }
-  if (field === "trigger" && containsUntypeableCharacter(text)) {
+  if (
+    field === "trigger" &&
+    (containsUntypeableCharacter(text) || startsWithBlank(text))
+  ) {
     return "Trigger can't contain invisible characters.";
   }
   if (hasUnpairedSurrogate(text))

@@ -1,27 +1,17 @@
+import { type Macro, RECORD_KEYS } from "@/schema/records";
 import type { SharedStore } from "@/services/sharedStore";
 
 import { containsWhitespace } from "./characters";
-import {
-  type JsonObject,
-  readList,
-  RECORD_KEYS,
-  type StoredList,
-  toText,
-} from "./record";
+import { type JsonObject, toText } from "./json";
+import { type ListFormat, readList, type StoredList } from "./record";
+
+// Transitional re-exports.
+export type { Macro };
 
 /** The first occurrence in an expansion sets the cursor position. */
 export const CURSOR_MARK = "$|$";
 
-export interface Macro {
-  id: string;
-  trigger: string;
-  expansion: string;
-  enabled: boolean;
-  createdAt: string;
-  updatedAt: string;
-}
-
-export const parseMacro = (fields: JsonObject): Macro | null => {
+const parseMacro = (fields: JsonObject): Macro | null => {
   const id = toText(fields.id);
   const trigger = toText(fields.trigger);
   const expansion = toText(fields.expansion);
@@ -38,8 +28,14 @@ export const parseMacro = (fields: JsonObject): Macro | null => {
   };
 };
 
+export const MACRO_FORMAT: ListFormat<Macro> = {
+  key: RECORD_KEYS.macros,
+  migrations: [],
+  parseItem: parseMacro,
+};
+
 export const readMacros = (store: SharedStore): StoredList<Macro> =>
-  readList(store, RECORD_KEYS.macros, parseMacro);
+  readList(store, MACRO_FORMAT);
 
 export interface ExpansionParts {
   beforeCursor: string;

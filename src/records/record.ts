@@ -1,146 +1,167 @@
-import type { SharedStore } from "@/services/sharedStore";
+import {
+  RECORD_KEYS,
+  type RecordStatus,
+  type WriteResult,
+} from "@/schema/records";
+import { isStoreFullError, type SharedStore } from "@/services/sharedStore";
 
-export const FORMAT_VERSION = 1;
+import {
+  isFiniteNumber,
+  type JsonObject,
+  parseJson,
+  toJsonObject,
+} from "./json";
 
-export const RECORD_KEYS = {
-  settings: "settings",
-  macros: "macros",
-  remaps: "remaps",
-  calibration: "calibration",
-  clipboardState: "clipboardState",
-  quickSettings: "quickSettings",
-  recentEmoji: "recentEmoji",
-  clipPrefix: "clip:",
-  damagedPrefix: "damaged:",
-};
-
-export type JsonObject = Record<string, unknown>;
+// Transitional re-exports.
+export * from "./json";
+export { RECORD_KEYS, type RecordStatus };
 
 /**
- * - `damaged`: the text is not a versioned JSON object.
- * - `unreadable`: the store threw, so the record may well be intact.
- * - `newer`: a later release wrote the record.
+ * Converts a record's fields to the next version, keeping those that it doesn't
+ * know. A record's migrations are listed from version 1 on, so its current
+ * version is their count plus one.
  */
-export type RecordStatus =
-  "valid" | "absent" | "damaged" | "unreadable" | "newer";
+export type Migration = (fields: JsonObject) => JsonObject;
 
 export interface StoredRecord {
   key: string;
+  /** The current version of this record's format, which a write stores. */
+  version: number;
   status: RecordStatus;
   /** The stored text, or "" when there is none. */
   text: string;
-  /** Empty unless the text is a JSON object of the current format version. */
+  /** Migrated to `version`. Empty if the text or its version is not usable. */
   fields: JsonObject;
 }
-
-export const isJsonObject = (value: unknown): value is JsonObject =>
-  typeof value === "object" && value !== null && !Array.isArray(value);
-
-export const isFiniteNumber = (value: unknown): value is number =>
-  Number.isFinite(value);
-
-export const toJsonObject = (value: unknown): JsonObject =>
-  isJsonObject(value) ? value : {};
-
-export const toText = (value: unknown): string =>
-  typeof value === "string" ? value : "";
 
 export const formatTimestamp = (epochMs: number): string =>
   new Date(epochMs).toISOString();
 
-const parseObject = (text: string): JsonObject => {
+/** Reads the text of an entry without parsing it. Any text counts as valid. */
+export const readEntry = (store: SharedStore, key: string): StoredRecord => {
+  const empty = { key, version: 1, text: "", fields: {} };
   try {
-    return toJsonObject(JSON.parse(text));
+    const text = store.get(key);
+    if (text === null) return { ...empty, status: "absent" };
+    return { ...empty, status: "valid", text };
   } catch {
-    return {};
+    return { ...empty, status: "unreadable" };
   }
 };
 
-export const readRecord = (store: SharedStore, key: string): StoredRecord => {
-  let text: string | null;
-  try {
-    text = store.get(key);
-  } catch {
-    return { key, status: "unreadable", text: "", fields: {} };
-  }
-  if (text === null) return { key, status: "absent", text: "", fields: {} };
+/** Parses the result of `readEntry`. Migrations run in memory only. */
+export const parseEntry = (
+  entry: StoredRecord,
+  migrations: Migration[] = [],
+): StoredRecord => {
+  const record = { ...entry, version: migrations.length + 1 };
+  if (entry.status !== "valid") return record;
 
-  const fields = parseObject(text);
-  const { version } = fields;
-  if (version === FORMAT_VERSION) return { key, status: "valid", text, fields };
-  const isNewer = isFiniteNumber(version) && version > FORMAT_VERSION;
-  return { key, status: isNewer ? "newer" : "damaged", text, fields: {} };
+  let fields = toJsonObject(parseJson(entry.text));
+  const storedVersion = isFiniteNumber(fields.version) ? fields.version : 0;
+  if (storedVersion > record.version) return { ...record, status: "newer" };
+  if (storedVersion < 1 || !Number.isInteger(storedVersion)) {
+    return { ...record, status: "corrupt" };
+  }
+  for (const migrate of migrations.slice(storedVersion - 1)) {
+    fields = migrate(fields);
+  }
+  return { ...record, fields };
 };
+
+export const readRecord = (
+  store: SharedStore,
+  key: string,
+  migrations: Migration[] = [],
+): StoredRecord => parseEntry(readEntry(store, key), migrations);
+
+/** A record whose `items` field is an array of objects. */
+export interface ListFormat<Item> {
+  key: string;
+  migrations: Migration[];
+  /** Returns null if the item is invalid. */
+  parseItem: (fields: JsonObject) => Item | null;
+}
 
 export interface StoredList<Item> {
-  /** Has the status "damaged" if any item was invalid. */
+  /** Has the status "corrupt" if any item was invalid. */
   record: StoredRecord;
   items: Item[];
 }
 
-/** Reads the `items` of a record and keeps those that `parseItem` accepts. */
-export const readList = <Item>(
-  store: SharedStore,
-  key: string,
+/** Keeps the `items` of `record` that `parseItem` accepts. */
+export const parseList = <Item>(
+  record: StoredRecord,
   parseItem: (fields: JsonObject) => Item | null,
 ): StoredList<Item> => {
-  const record = readRecord(store, key);
   if (record.status !== "valid") return { record, items: [] };
 
-  const damaged: StoredRecord = { ...record, status: "damaged" };
+  const corrupt: StoredRecord = { ...record, status: "corrupt" };
   const values = record.fields.items;
-  if (!Array.isArray(values)) return { record: damaged, items: [] };
+  if (!Array.isArray(values)) return { record: corrupt, items: [] };
   const items = values
     .map((value) => parseItem(toJsonObject(value)))
     .filter((item) => item !== null);
-  return { record: items.length < values.length ? damaged : record, items };
+  return { record: items.length < values.length ? corrupt : record, items };
 };
 
-const tryWrite = (write: () => void): boolean => {
+export const readList = <Item>(
+  store: SharedStore,
+  { key, migrations, parseItem }: ListFormat<Item>,
+): StoredList<Item> => parseList(readRecord(store, key, migrations), parseItem);
+
+const tryWrite = (write: () => void): WriteResult => {
   try {
     write();
-    return true;
-  } catch {
-    return false;
+    return "saved";
+  } catch (error) {
+    return isStoreFullError(error) ? "full" : "failed";
   }
 };
 
-/** Runs `write`, and once more if it throws. Returns whether it succeeded. */
-export const writeWithRetry = (write: () => void): boolean =>
-  tryWrite(write) || tryWrite(write);
+/** Runs `write`, and once more if it fails for a reason other than space. */
+export const writeWithRetry = (write: () => void): WriteResult => {
+  const result = tryWrite(write);
+  return result === "failed" ? tryWrite(write) : result;
+};
 
-/** Copies damaged text to the first unused `damaged:<key>:<index>` entry. */
-const preserveDamagedText = (
+/** Returns whether the entries are gone. */
+export const removeRecords = (store: SharedStore, keys: string[]): boolean =>
+  keys.length === 0 || writeWithRetry(() => store.remove(keys)) === "saved";
+
+/** Returns the sorted keys that start with `prefix`, or null on failure. */
+export const listKeys = (
   store: SharedStore,
-  record: StoredRecord,
-): void => {
-  for (let index = 0; ; index += 1) {
-    const key = `${RECORD_KEYS.damagedPrefix}${record.key}:${index}`;
-    const existingText = store.get(key);
-    if (existingText === null || existingText === record.text) {
-      store.set(key, record.text);
-      return;
-    }
+  prefix: string,
+): string[] | null => {
+  try {
+    return store
+      .keys()
+      .filter((key) => key.startsWith(prefix))
+      .sort();
+  } catch {
+    return null;
   }
 };
 
 /**
- * Replaces `previous`, which the caller has just read, with `fields`. Returns
- * false if the write failed or would destroy an unreadable or newer record.
+ * Writes `changes` over the fields of `previous`, which the caller has just
+ * read. It fails rather than destroy an unreadable or newer record.
  */
 export const writeRecord = (
   store: SharedStore,
   previous: StoredRecord,
-  fields: object,
-): boolean => {
-  const { key, status } = previous;
-  if (status === "unreadable" || status === "newer") return false;
-  const text = JSON.stringify({ version: FORMAT_VERSION, ...fields });
-  return writeWithRetry(() => {
-    if (status === "damaged") preserveDamagedText(store, previous);
-    store.set(key, text);
-  });
-};
+  changes: object,
+): WriteResult => {
+  const { key, version, status } = previous;
+  if (status === "unreadable" || status === "newer") return "failed";
+  // `version` comes first so that a truncated record still has it.
+  const fields = Object.assign({ version }, previous.fields, changes);
+  const text = JSON.stringify({ ...fields, version });
+  const result = writeWithRetry(() => store.set(key, text));
+  if (result !== "full") return result;
 
-export const removeRecord = (store: SharedStore, key: string): boolean =>
-  writeWithRetry(() => store.remove(key));
+  // Copies of corrupt records give up their space to live data.
+  removeRecords(store, listKeys(store, RECORD_KEYS.corruptCopyPrefix) ?? []);
+  return tryWrite(() => store.set(key, text));
+};

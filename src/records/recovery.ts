@@ -1,84 +1,168 @@
+import {
+  type KeyRemap,
+  type Macro,
+  RECORD_KEYS,
+  type RecordStatus,
+  type WriteResult,
+} from "@/schema/records";
 import type { Graphemes } from "@/services/graphemes";
 import type { SharedStore } from "@/services/sharedStore";
 
-import { type KeyOffset, parseKeyOffset } from "./calibration";
-import { findClosedObjects, parseJson } from "./jsonObjects";
-import { type Macro, parseMacro } from "./macros";
+import { CALIBRATION_FORMAT } from "./calibration";
+import { type JsonObject, parseJson } from "./json";
+import { findClosedObjects } from "./jsonObjects";
+import { MACRO_FORMAT } from "./macros";
 import {
-  FORMAT_VERSION,
-  type JsonObject,
-  readList,
-  RECORD_KEYS,
-  type RecordStatus,
+  type ListFormat,
+  listKeys,
+  parseEntry,
+  parseList,
+  readRecord,
+  removeRecords,
   type StoredList,
-  toJsonObject,
+  type StoredRecord,
   writeRecord,
+  writeWithRetry,
 } from "./record";
-import { type KeyRemap, parseRemap } from "./remaps";
+import { getRemapId } from "./remapRules";
+import { createRemapFormat } from "./remaps";
 
-// The app reads every list record through this file. The keyboards use
-// `readList`, which finds no items in truncated JSON until the app repairs it.
+// The app reads and writes every list record through this file. The keyboards
+// use `readList`, which finds no items in truncated JSON until it is repaired.
 
 export interface LoadedList<Item> extends StoredList<Item> {
-  /** The status to show. It stays "damaged" from a repair to the next save. */
+  /** The status to show. It stays "corrupt" from a repair to the next save. */
   status: RecordStatus;
 }
 
 const VERSION_PATTERN = /^\s*\{\s*"version"\s*:\s*(\d+)/;
 const ITEMS_PATTERN = /"items"\s*:\s*\[/;
 
-const findCompleteItems = (text: string): JsonObject[] => {
+const getCopyPrefix = (key: string): string =>
+  `${RECORD_KEYS.corruptCopyPrefix}${key}:`;
+
+/** A record has one copy. Release 1.0 also wrote copies with higher indexes. */
+const getCopyKey = (key: string): string => `${getCopyPrefix(key)}0`;
+
+/** Returns valid JSON with the version and the complete items of `text`. */
+const rebuildListText = (text: string): string => {
+  const version = Number(VERSION_PATTERN.exec(text)?.[1]) || 1;
   const start = text.search(ITEMS_PATTERN);
-  if (start < 0) return [];
-  return findClosedObjects(text.slice(start)).map(parseJson).map(toJsonObject);
+  const sources = start < 0 ? [] : findClosedObjects(text.slice(start));
+  return JSON.stringify({ version, items: sources.map(parseJson) });
 };
+
+/** Copies the text of `corrupt` if it fits, then replaces it with `items`. */
+const writeRepair = (
+  store: SharedStore,
+  corrupt: StoredRecord,
+  items: object[],
+): boolean =>
+  writeWithRetry(() => store.set(getCopyKey(corrupt.key), corrupt.text)) !==
+    "failed" &&
+  writeRecord(store, corrupt, { items, repaired: true }) === "saved";
 
 /**
  * Reads a list record. If its JSON is invalid, returns the complete items and
- * rewrites the record with them; `writeRecord` keeps the damaged text first.
+ * rewrites the record with them. Items also carry their unknown fields, so one
+ * that is deleted and restored loses none.
  */
-const loadList = <Item>(
+export const loadList = <Item extends object>(
   store: SharedStore,
-  key: string,
-  parseItem: (fields: JsonObject) => Item | null,
+  format: ListFormat<Item>,
 ): LoadedList<Item> => {
-  const list = readList(store, key, parseItem);
-  const { record } = list;
-  if (record.fields.repaired === true) return { ...list, status: "damaged" };
-  if (record.status !== "damaged" || record.fields.version !== undefined) {
-    return { ...list, status: record.status };
-  }
-  if (Number(VERSION_PATTERN.exec(record.text)?.[1]) > FORMAT_VERSION) {
-    const status = "newer";
-    return { record: { ...record, status }, items: [], status };
+  const { key, migrations } = format;
+  const parseItem = (fields: JsonObject): Item | null => {
+    const item = format.parseItem(fields);
+    return item === null ? null : { ...fields, ...item };
+  };
+  const record = readRecord(store, key, migrations);
+  if (record.status !== "corrupt") {
+    const list = parseList(record, parseItem);
+    const isRepaired = record.fields.repaired === true;
+    return { ...list, status: isRepaired ? "corrupt" : list.record.status };
   }
 
-  const items = findCompleteItems(record.text)
-    .map(parseItem)
-    .filter((item) => item !== null);
-  const fields = { items, repaired: true };
-  return items.length > 0 && writeRecord(store, record, fields)
-    ? { ...readList(store, key, parseItem), status: "damaged" }
-    : { record, items, status: "damaged" };
+  const text = rebuildListText(record.text);
+  const rebuilt = parseEntry({ ...record, status: "valid", text }, migrations);
+  if (rebuilt.status === "newer") {
+    const { status } = rebuilt;
+    return { record: { ...record, status }, items: [], status };
+  }
+  const { items } = parseList(rebuilt, parseItem);
+  const isRewritten = items.length > 0 && writeRepair(store, record, items);
+  return {
+    record: isRewritten ? readRecord(store, key, migrations) : record,
+    items,
+    status: "corrupt",
+  };
+};
+
+/**
+ * Replaces the items of `previous`, which the caller has just loaded, and writes
+ * the other fields of `changes`. An item keeps the unknown fields of the stored
+ * item with the same id. The record's corrupt copy is removed, because it could
+ * hold text that this save deletes.
+ */
+export const saveList = <Item extends object>(
+  store: SharedStore,
+  previous: StoredList<Item>,
+  changes: { items: Item[] } & JsonObject,
+  getId: (item: Item) => string,
+): WriteResult => {
+  const { record } = previous;
+  const storedItems = new Map(
+    previous.items.map((item) => [getId(item), item]),
+  );
+  const result = writeRecord(store, record, {
+    ...changes,
+    items: changes.items.map((item) => ({
+      ...storedItems.get(getId(item)),
+      ...item,
+    })),
+    repaired: undefined,
+  });
+  if (result === "saved") {
+    removeRecords(store, listKeys(store, getCopyPrefix(record.key)) ?? []);
+  }
+  return result;
 };
 
 export const loadMacros = (store: SharedStore): LoadedList<Macro> =>
-  loadList(store, RECORD_KEYS.macros, parseMacro);
+  loadList(store, MACRO_FORMAT);
+
+export const saveMacros = (
+  store: SharedStore,
+  previous: StoredList<Macro>,
+  items: Macro[],
+): WriteResult => saveList(store, previous, { items }, ({ id }) => id);
 
 export const loadRemaps = (
   store: SharedStore,
   graphemes: Graphemes,
-): LoadedList<KeyRemap> =>
-  loadList(store, RECORD_KEYS.remaps, (fields) =>
-    parseRemap(graphemes, fields),
-  );
+): LoadedList<KeyRemap> => loadList(store, createRemapFormat(graphemes));
 
-export const loadKeyOffsets = (store: SharedStore): LoadedList<KeyOffset> =>
-  loadList(store, RECORD_KEYS.calibration, parseKeyOffset);
+export const saveRemaps = (
+  store: SharedStore,
+  previous: StoredList<KeyRemap>,
+  items: KeyRemap[],
+): WriteResult => saveList(store, previous, { items }, getRemapId);
 
-/** Makes the complete items of every truncated list visible to the keyboard. */
+/**
+ * Makes the complete items of every truncated list visible to the keyboard, and
+ * removes each corrupt copy whose record has been saved since it was made.
+ */
 export const repairLists = (store: SharedStore, graphemes: Graphemes): void => {
-  loadMacros(store);
-  loadRemaps(store, graphemes);
-  loadKeyOffsets(store);
+  const retainedKeys = [
+    loadMacros(store),
+    loadRemaps(store, graphemes),
+    loadList(store, CALIBRATION_FORMAT),
+  ]
+    .filter(({ status }) => status !== "valid" && status !== "absent")
+    .map(({ record }) => getCopyKey(record.key));
+  const copyKeys = listKeys(store, RECORD_KEYS.corruptCopyPrefix) ?? [];
+  removeRecords(
+    store,
+    copyKeys.filter((key) => !retainedKeys.includes(key)),
+  );
 };

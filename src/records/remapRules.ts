@@ -1,5 +1,9 @@
-import type { KeyRemap } from "./remaps";
+import type { KeyRemap } from "@/schema/records";
+import type { Graphemes } from "@/services/graphemes";
+
+import { isKeyOutput } from "./remaps";
 import { hasUnpairedSurrogate } from "./storableText";
+import { startsWithBlank } from "./blankCharacters";
 
 // The rules that the Remap Editor and a backup import both apply.
 
@@ -17,3 +21,7 @@ export const isStorableRemap = ({
   longPress,
 }: Pick<KeyRemap, "primary" | "longPress">): boolean =>
   ![primary, ...longPress].some(hasUnpairedSurrogate);
+
+/** A key types exactly one visible grapheme. */
+export const isValidKeyOutput = (graphemes: Graphemes, text: string): boolean =>
+  isKeyOutput(graphemes, text) && !startsWithBlank(text);

@@ -1,28 +1,21 @@
+import { LIMITS } from "@/schema/limits";
+import { type KeyRemap, RECORD_KEYS } from "@/schema/records";
+import { LAYOUTS } from "@/schema/settings";
 import type { Graphemes } from "@/services/graphemes";
 import type { SharedStore } from "@/services/sharedStore";
 
 import { isInvisible } from "./characters";
-import { LIMITS } from "./limits";
-import {
-  type JsonObject,
-  readList,
-  RECORD_KEYS,
-  type StoredList,
-  toText,
-} from "./record";
-import { type Layout, LAYOUTS } from "./settings";
+import { type JsonObject, toText } from "./json";
+import { type ListFormat, readList, type StoredList } from "./record";
 
-export interface KeyRemap {
-  id: string;
-  layout: Layout;
-  keyId: string;
-  primary: string;
-  longPress: string[];
-  updatedAt: string;
-}
+// Transitional re-exports.
+export type { KeyRemap };
 
-/** A key types exactly one visible grapheme. */
-export const isValidKeyOutput = (graphemes: Graphemes, text: string): boolean =>
+/**
+ * A key types one grapheme that is not a separator or a control. New outputs
+ * must also pass `isValidKeyOutput`; stored ones stay valid without it.
+ */
+export const isKeyOutput = (graphemes: Graphemes, text: string): boolean =>
   text !== "" &&
   text.length <= LIMITS.keyOutputUnits &&
   !isInvisible(text) &&
@@ -42,16 +35,21 @@ export const parseRemap = (
   const longPress = fields.longPress.map(toText);
   const isValid =
     longPress.length <= LIMITS.longPressCount &&
-    [primary, ...longPress].every((text) => isValidKeyOutput(graphemes, text));
+    [primary, ...longPress].every((text) => isKeyOutput(graphemes, text));
   if (!isValid) return null;
   const updatedAt = toText(fields.updatedAt);
   return { id, layout, keyId, primary, longPress, updatedAt };
 };
 
+export const createRemapFormat = (
+  graphemes: Graphemes,
+): ListFormat<KeyRemap> => ({
+  key: RECORD_KEYS.remaps,
+  migrations: [],
+  parseItem: (fields) => parseRemap(graphemes, fields),
+});
+
 export const readRemaps = (
   store: SharedStore,
   graphemes: Graphemes,
-): StoredList<KeyRemap> =>
-  readList(store, RECORD_KEYS.remaps, (fields) =>
-    parseRemap(graphemes, fields),
-  );
+): StoredList<KeyRemap> => readList(store, createRemapFormat(graphemes));

@@ -1,87 +1,86 @@
+import { RECORD_KEYS, type WriteResult } from "@/schema/records";
+import type { SettingDefinition } from "@/schema/settingDefinitions";
+import {
+  DEFAULT_SETTINGS,
+  SETTING_DEFINITIONS,
+  type Settings,
+} from "@/schema/settings";
 import type { SharedStore } from "@/services/sharedStore";
 
-import { clamp, LIMITS, type NumberRange } from "./limits";
-import {
-  isFiniteNumber,
-  type JsonObject,
-  type StoredRecord,
-  toJsonObject,
-  writeRecord,
-} from "./record";
+import { isFiniteNumber, type JsonObject, toJsonObject, toText } from "./json";
+import { clamp } from "./numbers";
+import { readRecord, type StoredRecord, writeRecord } from "./record";
 
-export const LAYOUTS = ["standard", "coding", "markdown"] as const;
-export const THEMES = ["auto", "light", "dark"] as const;
+// Transitional re-exports.
+export * from "@/schema/settings";
 
-export type Layout = (typeof LAYOUTS)[number];
-export type Theme = (typeof THEMES)[number];
-
-export interface Settings {
-  layout: Layout;
-  rowMode: number;
-  heightPct: number;
-  theme: Theme;
-  haptics: boolean;
-  sound: boolean;
-  popups: boolean;
-  longPressMs: number;
-  /** Turns off macros, double space and letter-pair weighting. */
-  raw: boolean;
-  /** Adds text that was copied in other apps to the clip history. */
-  captureClipboard: boolean;
-}
-
-export const DEFAULT_SETTINGS: Settings = {
-  layout: "standard",
-  rowMode: 6,
-  heightPct: 100,
-  theme: "auto",
-  haptics: true,
-  sound: false,
-  popups: true,
-  longPressMs: 400,
-  raw: false,
-  captureClipboard: false,
+/** Clamps a number and drops a list's invalid ids. Returns null if invalid. */
+export const parseSettingValue = (
+  definition: SettingDefinition,
+  value: unknown,
+): SettingDefinition["defaultValue"] | null => {
+  switch (definition.type) {
+    case "boolean":
+      return typeof value === "boolean" ? value : null;
+    case "range":
+      if (!isFiniteNumber(value)) return null;
+      return Math.round(clamp(value, definition.min, definition.max));
+    case "choice":
+      return definition.values.find((choice) => choice === value) ?? null;
+    case "idList": {
+      if (!Array.isArray(value)) return null;
+      const ids = new Set(value.map(toText).filter((id) => id !== ""));
+      return [...ids].slice(0, definition.maxCount);
+    }
+  }
 };
 
-const parseInteger = (value: unknown, range: NumberRange): number | null =>
-  isFiniteNumber(value) ? Math.round(clamp(value, range.min, range.max)) : null;
-
-const parseBoolean = (value: unknown): boolean | null =>
-  typeof value === "boolean" ? value : null;
-
-/** Clamps numbers; a missing or invalid field takes its value from `base`. */
+/** A missing or invalid field takes its value from `base`. */
 export const parseSettings = (
   fields: JsonObject,
   base: Settings = DEFAULT_SETTINGS,
-): Settings => ({
-  layout: LAYOUTS.find((layout) => layout === fields.layout) ?? base.layout,
-  rowMode: parseInteger(fields.rowMode, LIMITS.rowMode) ?? base.rowMode,
-  heightPct: parseInteger(fields.heightPct, LIMITS.heightPct) ?? base.heightPct,
-  theme: THEMES.find((theme) => theme === fields.theme) ?? base.theme,
-  haptics: parseBoolean(fields.haptics) ?? base.haptics,
-  sound: parseBoolean(fields.sound) ?? base.sound,
-  popups: parseBoolean(fields.popups) ?? base.popups,
-  longPressMs:
-    parseInteger(fields.longPressMs, LIMITS.longPressMs) ?? base.longPressMs,
-  raw: parseBoolean(fields.raw) ?? base.raw,
-  captureClipboard:
-    parseBoolean(fields.captureClipboard) ?? base.captureClipboard,
-});
+): Settings => {
+  const values: JsonObject = {};
+  for (const [name, definition] of Object.entries(SETTING_DEFINITIONS)) {
+    const value = parseSettingValue(definition, fields[name]);
+    if (value !== null) values[name] = value;
+  }
+  return { ...base, ...values };
+};
+
+export interface StoredSettings {
+  record: StoredRecord;
+  settings: Settings;
+}
+
+export const readSettings = (store: SharedStore): StoredSettings => {
+  const record = readRecord(store, RECORD_KEYS.settings);
+  return { record, settings: parseSettings(record.fields) };
+};
 
 /**
- * Writes `changes` over the settings in `previous`. `changedAt` holds a
- * timestamp per field, which decides merges with the keyboard's quick settings.
+ * Writes `changes` over the settings in `previous`. Each of them, even one with
+ * the stored value, gets `timestamp` in `changedAt`, which decides merges with
+ * the keyboard's quick settings.
  */
 export const writeSettings = (
   store: SharedStore,
   previous: StoredRecord,
   changes: JsonObject,
   timestamp: string,
-): boolean => {
+): WriteResult => {
+  const parsed: JsonObject = parseSettings(
+    changes,
+    parseSettings(previous.fields),
+  );
+  const values: JsonObject = {};
   const changedAt = { ...toJsonObject(previous.fields.changedAt) };
-  for (const name of Object.keys(changes)) changedAt[name] = timestamp;
+  for (const name of Object.keys(changes)) {
+    values[name] = parsed[name] ?? changes[name];
+    changedAt[name] = timestamp;
+  }
   return writeRecord(store, previous, {
-    ...parseSettings(changes, parseSettings(previous.fields)),
+    ...values,
     updatedAt: timestamp,
     changedAt,
   });

@@ -1,2 +1,2 @@
-/** A whole number. Swift and Kotlin get an integer type for it. */
+/** A whole number of 32 bits. Swift and Kotlin get `Int` for it. */
 export type Integer = number;

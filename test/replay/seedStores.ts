@@ -1,22 +1,18 @@
-import { FORMAT_VERSION, RECORD_KEYS } from "@/records/record";
+import { RECORD_KEYS } from "@/schema/records";
 
 import type { Scenario } from "./scenario";
 import type { SimulatedPhone } from "./simulatedPhone";
 
 const updatedAt = "2026-01-01T00:00:00.000Z";
 
-/** Writes a scenario's records as the app would, then its raw entries. */
+/** Writes a scenario's records in version 1, then its raw entries. */
 export const seedStores = (
   phone: SimulatedPhone,
   scenario: Partial<Scenario>,
 ) => {
   const { settings, macros, remaps, calibration, stores } = scenario;
   const setRecord = (key: string, fields: object) =>
-    phone.setEntry(
-      "shared",
-      key,
-      JSON.stringify({ version: FORMAT_VERSION, ...fields }),
-    );
+    phone.setEntry("shared", key, JSON.stringify({ version: 1, ...fields }));
 
   if (settings) setRecord(RECORD_KEYS.settings, { updatedAt, ...settings });
   if (macros) {

@@ -1,4 +1,4 @@
-import type { SharedStore } from "@/services/sharedStore";
+import { type SharedStore, STORE_FULL_CODE } from "@/services/sharedStore";
 
 /** An in-memory SharedStore with injectable failures. */
 export class MemoryStore implements SharedStore {
@@ -7,6 +7,8 @@ export class MemoryStore implements SharedStore {
   readFailureCount = 0;
   /** The number of upcoming `set` and `remove` calls that throw. */
   writeFailureCount = 0;
+  /** The most UTF-16 units that all values together may have. */
+  capacityUnits = Infinity;
   /** Called after each successful write; `value` is null for a removal. */
   onWrite?: (key: string, value: string | null) => void;
 
@@ -26,20 +28,34 @@ export class MemoryStore implements SharedStore {
 
   set(key: string, value: string): void {
     this.checkWrite();
+    this.checkCapacity(key, value);
     this.entries.set(key, value);
     this.onWrite?.(key, value);
   }
 
-  remove(key: string): void {
+  remove(keys: string[]): void {
     this.checkWrite();
-    this.entries.delete(key);
-    this.onWrite?.(key, null);
+    for (const key of keys) {
+      this.entries.delete(key);
+      this.onWrite?.(key, null);
+    }
   }
 
   private checkRead(): void {
     if (this.readFailureCount === 0) return;
     this.readFailureCount -= 1;
     throw new Error("Simulated read failure");
+  }
+
+  private checkCapacity(key: string, value: string): void {
+    let unitCount = value.length;
+    for (const [otherKey, otherValue] of this.entries) {
+      if (otherKey !== key) unitCount += otherValue.length;
+    }
+    if (unitCount <= this.capacityUnits) return;
+    throw Object.assign(new Error("Simulated full store"), {
+      code: STORE_FULL_CODE,
+    });
   }
 
   private checkWrite(): void {

@@ -12,7 +12,8 @@ export const startPhoneWithApp = (scenario: Partial<Scenario>) => {
     get: (key) => phone.stores.shared.get(key),
     keys: () => phone.stores.shared.keys(),
     set: (key, value) => phone.setEntry("shared", key, value),
-    remove: (key) => phone.setEntry("shared", key, null),
+    remove: (keys) =>
+      keys.forEach((key) => phone.setEntry("shared", key, null)),
   };
   const runSteps = (...steps: Step[]) => {
     for (const step of steps) runStep(phone, driver, step);

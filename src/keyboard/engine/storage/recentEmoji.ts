@@ -1,21 +1,21 @@
-import { clamp, LIMITS } from "@/records/limits";
+import { type JsonObject, toCounter, toText } from "@/records/json";
 import {
   formatTimestamp,
-  isFiniteNumber,
   readList,
-  RECORD_KEYS,
   type StoredList,
-  toText,
   writeRecord,
 } from "@/records/record";
-import { isValidKeyOutput } from "@/records/remaps";
+import { isKeyOutput } from "@/records/remaps";
+import { LIMITS } from "@/schema/limits";
+import { RECORD_KEYS } from "@/schema/records";
 
 import type { EngineDependencies } from "../environment";
 
 interface RecentEmoji {
   emoji: string;
-  lastUsed: string;
   count: number;
+  /** The stored item, which a write passes on with its unknown fields. */
+  fields: JsonObject;
 }
 
 /** The list is stored newest first, so its order is independent of the clock. */
@@ -23,12 +23,15 @@ export const readRecentEmoji = ({
   localStore,
   graphemes,
 }: EngineDependencies): StoredList<RecentEmoji> =>
-  readList(localStore, RECORD_KEYS.recentEmoji, (fields) => {
-    const emoji = toText(fields.emoji);
-    if (!isValidKeyOutput(graphemes, emoji) || !isFiniteNumber(fields.count))
-      return null;
-    const count = Math.floor(clamp(fields.count, 0, LIMITS.counter));
-    return { emoji, lastUsed: toText(fields.lastUsed), count };
+  readList(localStore, {
+    key: RECORD_KEYS.recentEmoji,
+    migrations: [],
+    parseItem: (fields) => {
+      const emoji = toText(fields.emoji);
+      const count = toCounter(fields.count);
+      if (count === null || !isKeyOutput(graphemes, emoji)) return null;
+      return { emoji, count, fields };
+    },
   });
 
 export const addRecentEmoji = (
@@ -37,13 +40,16 @@ export const addRecentEmoji = (
   epochMs: number,
 ): void => {
   const { record, items } = readRecentEmoji(dependencies);
-  const count = (items.find((item) => item.emoji === emoji)?.count ?? 0) + 1;
-  const added: RecentEmoji = {
+  const existing = items.find((item) => item.emoji === emoji);
+  const added = {
+    ...existing?.fields,
     emoji,
     lastUsed: formatTimestamp(epochMs),
-    count,
+    count: (existing?.count ?? 0) + 1,
   };
-  const others = items.filter((item) => item.emoji !== emoji);
+  const others = items
+    .filter((item) => item.emoji !== emoji)
+    .map((item) => item.fields);
   writeRecord(dependencies.localStore, record, {
     items: [added, ...others].slice(0, LIMITS.recentEmojiCount),
   });

@@ -1,11 +1,12 @@
 import { type KeyOffset, readKeyOffsets } from "@/records/calibration";
-import { type Macro, readMacros } from "@/records/macros";
-import { type KeyRemap, readRemaps } from "@/records/remaps";
-import type { Settings } from "@/records/settings";
-
+import { readMacros } from "@/records/macros";
+import { readRemaps } from "@/records/remaps";
 import type { Host } from "@/schema/events";
-import { getSharedStore } from "../policy";
+import type { KeyRemap, Macro } from "@/schema/records";
+import type { Settings } from "@/schema/settings";
+
 import type { EngineDependencies } from "../environment";
+import { getSharedStore } from "../policy";
 import { loadSettings } from "./quickSettings";
 
 /** The records that typing depends on, read when the keyboard appears. */
