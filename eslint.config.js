@@ -23,6 +23,7 @@ const FEATURES = [
   "Home",
   "Layout",
   "Macros",
+  "Privacy",
   "Remaps",
   "Setup",
 ];

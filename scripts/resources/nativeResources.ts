@@ -3,19 +3,26 @@ import { join } from "node:path";
 
 import glyphMap from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
 
-import { KEYBOARD_CONFIG } from "@/keyboard/config/keyboardConfig";
+import { compilePanel, PANEL_NAMES } from "@/keyboard/config/compilePanel";
 import emojiCatalog from "@/keyboard/config/emojiCatalog.json";
+import {
+  compileLanguage,
+  LANGUAGE_IDS,
+} from "@/keyboard/config/languages/compileLanguage";
+import { compileTapModel, TAP_MODEL_IDS } from "@/keyboard/config/tapModels";
+import type { PanelConfig } from "@/schema/keyboardConfig";
+import { LAYOUTS } from "@/schema/settings";
 
 const ICON_FONT =
   "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
 
-/** Maps each icon name in the keyboard config to its character in the icon font. */
-const buildIconTable = (): Record<string, string> => {
+/** Maps each icon name in `panels` to its character in the icon font. */
+const buildIconTable = (panels: PanelConfig[]): Record<string, string> => {
   const codePoints: Record<string, number | undefined> = glyphMap;
-  const names = KEYBOARD_CONFIG.rows
-    .flatMap((row) => [
-      ...row.slots.map((slot) => slot.key),
-      row.grid?.pinnedItemKey,
+  const names = panels
+    .flatMap((panel) => [
+      ...Object.values(panel.functionKeys),
+      panel.grid?.pinnedItemKey,
     ])
     .flatMap((key) => key?.variants ?? [])
     .flatMap((variant) => [
@@ -35,11 +42,22 @@ const buildIconTable = (): Record<string, string> => {
 
 /** Writes the data files that the Swift and Kotlin keyboards read. */
 export const writeNativeResources = (outputDirectory: string): void => {
-  const writeJson = (fileName: string, value: unknown): void =>
-    writeFileSync(join(outputDirectory, fileName), JSON.stringify(value));
+  const writeJson = (name: string, value: unknown): void =>
+    writeFileSync(join(outputDirectory, `${name}.json`), JSON.stringify(value));
   mkdirSync(outputDirectory, { recursive: true });
-  writeJson("blueprint.json", KEYBOARD_CONFIG);
-  writeJson("emoji.json", emojiCatalog);
-  writeJson("icons.json", buildIconTable());
+
+  const panels: PanelConfig[] = [];
+  for (const name of PANEL_NAMES) {
+    for (const layout of LAYOUTS) {
+      const panel = compilePanel(name, layout);
+      panels.push(panel);
+      writeJson(`panel-${name}-${layout}`, panel);
+    }
+  }
+  for (const id of LANGUAGE_IDS)
+    writeJson(`language-${id}`, compileLanguage(id));
+  for (const id of TAP_MODEL_IDS) writeJson(`taps-${id}`, compileTapModel(id));
+  writeJson("emoji", emojiCatalog);
+  writeJson("icons", buildIconTable(panels));
   copyFileSync(require.resolve(ICON_FONT), join(outputDirectory, "icons.ttf"));
 };

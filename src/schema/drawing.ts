@@ -1,6 +1,12 @@
-import type { LabelFont, Panel, ShiftState } from "@/schema/keyboardConfig";
-
-import type { Rect } from "@/schema/geometry";
+import type { Panel } from "./commands";
+import type { Rect } from "./geometry";
+import type {
+  KeyStyleName,
+  LabelFont,
+  ShiftState,
+  TextAlignment,
+} from "./keyboardConfig";
+import type { Integer } from "./primitives";
 
 // Frames are in pt from the keyboard's top left corner. Colours are #rrggbb.
 
@@ -15,7 +21,7 @@ export interface Label {
   font: LabelFont;
   size: number;
   color: string;
-  align: "center" | "left";
+  align: TextAlignment;
 }
 
 /** A rounded rectangle and its labels. */
@@ -23,9 +29,9 @@ export interface Box {
   frame: Rect;
   radius: number;
   fill: string | null;
-  /** Stroked inside `frame`, `metrics.borderWidth` wide. */
+  /** Stroked inside `frame`, `METRICS.borderWidth` wide. */
   border: string | null;
-  /** The same shape, unblurred, `metrics.shadowOffset` lower and behind. */
+  /** The same shape, unblurred, `METRICS.shadowOffset` lower and behind. */
   shadow: string | null;
   labels: Label[];
 }
@@ -35,6 +41,8 @@ export interface KeyDrawing {
   /** The key with its share of the gaps. */
   cell: Rect;
   box: Box;
+  /** What a tap types, followed by the hold popup's characters. */
+  outputs: string[];
   spokenName: string;
   /** Spoken names of the key's gestures, indexed by `activateKey`. */
   actions: string[];
@@ -51,13 +59,30 @@ export interface Drawing {
   /** Ids are unique, except that Coding has two `tab` keys in a terminal. */
   keys: KeyDrawing[];
   /** Changes whenever `keys` may have. A plain keystroke leaves it alone. */
-  keysRevision: number;
+  keysRevision: Integer;
   /**
    * The pressed key, its preview or popup, and the notice, painted in order
    * over `keys`. With `Host.allowsOverflow` they reach up to
-   * `metrics.overflowHeight` above the keyboard.
+   * `METRICS.overflowHeight` above the keyboard.
    */
   overlays: Box[];
   /** The text of the visible notice, for screen readers to announce. */
   notice: string | null;
+}
+
+export type Appearance = "light" | "dark";
+
+export interface KeyStyle {
+  fill: string | null;
+  shadow: string | null;
+  text: string;
+  hint: string;
+}
+
+export interface KeyboardTheme {
+  background: string;
+  outline: string;
+  disabledText: string;
+  pressed: KeyStyle;
+  styles: Record<KeyStyleName, KeyStyle>;
 }

@@ -1,9 +1,5 @@
-import type { Layout } from "@/records/settings";
-
-import type { KeyEvent } from "./editCommands";
-
-export type Panel =
-  "letters" | "symbols" | "emoji" | "tools" | "clips" | "numbers";
+import type { KeyAction, Panel } from "./commands";
+import type { Integer } from "./primitives";
 
 export type ReturnAction =
   "newline" | "go" | "search" | "send" | "next" | "previous" | "done";
@@ -14,6 +10,8 @@ export type LabelFont = "regular" | "medium" | "monospace" | "emoji" | "icon";
 
 export type ShiftState = "off" | "shifted" | "locked";
 
+export type SwipeDirection = "up" | "down" | "left" | "right";
+
 /** A flag that disables keys. Each has a notice that gives the reason. */
 export type Restriction =
   | "noFullAccess"
@@ -23,165 +21,163 @@ export type Restriction =
   | "minHeight"
   | "maxHeight";
 
-/** A fact about the keyboard's state that selects rows, slots and variants. */
-export type Flag =
-  | Restriction
-  | "raw"
-  | "keyEvents"
-  | "ctrl"
-  | "alt"
-  | "emptyGrid"
-  | `layout:${Layout}`
-  | `rows:${number}`
-  | `panel:${Panel}`
-  | `category:${number}`
-  | `globe:${string}`
-  | `return:${ReturnAction}`
-  | `shift:${ShiftState}`;
-
 /** Holds when each listed flag is set (true) or unset (false). */
-export type Condition = Partial<Record<Flag, boolean>>;
-
-/** Commands on the keyboard itself. They run at once. */
-type KeyboardCommand =
-  | "none"
-  | "shift"
-  | "ctrl"
-  | "alt"
-  | "pasteClip"
-  | "typeEmoji"
-  | "showLetters"
-  | "toggleSymbols"
-  | "toggleEmoji"
-  | "toggleTools"
-  | "toggleClips"
-  | "showCategory"
-  | "previousPage"
-  | "nextPage"
-  | "setLayout"
-  | "toggleRows"
-  | "shorter"
-  | "taller"
-  | "toggleRaw"
-  | "nextKeyboard"
-  | "dismiss";
-
-export type Command = EditCommandName | KeyboardCommand;
+export type Condition = Record<string, boolean>;
 
 /**
- * The gestures that a key has besides a tap.
- * - `character`: swipe down, swipe up, hold for the popup
- * - `button`: swipe down, if it has a `swipe`
- * - `repeat`, `delete`: hold to repeat
- * - `space`: hold for the trackpad, swipe up
+ * What holding a key does, and which swipes it has besides `swipes`.
+ * - `character`: opens the popup; swipe down for the alternate, up for the capital
+ * - `button`: shows the key's name, and the release does nothing
+ * - `modifier`: nothing
+ * - `repeat`: repeats
+ * - `delete`: repeats, later by word; a swipe down does nothing
+ * - `space`: starts the trackpad
  * - `shift`: acts at touch-down, and as a modifier while held
- * - `grid`: swipe sideways for the next page, hold for the popup
+ * - `grid`: opens the popup; any swipe turns the page
  */
-type KeyBehavior =
-  "character" | "button" | "repeat" | "delete" | "space" | "shift" | "grid";
+export type KeyBehavior =
+  | "character"
+  | "button"
+  | "modifier"
+  | "repeat"
+  | "delete"
+  | "space"
+  | "shift"
+  | "grid";
 
 export type KeyStyleName =
   "character" | "function" | "space" | "flat" | "message" | "tinted" | "solid";
 
+export type TextAlignment = "center" | "left";
+
 /** One appearance of a key. */
 export interface KeyVariant {
   condition: Condition;
-  /** "" shows the key's output. "{status}" stands for the page or height. */
+  /** "" shows the key's output. It may hold the `PLACEHOLDERS`. */
   label: string;
-  /** "" speaks the key's output. */
+  /** "" speaks the key's label. */
   spokenName: string;
   font: LabelFont;
   size: number;
   /** The largest font size that fits, as a fraction of the key's width. */
   maxSizePerWidth: number;
+  align: TextAlignment;
   /** The icon at the top right, or "". */
   hintIcon: string;
   style: KeyStyleName;
   isSelected: boolean;
 }
 
+export interface KeySwipe {
+  direction: SwipeDirection;
+  action: KeyAction;
+  spokenName: string;
+}
+
 export interface KeyDefinition {
-  id: string;
-  command: Command;
-  /** The command's argument: a character, delimiter, layout or category. */
+  action: KeyAction;
+  /** The text that the action types or inserts, or "". */
   output: string;
-  /** The hold popup's characters. A swipe down types the first. */
-  alternates: string[];
   behavior: KeyBehavior;
-  /** The key that a swipe presses instead. It is never drawn. */
-  swipe: KeyDefinition | null;
-  /** Sent instead of `command` in a terminal, and with Ctrl or Alt. */
-  keyEvent: KeyEvent | null;
+  swipes: KeySwipe[];
   restrictions: Restriction[];
-  isRemappable: boolean;
   sound: ClickSound;
   /** The first variant whose condition holds is drawn; with none, nothing is. */
   variants: KeyVariant[];
 }
 
+/** What a character key types: the tap's output, then the hold popup's. */
+export interface KeyCharacters {
+  /** A swipe down types the second. */
+  outputs: string[];
+  shiftedOutputs: string[];
+}
+
 export interface Slot {
   condition: Condition;
-  /** Null for a spacer. */
-  key: KeyDefinition | null;
+  /** Null for a gap. A touch in a gap presses the nearest key. */
+  keyId: string | null;
   /** A fixed fraction of the keyboard's width. */
   width: number;
   /** The weight by which slots share the remaining width. */
   flex: number;
-  rowSpan: number;
+  rowSpan: Integer;
 }
 
-/** A paged grid of emoji or clips, laid over its row's slots. */
-export interface Grid {
-  minCellWidth: number;
-  minCellHeight: number;
-  itemKey: KeyDefinition;
-  pinnedItemKey: KeyDefinition;
-}
+export type RowContent =
+  | { type: "slots"; slots: Slot[] }
+  /** One of the active language's letter rows. */
+  | { type: "letters"; index: Integer }
+  /** The panel's grid. */
+  | { type: "grid" };
 
 export interface Row {
-  panels: Panel[];
   condition: Condition;
   /** In pt at 100%. The letters panel's rows set every panel's height. */
   height: number;
   /** The weight by which rows share the remaining height. */
   flex: number;
-  slots: Slot[];
+  /** If false, the height setting does not move or resize the row's keys. */
+  isScaled: boolean;
+  content: RowContent;
+}
+
+/** Where the items of one category of a grid come from. */
+export type ItemSource =
+  | { type: "recentEmoji" }
+  | { type: "emoji"; index: Integer }
+  | { type: "clips" };
+
+/** A paged grid of items, such as emoji or clips. */
+export interface Grid {
+  /** The grid opens on the first category that has items. */
+  categories: ItemSource[];
+  minCellWidth: number;
+  minCellHeight: number;
+  itemKey: KeyDefinition;
+  pinnedItemKey: KeyDefinition;
+  /** Fills the grid while it has no items. */
+  emptyKey: KeyDefinition;
+}
+
+/**
+ * One panel of one layout.
+ * @resource
+ */
+export interface PanelConfig {
+  name: Panel;
+  /** The other panels close to the base panel that was shown last. */
+  isBase: boolean;
+  /** The panel closes when one of these applies. */
+  restrictions: Restriction[];
+  /** Top to bottom. */
+  rows: Row[];
   grid: Grid | null;
+  /** By key id. Any other id is a character key. */
+  functionKeys: Record<string, KeyDefinition>;
+  /** The definition that all character keys share. */
+  characterKey: KeyDefinition;
+  /** By key id. Any other character key is the language's, and can be remapped. */
+  symbols: Record<string, KeyCharacters>;
+}
+
+export interface LetterRows {
+  rows: Slot[][];
+  /** A letter key's width as a fraction of the keyboard's. */
+  letterWidth: number;
+  tapModelId: string;
+}
+
+/**
+ * One language in one letter arrangement.
+ * @resource
+ */
+export interface LanguageConfig {
+  /** By key id. */
+  characters: Record<string, KeyCharacters>;
+  prose: LetterRows;
+  coding: LetterRows;
 }
 
 /** Each entry is an emoji followed by its skin-tone variants. */
 export type EmojiCategory = string[][];
-
-/** Commands on the text or the cursor. They run in order, through a queue. */
-export type EditCommandName =
-  | "type"
-  | "insertText"
-  | "sendKey"
-  | "delete"
-  | "deleteForward"
-  | "deleteWord"
-  | "deleteLine"
-  | "left"
-  | "right"
-  | "up"
-  | "down"
-  | "wordLeft"
-  | "wordRight"
-  | "lineStart"
-  | "lineEnd"
-  | "return"
-  | "continueLine"
-  | "tab"
-  | "cycleCase"
-  | "copy"
-  | "paste"
-  | "undo"
-  | "redo"
-  | "wrap"
-  | "codeBlock"
-  | "link"
-  | "rule"
-  | "heading"
-  | "list"
-  | "indent"
-  | "outdent";

@@ -1,16 +1,30 @@
+import type { Command, KeyAction, Panel } from "@/schema/commands";
 import type {
-  Command,
-  Condition,
+  EditCommand,
+  KeyEvent,
+  TextDirection,
+  TextOperation,
+  TextUnit,
+} from "@/schema/editCommands";
+import type {
   KeyDefinition,
-  KeyVariant,
   KeyStyleName,
-  Panel,
-  Row,
-  Slot,
+  KeyVariant,
 } from "@/schema/keyboardConfig";
+
+import type {
+  CharacterKey,
+  FlagCondition,
+  FunctionKey,
+  SourceKey,
+  SourceRow,
+  SourceSlot,
+} from "./types";
 
 /** The mean glyph width of the system font, as a fraction of its size. */
 const GLYPH_WIDTH = 0.68;
+
+type VariantOverrides = Partial<KeyVariant & { condition: FlagCondition }>;
 
 export const OUTPUT_VARIANT: KeyVariant = {
   condition: {},
@@ -19,6 +33,7 @@ export const OUTPUT_VARIANT: KeyVariant = {
   font: "regular",
   size: 22,
   maxSizePerWidth: 0.8,
+  align: "center",
   hintIcon: "",
   style: "character",
   isSelected: false,
@@ -27,14 +42,13 @@ export const OUTPUT_VARIANT: KeyVariant = {
 export const createIconVariant = (
   icon: string,
   spokenName: string,
-  overrides: Partial<KeyVariant> = {},
+  overrides: VariantOverrides = {},
 ): KeyVariant => ({
   ...OUTPUT_VARIANT,
   label: icon,
   spokenName,
   font: "icon",
   size: 21,
-  maxSizePerWidth: 0.8,
   style: "function",
   ...overrides,
 });
@@ -42,14 +56,14 @@ export const createIconVariant = (
 export const createTextVariant = (
   label: string,
   spokenName: string,
-  overrides: Partial<KeyVariant> = {},
+  overrides: VariantOverrides = {},
 ): KeyVariant => ({
   ...OUTPUT_VARIANT,
   label,
   spokenName,
   font: "medium",
   size: 13,
-  maxSizePerWidth: 1 / (GLYPH_WIDTH * label.replace("{status}", "100%").length),
+  maxSizePerWidth: 1 / (GLYPH_WIDTH * label.replace(/\{\w+\}/g, "100%").length),
   style: "function",
   ...overrides,
 });
@@ -57,102 +71,134 @@ export const createTextVariant = (
 /** Returns `variant`, preceded by a highlighted copy for when `condition` holds. */
 export const createToggleVariants = (
   variant: KeyVariant,
-  condition: Condition,
+  condition: FlagCondition,
 ): KeyVariant[] => [
   { ...variant, condition, style: "solid", isSelected: true },
   variant,
 ];
 
-export const createKey = (
-  id: string,
-  command: Command,
-  variants: KeyVariant[],
-  overrides: Partial<KeyDefinition> = {},
-): KeyDefinition => ({
-  id,
-  command,
-  output: "",
-  alternates: [],
-  behavior: "button",
-  swipe: null,
-  keyEvent: null,
-  restrictions: [],
-  isRemappable: false,
-  sound: "modifier",
-  variants,
-  ...overrides,
-});
-
-/** Creates a key whose id is the name of its command. */
-export const createCommandKey = (
-  command: Command,
-  icon: string,
-  spokenName: string,
-  overrides: Partial<KeyDefinition> = {},
-): KeyDefinition =>
-  createKey(command, command, [createIconVariant(icon, spokenName)], overrides);
-
-/** Creates a key that only a gesture on another key presses. */
-export const createSwipeKey = (
-  command: Command,
-  spokenName: string,
-  overrides: Partial<KeyDefinition> = {},
-): KeyDefinition => createCommandKey(command, "", spokenName, overrides);
-
-/** `alternates` holds one character per code point. */
-export const createCharacterKey = (
-  character: string,
-  alternates: string,
-): KeyDefinition =>
-  createKey(character, "type", [OUTPUT_VARIANT], {
-    output: character,
-    alternates: [...alternates],
-    behavior: "character",
-    sound: "character",
-  });
-
 export const createKeyEvent = (
   key: string,
   modifier?: "ctrl" | "alt",
-): KeyDefinition["keyEvent"] => ({
+): KeyEvent => ({
   key,
   ctrl: modifier === "ctrl",
   alt: modifier === "alt",
 });
 
-export const restyleKey = (
-  key: KeyDefinition,
-  style: KeyStyleName,
+export const createAction = (command: Command): KeyAction => ({
+  command,
+  keyEvent: null,
+});
+
+export const createPanelAction = (panel: Panel): KeyAction =>
+  createAction({ type: "togglePanel", panel });
+
+export const createEditAction = (
+  edit: EditCommand,
+  keyEvent: KeyEvent | null = null,
+): KeyAction => ({
+  command: { type: "edit", edit },
+  keyEvent,
+});
+
+export const createTextAction = (
+  operation: TextOperation,
+  unit: TextUnit,
+  direction: TextDirection,
+  keyEvent: KeyEvent,
+): KeyAction =>
+  createEditAction({ type: "text", operation, unit, direction }, keyEvent);
+
+export const createDefinition = (
+  action: KeyAction,
+  variants: KeyVariant[],
+  overrides: Partial<KeyDefinition> = {},
 ): KeyDefinition => ({
+  action,
+  output: "",
+  behavior: "button",
+  swipes: [],
+  restrictions: [],
+  sound: "modifier",
+  variants,
+  ...overrides,
+});
+
+export const createKey = (
+  id: string,
+  action: KeyAction,
+  variants: KeyVariant[],
+  overrides: Partial<KeyDefinition> = {},
+): FunctionKey => ({
+  id,
+  ...createDefinition(action, variants, overrides),
+});
+
+export const createIconKey = (
+  id: string,
+  action: KeyAction,
+  icon: string,
+  spokenName: string,
+  overrides: Partial<KeyDefinition> = {},
+): FunctionKey =>
+  createKey(id, action, [createIconVariant(icon, spokenName)], overrides);
+
+export const restyleKey = (
+  key: FunctionKey,
+  style: KeyStyleName,
+): FunctionKey => ({
   ...key,
   variants: key.variants.map((variant) =>
     variant.isSelected ? variant : { ...variant, style },
   ),
 });
 
+/** `groups` lists keys by spaces, each as its character and its alternates. */
+export const createSymbolKeys = (groups: string): CharacterKey[] =>
+  groups.split(" ").map(([...outputs]) => ({
+    id: outputs[0],
+    characters: { outputs, shiftedOutputs: outputs },
+  }));
+
+/** Returns one key per character of `ids`, whose outputs are the language's. */
+export const createLanguageKeys = (ids: string): CharacterKey[] =>
+  [...ids].map((id) => ({ id }));
+
 export const createSlot = (
-  key: KeyDefinition | null,
+  key: SourceKey | null,
   flex = 1,
-  condition: Condition = {},
-): Slot => ({ condition, key, width: 0, flex, rowSpan: 1 });
+  condition: FlagCondition = {},
+): SourceSlot => ({ condition, key, width: 0, flex, rowSpan: 1 });
+
+/** `width` is a fraction of the keyboard's width. */
+export const createFixedSlot = (
+  key: SourceKey | null,
+  width: number,
+  condition: FlagCondition = {},
+): SourceSlot => ({ ...createSlot(key, 0, condition), width });
 
 export const createSlots = (
-  keys: KeyDefinition[],
-  condition: Condition = {},
-): Slot[] => keys.map((key) => createSlot(key, 1, condition));
+  keys: SourceKey[],
+  condition: FlagCondition = {},
+): SourceSlot[] => keys.map((key) => createSlot(key, 1, condition));
 
 export const ROW_HEIGHTS = { utility: 38, strip: 34, numbers: 42, letters: 50 };
 
 export const createRow = (
-  panels: Panel[],
-  slots: Slot[],
-  overrides: Partial<Row> = {},
-): Row => ({
-  panels,
+  content: SourceRow["content"],
+  overrides: Partial<SourceRow & { condition: FlagCondition }> = {},
+): SourceRow => ({
   condition: {},
   height: ROW_HEIGHTS.letters,
   flex: 0,
-  slots,
-  grid: null,
+  isScaled: true,
+  content,
   ...overrides,
 });
+
+/** Creates a row that shares the height that the other rows leave. */
+export const createFlexRow = (
+  content: SourceRow["content"],
+  condition: FlagCondition = {},
+): SourceRow => createRow(content, { condition, height: 0, flex: 1 });

@@ -1,20 +1,32 @@
-import { LAYOUTS } from "@/records/settings";
+import type { KeyVariant, ReturnAction } from "@/schema/keyboardConfig";
+import { LAYOUTS } from "@/schema/settings";
 
 import {
-  createCommandKey,
+  createAction,
+  createDefinition,
+  createEditAction,
+  createIconKey,
   createIconVariant,
   createKey,
   createKeyEvent,
-  createSwipeKey,
+  createPanelAction,
+  createTextAction,
   createTextVariant,
   createToggleVariants,
+  OUTPUT_VARIANT,
 } from "./builders";
-import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
-import type { KeyVariant, ReturnAction } from "@/schema/keyboardConfig";
+import { LAYOUT_NAMES } from "./parameters/strings";
+import type { FlagCondition } from "./types";
+
+export const CHARACTER_KEY = createDefinition(
+  createEditAction({ type: "type" }),
+  [OUTPUT_VARIANT],
+  { behavior: "character", sound: "character" },
+);
 
 export const SHIFT = createKey(
   "shift",
-  "shift",
+  createAction({ type: "shift" }),
   [
     createIconVariant("apple-keyboard-caps", "Shift, caps lock", {
       condition: { "shift:locked": true },
@@ -31,24 +43,24 @@ export const SHIFT = createKey(
   { behavior: "shift" },
 );
 
-export const DELETE = createCommandKey(
+export const DELETE = createIconKey(
   "delete",
+  createTextAction("delete", "character", "backward", createKeyEvent("delete")),
   "backspace-outline",
   "Delete",
-  {
-    behavior: "delete",
-    keyEvent: createKeyEvent("delete"),
-    sound: "delete",
-  },
+  { behavior: "delete", sound: "delete" },
 );
 
-export const TAB = createCommandKey("tab", "keyboard-tab", "Tab", {
-  keyEvent: createKeyEvent("tab"),
-});
+export const TAB = createIconKey(
+  "tab",
+  createEditAction({ type: "tab" }, createKeyEvent("tab")),
+  "keyboard-tab",
+  "Tab",
+);
 
 const createSpaceVariant = (
   label: string,
-  condition: KeyVariant["condition"],
+  condition: FlagCondition,
 ): KeyVariant =>
   createTextVariant(label, condition.raw ? "Space, raw mode" : "Space", {
     condition,
@@ -57,12 +69,12 @@ const createSpaceVariant = (
 
 export const SPACE = createKey(
   "space",
-  "type",
+  CHARACTER_KEY.action,
   [
-    createSpaceVariant("{status}", { "panel:emoji": true }),
-    createSpaceVariant("{status}", { "panel:clips": true }),
-    createSpaceVariant("Raw · {status}", { "panel:tools": true, raw: true }),
-    createSpaceVariant("Height {status}", { "panel:tools": true }),
+    createSpaceVariant("Space", { "panel:emoji": true }),
+    createSpaceVariant("Space", { "panel:clips": true }),
+    createSpaceVariant("Raw · {height}", { "panel:tools": true, raw: true }),
+    createSpaceVariant("Height {height}", { "panel:tools": true }),
     ...LAYOUTS.flatMap((layout) => [
       createSpaceVariant(`${LAYOUT_NAMES[layout]} · Raw`, {
         [`layout:${layout}`]: true,
@@ -74,7 +86,13 @@ export const SPACE = createKey(
   {
     output: " ",
     behavior: "space",
-    swipe: createSwipeKey("dismiss", "Hide keyboard"),
+    swipes: [
+      {
+        direction: "up",
+        action: createAction({ type: "dismiss" }),
+        spokenName: "Hide keyboard",
+      },
+    ],
   },
 );
 
@@ -86,7 +104,7 @@ const createReturnVariant = (action: ReturnAction, name: string): KeyVariant =>
 
 export const RETURN = createKey(
   "return",
-  "return",
+  createEditAction({ type: "return" }, createKeyEvent("enter")),
   [
     createReturnVariant("go", "Go"),
     createReturnVariant("search", "Search"),
@@ -97,40 +115,50 @@ export const RETURN = createKey(
     createIconVariant("keyboard-return", "Return", { style: "solid" }),
   ].map((variant) => ({ ...variant, hintIcon: "subdirectory-arrow-right" })),
   {
-    keyEvent: createKeyEvent("enter"),
-    swipe: createSwipeKey("continueLine", "New line with indentation", {
-      keyEvent: createKeyEvent("enter"),
-    }),
+    swipes: [
+      {
+        direction: "down",
+        action: createEditAction(
+          { type: "continueLine" },
+          createKeyEvent("enter"),
+        ),
+        spokenName: "New line with indentation",
+      },
+    ],
   },
 );
 
-export const LETTERS = createKey("letters", "showLetters", [
+export const LETTERS = createKey("letters", createPanelAction("letters"), [
   createTextVariant("ABC", "Letters", { maxSizePerWidth: 0.42 }),
 ]);
 
 export const SYMBOLS = createKey(
   "symbols",
-  "toggleSymbols",
+  createPanelAction("symbols"),
   createToggleVariants(
     createTextVariant("#+=", "Symbols", { maxSizePerWidth: 0.45 }),
-    {
-      "panel:symbols": true,
-    },
+    { "panel:symbols": true },
   ),
 );
 
-export const EMOJI = createKey("emoji", "toggleEmoji", [
-  createIconVariant("emoticon-outline", "Emoji"),
-]);
+export const EMOJI = createIconKey(
+  "emoji",
+  createPanelAction("emoji"),
+  "emoticon-outline",
+  "Emoji",
+);
 
 export const TOOLS = createKey(
   "tools",
-  "toggleTools",
+  createPanelAction("tools"),
   createToggleVariants(createIconVariant("tune-variant", "Tools"), {
     "panel:tools": true,
   }),
 );
 
-export const GLOBE = createKey("globe", "nextKeyboard", [
-  createIconVariant("web", "Next keyboard"),
-]);
+export const GLOBE = createIconKey(
+  "globe",
+  createAction({ type: "nextKeyboard" }),
+  "web",
+  "Next keyboard",
+);

@@ -1,5 +1,10 @@
+import type { Grid, KeyDefinition, KeyVariant } from "@/schema/keyboardConfig";
+
 import {
-  createCommandKey,
+  createAction,
+  createDefinition,
+  createFlexRow,
+  createIconKey,
   createIconVariant,
   createKey,
   createRow,
@@ -10,13 +15,7 @@ import {
   ROW_HEIGHTS,
 } from "./builders";
 import { DELETE, GLOBE, LETTERS, SPACE } from "./functionKeys";
-import type {
-  Grid,
-  KeyDefinition,
-  KeyVariant,
-  Panel,
-  Row,
-} from "@/schema/keyboardConfig";
+import type { SourceRow } from "./types";
 
 /** Recents, then the catalogue's categories in order. */
 const EMOJI_CATEGORIES = [
@@ -32,27 +31,32 @@ const EMOJI_CATEGORIES = [
   { icon: "flag-outline", name: "Flags" },
 ];
 
-export const EMOJI_CATEGORY_COUNT = EMOJI_CATEGORIES.length;
-
-const CATEGORY_KEYS = EMOJI_CATEGORIES.map(({ icon, name }, index) =>
+const CATEGORY_KEYS = EMOJI_CATEGORIES.map(({ icon, name }, category) =>
   createKey(
-    `category:${index}`,
-    "showCategory",
+    `category:${category}`,
+    createAction({ type: "showCategory", category }),
     [
       createIconVariant(icon, name, {
-        condition: { [`category:${index}`]: true },
+        condition: { [`category:${category}`]: true },
         style: "tinted",
         isSelected: true,
       }),
       createIconVariant(icon, name, { style: "flat" }),
     ],
-    { output: String(index) },
   ),
 );
 
-const EMOJI_KEY = createKey(
-  "emojiItem",
-  "typeEmoji",
+const NO_ACTION = createAction({ type: "none" });
+
+const createMessageKey = (message: string): KeyDefinition =>
+  createDefinition(
+    NO_ACTION,
+    [createTextVariant(message, "", { size: 14, style: "message" })],
+    { behavior: "grid" },
+  );
+
+const EMOJI_KEY = createDefinition(
+  createAction({ type: "typeEmoji" }),
   [
     {
       ...OUTPUT_VARIANT,
@@ -65,60 +69,74 @@ const EMOJI_KEY = createKey(
   { behavior: "grid", sound: "character" },
 );
 
+export const EMOJI_GRID: Grid = {
+  categories: EMOJI_CATEGORIES.map((_, index) =>
+    index === 0 ? { type: "recentEmoji" } : { type: "emoji", index: index - 1 },
+  ),
+  minCellWidth: 42,
+  minCellHeight: 36,
+  itemKey: EMOJI_KEY,
+  pinnedItemKey: EMOJI_KEY,
+  emptyKey: createMessageKey("Emoji you use appear here."),
+};
+
 const createClipKey = (overrides: Partial<KeyVariant>): KeyDefinition =>
-  createKey(
-    "clipItem",
-    "pasteClip",
-    [{ ...OUTPUT_VARIANT, font: "monospace", size: 13, ...overrides }],
+  createDefinition(
+    createAction({ type: "pasteClip" }),
+    [
+      {
+        ...OUTPUT_VARIANT,
+        font: "monospace",
+        size: 13,
+        align: "left",
+        ...overrides,
+      },
+    ],
     { behavior: "grid" },
   );
 
-/** The row's one key lies behind the items and shows only in an empty grid. */
-const createGridRow = (panel: Panel, emptyMessage: string, grid: Grid): Row => {
-  const variant = createTextVariant(emptyMessage, emptyMessage, {
-    condition: { emptyGrid: true },
-    size: 14,
-    style: "message",
-  });
-  const background = createKey("grid", "none", [variant], { behavior: "grid" });
-  return createRow([panel], [createSlot(background)], {
-    height: 0,
-    flex: 1,
-    grid,
-  });
+export const CLIP_GRID: Grid = {
+  categories: [{ type: "clips" }],
+  minCellWidth: 160,
+  minCellHeight: 44,
+  itemKey: createClipKey({}),
+  pinnedItemKey: createClipKey({ style: "tinted", hintIcon: "pin" }),
+  emptyKey: createMessageKey("Nothing copied yet."),
 };
 
-export const GRID_ROWS: Row[] = [
-  createRow(["emoji"], createSlots(CATEGORY_KEYS), {
-    height: ROW_HEIGHTS.numbers,
-  }),
-  createGridRow("emoji", "Emoji you use appear here.", {
-    minCellWidth: 42,
-    minCellHeight: 36,
-    itemKey: EMOJI_KEY,
-    pinnedItemKey: EMOJI_KEY,
-  }),
-  createGridRow("clips", "Nothing copied yet.", {
-    minCellWidth: 160,
-    minCellHeight: 44,
-    itemKey: createClipKey({}),
-    pinnedItemKey: createClipKey({ style: "tinted", hintIcon: "pin" }),
-  }),
-  createRow(
-    ["emoji", "clips"],
-    [
-      createSlot(LETTERS, 1.35),
-      createSlot(GLOBE, 1, { "globe:bottomRow": true }),
-      createSlot(
-        createCommandKey("previousPage", "chevron-left", "Previous page"),
-        1.35,
+export const CATEGORY_ROW = createRow(createSlots(CATEGORY_KEYS), {
+  height: ROW_HEIGHTS.numbers,
+});
+
+const PAGE_COUNTER = createKey("page", NO_ACTION, [
+  createTextVariant("{page}", "Page {page}", { style: "message" }),
+]);
+
+export const GRID_ROWS: SourceRow[] = [
+  createFlexRow({ type: "grid" }),
+  createRow([
+    createSlot(LETTERS, 1.35),
+    createSlot(GLOBE, 1, { "globe:bottomRow": true }),
+    createSlot(
+      createIconKey(
+        "previousPage",
+        createAction({ type: "turnPage", step: -1 }),
+        "chevron-left",
+        "Previous page",
       ),
-      createSlot(SPACE, 4.6),
-      createSlot(
-        createCommandKey("nextPage", "chevron-right", "Next page"),
-        1.35,
+      1.35,
+    ),
+    createSlot(PAGE_COUNTER, 1.7),
+    createSlot(
+      createIconKey(
+        "nextPage",
+        createAction({ type: "turnPage", step: 1 }),
+        "chevron-right",
+        "Next page",
       ),
-      createSlot(DELETE, 1.35),
-    ],
-  ),
+      1.35,
+    ),
+    createSlot(SPACE, 2.9),
+    createSlot(DELETE, 1.35),
+  ]),
 ];

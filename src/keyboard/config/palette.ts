@@ -1,4 +1,6 @@
-export type Appearance = "light" | "dark";
+import type { Appearance } from "@/schema/drawing";
+
+export type { Appearance };
 
 /** Colours as #rrggbb, shared by the app and all three keyboards. */
 export interface Palette {

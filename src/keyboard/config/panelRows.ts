@@ -1,6 +1,13 @@
-import { createRow, createSlot, createSlots } from "./builders";
-import { createSymbolKeys } from "./characterKeys";
+import {
+  createFlexRow,
+  createRow,
+  createSlot,
+  createSlots,
+  createSymbolKeys,
+  ROW_HEIGHTS,
+} from "./builders";
 import { DELETE, GLOBE, LETTERS, RETURN } from "./functionKeys";
+import { BOTTOM_ROW } from "./mainRows";
 import {
   DELETE_FORWARD,
   DOWN,
@@ -17,30 +24,41 @@ import {
   UP,
   UTILITY_KEYS,
 } from "./toolKeys";
-import type { Condition, Row, Slot } from "@/schema/keyboardConfig";
+import type { FlagCondition, SourceRow, SourceSlot } from "./types";
 
-const createSymbolSlots = (groups: string): Slot[] =>
+const createSymbolSlots = (groups: string): SourceSlot[] =>
   createSlots(createSymbolKeys(groups));
 
-export const SYMBOL_ROWS: Row[] = [
+export const SYMBOL_ROWS: SourceRow[] = [
   createSymbolSlots("!¡ @©®™ #№ $£€¥¢₹₩₽₺₿ %‰ ^↑↓√ &§¶ *×†‡★ (← )→↔⇒ `°′″"),
   createSymbolSlots("[«‹ ]»› {π∑µ }∞ <≤ >≥ =≠≡ +± -–− _— ~≈¬"),
   [
     ...createSymbolSlots("\\✓ |¦ /÷ :… ;•· '’‘ \"“”„ ,‚ ?¿"),
     createSlot(DELETE, 1.4),
   ],
-].map((slots) => createRow(["symbols"], slots));
+].map((slots) => createRow(slots));
 
-const createToolRow = (condition: Condition, slots: Slot[]): Row =>
-  createRow(["tools"], slots, { condition });
+const createToolRow = (
+  condition: FlagCondition,
+  slots: SourceSlot[],
+): SourceRow => createFlexRow(slots, condition);
 
 const GLOBE_SLOT = createSlot(GLOBE, 1, { "globe:toolsPanel": true });
-const FIVE_ROWS: Condition = { "rows:5": true };
-const SIX_ROWS: Condition = { "rows:6": true, terminal: false };
-const SIX_ROWS_IN_TERMINAL: Condition = { "rows:6": true, terminal: true };
+const FIVE_ROWS: FlagCondition = { "rows:5": true };
+const SIX_ROWS: FlagCondition = { "rows:6": true, terminal: false };
+const SIX_ROWS_IN_TERMINAL: FlagCondition = { "rows:6": true, terminal: true };
+
+const QUICK_SETTINGS_ROW = createRow([
+  ...LAYOUT_KEYS.map((key) =>
+    createSlot(key, key.id === "layout:coding" ? 1.6 : 2),
+  ),
+  createSlot(ROWS, 1.5),
+  ...createSlots([SHORTER, TALLER]),
+  createSlot(RAW, 1.2),
+]);
 
 /** The panel omits the keys of the utility row when that row is visible. */
-export const TOOL_ROWS: Row[] = [
+export const TOOL_ROWS: SourceRow[] = [
   createToolRow(FIVE_ROWS, [...createSlots(UTILITY_KEYS), GLOBE_SLOT]),
   createToolRow(FIVE_ROWS, [
     ...createSlots(TERMINAL_KEYS, { keyEvents: true }),
@@ -74,17 +92,16 @@ export const TOOL_ROWS: Row[] = [
     ...createSlots([LINE_START, LINE_END, DELETE_FORWARD]),
     GLOBE_SLOT,
   ]),
-  createToolRow({}, [
-    ...LAYOUT_KEYS.map((key) =>
-      createSlot(key, key.output === "coding" ? 1.6 : 2),
-    ),
-    createSlot(ROWS, 1.5),
-    ...createSlots([SHORTER, TALLER]),
-    createSlot(RAW, 1.2),
-  ]),
+  // The keyboard grows upward, so unscaled rows at its bottom stay under a
+  // finger that taps Taller or Shorter repeatedly.
+  ...[QUICK_SETTINGS_ROW, BOTTOM_ROW].map((row) => ({
+    ...row,
+    height: ROW_HEIGHTS.numbers,
+    isScaled: false,
+  })),
 ];
 
-export const NUMBER_PAD_ROWS: Row[] = [
+export const NUMBER_PAD_ROWS: SourceRow[] = [
   [...createSymbolSlots("1 2 3"), createSlot(DELETE)],
   createSymbolSlots("4 5 6 -+"),
   [
@@ -94,4 +111,4 @@ export const NUMBER_PAD_ROWS: Row[] = [
     createSlot(GLOBE, 0.5, { "globe:bottomRow": true }),
   ],
   [...createSymbolSlots(",/ 0 .:"), createSlot(RETURN)],
-].map((slots) => createRow(["numbers"], slots, { height: 0, flex: 1 }));
+].map((slots) => createFlexRow(slots));

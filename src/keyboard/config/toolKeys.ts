@@ -1,182 +1,265 @@
-import { LAYOUTS } from "@/records/settings";
+import type {
+  EditCommand,
+  TextDirection,
+  TextUnit,
+} from "@/schema/editCommands";
+import { LAYOUTS } from "@/schema/settings";
 
 import {
-  createCommandKey,
+  createAction,
+  createEditAction,
+  createIconKey,
   createIconVariant,
   createKey,
   createKeyEvent,
-  createSwipeKey,
+  createPanelAction,
+  createTextAction,
   createTextVariant,
   createToggleVariants,
 } from "./builders";
-import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
-import type { Command, KeyDefinition } from "@/schema/keyboardConfig";
+import { LAYOUT_NAMES } from "./parameters/strings";
+import type { FunctionKey } from "./types";
 
-export const DELETE_WORD = createCommandKey(
+export const DELETE_WORD = createIconKey(
   "deleteWord",
+  createTextAction("delete", "word", "backward", createKeyEvent("w", "ctrl")),
   "backspace",
   "Delete word",
-  {
-    keyEvent: createKeyEvent("w", "ctrl"),
-    sound: "delete",
-  },
+  { sound: "delete" },
 );
 
-export const UTILITY_KEYS: KeyDefinition[] = [
-  createCommandKey("wordLeft", "chevron-double-left", "Word left", {
-    keyEvent: createKeyEvent("b", "alt"),
-  }),
-  createCommandKey("wordRight", "chevron-double-right", "Word right", {
-    keyEvent: createKeyEvent("f", "alt"),
-  }),
+export const CLIPS = createKey(
+  "clips",
+  createPanelAction("clips"),
+  createToggleVariants(
+    createIconVariant("clipboard-text-clock-outline", "Clips"),
+    { "panel:clips": true },
+  ),
+  { restrictions: ["noFullAccess", "password", "deviceLocked"] },
+);
+
+export const UTILITY_KEYS: FunctionKey[] = [
+  createIconKey(
+    "wordLeft",
+    createTextAction("move", "word", "backward", createKeyEvent("b", "alt")),
+    "chevron-double-left",
+    "Word left",
+  ),
+  createIconKey(
+    "wordRight",
+    createTextAction("move", "word", "forward", createKeyEvent("f", "alt")),
+    "chevron-double-right",
+    "Word right",
+  ),
   DELETE_WORD,
-  createCommandKey(
+  createIconKey(
     "deleteLine",
+    createTextAction(
+      "delete",
+      "lineEdge",
+      "backward",
+      createKeyEvent("u", "ctrl"),
+    ),
     "arrow-collapse-left",
     "Delete to line start",
-    {
-      keyEvent: createKeyEvent("u", "ctrl"),
-      sound: "delete",
-    },
+    { sound: "delete" },
   ),
-  createCommandKey("cycleCase", "format-letter-case", "Change case", {
-    restrictions: ["terminal"],
-  }),
-  createCommandKey("copy", "content-copy", "Copy", {
-    restrictions: ["noFullAccess", "password", "terminal"],
-  }),
-  createCommandKey("paste", "content-paste", "Paste", {
-    restrictions: ["noFullAccess", "deviceLocked"],
-  }),
-  createCommandKey("undo", "undo", "Undo", {
+  createIconKey(
+    "cycleCase",
+    createEditAction({ type: "cycleCase" }),
+    "format-letter-case",
+    "Change case",
+    { restrictions: ["terminal"] },
+  ),
+  createIconKey(
+    "copy",
+    createEditAction({ type: "copy" }),
+    "content-copy",
+    "Copy",
+    { restrictions: ["noFullAccess", "password", "terminal"] },
+  ),
+  createIconKey(
+    "paste",
+    createEditAction({ type: "paste" }),
+    "content-paste",
+    "Paste",
+    { restrictions: ["noFullAccess", "deviceLocked"] },
+  ),
+  createIconKey("undo", createEditAction({ type: "undo" }), "undo", "Undo", {
     restrictions: ["password", "terminal"],
-    swipe: createSwipeKey("redo", "Redo"),
-  }),
-  createKey(
-    "clips",
-    "toggleClips",
-    createToggleVariants(
-      createIconVariant("clipboard-text-clock-outline", "Clips"),
+    swipes: [
       {
-        "panel:clips": true,
+        direction: "down",
+        action: createEditAction({ type: "redo" }),
+        spokenName: "Redo",
       },
-    ),
-    { restrictions: ["noFullAccess", "password", "deviceLocked"] },
-  ),
+    ],
+  }),
+  CLIPS,
 ];
+
+const createMarkdownKey = (
+  command: EditCommand,
+  icon: string,
+  spokenName: string,
+): FunctionKey =>
+  createIconKey(command.type, createEditAction(command), icon, spokenName);
 
 const createWrapKey = (
   id: string,
   icon: string,
   spokenName: string,
   delimiter: string,
-): KeyDefinition =>
-  createCommandKey("wrap", icon, spokenName, { id, output: delimiter });
+): FunctionKey =>
+  createIconKey(id, createEditAction({ type: "wrap" }), icon, spokenName, {
+    output: delimiter,
+  });
 
 // In a terminal these would insert line breaks, which run the command line.
-export const MARKDOWN_KEYS: KeyDefinition[] = [
-  createCommandKey("heading", "format-header-pound", "Heading", {
-    variants: [createTextVariant("H", "Heading", { size: 16 })],
-  }),
+export const MARKDOWN_KEYS: FunctionKey[] = [
+  createKey("heading", createEditAction({ type: "heading" }), [
+    createTextVariant("H", "Heading", { size: 16 }),
+  ]),
   createWrapKey("bold", "format-bold", "Bold", "**"),
   createWrapKey("italic", "format-italic", "Italic", "*"),
-  createCommandKey("codeBlock", "code-braces", "Code block"),
-  createCommandKey("link", "link-variant", "Link"),
-  createCommandKey("list", "format-list-bulleted", "List"),
-  createCommandKey("rule", "minus", "Horizontal rule"),
+  createMarkdownKey({ type: "codeBlock" }, "code-braces", "Code block"),
+  createMarkdownKey({ type: "link" }, "link-variant", "Link"),
+  createMarkdownKey({ type: "list" }, "format-list-bulleted", "List"),
+  createMarkdownKey({ type: "rule" }, "minus", "Horizontal rule"),
   createWrapKey("inlineCode", "code-tags", "Inline code", "`"),
-  createCommandKey("outdent", "format-indent-decrease", "Outdent"),
-  createCommandKey("indent", "format-indent-increase", "Indent"),
+  createMarkdownKey({ type: "outdent" }, "format-indent-decrease", "Outdent"),
+  createMarkdownKey({ type: "indent" }, "format-indent-increase", "Indent"),
 ].map((key) => ({ ...key, restrictions: ["terminal"] }));
 
 const createCursorKey = (
-  command: Command,
+  id: string,
+  unit: TextUnit,
+  direction: TextDirection,
   icon: string,
   spokenName: string,
-  eventKey: string = command,
-): KeyDefinition =>
-  createCommandKey(command, icon, spokenName, {
-    behavior: "repeat",
-    keyEvent: createKeyEvent(eventKey),
-  });
+  eventKey = id,
+): FunctionKey =>
+  createIconKey(
+    id,
+    createTextAction("move", unit, direction, createKeyEvent(eventKey)),
+    icon,
+    spokenName,
+    { behavior: "repeat" },
+  );
 
-export const LEFT = createCursorKey("left", "arrow-left", "Cursor left");
-export const RIGHT = createCursorKey("right", "arrow-right", "Cursor right");
-export const UP = createCursorKey("up", "arrow-up", "Cursor up");
-export const DOWN = createCursorKey("down", "arrow-down", "Cursor down");
+export const LEFT = createCursorKey(
+  "left",
+  "character",
+  "backward",
+  "arrow-left",
+  "Cursor left",
+);
+export const RIGHT = createCursorKey(
+  "right",
+  "character",
+  "forward",
+  "arrow-right",
+  "Cursor right",
+);
+export const UP = createCursorKey(
+  "up",
+  "line",
+  "backward",
+  "arrow-up",
+  "Cursor up",
+);
+export const DOWN = createCursorKey(
+  "down",
+  "line",
+  "forward",
+  "arrow-down",
+  "Cursor down",
+);
 export const LINE_START = createCursorKey(
   "lineStart",
+  "lineEdge",
+  "backward",
   "page-first",
   "Line start",
   "home",
 );
 export const LINE_END = createCursorKey(
   "lineEnd",
+  "lineEdge",
+  "forward",
   "page-last",
   "Line end",
   "end",
 );
-export const DELETE_FORWARD = createCursorKey(
+export const DELETE_FORWARD = createIconKey(
   "deleteForward",
+  createTextAction(
+    "delete",
+    "character",
+    "forward",
+    createKeyEvent("deleteForward"),
+  ),
   "backspace-reverse-outline",
   "Delete forward",
+  { behavior: "repeat" },
 );
 
-export const TERMINAL_KEYS: KeyDefinition[] = [
-  createKey("escape", "sendKey", [createTextVariant("Esc", "Escape")], {
-    keyEvent: createKeyEvent("escape"),
-  }),
+export const TERMINAL_KEYS: FunctionKey[] = [
+  createKey(
+    "escape",
+    createEditAction({ type: "sendKey" }, createKeyEvent("escape")),
+    [createTextVariant("Esc", "Escape")],
+  ),
   createKey(
     "ctrl",
-    "ctrl",
+    createAction({ type: "ctrl" }),
     createToggleVariants(createTextVariant("Ctrl", "Control"), { ctrl: true }),
+    { behavior: "modifier" },
   ),
   createKey(
     "alt",
-    "alt",
+    createAction({ type: "alt" }),
     createToggleVariants(createTextVariant("Alt", "Alt"), { alt: true }),
+    { behavior: "modifier" },
   ),
 ];
 
-export const LAYOUT_KEYS: KeyDefinition[] = LAYOUTS.map((layout) =>
+export const LAYOUT_KEYS: FunctionKey[] = LAYOUTS.map((layout) =>
   createKey(
     `layout:${layout}`,
-    "setLayout",
+    createAction({ type: "setLayout", layout }),
     createToggleVariants(
       createTextVariant(LAYOUT_NAMES[layout], `${LAYOUT_NAMES[layout]} layout`),
       { [`layout:${layout}`]: true },
     ),
-    { output: layout },
   ),
 );
 
-export const ROWS = createKey("rows", "toggleRows", [
+export const ROWS = createKey("rows", createAction({ type: "toggleRows" }), [
   createTextVariant("5 rows", "5 rows, switch to 6", {
     condition: { "rows:5": true },
   }),
   createTextVariant("6 rows", "6 rows, switch to 5"),
 ]);
 
-export const SHORTER = createCommandKey(
+export const SHORTER = createIconKey(
   "shorter",
+  createAction({ type: "changeHeight", step: -1 }),
   "arrow-collapse-vertical",
   "Shorter keyboard",
-  {
-    restrictions: ["minHeight"],
-  },
+  { restrictions: ["minHeight"] },
 );
 
-export const TALLER = createCommandKey(
+export const TALLER = createIconKey(
   "taller",
+  createAction({ type: "changeHeight", step: 1 }),
   "arrow-expand-vertical",
   "Taller keyboard",
-  {
-    restrictions: ["maxHeight"],
-  },
+  { restrictions: ["maxHeight"] },
 );
 
 export const RAW = createKey(
   "raw",
-  "toggleRaw",
+  createAction({ type: "toggleRaw" }),
   createToggleVariants(createTextVariant("Raw", "Raw mode"), { raw: true }),
 );

@@ -1,35 +1,42 @@
-import { DrawingCache } from "./drawing/drawingCache";
 import type { Drawing } from "@/schema/drawing";
 import type { Effect } from "@/schema/effects";
 import type { EngineEvent } from "@/schema/events";
-import { changeHost, openKeyboard } from "./lifecycle";
-import type { EngineDependencies } from "./environment";
-import type { KeyboardState } from "./state";
-import {
-  activateKey,
-  handleTouchCancel,
-  handleTouchDown,
-  handleTouchMove,
-  handleTouchUp,
-} from "./touch/gestures";
-import { advanceHold } from "./touch/holds";
 
-const dispatchEvent = (state: KeyboardState, event: EngineEvent): void => {
+import { DrawingCache } from "./drawing/drawingCache";
+import type { EngineDependencies } from "./environment";
+import { changeHost, type EngineState, openKeyboard } from "./lifecycle";
+
+const POINTER_PHASES = {
+  touchDown: "down",
+  touchMove: "move",
+  touchUp: "up",
+} as const;
+
+const dispatchEvent = (state: EngineState, event: EngineEvent): void => {
+  const { touchHandler } = state;
+  const { time } = event;
   switch (event.type) {
     case "hostChange":
       return changeHost(state, event.host);
     case "touchDown":
-      return handleTouchDown(state, event.pointerId, event);
     case "touchMove":
-      return handleTouchMove(state, event.pointerId, event);
     case "touchUp":
-      return handleTouchUp(state, event.pointerId, event);
+      return touchHandler.handlePointer({
+        phase: POINTER_PHASES[event.type],
+        pointerId: event.pointerId,
+        point: { x: event.x, y: event.y },
+        time,
+      });
     case "touchCancel":
-      return handleTouchCancel(state, event.pointerId);
+      return touchHandler.handlePointer({
+        phase: "cancel",
+        pointerId: event.pointerId,
+        time,
+      });
     case "activateKey":
-      return activateKey(state, event.keyId, event.actionIndex);
+      return touchHandler.activateKey(event.keyId, event.actionIndex, time);
     case "wake":
-      return advanceHold(state);
+      return touchHandler.handleWake(time);
   }
 };
 
@@ -39,7 +46,7 @@ const dispatchEvent = (state: KeyboardState, event: EngineEvent): void => {
  */
 export class Engine {
   /** Null while the keyboard is hidden, so no typed text outlives it. */
-  private state: KeyboardState | null = null;
+  private state: EngineState | null = null;
   private readonly drawingCache = new DrawingCache();
 
   constructor(private readonly dependencies: EngineDependencies) {}
@@ -59,28 +66,30 @@ export class Engine {
     const { state } = this;
     if (state === null) return [];
 
+    const { environment, output } = state.keyboard;
     // A touch carries its hardware timestamp, which can precede the last wake.
-    state.environment.time = Math.max(state.environment.time, event.time);
+    environment.time = Math.max(environment.time, event.time);
     state.fieldTarget.beginEvent(event);
     dispatchEvent(state, event);
     state.fieldTarget.finishEvent();
-    return state.output.effects.splice(0);
+    return output.effects.splice(0);
   }
 
-  /** Returns when the shell must send `wake`. Ask again after every event. */
+  /** Returns when the controller must send `wake`. Ask again after every event. */
   getWakeTime(): number | null {
     if (this.state === null) return null;
-    const { fieldTarget, touch } = this.state;
-    const times = [touch?.holdTime ?? null, fieldTarget.getWakeTime()].filter(
-      (time) => time !== null,
-    );
+    const { fieldTarget, touchHandler } = this.state;
+    const times = [
+      touchHandler.getWakeTime(),
+      fieldTarget.getWakeTime(),
+    ].filter((time) => time !== null);
     return times.length === 0 ? null : Math.min(...times);
   }
 
   /** Returns null while the keyboard is hidden. */
   getDrawing(): Drawing | null {
-    return this.state === null
-      ? null
-      : this.drawingCache.getDrawing(this.state);
+    if (this.state === null) return null;
+    const { keyboard, touchHandler } = this.state;
+    return this.drawingCache.getDrawing(keyboard, touchHandler.touch);
   }
 }

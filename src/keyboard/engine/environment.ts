@@ -1,6 +1,6 @@
-import type { Settings } from "@/records/settings";
+import type { KeyboardResources } from "@/keyboard/config/resources";
 import type { Host } from "@/schema/events";
-import type { EmojiCategory } from "@/schema/keyboardConfig";
+import type { Settings } from "@/schema/settings";
 import type { Graphemes } from "@/services/graphemes";
 import type { SharedStore } from "@/services/sharedStore";
 
@@ -10,8 +10,7 @@ export interface EngineDependencies {
   /** The keyboard's private store. */
   localStore: SharedStore;
   graphemes: Graphemes;
-  /** Returns one category, without the emoji that the system cannot draw. */
-  loadEmojiCategory: (index: number) => EmojiCategory;
+  resources: KeyboardResources;
 }
 
 /** The inputs that every part of the engine reads. */

@@ -1,17 +1,20 @@
 import type { ClickSound } from "@/schema/keyboardConfig";
 
-import type { KeyboardState } from "./state";
+import type { Environment } from "./environment";
+import type { Output } from "./output";
 
-export const playHaptic = (state: KeyboardState): void => {
-  if (
-    state.environment.settings.haptics &&
-    state.environment.host.hasFullAccess
-  ) {
-    state.output.effects.push({ type: "haptic" });
-  }
+export const playHaptic = (
+  { host, settings }: Environment,
+  output: Output,
+): void => {
+  if (settings.haptics && host.hasFullAccess)
+    output.effects.push({ type: "haptic" });
 };
 
-export const playClick = (state: KeyboardState, sound: ClickSound): void => {
-  if (state.environment.settings.sound)
-    state.output.effects.push({ type: "click", sound });
+export const playClick = (
+  { settings }: Environment,
+  output: Output,
+  sound: ClickSound,
+): void => {
+  if (settings.sound) output.effects.push({ type: "click", sound });
 };

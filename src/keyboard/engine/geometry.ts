@@ -5,6 +5,10 @@ export const getCenter = (rect: Rect): Point => ({
   y: rect.y + rect.height / 2,
 });
 
+/** Returns the larger of the horizontal and the vertical distance. */
+export const getAxisDistance = (first: Point, second: Point): number =>
+  Math.max(Math.abs(first.x - second.x), Math.abs(first.y - second.y));
+
 /** Shrinks `rect` by `dx` and `dy` on each side; negative values grow it. */
 export const insetRect = (rect: Rect, dx: number, dy: number): Rect => ({
   x: rect.x + dx,

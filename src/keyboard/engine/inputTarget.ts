@@ -18,4 +18,7 @@ export interface KeyInput {
 /** The receiver of typed characters and text commands. */
 export interface InputTarget {
   handleInput(input: KeyInput): void;
+  getTextBeforeCursor(): string;
+  /** Keeps the next space from counting as the second of a pair. */
+  cancelDoubleSpace(): void;
 }

@@ -1,158 +1,100 @@
 import { NOTICES } from "@/keyboard/config/parameters/strings";
-import type { EditCommand, KeyEvent } from "@/schema/editCommands";
-import type { EditCommandName, KeyDefinition } from "@/schema/keyboardConfig";
 import { isLetter } from "@/records/characters";
 import { readClip } from "@/records/clips";
-import { LIMITS } from "@/records/limits";
+import { SETTING_DEFINITIONS } from "@/schema/settings";
+import type { KeyAction } from "@/schema/commands";
+import type { EditCommand, KeyEvent } from "@/schema/editCommands";
 
-import {
-  showBasePanel,
-  showCategory,
-  togglePanel,
-  turnPage,
-} from "./layout/panels";
+import { type Environment, getEpochMs } from "./environment";
+import type { InputTarget } from "./inputTarget";
+import type { Modifiers } from "./modifiers";
+import type { Output } from "./output";
+import type { Panels } from "./panels/panels";
 import { getSharedStore, recordsUsage } from "./policy";
-import { getEpochMs } from "./environment";
-import type { KeyboardState } from "./state";
 import { changeQuickSetting } from "./storage/quickSettings";
 import { addRecentEmoji } from "./storage/recentEmoji";
-import { consumeCtrlAndAlt, consumeShift, cycleShift } from "./touch/modifiers";
 
-const TEXT_COMMANDS: Partial<Record<EditCommandName, EditCommand>> = {
-  delete: {
-    type: "text",
-    operation: "delete",
-    unit: "character",
-    direction: "backward",
-  },
-  deleteForward: {
-    type: "text",
-    operation: "delete",
-    unit: "character",
-    direction: "forward",
-  },
-  deleteWord: {
-    type: "text",
-    operation: "delete",
-    unit: "word",
-    direction: "backward",
-  },
-  deleteLine: {
-    type: "text",
-    operation: "delete",
-    unit: "lineEdge",
-    direction: "backward",
-  },
-  left: {
-    type: "text",
-    operation: "move",
-    unit: "character",
-    direction: "backward",
-  },
-  right: {
-    type: "text",
-    operation: "move",
-    unit: "character",
-    direction: "forward",
-  },
-  up: { type: "text", operation: "move", unit: "line", direction: "backward" },
-  down: { type: "text", operation: "move", unit: "line", direction: "forward" },
-  wordLeft: {
-    type: "text",
-    operation: "move",
-    unit: "word",
-    direction: "backward",
-  },
-  wordRight: {
-    type: "text",
-    operation: "move",
-    unit: "word",
-    direction: "forward",
-  },
-  lineStart: {
-    type: "text",
-    operation: "move",
-    unit: "lineEdge",
-    direction: "backward",
-  },
-  lineEnd: {
-    type: "text",
-    operation: "move",
-    unit: "lineEdge",
-    direction: "forward",
-  },
-};
+/** What a key's command can act on. */
+export interface Keyboard {
+  readonly environment: Environment;
+  readonly output: Output;
+  readonly panels: Panels;
+  readonly modifiers: Modifiers;
+  readonly inputTarget: InputTarget;
+}
+
+export interface KeyPress {
+  /** The key's output, after remaps, shift and gestures. */
+  text: string;
+  /** The touch's own timestamp. */
+  time: number;
+  /** A later repetition of a held key. */
+  isRepeat: boolean;
+}
 
 const sendInput = (
-  state: KeyboardState,
-  command: EditCommandName,
-  text: string,
-  keyEvent: KeyEvent | null = null,
-  isRepeat = false,
+  { modifiers, inputTarget }: Keyboard,
+  command: EditCommand,
+  keyEvent: KeyEvent | null,
+  press: KeyPress,
 ): void => {
-  const { modifiers } = state;
   const { ctrl, alt } = modifiers;
-  const { time } = state.environment;
-  consumeCtrlAndAlt(modifiers);
-  if (command === "type" && isLetter(text)) consumeShift(modifiers);
-  state.fieldTarget.handleInput({
-    command: TEXT_COMMANDS[command] ?? ({ type: command } as EditCommand),
-    text,
-    keyEvent,
-    ctrl,
-    alt,
-    time,
-    isRepeat,
+  modifiers.consumeCtrlAndAlt();
+  if (command.type === "type" && isLetter(press.text)) modifiers.consumeShift();
+  inputTarget.handleInput({ ...press, command, keyEvent, ctrl, alt });
+};
+
+/** `press.text` is the clip's id. */
+const pasteClip = (keyboard: Keyboard, press: KeyPress): void => {
+  const { environment, output, panels } = keyboard;
+  const store = getSharedStore(environment.dependencies, environment.host);
+  const clip = store === null ? null : readClip(store, press.text);
+  if (clip === null) {
+    output.notice = NOTICES.clipUnavailable;
+    return panels.closePanel();
+  }
+  sendInput(keyboard, { type: "insertText" }, null, {
+    ...press,
+    text: clip.text,
   });
-  if (state.fieldTarget.hasAutomaticCapital() && modifiers.shift === "off")
-    modifiers.shift = "shifted";
-  state.fieldTarget.setAutomaticCapital(false);
+  // A notice may ask for a second tap on the same clip.
+  if (output.notice === null) panels.closePanel();
 };
 
-const pasteClip = (state: KeyboardState, clipId: string): void => {
-  const store = getSharedStore(
-    state.environment.dependencies,
-    state.environment.host,
-  );
-  const clip = store === null ? null : readClip(store, clipId);
-  if (clip === null) state.output.notice = NOTICES.clipUnavailable;
-  else sendInput(state, "insertText", clip.text);
-  showBasePanel(state);
-};
-
-const typeEmoji = (state: KeyboardState, emoji: string): void => {
-  sendInput(state, "type", emoji);
-  if (recordsUsage(state.environment.host))
+const typeEmoji = (keyboard: Keyboard, press: KeyPress): void => {
+  const { environment } = keyboard;
+  sendInput(keyboard, { type: "type" }, null, press);
+  if (recordsUsage(environment.host))
     addRecentEmoji(
-      state.environment.dependencies,
-      emoji,
-      getEpochMs(state.environment),
+      environment.dependencies,
+      press.text,
+      getEpochMs(environment),
     );
 };
 
 const changeSetting = (
-  state: KeyboardState,
+  { environment, output, panels }: Keyboard,
   name: "layout" | "rowMode" | "heightPct" | "raw",
   value: string | number | boolean,
 ): void => {
-  changeQuickSetting(state.environment, state.output, name, value);
-  state.layout = null;
+  changeQuickSetting(environment, output, name, value);
+  panels.refreshPanel();
 };
 
-/** `output` is the command's argument, after remaps, shift and gestures. */
-export const runKeyCommand = (
-  state: KeyboardState,
-  key: KeyDefinition,
-  output: string,
-  isRepeat = false,
+export const runKeyAction = (
+  keyboard: Keyboard,
+  { command, keyEvent }: KeyAction,
+  press: KeyPress,
 ): void => {
-  const { modifiers } = state;
-  const { settings } = state.environment;
-  switch (key.command) {
+  const { modifiers, panels } = keyboard;
+  const { settings } = keyboard.environment;
+  switch (command.type) {
     case "none":
       return;
+    case "edit":
+      return sendInput(keyboard, command.edit, keyEvent, press);
     case "shift":
-      return cycleShift(modifiers);
+      return modifiers.cycleShift();
     case "ctrl":
       modifiers.ctrl = !modifiers.ctrl;
       return;
@@ -160,56 +102,35 @@ export const runKeyCommand = (
       modifiers.alt = !modifiers.alt;
       return;
     case "pasteClip":
-      consumeCtrlAndAlt(modifiers);
-      return pasteClip(state, output);
+      return pasteClip(keyboard, press);
     case "typeEmoji":
-      consumeCtrlAndAlt(modifiers);
-      return typeEmoji(state, output);
-    case "showLetters":
-      return showBasePanel(state, "letters");
-    case "toggleSymbols":
-      return togglePanel(state, "symbols");
-    case "toggleEmoji":
-      return togglePanel(state, "emoji");
-    case "toggleTools":
-      return togglePanel(state, "tools");
-    case "toggleClips":
-      return togglePanel(state, "clips");
+      return typeEmoji(keyboard, press);
+    case "togglePanel":
+      return panels.togglePanel(command.panel);
     case "showCategory":
-      return showCategory(state, Number(output));
-    case "previousPage":
-      return turnPage(state, -1);
-    case "nextPage":
-      return turnPage(state, 1);
+      return panels.showCategory(command.category);
+    case "turnPage":
+      return panels.turnPage(command.step);
     case "setLayout":
-      return changeSetting(state, "layout", output);
+      return changeSetting(keyboard, "layout", command.layout);
     case "toggleRows": {
-      const { min, max } = LIMITS.rowMode;
+      const { min, max } = SETTING_DEFINITIONS.rowMode;
       return changeSetting(
-        state,
+        keyboard,
         "rowMode",
         settings.rowMode === min ? max : min,
       );
     }
-    case "shorter":
+    case "changeHeight":
       return changeSetting(
-        state,
+        keyboard,
         "heightPct",
-        settings.heightPct - LIMITS.heightPct.step,
-      );
-    case "taller":
-      return changeSetting(
-        state,
-        "heightPct",
-        settings.heightPct + LIMITS.heightPct.step,
+        settings.heightPct + command.step * SETTING_DEFINITIONS.heightPct.step,
       );
     case "toggleRaw":
-      return changeSetting(state, "raw", !settings.raw);
+      return changeSetting(keyboard, "raw", !settings.raw);
     case "nextKeyboard":
     case "dismiss":
-      state.output.effects.push({ type: key.command });
-      return;
-    default:
-      return sendInput(state, key.command, output, key.keyEvent, isRepeat);
+      keyboard.output.effects.push({ type: command.type });
   }
 };

@@ -6,21 +6,27 @@ import {
   getEpochMs,
 } from "./environment";
 import { FieldTarget } from "./fieldTarget";
-import { createPanel, getDefaultPanel, showBasePanel } from "./layout/panels";
+import type { Keyboard } from "./keyCommands";
+import { Modifiers } from "./modifiers";
 import type { Output } from "./output";
-import { showsClips } from "./policy";
-import type { KeyboardState } from "./state";
+import { Panels } from "./panels/panels";
 import { loadUserRecords } from "./storage/userRecords";
 import { TapResolver } from "./tap/tapResolver";
-import { cancelAllTouches } from "./touch/gestures";
-import { createModifiers } from "./touch/modifiers";
+import { TouchHandler } from "./touch/touchHandler";
+
+/** Everything that lives from an `open` event to the next `open` or `close`. */
+export interface EngineState {
+  readonly keyboard: Keyboard;
+  readonly fieldTarget: FieldTarget;
+  readonly touchHandler: TouchHandler;
+}
 
 export const openKeyboard = (
   dependencies: EngineDependencies,
   host: Host,
   time: number,
   epochMs: number,
-): KeyboardState => {
+): EngineState => {
   const records = loadUserRecords(dependencies, host, epochMs);
   const environment: Environment = {
     dependencies,
@@ -30,27 +36,43 @@ export const openKeyboard = (
     settings: records.settings,
   };
   const output: Output = { effects: [], notice: null };
-  const basePanel = getDefaultPanel(host);
-  return {
+  const fieldTarget = new FieldTarget(environment, output, records.macros);
+  const keyboard: Keyboard = {
     environment,
     output,
-    fieldTarget: new FieldTarget(environment, output, records.macros),
-    tapResolver: new TapResolver(environment, records.keyOffsets),
-    records,
-    panel: createPanel(basePanel),
-    basePanel,
-    layout: null,
-    modifiers: createModifiers(),
-    touch: null,
+    panels: new Panels(environment, records.remaps),
+    modifiers: new Modifiers(fieldTarget),
+    inputTarget: fieldTarget,
+  };
+  const tapResolver = new TapResolver(environment, records.keyOffsets);
+  return {
+    keyboard,
+    fieldTarget,
+    touchHandler: new TouchHandler(keyboard, tapResolver),
   };
 };
 
-export const changeHost = (state: KeyboardState, host: Host): void => {
-  const { environment } = state;
+const reloadRecords = ({
+  keyboard,
+  fieldTarget,
+  touchHandler,
+}: EngineState): void => {
+  const { environment, panels } = keyboard;
+  const records = loadUserRecords(
+    environment.dependencies,
+    environment.host,
+    getEpochMs(environment),
+  );
+  environment.settings = records.settings;
+  panels.setRemaps(records.remaps);
+  fieldTarget.setMacros(records.macros);
+  touchHandler.tapResolver = new TapResolver(environment, records.keyOffsets);
+};
+
+export const changeHost = (state: EngineState, host: Host): void => {
+  const { environment, modifiers, panels } = state.keyboard;
   const previous = environment.host;
   environment.host = host;
-  state.layout = null;
-  state.fieldTarget.handleHostChange(previous);
 
   const isResized =
     host.width !== previous.width ||
@@ -64,23 +86,13 @@ export const changeHost = (state: KeyboardState, host: Host): void => {
     hasNewField ||
     host.isLocked !== previous.isLocked
   ) {
-    cancelAllTouches(state);
+    state.touchHandler.cancelTouches();
   }
-  if (hasNewAccess) {
-    const records = loadUserRecords(
-      environment.dependencies,
-      host,
-      getEpochMs(environment),
-    );
-    state.records = records;
-    environment.settings = records.settings;
-    state.fieldTarget.setMacros(records.macros);
-    state.tapResolver = new TapResolver(environment, records.keyOffsets);
-  }
+  state.fieldTarget.handleHostChange(previous);
+  if (hasNewAccess) reloadRecords(state);
   if (hasNewField) {
-    state.modifiers = createModifiers();
-    showBasePanel(state, getDefaultPanel(host));
-  } else if (state.panel.name === "clips" && !showsClips(host)) {
-    showBasePanel(state);
+    modifiers.clearModifiers();
+    panels.showDefaultPanel();
   }
+  panels.refreshPanel();
 };

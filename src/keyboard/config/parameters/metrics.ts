@@ -16,7 +16,9 @@ export const METRICS = {
   /** A label under a hint moves down by this fraction of the key's height. */
   hintedLabelOffset: 0.09,
   clipPadding: 12,
-  clipLabelUnits: 64,
+  /** As fractions of the font size. */
+  monospaceGlyphWidth: 0.62,
+  lineSpacing: 1.25,
   overlayRadius: 10,
   previewHeight: 50,
   previewWidth: 48,

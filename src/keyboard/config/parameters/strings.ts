@@ -1,4 +1,4 @@
-import type { Layout } from "@/records/settings";
+import type { Layout } from "@/schema/settings";
 
 export const LAYOUT_NAMES: Record<Layout, string> = {
   standard: "Standard",
@@ -16,6 +16,16 @@ export const NOTICES = {
   maxHeight: "The keyboard is at its tallest.",
   clipUnavailable: "That clip is no longer available.",
   saveFailed: "Couldn't save. Try again.",
+  storeFull: "Couldn't save: storage is full.",
+};
+
+/** In a key's label or spoken name, these stand for the current values. */
+export const PLACEHOLDERS = { height: "{height}", page: "{page}" };
+
+export const WHITESPACE_NAMES = {
+  space: "Space",
+  tab: "Tab",
+  lineBreak: "Line break",
 };
 
 /** Screen readers skip punctuation at their default verbosity. */

@@ -1,20 +1,6 @@
-import { type Appearance, type Palette, PALETTES } from "../palette";
-import type { KeyStyleName } from "@/schema/keyboardConfig";
+import type { Appearance, KeyboardTheme, KeyStyle } from "@/schema/drawing";
 
-export interface KeyStyle {
-  fill: string | null;
-  shadow: string | null;
-  text: string;
-  hint: string;
-}
-
-export interface KeyboardTheme {
-  background: string;
-  outline: string;
-  disabledText: string;
-  pressed: KeyStyle;
-  styles: Record<KeyStyleName, KeyStyle>;
-}
+import { type Palette, PALETTES } from "../palette";
 
 const createTheme = (palette: Palette): KeyboardTheme => {
   const createStyle = (fill: string | null, text = palette.text): KeyStyle => ({

@@ -1,21 +1,7 @@
 import { METRICS } from "@/keyboard/config/parameters/metrics";
-import { KEYBOARD_THEMES } from "@/keyboard/config/parameters/themes";
-import type {
-  KeyboardTheme,
-  KeyStyle,
-} from "@/keyboard/config/parameters/themes";
-import type { LabelFont } from "@/schema/keyboardConfig";
-
+import type { Box, KeyStyle, Label } from "@/schema/drawing";
 import type { Rect } from "@/schema/geometry";
-import type { KeyboardState } from "../state";
-import type { Box, Label } from "@/schema/drawing";
-
-export const getTheme = ({
-  environment: { host, settings },
-}: KeyboardState): KeyboardTheme => {
-  const { theme } = settings;
-  return KEYBOARD_THEMES[theme === "auto" ? host.appearance : theme];
-};
+import type { LabelFont } from "@/schema/keyboardConfig";
 
 export const createLabel = (
   text: string,

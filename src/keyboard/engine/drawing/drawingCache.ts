@@ -1,51 +1,73 @@
-import { getLayout } from "../layout/layout";
-import type { ComputedLayout } from "../layout/types";
-import type { KeyboardState } from "../state";
-import { isUpperCase, type Modifiers } from "../touch/modifiers";
-import { getTheme } from "./boxes";
-import { drawKeys } from "./keys";
-import { drawOverlays } from "./overlays";
+import { KEYBOARD_THEMES } from "@/keyboard/config/parameters/themes";
 import type { Drawing, KeyDrawing } from "@/schema/drawing";
 
+import type { Keyboard } from "../keyCommands";
+import type { Modifiers } from "../modifiers";
+import type { Touch } from "../touch/types";
+import { drawKeys } from "./keys";
+import { drawOverlays } from "./overlays";
+import type { DrawingContext } from "./types";
+
+interface CacheEntry {
+  context: DrawingContext;
+  keys: KeyDrawing[];
+}
+
 /** Modifier states with the same id draw the same keys. */
-const getVariantsId = (modifiers: Modifiers): string =>
-  `${modifiers.shift}:${modifiers.ctrl}:${modifiers.alt}:${isUpperCase(modifiers)}`;
+const getModifiersId = (modifiers: Modifiers): string =>
+  `${modifiers.getShift()}:${modifiers.ctrl}:${modifiers.alt}:${modifiers.isUpperCase()}`;
+
+const createEntry = ({
+  environment,
+  modifiers,
+  panels,
+}: Keyboard): CacheEntry => {
+  const { host, settings } = environment;
+  const layout = panels.getLayout();
+  const flags = new Set(layout.flags).add(`shift:${modifiers.getShift()}`);
+  if (modifiers.ctrl) flags.add("ctrl");
+  if (modifiers.alt) flags.add("alt");
+  const theme =
+    KEYBOARD_THEMES[
+      settings.theme === "auto" ? host.appearance : settings.theme
+    ];
+  const context = { environment, layout, modifiers, theme, flags };
+  return { context, keys: drawKeys(context) };
+};
 
 /** Describes the keyboard, reusing its keys until the layout or a modifier changes. */
 export class DrawingCache {
-  private layout: ComputedLayout | null = null;
-  private variantsId = "";
-  private readonly keysByVariantsId = new Map<string, KeyDrawing[]>();
-  private keys: KeyDrawing[] = [];
+  /** By modifiers id, all for the same layout. */
+  private readonly entries = new Map<string, CacheEntry>();
+  private currentEntry: CacheEntry | null = null;
   private keysRevision = 0;
 
-  getDrawing(state: KeyboardState): Drawing {
-    const layout = getLayout(state);
-    const variantsId = getVariantsId(state.modifiers);
-    if (layout !== this.layout || variantsId !== this.variantsId) {
-      if (layout !== this.layout) this.keysByVariantsId.clear();
-      this.layout = layout;
-      this.variantsId = variantsId;
-      this.keys = this.keysByVariantsId.get(variantsId) ?? drawKeys(state);
-      this.keysByVariantsId.set(variantsId, this.keys);
+  getDrawing(keyboard: Keyboard, touch: Touch | null): Drawing {
+    const { modifiers, output, panels } = keyboard;
+    if (panels.getLayout() !== this.currentEntry?.context.layout)
+      this.entries.clear();
+    const modifiersId = getModifiersId(modifiers);
+    const entry = this.entries.get(modifiersId) ?? createEntry(keyboard);
+    if (entry !== this.currentEntry) {
+      this.entries.set(modifiersId, entry);
+      this.currentEntry = entry;
       this.keysRevision += 1;
     }
     return {
-      height: layout.height,
-      background: getTheme(state).background,
-      panel: state.panel.name,
-      shift: state.modifiers.shift,
-      keys: this.keys,
+      height: entry.context.layout.height,
+      background: entry.context.theme.background,
+      panel: panels.getConfig().name,
+      shift: modifiers.getShift(),
+      keys: entry.keys,
       keysRevision: this.keysRevision,
-      overlays: drawOverlays(state),
-      notice: state.output.notice,
+      overlays: drawOverlays(entry.context, touch, output.notice),
+      notice: output.notice,
     };
   }
 
   /** Releases the cached keys, which may hold clips. */
   clear(): void {
-    this.layout = null;
-    this.keys = [];
-    this.keysByVariantsId.clear();
+    this.entries.clear();
+    this.currentEntry = null;
   }
 }

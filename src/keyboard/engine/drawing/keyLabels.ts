@@ -1,33 +1,14 @@
 import { METRICS } from "@/keyboard/config/parameters/metrics";
-import type { KeyStyle } from "@/keyboard/config/parameters/themes";
-import type { KeyVariant, LabelFont } from "@/schema/keyboardConfig";
-
-import { getLayout } from "../layout/layout";
-import type { Key } from "../layout/types";
+import type { KeyStyle, Label } from "@/schema/drawing";
 import type { Rect } from "@/schema/geometry";
+import type { KeyVariant, LabelFont } from "@/schema/keyboardConfig";
+import type { Graphemes } from "@/services/graphemes";
+
 import { insetRect } from "../geometry";
-import type { KeyboardState } from "../state";
-import { getActiveOutputs } from "../touch/modifiers";
+import type { Key } from "../layout/types";
+import { fillPlaceholders } from "../layout/variants";
 import { createLabel } from "./boxes";
-import type { Label } from "@/schema/drawing";
-
-const getStatusText = (state: KeyboardState): string => {
-  if (state.panel.name === "tools")
-    return `${state.environment.settings.heightPct}%`;
-  const { page, pageCount } = getLayout(state);
-  return `${page + 1} / ${pageCount}`;
-};
-
-export const getKeyText = (
-  state: KeyboardState,
-  key: Key,
-  variant: KeyVariant,
-): string => {
-  if (key.definition.behavior === "space")
-    return variant.label.replace("{status}", getStatusText(state));
-  if (variant.label !== "") return variant.label;
-  return key.label ?? getActiveOutputs(state.modifiers, key)[0];
-};
+import type { DrawingContext } from "./types";
 
 const createHint = (
   text: string,
@@ -49,14 +30,41 @@ const createHint = (
   return createLabel(text, frame, font, size, style.hint);
 };
 
+/**
+ * Fits a monospace label into two lines. If it is longer, they show its start
+ * and its end, because links and paths tend to differ at the end.
+ */
+const wrapLabel = (graphemes: Graphemes, label: Label): Label[] => {
+  const frame = insetRect(label.frame, METRICS.clipPadding, 0);
+  const columnCount = Math.floor(
+    frame.width / (label.size * METRICS.monospaceGlyphWidth),
+  );
+  const characters = graphemes.split(label.text);
+  const rest = characters.slice(columnCount);
+  const lines = [
+    characters.slice(0, columnCount),
+    rest.length > columnCount
+      ? ["…", ...rest.slice(rest.length + 1 - columnCount)]
+      : rest,
+  ].filter((line) => line.length > 0);
+  const height = Math.min(label.size * METRICS.lineSpacing, frame.height / 2);
+  const top = frame.y + (frame.height - lines.length * height) / 2;
+  return lines.map((line, index) => ({
+    ...label,
+    text: line.join(""),
+    frame: { ...frame, y: top + index * height, height },
+    align: "left",
+  }));
+};
+
 export const createKeyLabels = (
-  state: KeyboardState,
+  { environment, layout, modifiers }: DrawingContext,
   key: Key,
   variant: KeyVariant,
   frame: Rect,
   style: KeyStyle,
 ): Label[] => {
-  const outputs = getActiveOutputs(state.modifiers, key);
+  const outputs = modifiers.getOutputs(key);
   const hasSwipeHint =
     key.definition.behavior === "character" && outputs.length > 1;
   const maxSizePerHeight = hasSwipeHint
@@ -67,13 +75,11 @@ export const createKeyLabels = (
     frame.width * variant.maxSizePerWidth,
     frame.height * maxSizePerHeight,
   );
-  const label = createLabel(
-    getKeyText(state, key, variant),
-    frame,
-    variant.font,
-    size,
-    style.text,
-  );
+  const text =
+    variant.label === ""
+      ? (key.label ?? outputs[0])
+      : fillPlaceholders(environment.settings, layout, variant.label);
+  const label = createLabel(text, frame, variant.font, size, style.text);
   if (hasSwipeHint) {
     label.frame = {
       ...frame,
@@ -81,11 +87,11 @@ export const createKeyLabels = (
     };
     return [label, createHint(outputs[1], variant.font, frame, style)];
   }
-  if (key.definition.command === "pasteClip") {
-    label.frame = insetRect(frame, METRICS.clipPadding, 0);
-    label.align = "left";
-  }
-  return variant.hintIcon === ""
-    ? [label]
-    : [label, createHint(variant.hintIcon, "icon", frame, style)];
+  const labels =
+    variant.align === "left"
+      ? wrapLabel(environment.dependencies.graphemes, label)
+      : [label];
+  if (variant.hintIcon !== "")
+    labels.push(createHint(variant.hintIcon, "icon", frame, style));
+  return labels;
 };

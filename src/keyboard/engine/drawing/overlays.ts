@@ -1,31 +1,31 @@
 import { METRICS } from "@/keyboard/config/parameters/metrics";
-import { clamp } from "@/records/limits";
-
+import { clamp } from "@/records/numbers";
+import type { Box, KeyboardTheme, Label } from "@/schema/drawing";
 import type { Rect } from "@/schema/geometry";
+
 import { getCenter, insetRect } from "../geometry";
 import { isPassword } from "../policy";
-import type { KeyboardState } from "../state";
 import { getOverlayTop } from "../touch/popup";
 import { getPendingOutput } from "../touch/swipes";
 import type { Popup, Touch } from "../touch/types";
-import { createBox, createLabel, getTheme } from "./boxes";
+import { createBox, createLabel } from "./boxes";
 import { drawPressedKey } from "./keys";
-import type { Box, Label } from "@/schema/drawing";
+import type { DrawingContext } from "./types";
 
 const drawOutlinedBox = (
-  state: KeyboardState,
+  theme: KeyboardTheme,
   frame: Rect,
   labels: Label[],
-): Box => {
-  const theme = getTheme(state);
-  return {
-    ...createBox(frame, theme.styles.character, labels),
-    radius: METRICS.overlayRadius,
-    border: theme.outline,
-  };
-};
+): Box => ({
+  ...createBox(frame, theme.styles.character, labels),
+  radius: METRICS.overlayRadius,
+  border: theme.outline,
+});
 
-const drawPreview = (state: KeyboardState, touch: Touch): Box => {
+const drawPreview = (
+  { environment, theme }: DrawingContext,
+  touch: Touch,
+): Box => {
   const {
     previewWidth: width,
     previewHeight: height,
@@ -33,31 +33,26 @@ const drawPreview = (state: KeyboardState, touch: Touch): Box => {
   } = METRICS;
   const { cell } = touch.key;
   const frame = {
-    x: clamp(
-      getCenter(cell).x - width / 2,
-      0,
-      state.environment.host.width - width,
-    ),
-    y: getOverlayTop(state, cell, height),
+    x: clamp(getCenter(cell).x - width / 2, 0, environment.host.width - width),
+    y: getOverlayTop(environment, cell, height),
     width,
     height,
   };
-  const color = getTheme(state).styles.character.text;
   const label = createLabel(
     getPendingOutput(touch),
     frame,
     "regular",
     previewLabelSize,
-    color,
+    theme.styles.character.text,
   );
-  return drawOutlinedBox(state, frame, [label]);
+  return drawOutlinedBox(theme, frame, [label]);
 };
 
-const drawPopup = (state: KeyboardState, touch: Touch, popup: Popup): Box[] => {
-  const { styles } = getTheme(state);
+const drawPopup = (theme: KeyboardTheme, touch: Touch, popup: Popup): Box[] => {
   const { font, size } = touch.key.definition.variants[0];
   const cells = popup.cells.map((cell, index) => {
-    const style = index === popup.selectedIndex ? styles.solid : styles.flat;
+    const style =
+      index === popup.selectedIndex ? theme.styles.solid : theme.styles.flat;
     const label = createLabel(
       popup.characters[index],
       cell,
@@ -67,23 +62,32 @@ const drawPopup = (state: KeyboardState, touch: Touch, popup: Popup): Box[] => {
     );
     return createBox(cell, { ...style, shadow: null }, [label]);
   });
-  return [drawOutlinedBox(state, popup.frame, []), ...cells];
+  return [drawOutlinedBox(theme, popup.frame, []), ...cells];
 };
 
-const drawTouch = (state: KeyboardState, touch: Touch): Box[] => {
-  const pressedKey = drawPressedKey(state, touch.key);
+const drawTouch = (context: DrawingContext, touch: Touch): Box[] => {
+  const { host, settings } = context.environment;
+  if (touch.mode.type === "cancelled") return [];
+  const pressedKey = drawPressedKey(context, touch.key);
   if (touch.mode.type === "popup")
-    return [...pressedKey, ...drawPopup(state, touch, touch.mode.popup)];
+    return [
+      ...pressedKey,
+      ...drawPopup(context.theme, touch, touch.mode.popup),
+    ];
   const showsPreview =
     touch.key.definition.behavior === "character" &&
-    state.environment.settings.popups &&
-    !isPassword(state.environment.host);
-  return showsPreview ? [...pressedKey, drawPreview(state, touch)] : pressedKey;
+    settings.popups &&
+    !isPassword(host);
+  return showsPreview
+    ? [...pressedKey, drawPreview(context, touch)]
+    : pressedKey;
 };
 
 /** The notice lasts until the next press, and touches pass through it. */
-const drawNotice = (state: KeyboardState, notice: string): Box => {
-  const { host } = state.environment;
+const drawNotice = (
+  { environment: { host }, theme }: DrawingContext,
+  notice: string,
+): Box => {
   const { noticeHeight, noticeLabelSize, keyInsetX } = METRICS;
   const y = host.allowsOverflow ? -noticeHeight : 0;
   const frame = insetRect(
@@ -91,15 +95,23 @@ const drawNotice = (state: KeyboardState, notice: string): Box => {
     keyInsetX,
     keyInsetX,
   );
-  const color = getTheme(state).styles.character.text;
-  return drawOutlinedBox(state, frame, [
-    createLabel(notice, frame, "medium", noticeLabelSize, color),
+  return drawOutlinedBox(theme, frame, [
+    createLabel(
+      notice,
+      frame,
+      "medium",
+      noticeLabelSize,
+      theme.styles.character.text,
+    ),
   ]);
 };
 
-export const drawOverlays = (state: KeyboardState): Box[] => {
-  const overlays = state.touch === null ? [] : drawTouch(state, state.touch);
-  if (state.output.notice !== null)
-    overlays.push(drawNotice(state, state.output.notice));
+export const drawOverlays = (
+  context: DrawingContext,
+  touch: Touch | null,
+  notice: string | null,
+): Box[] => {
+  const overlays = touch === null ? [] : drawTouch(context, touch);
+  if (notice !== null) overlays.push(drawNotice(context, notice));
   return overlays;
 };

@@ -1,26 +1,25 @@
-import type { Condition, Flag } from "@/schema/keyboardConfig";
-import { LIMITS } from "@/records/limits";
+import { SETTING_DEFINITIONS } from "@/schema/settings";
+import type { Condition } from "@/schema/keyboardConfig";
 
+import type { Environment } from "../environment";
 import { isPassword, isTerminal } from "../policy";
-import type { KeyboardState } from "../state";
 
 /** Returns the flags that affect the layout; modifiers affect only variants. */
-export const getLayoutFlags = ({
-  environment: { host, settings },
-  panel,
-}: KeyboardState): Set<Flag> => {
-  const flags = new Set<Flag>([
-    `layout:${settings.layout}`,
+export const getLayoutFlags = (
+  { host, settings }: Environment,
+  category: number,
+): Set<string> => {
+  const flags = new Set([
     `rows:${settings.rowMode}`,
-    `panel:${panel.name}`,
-    `category:${panel.category}`,
+    `category:${category}`,
     `globe:${host.globe}`,
     `return:${host.returnAction}`,
   ]);
   if (settings.raw) flags.add("raw");
-  if (settings.heightPct === LIMITS.heightPct.min) flags.add("minHeight");
-  if (settings.heightPct === LIMITS.heightPct.max) flags.add("maxHeight");
-  if (panel.items.length === 0) flags.add("emptyGrid");
+  if (settings.heightPct === SETTING_DEFINITIONS.heightPct.min)
+    flags.add("minHeight");
+  if (settings.heightPct === SETTING_DEFINITIONS.heightPct.max)
+    flags.add("maxHeight");
   if (host.acceptsKeyEvents) flags.add("keyEvents");
   if (!host.hasFullAccess) flags.add("noFullAccess");
   if (host.isLocked) flags.add("deviceLocked");
@@ -30,9 +29,7 @@ export const getLayoutFlags = ({
 };
 
 export const matchesCondition = (
-  flags: Set<Flag>,
+  flags: Set<string>,
   condition: Condition,
 ): boolean =>
-  (Object.keys(condition) as Flag[]).every(
-    (flag) => flags.has(flag) === condition[flag],
-  );
+  Object.keys(condition).every((flag) => flags.has(flag) === condition[flag]);

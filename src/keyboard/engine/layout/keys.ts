@@ -1,9 +1,8 @@
-import type { Flag, KeyDefinition } from "@/schema/keyboardConfig";
+import type { Rect } from "@/schema/geometry";
+import type { KeyCharacters } from "@/schema/keyboardConfig";
 import type { Graphemes } from "@/services/graphemes";
 
-import type { Rect } from "@/schema/geometry";
-import type { KeyboardState } from "../state";
-import type { Key, KeyPosition } from "./types";
+import type { Key, KeyPosition, LayoutInput } from "./types";
 
 /** Returns `character` unchanged if its capital is not one grapheme, as for ß. */
 const capitalizeCharacter = (
@@ -23,51 +22,52 @@ const removeDuplicateAlternates = ([
 ]: string[]): string[] => [output, ...new Set(alternates)];
 
 /** A remapped key keeps its original characters, so none becomes untypeable. */
-const getOutputs = (
-  state: KeyboardState,
-  definition: KeyDefinition,
-): string[] => {
-  const defaults = [definition.output, ...definition.alternates];
-  if (!definition.isRemappable) return defaults;
-  const { remaps } = state.records;
-  const { settings } = state.environment;
+const getRemappedCharacters = (
+  { environment, language, remaps }: LayoutInput,
+  id: string,
+): KeyCharacters => {
+  const defaults = language.characters[id];
   const remap = remaps.find(
     ({ layout, keyId }) =>
-      layout === settings.layout && keyId === definition.id,
+      layout === environment.settings.layout && keyId === id,
   );
   if (remap === undefined) return defaults;
-  return removeDuplicateAlternates([
-    remap.primary,
-    ...remap.longPress,
-    ...defaults,
-  ]);
+  const outputs = [remap.primary, ...remap.longPress];
+  const capitals = outputs.map((output) =>
+    capitalizeCharacter(environment.dependencies.graphemes, output),
+  );
+  return {
+    outputs: removeDuplicateAlternates([...outputs, ...defaults.outputs]),
+    shiftedOutputs: removeDuplicateAlternates([
+      ...capitals,
+      ...defaults.shiftedOutputs,
+    ]),
+  };
 };
 
 export const createKey = (
-  state: KeyboardState,
-  flags: Set<Flag>,
-  definition: KeyDefinition,
+  input: LayoutInput,
+  flags: Set<string>,
+  id: string,
   cell: Rect,
   position: KeyPosition,
 ): Key => {
-  const outputs = getOutputs(state, definition);
-  const shiftedOutputs = definition.isRemappable
-    ? removeDuplicateAlternates(
-        outputs.map((output) =>
-          capitalizeCharacter(state.environment.dependencies.graphemes, output),
-        ),
-      )
-    : outputs;
-  const restriction =
-    definition.restrictions.find((flag) => flags.has(flag)) ?? null;
+  const { functionKeys, characterKey, symbols } = input.panel.config;
+  const definition = functionKeys[id] ?? characterKey;
+  const isRemappable = !(id in functionKeys || id in symbols);
+  const characters: KeyCharacters | undefined = isRemappable
+    ? getRemappedCharacters(input, id)
+    : symbols[id];
   return {
-    id: definition.id,
+    id,
     definition,
     cell,
     position,
     label: null,
-    outputs,
-    shiftedOutputs,
-    restriction,
+    outputs: characters?.outputs ?? [definition.output],
+    shiftedOutputs: characters?.shiftedOutputs ?? [definition.output],
+    isRemappable,
+    restriction:
+      definition.restrictions.find((flag) => flags.has(flag)) ?? null,
   };
 };

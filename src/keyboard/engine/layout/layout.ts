@@ -1,13 +1,11 @@
-import { LETTER_WIDTHS } from "@/keyboard/config/mainRows";
-import { KEYBOARD_CONFIG } from "@/keyboard/config/keyboardConfig";
 import { METRICS } from "@/keyboard/config/parameters/metrics";
-import type { Flag, Panel, Row } from "@/schema/keyboardConfig";
+import type { PanelConfig, Row, Slot } from "@/schema/keyboardConfig";
 
-import type { KeyboardState } from "../state";
+import type { Environment } from "../environment";
 import { getLayoutFlags, matchesCondition } from "./flags";
 import { type GridPage, layOutGrid } from "./grid";
 import { createKey } from "./keys";
-import type { ComputedLayout, Key } from "./types";
+import type { ComputedLayout, Key, LayoutInput } from "./types";
 
 const getSum = (values: number[]): number =>
   values.reduce((sum, value) => sum + value, 0);
@@ -27,14 +25,11 @@ const computeEdges = (
   return edges;
 };
 
-const getRows = (flags: Set<Flag>, panel: Panel): Row[] =>
-  KEYBOARD_CONFIG.rows.filter(
-    (row) =>
-      row.panels.includes(panel) && matchesCondition(flags, row.condition),
-  );
+const getRows = (flags: Set<string>, panel: PanelConfig): Row[] =>
+  panel.rows.filter((row) => matchesCondition(flags, row.condition));
 
 const getHeight = (
-  { environment: { host, settings } }: KeyboardState,
+  { host, settings }: Environment,
   baseHeight: number,
 ): number => {
   const height = (baseHeight * settings.heightPct) / 100;
@@ -45,16 +40,15 @@ const getHeight = (
   );
 };
 
-/** `rowEdges` starts at the top edge of `row`. */
-const layOutRow = (
-  state: KeyboardState,
-  flags: Set<Flag>,
-  row: Row,
+/** `rowEdges` runs from the top edge of the slots' row to the keyboard's bottom. */
+const layOutSlots = (
+  input: LayoutInput,
+  flags: Set<string>,
+  rowSlots: Slot[],
   rowEdges: number[],
-  rowIndex: number,
 ): Key[] => {
-  const { width } = state.environment.host;
-  const slots = row.slots.filter((slot) =>
+  const { width } = input.environment.host;
+  const slots = rowSlots.filter((slot) =>
     matchesCondition(flags, slot.condition),
   );
   const edges = computeEdges(
@@ -63,55 +57,58 @@ const layOutRow = (
     slots.map((slot) => slot.flex),
   );
   return slots.flatMap((slot, index) => {
-    if (slot.key === null) return [];
-    return createKey(
-      state,
-      flags,
-      slot.key,
-      {
-        x: edges[index],
-        y: rowEdges[0],
-        width: edges[index + 1] - edges[index],
-        height: rowEdges[slot.rowSpan] - rowEdges[0],
-      },
-      { row: rowIndex, x: (edges[index] + edges[index + 1]) / 2 / width },
-    );
+    if (slot.keyId === null) return [];
+    const cell = {
+      x: edges[index],
+      y: rowEdges[0],
+      width: edges[index + 1] - edges[index],
+      height: rowEdges[slot.rowSpan] - rowEdges[0],
+    };
+    const position = {
+      row: rowEdges.length - 2,
+      x: (edges[index] + edges[index + 1]) / 2 / width,
+    };
+    return createKey(input, flags, slot.keyId, cell, position);
   });
 };
 
-const computeLayout = (state: KeyboardState): ComputedLayout => {
-  const flags = getLayoutFlags(state);
-  const baseHeight = getSum(getRows(flags, "letters").map((row) => row.height));
-  const height = getHeight(state, baseHeight);
+export const computeLayout = (input: LayoutInput): ComputedLayout => {
+  const { environment, panel, language } = input;
+  const { host, settings } = environment;
+  const letterRows =
+    settings.layout === "coding" ? language.coding : language.prose;
+  const flags = getLayoutFlags(environment, panel.category);
+  const baseHeight = getSum(
+    getRows(flags, input.lettersPanel).map((row) => row.height),
+  );
+  const height = getHeight(environment, baseHeight);
   const heightScale = height / baseHeight;
-  const rows = getRows(flags, state.panel.name);
+  const fixedScale = host.isLandscape ? METRICS.landscapeScale : 1;
+  const rows = getRows(flags, panel.config);
   const edges = computeEdges(
     height,
-    rows.map((row) => row.height * heightScale),
+    rows.map((row) => row.height * (row.isScaled ? heightScale : fixedScale)),
     rows.map((row) => row.flex),
   );
 
   const keys: Key[] = [];
-  let gridPage: GridPage = { keys: [], page: 0, pageCount: 1 };
-  for (const [index, row] of rows.entries()) {
-    if (row.grid !== null) {
-      gridPage = layOutGrid(row.grid, state.panel, {
+  let gridPage: GridPage = { keys: [], emptyCells: [], page: 0, pageCount: 1 };
+  for (const [index, { content }] of rows.entries()) {
+    if (content.type !== "grid") {
+      const slots =
+        content.type === "slots"
+          ? content.slots
+          : letterRows.rows[content.index];
+      keys.push(...layOutSlots(input, flags, slots, edges.slice(index)));
+    } else if (panel.config.grid !== null) {
+      gridPage = layOutGrid(panel.config.grid, panel, {
         x: 0,
         y: edges[index],
-        width: state.environment.host.width,
+        width: host.width,
         height: edges[index + 1] - edges[index],
       });
       keys.push(...gridPage.keys);
     }
-    keys.push(
-      ...layOutRow(
-        state,
-        flags,
-        row,
-        edges.slice(index),
-        rows.length - 1 - index,
-      ),
-    );
   }
 
   return {
@@ -119,17 +116,12 @@ const computeLayout = (state: KeyboardState): ComputedLayout => {
     flags,
     keys,
     cells: keys.map((key) => key.cell),
-    letterWidth:
-      LETTER_WIDTHS[state.environment.settings.layout] *
-      state.environment.host.width,
+    inactiveAreas: gridPage.emptyCells,
+    letterWidth: letterRows.letterWidth * host.width,
     heightScale,
-    hasLetters: state.panel.name === "letters",
+    hasLetters: rows.some(({ content }) => content.type === "letters"),
+    tapModelId: letterRows.tapModelId,
     page: gridPage.page,
     pageCount: gridPage.pageCount,
   };
-};
-
-export const getLayout = (state: KeyboardState): ComputedLayout => {
-  state.layout ??= computeLayout(state);
-  return state.layout;
 };

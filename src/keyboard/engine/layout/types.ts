@@ -1,6 +1,13 @@
-import type { Flag, KeyDefinition, Restriction } from "@/schema/keyboardConfig";
-
 import type { Rect } from "@/schema/geometry";
+import type {
+  KeyDefinition,
+  LanguageConfig,
+  PanelConfig,
+  Restriction,
+} from "@/schema/keyboardConfig";
+import type { KeyRemap } from "@/schema/records";
+
+import type { Environment } from "../environment";
 
 /** Where a key is, whatever its letter and the keyboard's size. */
 export interface KeyPosition {
@@ -22,6 +29,7 @@ export interface Key {
   /** The tap's output, followed by the alternates. Remaps are applied. */
   outputs: string[];
   shiftedOutputs: string[];
+  isRemappable: boolean;
   /** Why the key is disabled, or null. */
   restriction: Restriction | null;
 }
@@ -34,19 +42,41 @@ export interface GridItem {
   isPinned: boolean;
 }
 
+export interface PanelState {
+  config: PanelConfig;
+  /** An index into the grid's categories. */
+  category: number;
+  page: number;
+  /** Fixed while the category is shown, so items do not move under a finger. */
+  items: GridItem[];
+}
+
+/** Everything that a computed layout depends on. */
+export interface LayoutInput {
+  environment: Environment;
+  panel: PanelState;
+  /** Its rows set the height of every panel. */
+  lettersPanel: PanelConfig;
+  language: LanguageConfig;
+  remaps: KeyRemap[];
+}
+
 /** The current panel, laid out for the current host and settings. */
 export interface ComputedLayout {
   height: number;
-  flags: Set<Flag>;
+  flags: Set<string>;
   keys: Key[];
   /** The cells of `keys`, in the same order. */
   cells: Rect[];
+  /** A touch that starts in one of these presses no key. */
+  inactiveAreas: Rect[];
   /** The width of a letter key in pt, whichever panel is shown. */
   letterWidth: number;
   /** The height relative to that of a phone in portrait at 100%. */
   heightScale: number;
   /** True if `keys` includes the letter rows. */
   hasLetters: boolean;
+  tapModelId: string;
   page: number;
   pageCount: number;
 }

@@ -1,169 +1,137 @@
 import { GESTURES } from "@/keyboard/config/parameters/gestures";
 import { NOTICES } from "@/keyboard/config/parameters/strings";
-
-import { getLayout } from "../layout/layout";
-import { turnPage } from "../layout/panels";
-import type { Key } from "../layout/types";
-import { playClick, playHaptic } from "../feedback";
+import type { KeyAction } from "@/schema/commands";
 import type { Point } from "@/schema/geometry";
-import { runKeyCommand } from "../keyCommands";
-import type { KeyboardState } from "../state";
-import { advanceHold, getHoldTime, moveTrackpad } from "./holds";
-import { cycleShift, getActiveOutputs, releaseShift } from "./modifiers";
+
+import { playClick, playHaptic } from "../feedback";
+import { getAxisDistance } from "../geometry";
+import { type Keyboard, runKeyAction } from "../keyCommands";
+import type { Key } from "../layout/types";
+import { advanceHold, getHoldDelay, revertEarlyHold } from "./holds";
 import { findPopupSelection } from "./popup";
-import { detectSwipe, getPendingOutput, getTravelDirection } from "./swipes";
-import type { SwipeDirection, Touch } from "./types";
+import { findKeySwipe, getPendingOutput, updateSwipe } from "./swipes";
+import { moveTrackpad } from "./trackpad";
+import type { Touch } from "./types";
+
+// The gesture of one pointer on one key.
+
+const runAction = (
+  keyboard: Keyboard,
+  action: KeyAction,
+  text: string,
+  time: number,
+): void => runKeyAction(keyboard, action, { text, time, isRepeat: false });
 
 /** Gives feedback for a press. Returns false, with a notice, if `key` is disabled. */
-const pressKey = (state: KeyboardState, key: Key): boolean => {
-  state.output.notice =
-    key.restriction === null ? null : NOTICES[key.restriction];
-  if (key.restriction !== null) return false;
-  if (key.definition.behavior !== "space")
-    state.fieldTarget.cancelDoubleSpace();
-  if (key.definition.command !== "none") {
-    playHaptic(state);
-    playClick(state, key.definition.sound);
+const pressKey = (
+  { environment, output, inputTarget }: Keyboard,
+  { definition, restriction }: Key,
+): boolean => {
+  output.notice = restriction === null ? null : NOTICES[restriction];
+  if (restriction !== null) return false;
+  if (definition.behavior !== "space") inputTarget.cancelDoubleSpace();
+  if (definition.action.command.type !== "none") {
+    playHaptic(environment, output);
+    playClick(environment, output, definition.sound);
   }
   return true;
 };
 
-const commitSwipe = (
-  state: KeyboardState,
-  touch: Touch,
-  direction: SwipeDirection,
-): void => {
-  const { definition } = touch.key;
-  if (definition.behavior === "character") {
-    runKeyCommand(state, definition, getPendingOutput(touch));
-  } else if (definition.behavior === "grid") {
-    turnPage(state, direction === "left" || direction === "up" ? 1 : -1);
-  } else if (definition.swipe !== null) {
-    runKeyCommand(state, definition.swipe, "");
+/** Returns null if the press needs no tracking: `key` is disabled, or is Shift. */
+export const startTouch = (
+  keyboard: Keyboard,
+  key: Key,
+  pointerId: number,
+  point: Point,
+  time: number,
+): Touch | null => {
+  if (!pressKey(keyboard, key)) return null;
+  if (key.definition.behavior === "shift") {
+    keyboard.modifiers.pressShift(pointerId);
+    return null;
   }
+  const holdDelay = getHoldDelay(keyboard.environment.settings, key);
+  return {
+    pointerId,
+    key,
+    outputs: keyboard.modifiers.getOutputs(key),
+    start: point,
+    startTime: time,
+    position: point,
+    restPosition: point,
+    restTime: time,
+    hasLeftStart: false,
+    mode: { type: "tap" },
+    holdTime: holdDelay === null ? null : time + holdDelay,
+  };
 };
 
-/** Ends the current touch, if any, as if its pointer were released. */
-const commitTouch = (state: KeyboardState): void => {
-  advanceHold(state);
-  const { touch } = state;
-  if (touch === null) return;
-  state.touch = null;
+export const moveTouch = (
+  keyboard: Keyboard,
+  touch: Touch,
+  point: Point,
+  time: number,
+): void => {
+  revertEarlyHold(keyboard, touch, time);
+  advanceHold(keyboard, touch, time);
+  const distance = getAxisDistance(touch.position, point);
+  touch.position = point;
+  if (getAxisDistance(touch.restPosition, point) >= GESTURES.touchSlop) {
+    touch.restPosition = point;
+    touch.restTime = time;
+  }
+  updateSwipe(touch, time);
+  const { mode } = touch;
+  if (mode.type === "trackpad")
+    moveTrackpad(keyboard, touch, mode.trackpad, distance, time);
+  else if (mode.type === "popup")
+    mode.popup.selectedIndex = findPopupSelection(mode.popup, touch);
+};
+
+/** Runs what releasing `touch` does. */
+export const commitTouch = (
+  keyboard: Keyboard,
+  touch: Touch,
+  time: number,
+): void => {
   const { mode, key } = touch;
-  if (mode.type === "tap") {
-    runKeyCommand(state, key.definition, getPendingOutput(touch));
+  const { action, behavior } = key.definition;
+  if (
+    mode.type === "tap" ||
+    (mode.type === "swipe" && behavior === "character")
+  ) {
+    runAction(keyboard, action, getPendingOutput(touch), time);
+  } else if (mode.type === "swipe" && behavior === "grid") {
+    keyboard.panels.turnPage(
+      mode.direction === "left" || mode.direction === "up" ? 1 : -1,
+    );
   } else if (mode.type === "swipe") {
-    commitSwipe(state, touch, mode.direction);
+    const swipe = findKeySwipe(key, mode.direction);
+    if (swipe !== undefined) runAction(keyboard, swipe.action, "", time);
   } else if (mode.type === "popup" && mode.popup.selectedIndex !== null) {
-    runKeyCommand(
-      state,
-      key.definition,
+    runAction(
+      keyboard,
+      action,
       mode.popup.characters[mode.popup.selectedIndex],
+      time,
     );
   }
 };
 
-export const handleTouchCancel = (
-  state: KeyboardState,
-  pointerId: number,
-): void => {
-  if (state.modifiers.shiftPointerId === pointerId)
-    releaseShift(state.modifiers);
-  if (state.touch?.pointerId === pointerId) state.touch = null;
-};
-
-export const cancelAllTouches = (state: KeyboardState): void => {
-  releaseShift(state.modifiers);
-  state.touch = null;
-};
-
-export const handleTouchDown = (
-  state: KeyboardState,
-  pointerId: number,
-  point: Point,
-): void => {
-  commitTouch(state);
-  // A reused id means that the shell lost the end of the earlier touch.
-  handleTouchCancel(state, pointerId);
-  const key = state.tapResolver.resolveTap(getLayout(state), {
-    point,
-    time: state.environment.time,
-    textBeforeCursor: state.fieldTarget.getTextBeforeCursor(),
-    isChord: state.modifiers.ctrl || state.modifiers.alt,
-  });
-  if (!pressKey(state, key)) return;
-  if (key.definition.behavior === "shift") {
-    cycleShift(state.modifiers);
-    state.modifiers.shiftPointerId = pointerId;
-    return;
-  }
-  state.touch = {
-    pointerId,
-    key,
-    outputs: getActiveOutputs(state.modifiers, key),
-    start: point,
-    startTime: state.environment.time,
-    position: point,
-    mode: { type: "tap" },
-    holdTime: getHoldTime(state, key),
-  };
-};
-
-export const handleTouchMove = (
-  state: KeyboardState,
-  pointerId: number,
-  point: Point,
-): void => {
-  const { touch } = state;
-  if (touch?.pointerId !== pointerId) return;
-  advanceHold(state);
-  touch.position = point;
-  const { mode } = touch;
-  if (mode.type === "trackpad") {
-    moveTrackpad(state, touch, mode.anchorX);
-  } else if (touch.key.definition.behavior === "space") {
-    if (getTravelDirection(touch, GESTURES.dismissDistance) !== "up") return;
-    state.touch = null;
-    commitSwipe(state, touch, "up");
-  } else if (mode.type === "tap" || mode.type === "popup") {
-    const direction = detectSwipe(touch, state.environment.time);
-    if (direction !== null) {
-      touch.mode = { type: "swipe", direction };
-      touch.holdTime = null;
-    } else if (mode.type === "popup") {
-      mode.popup.selectedIndex = findPopupSelection(mode.popup, touch);
-    }
-  }
-};
-
-export const handleTouchUp = (
-  state: KeyboardState,
-  pointerId: number,
-  point: Point,
-): void => {
-  handleTouchMove(state, pointerId, point);
-  if (state.touch?.pointerId === pointerId) commitTouch(state);
-  if (state.modifiers.shiftPointerId === pointerId)
-    releaseShift(state.modifiers);
-};
-
-/** Presses a key for a screen reader, bypassing tap resolution and gestures. */
+/** Presses a key for a screen reader. `actionIndex` indexes `KeyDrawing.actions`. */
 export const activateKey = (
-  state: KeyboardState,
-  keyId: string,
+  keyboard: Keyboard,
+  key: Key,
   actionIndex: number | null,
+  time: number,
 ): void => {
-  commitTouch(state);
-  const key = getLayout(state).keys.find(({ id }) => id === keyId);
-  if (key === undefined || !pressKey(state, key)) return;
-  const { definition } = key;
-  if (actionIndex !== null && definition.swipe !== null) {
-    runKeyCommand(state, definition.swipe, "");
-    return;
-  }
-  const outputs = getActiveOutputs(state.modifiers, key);
-  const outputIndex = actionIndex === null ? 0 : actionIndex + 1;
-  if (outputIndex >= 0 && outputIndex < outputs.length) {
-    runKeyCommand(state, definition, outputs[outputIndex]);
-  }
+  if (!pressKey(keyboard, key)) return;
+  const { action, swipes } = key.definition;
+  const [output, ...alternates] = keyboard.modifiers.getOutputs(key);
+  if (actionIndex === null) return runAction(keyboard, action, output, time);
+  const swipe = swipes[actionIndex];
+  const alternate = alternates[actionIndex - swipes.length];
+  if (swipe !== undefined) runAction(keyboard, swipe.action, "", time);
+  else if (alternate !== undefined)
+    runAction(keyboard, action, alternate, time);
 };

@@ -1,88 +1,130 @@
-import { KEYBOARD_CONFIG } from "@/keyboard/config/keyboardConfig";
-import { GESTURES } from "@/keyboard/config/parameters/gestures";
+import {
+  GESTURES,
+  HELD_DELETE_ACTION,
+} from "@/keyboard/config/parameters/gestures";
+import type { Settings } from "@/schema/settings";
 
-import type { Key } from "../layout/types";
 import { playHaptic } from "../feedback";
-import { runKeyCommand } from "../keyCommands";
-import type { KeyboardState } from "../state";
+import { type Keyboard, runKeyAction } from "../keyCommands";
+import type { Key } from "../layout/types";
+import { getSpokenName } from "../layout/variants";
 import { createPopup } from "./popup";
+import { stepTrackpad } from "./trackpad";
 import type { Touch } from "./types";
 
-const { gestureKeys } = KEYBOARD_CONFIG;
-
-const isRepeating = ({ definition }: Key): boolean =>
-  definition.behavior === "delete" || definition.behavior === "repeat";
-
-/** Returns when a touch on `key` that starts now becomes a hold, if it can. */
-export const getHoldTime = (state: KeyboardState, key: Key): number | null => {
-  const { longPressMs } = state.environment.settings;
-  if (isRepeating(key))
-    return (
-      state.environment.time + Math.max(longPressMs, GESTURES.minRepeatDelayMs)
-    );
-  const canHold = key.definition.behavior === "space" || key.outputs.length > 1;
-  return canHold ? state.environment.time + longPressMs : null;
-};
-
-/** Schedules from the current time, so a late timer never causes a burst. */
-const repeatKey = (state: KeyboardState, touch: Touch): void => {
-  const { definition } = touch.key;
-  const isRepeat = touch.mode.type === "repeat";
-  const wordDeleteTime =
-    definition.behavior === "delete"
-      ? touch.startTime + GESTURES.wordDeleteDelayMs
-      : Infinity;
-  touch.mode = { type: "repeat" };
-  if (state.environment.time >= wordDeleteTime) {
-    touch.holdTime = state.environment.time + GESTURES.wordDeleteIntervalMs;
-    runKeyCommand(state, gestureKeys.deleteWord, "", isRepeat);
-  } else {
-    touch.holdTime = Math.min(
-      state.environment.time + GESTURES.repeatIntervalMs,
-      wordDeleteTime,
-    );
-    runKeyCommand(state, definition, "", isRepeat);
+/** Returns how long a touch on `key` takes to become a hold, if it can. */
+export const getHoldDelay = (
+  { longPressMs }: Settings,
+  key: Key,
+): number | null => {
+  switch (key.definition.behavior) {
+    case "delete":
+    case "repeat":
+      return Math.max(longPressMs, GESTURES.minRepeatDelayMs);
+    case "button":
+      return Math.max(longPressMs, GESTURES.minNameDelayMs);
+    case "space":
+      return longPressMs;
+    default:
+      return key.outputs.length > 1 ? longPressMs : null;
   }
 };
 
-/** Starts or repeats the hold of the current touch, if it is due. */
-export const advanceHold = (state: KeyboardState): void => {
-  const { touch } = state;
-  if (
-    touch === null ||
-    touch.holdTime === null ||
-    state.environment.time < touch.holdTime
-  )
-    return;
-  if (isRepeating(touch.key)) {
-    repeatKey(state, touch);
-    return;
-  }
-  touch.holdTime = null;
-  state.fieldTarget.cancelDoubleSpace();
-  touch.mode =
-    touch.key.definition.behavior === "space"
-      ? { type: "trackpad", anchorX: touch.position.x }
-      : {
-          type: "popup",
-          popup: createPopup(state, touch.key.cell, touch.outputs.slice(1)),
-        };
-  playHaptic(state);
-};
-
-export const moveTrackpad = (
-  state: KeyboardState,
+/**
+ * Schedules from `time`, so a late timer causes no burst. The first repetition
+ * is always the tap's own action, because the touch may have ended already.
+ */
+const repeatKey = (
+  keyboard: Keyboard,
   touch: Touch,
-  anchorX: number,
+  dueTime: number,
+  time: number,
 ): void => {
-  const travel = touch.position.x - anchorX;
-  const stepCount = Math.floor(
-    (Math.abs(travel) + GESTURES.travelTolerance) / GESTURES.trackpadStep,
-  );
-  const key = travel < 0 ? gestureKeys.left : gestureKeys.right;
-  for (let step = 0; step < stepCount; step += 1) runKeyCommand(state, key, "");
-  touch.mode = {
-    type: "trackpad",
-    anchorX: anchorX + Math.sign(travel) * stepCount * GESTURES.trackpadStep,
-  };
+  const { mode } = touch;
+  const { action, behavior } = touch.key.definition;
+  const wordDelayMs =
+    behavior === "delete" ? GESTURES.wordDeleteDelayMs : Infinity;
+  const isRepeat = mode.type === "repeat";
+  const wordTime = isRepeat
+    ? mode.wordTime
+    : touch.startTime + wordDelayMs + (time - dueTime);
+  const takesWord = time >= wordTime;
+  touch.mode = { type: "repeat", wordTime };
+  touch.holdTime = takesWord
+    ? time + GESTURES.wordDeleteIntervalMs
+    : Math.min(time + GESTURES.repeatIntervalMs, wordTime);
+  runKeyAction(keyboard, takesWord ? HELD_DELETE_ACTION : action, {
+    text: "",
+    time,
+    isRepeat,
+  });
+};
+
+const startHold = (
+  { environment, output, panels, inputTarget }: Keyboard,
+  touch: Touch,
+  time: number,
+): void => {
+  const { key } = touch;
+  const layout = panels.getLayout();
+  if (key.definition.behavior === "space") {
+    touch.mode = {
+      type: "trackpad",
+      trackpad: { anchorX: touch.position.x, stepTime: time },
+    };
+    inputTarget.cancelDoubleSpace();
+  } else if (key.definition.behavior === "button") {
+    touch.mode = { type: "name" };
+    output.notice = getSpokenName(
+      environment.settings,
+      layout,
+      layout.flags,
+      key,
+      touch.outputs,
+    );
+  } else {
+    touch.mode = {
+      type: "popup",
+      popup: createPopup(
+        environment,
+        layout.height,
+        key.cell,
+        touch.outputs.slice(1),
+      ),
+    };
+  }
+  playHaptic(environment, output);
+};
+
+/** Starts or continues the hold of `touch`, if that is due at `time`. */
+export const advanceHold = (
+  keyboard: Keyboard,
+  touch: Touch,
+  time: number,
+): void => {
+  const { holdTime, mode } = touch;
+  if (holdTime === null || time < holdTime) return;
+  touch.holdTime = null;
+  const { behavior } = touch.key.definition;
+  if (behavior === "delete" || behavior === "repeat")
+    repeatKey(keyboard, touch, holdTime, time);
+  else if (mode.type === "trackpad")
+    stepTrackpad(keyboard, touch, mode.trackpad, time);
+  else startHold(keyboard, touch, time);
+};
+
+/** Reverts a hold that a timer started ahead of a touch event stamped `time`. */
+export const revertEarlyHold = (
+  { environment, output }: Keyboard,
+  touch: Touch,
+  time: number,
+): void => {
+  const { type } = touch.mode;
+  if (type !== "popup" && type !== "trackpad" && type !== "name") return;
+  const holdTime =
+    touch.startTime + (getHoldDelay(environment.settings, touch.key) ?? 0);
+  if (time >= holdTime) return;
+  if (type === "name") output.notice = null;
+  touch.mode = { type: "tap" };
+  touch.holdTime = holdTime;
 };

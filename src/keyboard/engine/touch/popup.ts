@@ -1,8 +1,8 @@
 import { GESTURES } from "@/keyboard/config/parameters/gestures";
 import { METRICS } from "@/keyboard/config/parameters/metrics";
-import { clamp } from "@/records/limits";
+import { clamp } from "@/records/numbers";
 
-import { getLayout } from "../layout/layout";
+import type { Environment } from "../environment";
 import type { Rect } from "@/schema/geometry";
 import {
   containsPoint,
@@ -10,19 +10,18 @@ import {
   getCenter,
   insetRect,
 } from "../geometry";
-import type { KeyboardState } from "../state";
+import { hasTravelled } from "./swipes";
 import type { Popup, Touch } from "./types";
 
 /** Returns the top edge for a preview or popup of `height` above `cell`. */
 export const getOverlayTop = (
-  state: KeyboardState,
+  environment: Environment,
   cell: Rect,
   height: number,
 ): number => {
-  if (!state.environment.host.allowsOverflow)
-    return Math.max(0, cell.y - height);
+  if (!environment.host.allowsOverflow) return Math.max(0, cell.y - height);
   const isRaised =
-    state.environment.settings.heightPct < METRICS.raisedPopupHeightPct;
+    environment.settings.heightPct < METRICS.raisedPopupHeightPct;
   return (isRaised ? 0 : cell.y) - height;
 };
 
@@ -31,12 +30,13 @@ export const getOverlayTop = (
  * the middle of the keyboard, then wrap upward.
  */
 export const createPopup = (
-  state: KeyboardState,
+  environment: Environment,
+  keyboardHeight: number,
   cell: Rect,
   characters: string[],
 ): Popup => {
   const { popupPadding: padding, popupCellWidth: width } = METRICS;
-  const { host } = state.environment;
+  const { host } = environment;
   const center = getCenter(cell);
   const growsRight = center.x < host.width / 2;
   const firstX = clamp(
@@ -54,13 +54,13 @@ export const createPopup = (
 
   const maxHeight = host.allowsOverflow
     ? METRICS.overflowHeight
-    : getLayout(state).height;
+    : keyboardHeight;
   const height = Math.min(
     METRICS.popupCellHeight,
     (maxHeight - 2 * padding) / rowCount,
   );
   const top =
-    getOverlayTop(state, cell, rowCount * height + 2 * padding) + padding;
+    getOverlayTop(environment, cell, rowCount * height + 2 * padding) + padding;
   const firstRow = clamp(
     Math.floor((center.y - top) / height),
     0,
@@ -87,26 +87,29 @@ export const createPopup = (
   };
 };
 
-/** The area below the popup, down to the held key's row, counts as inside it. */
+/** A pointer selects from the popup, from the held key's row or from the row above. */
 export const findPopupSelection = (
   popup: Popup,
-  { key, start, position }: Touch,
+  touch: Touch,
 ): number | null => {
-  const travel = Math.max(
-    Math.abs(position.x - start.x),
-    Math.abs(position.y - start.y),
-  );
-  if (travel < GESTURES.popupSlop) return 0;
   const { frame } = popup;
-  if (!containsPoint(frame, position) && containsPoint(key.cell, position))
+  const { position } = touch;
+  const { cell } = touch.key;
+  const margin = METRICS.popupMargin;
+  if (!hasTravelled(touch, GESTURES.popupSlop)) return 0;
+  if (
+    !containsPoint(frame, position) &&
+    containsPoint(insetRect(cell, 0, -margin), position)
+  )
     return 0;
 
-  const hitArea = insetRect(frame, -METRICS.popupMargin, -METRICS.popupMargin);
-  hitArea.height = Math.max(
-    hitArea.height,
-    key.cell.y + key.cell.height - hitArea.y,
+  const keyRows = {
+    ...frame,
+    y: cell.y - cell.height,
+    height: 2 * cell.height,
+  };
+  const isInside = [frame, keyRows].some((area) =>
+    containsPoint(insetRect(area, -margin, -margin), position),
   );
-  return containsPoint(hitArea, position)
-    ? findNearestIndex(popup.cells, position)
-    : null;
+  return isInside ? findNearestIndex(popup.cells, position) : null;
 };

@@ -1,7 +1,12 @@
-import type { Key } from "../layout/types";
 import type { Point, Rect } from "@/schema/geometry";
+import type { SwipeDirection } from "@/schema/keyboardConfig";
 
-export type SwipeDirection = "up" | "down" | "left" | "right";
+import type { Key } from "../layout/types";
+
+/** One touch event. `time` is the touch's own timestamp. */
+export type PointerEvent = { pointerId: number; time: number } & (
+  { phase: "down" | "move" | "up"; point: Point } | { phase: "cancel" }
+);
 
 export interface Popup {
   frame: Rect;
@@ -12,13 +17,22 @@ export interface Popup {
   selectedIndex: number | null;
 }
 
+export interface Trackpad {
+  /** The pointer's x at the last cursor step. */
+  anchorX: number;
+  stepTime: number;
+}
+
 type TouchMode =
   | { type: "tap" }
   | { type: "swipe"; direction: SwipeDirection }
   | { type: "popup"; popup: Popup }
-  /** `anchorX` is the pointer's x at the last cursor step. */
-  | { type: "trackpad"; anchorX: number }
-  | { type: "repeat" };
+  | { type: "trackpad"; trackpad: Trackpad }
+  /** `wordTime` is when Delete starts to take words. */
+  | { type: "repeat"; wordTime: number }
+  /** The key's name is shown, and the release does nothing. */
+  | { type: "name" }
+  | { type: "cancelled" };
 
 export interface Touch {
   pointerId: number;
@@ -29,7 +43,12 @@ export interface Touch {
   start: Point;
   startTime: number;
   position: Point;
+  /** Where and when the pointer last moved by more than the touch slop. */
+  restPosition: Point;
+  restTime: number;
+  /** The pointer has been a swipe's distance from `start`. */
+  hasLeftStart: boolean;
   mode: TouchMode;
-  /** When the hold starts or next repeats. */
+  /** When the hold starts or next acts. */
   holdTime: number | null;
 }

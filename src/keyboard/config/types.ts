@@ -1,0 +1,50 @@
+import type { Panel } from "@/schema/commands";
+import type {
+  KeyCharacters,
+  KeyDefinition,
+  Restriction,
+  ReturnAction,
+  Row,
+  RowContent,
+  ShiftState,
+  Slot,
+} from "@/schema/keyboardConfig";
+import type { Layout } from "@/schema/settings";
+
+// The forms in which panels are written. `compilePanel` turns them into resources.
+
+/** A fact about the keyboard's state that selects rows, slots and variants. */
+type Flag =
+  | Restriction
+  | "raw"
+  | "keyEvents"
+  | "ctrl"
+  | "alt"
+  | `layout:${Layout}`
+  | `rows:${number}`
+  | `panel:${Panel}`
+  | `category:${number}`
+  | `globe:${string}`
+  | `return:${ReturnAction}`
+  | `shift:${ShiftState}`;
+
+export type FlagCondition = Partial<Record<Flag, boolean>> &
+  Record<string, boolean>;
+
+export type FunctionKey = KeyDefinition & { id: string };
+
+/** Without `characters`, the active language supplies them. */
+export interface CharacterKey {
+  id: string;
+  characters?: KeyCharacters;
+}
+
+export type SourceKey = FunctionKey | CharacterKey;
+
+export interface SourceSlot extends Omit<Slot, "keyId"> {
+  key: SourceKey | null;
+}
+
+export interface SourceRow extends Omit<Row, "content"> {
+  content: SourceSlot[] | Exclude<RowContent, { type: "slots" }>;
+}

@@ -1,0 +1,33 @@
+import type { EditCommand, KeyEvent } from "./editCommands";
+import type { Integer } from "./primitives";
+import type { Layout } from "./settings";
+
+export type Panel =
+  "letters" | "symbols" | "emoji" | "tools" | "clips" | "numbers";
+
+/** `edit` goes to the input target. The others act on the keyboard, at once. */
+export type Command =
+  | { type: "none" }
+  | { type: "edit"; edit: EditCommand }
+  | { type: "shift" }
+  | { type: "ctrl" }
+  | { type: "alt" }
+  | { type: "pasteClip" }
+  | { type: "typeEmoji" }
+  /** Returns to the base panel if `panel` is already shown. */
+  | { type: "togglePanel"; panel: Panel }
+  | { type: "showCategory"; category: Integer }
+  | { type: "turnPage"; step: Integer }
+  | { type: "setLayout"; layout: Layout }
+  | { type: "toggleRows" }
+  | { type: "changeHeight"; step: Integer }
+  | { type: "toggleRaw" }
+  | { type: "nextKeyboard" }
+  | { type: "dismiss" };
+
+/** What one gesture on a key does. */
+export interface KeyAction {
+  command: Command;
+  /** Sent instead of `command` in a terminal, and with Ctrl or Alt. */
+  keyEvent: KeyEvent | null;
+}
