@@ -1,3 +1,5 @@
+import type { Integer } from "./primitives";
+
 // The kinds of setting. Each has a parser in src/records/settings.ts, and a
 // native one that scripts/schema emits. This file itself is not translated.
 
@@ -9,10 +11,10 @@ export interface BooleanSetting {
 /** An integer. `step` is what a control adds; a stored value may lie between. */
 export interface RangeSetting {
   type: "range";
-  min: number;
-  max: number;
-  step: number;
-  defaultValue: number;
+  min: Integer;
+  max: Integer;
+  step: Integer;
+  defaultValue: Integer;
 }
 
 export interface ChoiceSetting<Value extends string = string> {
@@ -24,7 +26,7 @@ export interface ChoiceSetting<Value extends string = string> {
 /** Distinct, non-empty ids, in order. The reader skips ids that it lacks. */
 export interface IdListSetting {
   type: "idList";
-  maxCount: number;
+  maxCount: Integer;
   defaultValue: string[];
 }
 

@@ -113,8 +113,11 @@ const createRemap = (random: Random, index: number) => ({
   longPress: random.createList(9, () => random.pickItem(KEY_OUTPUTS)),
 });
 
+/** Has the key id of version 1 and the position of version 2. */
 const createKeyOffset = (random: Random) => ({
   keyId: random.pickItem(KEY_IDS),
+  row: random.getInteger(-1, 4),
+  x: random.getInteger(0, 20) / 20,
   dx: random.getFloat(-1.2, 1.2),
   dy: random.getFloat(-0.4, 0.4),
   n: random.getInteger(0, 220),
@@ -155,11 +158,10 @@ export const writeRandomRecords = (
   writeFields("shared", RECORD_KEYS.settings, createSettings(random));
   writeFields("shared", RECORD_KEYS.macros, createItems(24, createMacro));
   writeFields("shared", RECORD_KEYS.remaps, createItems(8, createRemap));
-  writeFields(
-    "shared",
-    RECORD_KEYS.calibration,
-    createItems(8, createKeyOffset),
-  );
+  writeFields("shared", RECORD_KEYS.calibration, {
+    version: random.getInteger(1, 2),
+    ...createItems(8, createKeyOffset),
+  });
   writeFields("shared", RECORD_KEYS.clipboardState, {
     changeToken: String(random.getInteger(0, 2)),
   });

@@ -1,6 +1,8 @@
-import { type KeyOffset, readKeyOffsets } from "@/records/calibration";
+import { CALIBRATION_FORMAT } from "@/records/calibration";
 import { readMacros } from "@/records/macros";
+import { readList } from "@/records/record";
 import { readRemaps } from "@/records/remaps";
+import type { KeyOffset } from "@/schema/calibration";
 import type { Host } from "@/schema/events";
 import type { KeyRemap, Macro } from "@/schema/records";
 import type { Settings } from "@/schema/settings";
@@ -36,6 +38,6 @@ export const loadUserRecords = (
     settings,
     macros: readMacros(store).items,
     remaps: readRemaps(store, dependencies.graphemes).items,
-    keyOffsets: readKeyOffsets(store).items,
+    keyOffsets: readList(store, CALIBRATION_FORMAT).items,
   };
 };
