@@ -119,6 +119,10 @@ export interface Row {
   flex: number;
   /** If false, the height setting does not move or resize the row's keys. */
   isScaled: boolean;
+  /** Replaces the style of each key that is not selected. */
+  keyStyle: KeyStyleName | null;
+  /** Where nothing can be drawn above the keyboard, a notice covers this row. */
+  isUnderNotice: boolean;
   content: RowContent;
 }
 

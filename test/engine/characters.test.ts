@@ -1,5 +1,5 @@
 import catalog from "@/keyboard/config/emojiCatalog.json";
-import { isValidKeyOutput } from "@/records/remaps";
+import { isKeyOutput } from "@/records/remaps";
 import { LAYOUTS } from "@/records/settings";
 
 import { buildEmojiCatalog } from "../../scripts/resources/emojiCatalog";
@@ -87,6 +87,6 @@ test("the committed emoji catalogue is up to date", () => {
 test("every emoji in the catalogue can be stored as a recent", () => {
   const allEmoji = catalog.flat().flatMap((entry) => entry.split(" "));
   expect(
-    allEmoji.filter((emoji) => !isValidKeyOutput(intlGraphemes, emoji)),
+    allEmoji.filter((emoji) => !isKeyOutput(intlGraphemes, emoji)),
   ).toEqual([]);
 });

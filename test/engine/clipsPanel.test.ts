@@ -27,3 +27,18 @@ test("a clip that the app deleted while the panel was open is not pasted", () =>
   expect(phone.field.getText()).toBe("‸");
   expect(phone.drawing.notice).toBe("That clip is no longer available.");
 });
+
+test("a long link shows its start and its end", () => {
+  const { driver } = openPanelWithClip(
+    `https://example.org/${"docs/".repeat(80)}install`,
+  );
+  const lines = driver.findKey("clip:0")?.box.labels.map(({ text }) => text);
+  expect(lines).toEqual(["https://example.org/", "…s/docs/docs/install"]);
+});
+
+test("a clip of whitespace is described in words", () => {
+  const { driver } = openPanelWithClip("  \t\r\n");
+  expect(driver.findKey("clip:0")?.spokenName).toBe(
+    "Space ×2, Tab ×1, Line break ×1",
+  );
+});

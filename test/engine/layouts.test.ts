@@ -1,6 +1,6 @@
 import type { Drawing } from "@/schema/drawing";
 import type { Host } from "@/schema/events";
-import { LAYOUTS } from "@/records/settings";
+import { LAYOUTS } from "@/schema/settings";
 
 import { SCREENS } from "../fuzz/hostActions";
 import { startKeyboard } from "./keyboard";
@@ -62,7 +62,7 @@ describe.each(
       ),
     );
   });
-  const findFaultyBoard = (isFaulty: (layout: ComputedLayout) => boolean) =>
+  const findFaultyLayout = (isFaulty: (layout: ComputedLayout) => boolean) =>
     layouts.find(isFaulty)?.name;
 
   test("no two keys overlap", () => {
@@ -72,7 +72,7 @@ describe.each(
           .slice(0, index)
           .some((other) => overlapsRect(key.cell, other.cell)),
       );
-    expect(findFaultyBoard(hasOverlap)).toBeUndefined();
+    expect(findFaultyLayout(hasOverlap)).toBeUndefined();
   });
 
   // A screen reader activates a key by its id. A terminal's two Tabs act alike.
@@ -81,7 +81,7 @@ describe.each(
       const ids = drawing.keys.map(({ id }) => id).filter((id) => id !== "tab");
       return new Set(ids).size < ids.length;
     };
-    expect(findFaultyBoard(hasDuplicateId)).toBeUndefined();
+    expect(findFaultyLayout(hasDuplicateId)).toBeUndefined();
   });
 
   test("every key lies inside the keyboard", () => {
@@ -92,7 +92,7 @@ describe.each(
       keys.some(
         (key) => !containsRect({ x: 0, y: 0, width, height }, key.cell),
       );
-    expect(findFaultyBoard(hasOverflow)).toBeUndefined();
+    expect(findFaultyLayout(hasOverflow)).toBeUndefined();
   });
 
   test("every key and gesture has a spoken name", () => {
@@ -100,26 +100,26 @@ describe.each(
       drawing.keys.some((key) =>
         [key.spokenName, ...key.actions].some((name) => name.trim() === ""),
       );
-    expect(findFaultyBoard(hasBlankName)).toBeUndefined();
+    expect(findFaultyLayout(hasBlankName)).toBeUndefined();
   });
 
   test("landscape takes at most 60% of the screen", () => {
     const isTooTall = ({ host, drawing }: ComputedLayout) =>
       host.isLandscape && drawing.height > 0.6 * host.screenHeight;
-    expect(findFaultyBoard(isTooTall)).toBeUndefined();
+    expect(findFaultyLayout(isTooTall)).toBeUndefined();
   });
 
   test("Esc, Ctrl and Alt appear only where key events can be sent", () => {
     const hasUnusableKey = ({ host, drawing }: ComputedLayout) =>
       !host.acceptsKeyEvents &&
       drawing.keys.some(({ id }) => ["escape", "ctrl", "alt"].includes(id));
-    expect(findFaultyBoard(hasUnusableKey)).toBeUndefined();
+    expect(findFaultyLayout(hasUnusableKey)).toBeUndefined();
   });
 
   test("every panel has the globe key when iOS asks for one", () => {
     const lacksGlobe = ({ host, drawing }: ComputedLayout) =>
       host.globe === "bottomRow" &&
       !drawing.keys.some(({ id }) => id === "globe");
-    expect(findFaultyBoard(lacksGlobe)).toBeUndefined();
+    expect(findFaultyLayout(lacksGlobe)).toBeUndefined();
   });
 });

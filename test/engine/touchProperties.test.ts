@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { LAYOUTS } from "@/records/settings";
+import { LAYOUTS } from "@/schema/settings";
 
 import { Random } from "../fuzz/random";
 import { runRandomActions, startRandomPhone } from "../fuzz/session";

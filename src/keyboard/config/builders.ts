@@ -6,11 +6,7 @@ import type {
   TextOperation,
   TextUnit,
 } from "@/schema/editCommands";
-import type {
-  KeyDefinition,
-  KeyStyleName,
-  KeyVariant,
-} from "@/schema/keyboardConfig";
+import type { KeyDefinition, KeyVariant } from "@/schema/keyboardConfig";
 
 import type {
   CharacterKey,
@@ -144,16 +140,6 @@ export const createIconKey = (
 ): FunctionKey =>
   createKey(id, action, [createIconVariant(icon, spokenName)], overrides);
 
-export const restyleKey = (
-  key: FunctionKey,
-  style: KeyStyleName,
-): FunctionKey => ({
-  ...key,
-  variants: key.variants.map((variant) =>
-    variant.isSelected ? variant : { ...variant, style },
-  ),
-});
-
 /** `groups` lists keys by spaces, each as its character and its alternates. */
 export const createSymbolKeys = (groups: string): CharacterKey[] =>
   groups.split(" ").map(([...outputs]) => ({
@@ -193,6 +179,8 @@ export const createRow = (
   height: ROW_HEIGHTS.letters,
   flex: 0,
   isScaled: true,
+  keyStyle: null,
+  isUnderNotice: false,
   content,
   ...overrides,
 });

@@ -9,12 +9,12 @@ import type {
 } from "@/schema/keyboardConfig";
 import type { Layout } from "@/schema/settings";
 
-import { CHARACTER_KEY } from "./functionKeys";
+import { CHARACTER_KEY, DELETE, SHIFT } from "./functionKeys";
 import { CATEGORY_ROW, CLIP_GRID, EMOJI_GRID, GRID_ROWS } from "./gridRows";
 import { BOTTOM_ROW, LETTER_ROWS, TOP_ROWS } from "./mainRows";
 import { NUMBER_PAD_ROWS, SYMBOL_ROWS, TOOL_ROWS } from "./panelRows";
 import { CLIPS } from "./toolKeys";
-import type { SourceRow, SourceSlot } from "./types";
+import type { SourceKey, SourceRow, SourceSlot } from "./types";
 
 interface SourcePanel {
   rows: SourceRow[];
@@ -74,7 +74,7 @@ export const compilePanel = (name: Panel, layout: Layout): PanelConfig => {
   const functionKeys: PanelConfig["functionKeys"] = {};
   const symbols: PanelConfig["symbols"] = {};
 
-  const addKey = ({ key }: SourceSlot): void => {
+  const addKey = (key: SourceKey | null): void => {
     if (key === null) return;
     if ("action" in key) {
       const { id, variants, ...definition } = key;
@@ -88,9 +88,12 @@ export const compilePanel = (name: Panel, layout: Layout): PanelConfig => {
   };
 
   const compileRow = ({ content, ...row }: SourceRow): Row => {
-    if (!Array.isArray(content)) return { ...row, content };
+    if (!Array.isArray(content)) {
+      if (content.type === "letters") [SHIFT, DELETE].forEach(addKey);
+      return { ...row, content };
+    }
     const slots = resolveConditions(content, staticFlags);
-    slots.forEach(addKey);
+    slots.forEach(({ key }) => addKey(key));
     return {
       ...row,
       content: { type: "slots", slots: slots.map(compileSlot) },

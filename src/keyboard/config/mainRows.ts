@@ -5,7 +5,6 @@ import {
   createSlot,
   createSlots,
   createSymbolKeys,
-  restyleKey,
   ROW_HEIGHTS,
 } from "./builders";
 import {
@@ -49,18 +48,20 @@ const createShiftColumn = (
 ];
 
 const createUtilityRow = (keys: FunctionKey[], terminal: boolean): SourceRow =>
-  createRow(
-    createSlots([...keys, TOOLS].map((key) => restyleKey(key, "flat"))),
-    { height: ROW_HEIGHTS.utility, condition: { "rows:6": true, terminal } },
-  );
+  createRow(createSlots([...keys, TOOLS]), {
+    height: ROW_HEIGHTS.utility,
+    keyStyle: "flat",
+    condition: { "rows:6": true, terminal },
+  });
 
 export const TOP_ROWS: SourceRow[] = [
   createUtilityRow(UTILITY_KEYS, false),
   createUtilityRow([...TERMINAL_KEYS, TAB, LEFT, UP, DOWN, RIGHT], true),
-  createRow(
-    createSlots(MARKDOWN_KEYS.map((key) => restyleKey(key, "tinted"))),
-    { height: ROW_HEIGHTS.strip, condition: { "layout:markdown": true } },
-  ),
+  createRow(createSlots(MARKDOWN_KEYS), {
+    height: ROW_HEIGHTS.strip,
+    keyStyle: "tinted",
+    condition: { "layout:markdown": true },
+  }),
   createRow(
     [
       ...createSlots(createLanguageKeys("1234567890")),
@@ -74,7 +75,7 @@ export const TOP_ROWS: SourceRow[] = [
         "panel:symbols": true,
       }),
     ],
-    { height: ROW_HEIGHTS.numbers },
+    { height: ROW_HEIGHTS.numbers, isUnderNotice: true },
   ),
 ];
 

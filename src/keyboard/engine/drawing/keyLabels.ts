@@ -40,9 +40,14 @@ const wrapLabel = (graphemes: Graphemes, label: Label): Label[] => {
     frame.width / (label.size * METRICS.monospaceGlyphWidth),
   );
   const characters = graphemes.split(label.text);
-  const rest = characters.slice(columnCount);
+  const spaceIndex =
+    characters.length > columnCount
+      ? characters.lastIndexOf(" ", columnCount)
+      : -1;
+  const breaksAtSpace = spaceIndex > columnCount / 2;
+  const rest = characters.slice(breaksAtSpace ? spaceIndex + 1 : columnCount);
   const lines = [
-    characters.slice(0, columnCount),
+    characters.slice(0, breaksAtSpace ? spaceIndex : columnCount),
     rest.length > columnCount
       ? ["…", ...rest.slice(rest.length + 1 - columnCount)]
       : rest,

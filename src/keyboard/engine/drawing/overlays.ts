@@ -85,11 +85,11 @@ const drawTouch = (context: DrawingContext, touch: Touch): Box[] => {
 
 /** The notice lasts until the next press, and touches pass through it. */
 const drawNotice = (
-  { environment: { host }, theme }: DrawingContext,
+  { environment: { host }, layout, theme }: DrawingContext,
   notice: string,
 ): Box => {
   const { noticeHeight, noticeLabelSize, keyInsetX } = METRICS;
-  const y = host.allowsOverflow ? -noticeHeight : 0;
+  const y = host.allowsOverflow ? -noticeHeight : layout.noticeTop;
   const frame = insetRect(
     { x: 0, y, width: host.width, height: noticeHeight },
     keyInsetX,

@@ -32,6 +32,7 @@ const createItemKey = (
   outputs,
   shiftedOutputs: outputs,
   isRemappable: false,
+  style: null,
   restriction: null,
 });
 

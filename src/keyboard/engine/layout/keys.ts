@@ -1,5 +1,5 @@
 import type { Rect } from "@/schema/geometry";
-import type { KeyCharacters } from "@/schema/keyboardConfig";
+import type { KeyCharacters, KeyStyleName } from "@/schema/keyboardConfig";
 import type { Graphemes } from "@/services/graphemes";
 
 import type { Key, KeyPosition, LayoutInput } from "./types";
@@ -51,6 +51,7 @@ export const createKey = (
   id: string,
   cell: Rect,
   position: KeyPosition,
+  style: KeyStyleName | null,
 ): Key => {
   const { functionKeys, characterKey, symbols } = input.panel.config;
   const definition = functionKeys[id] ?? characterKey;
@@ -67,6 +68,7 @@ export const createKey = (
     outputs: characters?.outputs ?? [definition.output],
     shiftedOutputs: characters?.shiftedOutputs ?? [definition.output],
     isRemappable,
+    style,
     restriction:
       definition.restrictions.find((flag) => flags.has(flag)) ?? null,
   };

@@ -1,5 +1,10 @@
 import { METRICS } from "@/keyboard/config/parameters/metrics";
-import type { PanelConfig, Row, Slot } from "@/schema/keyboardConfig";
+import type {
+  KeyStyleName,
+  PanelConfig,
+  Row,
+  Slot,
+} from "@/schema/keyboardConfig";
 
 import type { Environment } from "../environment";
 import { getLayoutFlags, matchesCondition } from "./flags";
@@ -46,6 +51,7 @@ const layOutSlots = (
   flags: Set<string>,
   rowSlots: Slot[],
   rowEdges: number[],
+  keyStyle: KeyStyleName | null,
 ): Key[] => {
   const { width } = input.environment.host;
   const slots = rowSlots.filter((slot) =>
@@ -68,7 +74,7 @@ const layOutSlots = (
       row: rowEdges.length - 2,
       x: (edges[index] + edges[index + 1]) / 2 / width,
     };
-    return createKey(input, flags, slot.keyId, cell, position);
+    return createKey(input, flags, slot.keyId, cell, position, keyStyle);
   });
 };
 
@@ -93,13 +99,15 @@ export const computeLayout = (input: LayoutInput): ComputedLayout => {
 
   const keys: Key[] = [];
   let gridPage: GridPage = { keys: [], emptyCells: [], page: 0, pageCount: 1 };
-  for (const [index, { content }] of rows.entries()) {
+  for (const [index, { content, keyStyle }] of rows.entries()) {
     if (content.type !== "grid") {
       const slots =
         content.type === "slots"
           ? content.slots
           : letterRows.rows[content.index];
-      keys.push(...layOutSlots(input, flags, slots, edges.slice(index)));
+      keys.push(
+        ...layOutSlots(input, flags, slots, edges.slice(index), keyStyle),
+      );
     } else if (panel.config.grid !== null) {
       gridPage = layOutGrid(panel.config.grid, panel, {
         x: 0,
@@ -121,6 +129,7 @@ export const computeLayout = (input: LayoutInput): ComputedLayout => {
     heightScale,
     hasLetters: rows.some(({ content }) => content.type === "letters"),
     tapModelId: letterRows.tapModelId,
+    noticeTop: edges[rows.findIndex((row) => row.isUnderNotice)] ?? 0,
     page: gridPage.page,
     pageCount: gridPage.pageCount,
   };

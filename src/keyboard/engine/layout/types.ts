@@ -1,6 +1,7 @@
 import type { Rect } from "@/schema/geometry";
 import type {
   KeyDefinition,
+  KeyStyleName,
   LanguageConfig,
   PanelConfig,
   Restriction,
@@ -30,6 +31,8 @@ export interface Key {
   outputs: string[];
   shiftedOutputs: string[];
   isRemappable: boolean;
+  /** The style of the key's row, or null. */
+  style: KeyStyleName | null;
   /** Why the key is disabled, or null. */
   restriction: Restriction | null;
 }
@@ -77,6 +80,8 @@ export interface ComputedLayout {
   /** True if `keys` includes the letter rows. */
   hasLetters: boolean;
   tapModelId: string;
+  /** The top edge of a notice that is drawn inside the keyboard. */
+  noticeTop: number;
   page: number;
   pageCount: number;
 }
