@@ -1,4 +1,4 @@
-import { RECORD_KEYS } from "@/records/record";
+import { RECORD_KEYS } from "@/schema/records";
 
 import type { Response, StoreWrite } from "../replay/protocol";
 
@@ -45,9 +45,9 @@ const findDifference = (
   return null;
 };
 
-/** A copy of damaged text is not JSON, and must be exact. */
+/** A copy of corrupt text is not JSON, and must be exact. */
 const parseWrite = (write: StoreWrite) =>
-  write.key.startsWith(RECORD_KEYS.damagedPrefix)
+  write.key.startsWith(RECORD_KEYS.corruptCopyPrefix)
     ? write
     : { ...write, value: JSON.parse(write.value ?? "null") };
 
@@ -56,6 +56,11 @@ const parseWrites = (response: Response) => ({
   writes: response.writes.map(parseWrite),
 });
 
-/** Returns the first differing value. Stored values compare as parsed JSON. */
-export const compareResponses = (expected: Response, actual: Response) =>
-  findDifference(parseWrites(expected), parseWrites(actual));
+/** Throws on the first differing value. Stored values compare as parsed JSON. */
+export const assertSameResponse = (expected: Response, actual: Response) => {
+  const difference = findDifference(parseWrites(expected), parseWrites(actual));
+  if (difference === null) return;
+  throw new Error(
+    `response${difference.path} is ${JSON.stringify(difference.actual)}, expected ${JSON.stringify(difference.expected)}`,
+  );
+};

@@ -1,13 +1,16 @@
+import { createFieldReport } from "@/keyboard/view/fieldText";
 import type { Host } from "@/schema/events";
-import { LIMITS } from "@/records/limits";
+import { LIMITS } from "@/schema/limits";
 
-import { UNREADABLE_REPORT } from "../replay/hosts";
-import type { SimulatedPhone } from "../replay/simulatedPhone";
+import { createHiddenReport } from "../editors/adapters/hiddenReport";
+import { SETTLE_MS, type SimulatedPhone } from "../replay/simulatedPhone";
 import type { Random } from "./random";
 import { writeRandomRecords } from "./records";
 import { createNotation, createText } from "./texts";
 
 export type Action = (random: Random, phone: SimulatedPhone) => void;
+
+const MAX_LOOKALIKE_UNITS = 500;
 
 export const SCREENS = [
   { width: 320, screenHeight: 568, isLandscape: false },
@@ -42,6 +45,7 @@ export const createTraits = (random: Random): Partial<Host>[] => [
   { hasFullAccess: random.getBoolean(0.8) },
   { isLocked: random.getBoolean(0.1) },
   { allowsLearning: random.getBoolean(0.9) },
+  { allowsRewrites: random.getBoolean(0.95) },
   { maxUndoUnits: random.getBoolean(0.8) ? null : 4 },
   { globe: random.pickItem(["none", "bottomRow", "toolsPanel"]) },
 ];
@@ -52,11 +56,23 @@ export const changeTrait: Action = (random, phone) =>
 export const changeText: Action = (random, phone) =>
   phone.setFieldText(createNotation(random));
 
+export const moveFocus: Action = (random, phone) =>
+  phone.moveFocus(
+    random.pickItem(["‸", phone.field.getText(), createNotation(random)]),
+  );
+
+/** Puts the cursor in a second copy of the text, so its context looks the same. */
+export const moveToLookalike: Action = (_, phone) => {
+  const { field } = phone;
+  if (field.value.length < MAX_LOOKALIKE_UNITS)
+    phone.setFieldText(`${field.value}\n${field.getText()}`);
+};
+
 export const selectOversizedClip: Action = (random, phone) => {
   phone.setFieldText(
     `«${"é".repeat(LIMITS.clipLength + random.getInteger(0, 1))}»`,
   );
-  phone.advanceTime(phone.reportDelayMs);
+  phone.advanceTime(SETTLE_MS);
   phone.sendEvent({ type: "activateKey", keyId: "copy", actionIndex: null });
   changeText(random, phone);
 };
@@ -74,19 +90,29 @@ export const injectStoreFailures: Action = (random, phone) =>
     random.pickItem([0, 1, 2, 6]),
   );
 
-export const changeReportDelay: Action = (random, phone) => {
-  phone.reportDelayMs = random.pickItem([0, 30, 30, 200, 700]);
+export const changeEditorDelay: Action = (random, { field }) => {
+  const name = random.pickItem(["delayMs", "replyDelayMs"]);
+  field.options[name] = random.pickItem([0, 10, 30, 200, 700, 2_500]);
 };
+
+export const stallApp: Action = (random, phone) =>
+  phone.stallApp(random.getInteger(100, 5_000));
+
+export const sendOversizedPaste: Action = (_, phone) =>
+  phone.sendEvent({ type: "clipboardText", purpose: "paste", text: null });
 
 /** Sends a duplicate report, or one that hides the text or the selection. */
 export const sendExtraReport: Action = (random, phone) => {
-  const report = phone.createReport();
+  const report = createFieldReport(
+    phone.field.getSnapshot(),
+    random.pickItem(["acknowledgement", "notification", "localCopy"]),
+  );
   phone.sendEvent({
     type: "fieldReport",
     report: random.pickItem([
       report,
       { ...report, selected: null },
-      UNREADABLE_REPORT,
+      createHiddenReport(-1, report.source),
     ]),
   });
 };

@@ -1,25 +1,36 @@
-const UINT32_RANGE = 2 ** 32;
+import Chance from "chance";
 
-/** A seeded linear congruential generator. Only its high bits decide a result. */
+/** The draws that the generators need, from one seeded `Chance`. */
 export class Random {
-  constructor(private state: number) {}
+  private readonly chance: Chance.Chance;
+
+  constructor(seed: number) {
+    this.chance = new Chance(seed);
+  }
 
   getFloat(min = 0, max = 1) {
-    this.state = (Math.imul(this.state, 1_664_525) + 1_013_904_223) >>> 0;
-    return min + ((max - min) * this.state) / UINT32_RANGE;
+    return min + (max - min) * this.chance.floating({ min: 0, max: 1 });
   }
 
   /** Both bounds are inclusive. */
   getInteger(min: number, max: number) {
-    return Math.floor(this.getFloat(min, max + 1));
+    return this.chance.integer({ min, max });
   }
 
   getBoolean(probability = 0.5) {
-    return this.getFloat() < probability;
+    return this.chance.bool({ likelihood: 100 * probability });
   }
 
   pickItem<const Item>(items: readonly Item[]) {
-    return items[this.getInteger(0, items.length - 1)];
+    return this.chance.pickone(items);
+  }
+
+  /** Each entry is an item with its relative frequency. */
+  pickWeighted<Item>(entries: [Item, number][]) {
+    return this.chance.weighted(
+      entries.map(([item]) => item),
+      entries.map(([, weight]) => weight),
+    );
   }
 
   createList<Item>(maxLength: number, createItem: (index: number) => Item) {

@@ -1,18 +1,23 @@
-import { HOST_NAMES } from "../replay/hosts";
-import type { Runner } from "../replay/protocol";
-import { SimulatedPhone } from "../replay/simulatedPhone";
+import { HOST_NAMES, type HostName } from "../replay/hosts";
+import type { Level, Runner } from "../replay/protocol";
+import { type PhoneOptions, SimulatedPhone } from "../replay/simulatedPhone";
+import { createEditor } from "./editors";
 import {
   type Action,
   changeClipboard,
   changeRecords,
-  changeReportDelay,
+  changeEditorDelay,
   changeText,
   changeTrait,
   createTraits,
   injectStoreFailures,
+  moveFocus,
+  moveToLookalike,
   reopenKeyboard,
   selectOversizedClip,
   sendExtraReport,
+  sendOversizedPaste,
+  stallApp,
   stallProcess,
 } from "./hostActions";
 import type { Random } from "./random";
@@ -22,7 +27,7 @@ import { MIXED_ACTIONS, TOUCH_ACTIONS } from "./touchActions";
 
 const ACTIONS_PER_SESSION = 80;
 
-const ALL_ACTIONS: [Action, number][] = [
+const PLATFORM_ACTIONS: [Action, number][] = [
   ...TOUCH_ACTIONS,
   ...MIXED_ACTIONS,
   [changeText, 7],
@@ -30,20 +35,33 @@ const ALL_ACTIONS: [Action, number][] = [
   [changeTrait, 2],
   [changeClipboard, 1],
   [injectStoreFailures, 1],
-  [sendExtraReport, 1],
+  [moveFocus, 1],
+  [moveToLookalike, 1],
+  [stallApp, 1],
   [stallProcess, 1],
   [changeRecords, 0.5],
-  [changeReportDelay, 0.5],
+  [changeEditorDelay, 0.5],
   [selectOversizedClip, 0.15],
 ];
 
+/** A bare engine also gets events that no editor model causes. */
+const ENGINE_ACTIONS: [Action, number][] = [
+  ...PLATFORM_ACTIONS,
+  [sendExtraReport, 1],
+  [sendOversizedPaste, 0.1],
+];
+
 /** Opens the keyboard on a random host, field and pair of stores. */
-export const startRandomPhone = (random: Random, runner: Runner) => {
-  const phone = new SimulatedPhone(
-    runner,
-    random.pickItem(HOST_NAMES),
-    Object.assign({}, ...createTraits(random)),
-  );
+export const startRandomPhone = (
+  random: Random,
+  runner: Runner,
+  options: PhoneOptions = {},
+) => {
+  const phone = new SimulatedPhone(runner, {
+    hostName: random.pickItem(HOST_NAMES),
+    traits: Object.assign({}, ...createTraits(random)),
+    ...options,
+  });
   writeRandomRecords(random, phone, 0.85);
   phone.field.setText(createNotation(random));
   changeClipboard(random, phone);
@@ -56,20 +74,34 @@ export const runRandomActions = (
   phone: SimulatedPhone,
   actions: [Action, number][],
 ) => {
-  const totalWeight = actions.reduce((sum, [, weight]) => sum + weight, 0);
   for (let count = 0; count < ACTIONS_PER_SESSION; count += 1) {
-    if (!phone.isVisible) phone.reopenKeyboard();
-    let remainder = random.getFloat(0, totalWeight);
-    const [action] = actions.find(([, weight]) => (remainder -= weight) < 0)!;
+    if (!phone.isVisible) {
+      phone.runUntilIdle();
+      phone.reopenKeyboard();
+    }
+    const action = random.pickWeighted(actions);
     action(random, phone);
     if (random.getBoolean(0.8))
-      phone.advanceTime(random.pickItem([10, 60, 60, 450]));
+      phone.advanceTime(random.pickItem([10, 10, 60, 60, 60, 450, 450, 2_500]));
   }
 };
 
-export const runRandomSession = (random: Random, runner: Runner) => {
-  const phone = startRandomPhone(random, runner);
+export const runRandomSession = (
+  random: Random,
+  runner: Runner,
+  hostName: HostName,
+  level: Level,
+) => {
+  const phone = startRandomPhone(random, runner, {
+    hostName,
+    level,
+    editor: createEditor(random),
+  });
   // Host changes race with edits here, so an effect may name outdated text.
   phone.field.isStrict = false;
-  runRandomActions(random, phone, ALL_ACTIONS);
+  runRandomActions(
+    random,
+    phone,
+    level === "engine" ? ENGINE_ACTIONS : PLATFORM_ACTIONS,
+  );
 };

@@ -1,20 +1,22 @@
 import { EDITING } from "@/keyboard/config/parameters/editing";
 import { GESTURES } from "@/keyboard/config/parameters/gestures";
+import { TAP_RESOLUTION } from "@/keyboard/config/parameters/tapModel";
 import type { KeyDrawing } from "@/schema/drawing";
 import type { Rect } from "@/schema/geometry";
 
-import type { SimulatedPhone } from "../replay/simulatedPhone";
+import { SETTLE_MS, type SimulatedPhone } from "../replay/simulatedPhone";
 import type { Action } from "./hostActions";
 import type { Random } from "./random";
 import { TRIGGERS } from "./records";
 import { createText } from "./texts";
 
 const DISTANCES = [
+  GESTURES.touchSlop,
+  GESTURES.returnDistance,
   GESTURES.popupSlop,
   GESTURES.trackpadStep,
   GESTURES.swipeDistance,
   GESTURES.dismissDistance,
-  GESTURES.pageSwipeDistance,
   90,
 ];
 const DELAYS_MS = [
@@ -107,10 +109,10 @@ const overflowHistory: Action = (_, phone) =>
 /** On iOS, the host's move to another empty line gives an identical report. */
 const undoOnEmptyLine: Action = (random, phone) => {
   tapKeys(random, phone, ["return"]);
-  phone.advanceTime(phone.reportDelayMs);
+  phone.advanceTime(SETTLE_MS);
   const { before, after } = phone.field;
   phone.setFieldText(`${random.pickItem([before, "other\n"])}‸${after}`);
-  phone.advanceTime(phone.reportDelayMs);
+  phone.advanceTime(SETTLE_MS);
   tapKeys(random, phone, ["undo"]);
 };
 
@@ -122,7 +124,7 @@ const stallAfterCorrection: Action = (random, phone) => {
 
 const copyNewSelection: Action = (random, phone) => {
   phone.setFieldText(`«${createText(random, 3)}»`);
-  phone.advanceTime(phone.reportDelayMs);
+  phone.advanceTime(SETTLE_MS);
   tapKeys(random, phone, ["copy", "clips"]);
   if (random.getBoolean(0.2))
     phone.changeHost({ isLocked: !phone.host.isLocked });
@@ -156,6 +158,82 @@ const holdKey: Action = (random, phone) => {
     pointerId,
     ...pickPoint(random, random.pickItem(frames)),
   });
+};
+
+/** Types a few letters, then taps anywhere on a key, before or after the typing timeout. */
+const slipWhileTyping: Action = (random, phone) => {
+  tapKeys(random, phone, [...random.pickItem(["th", "q", "wh", "xz", "a1"])]);
+  const { typingTimeoutMs } = TAP_RESOLUTION;
+  phone.advanceTime(random.pickItem([0, 80, 80, typingTimeoutMs]));
+  tapKeys(random, phone, [pickKey(random, phone).id]);
+};
+
+/** A second finger lands while the first rests, holds or is in mid-swipe. */
+const overlapTouches: Action = (random, phone) => {
+  const first = {
+    ...pickPoint(random, pickKey(random, phone).cell),
+    pointerId: 0,
+  };
+  const moveFirst = (distance: number) => ({ ...first, y: first.y + distance });
+  const direction = random.pickItem([-1, 1]);
+  phone.sendEvent({ type: "touchDown", ...first });
+  phone.advanceTime(
+    random.pickItem([20, 20, GESTURES.minNameDelayMs, GESTURES.restTimeoutMs]),
+  );
+  const startDistance = random.pickItem([0, GESTURES.touchSlop, 12]);
+  phone.sendEvent({
+    type: "touchMove",
+    ...moveFirst(direction * startDistance),
+  });
+  const second = {
+    ...pickPoint(random, pickKey(random, phone).cell),
+    pointerId: 1,
+  };
+  phone.sendEvent({ type: "touchDown", ...second });
+
+  const releases = [moveFirst(direction * random.pickItem(DISTANCES)), second];
+  if (random.getBoolean()) releases.reverse();
+  for (const pointer of releases) {
+    phone.advanceTime(random.pickItem(DELAYS_MS));
+    phone.sendEvent({ type: "touchUp", ...pointer });
+  }
+};
+
+/** The rest of a gesture arrives after timers that its timestamps precede. */
+const deliverTouchLate: Action = (random, phone) => {
+  const start = pressKey(random, phone, pickKey(random, phone));
+  const stallMs = random.getInteger(300, 1_800);
+  phone.advanceTime(stallMs);
+  const end = { ...start, y: start.y + random.pickItem([0, 0, -40, 24]) };
+  const lateMs = stallMs - random.getInteger(20, 300);
+  if (random.getBoolean())
+    phone.sendEvent({ type: "touchMove", ...end }, lateMs);
+  phone.sendEvent({ type: "touchUp", ...end }, lateMs);
+};
+
+/** Holds the spacebar and slides, with pauses and short final moves. */
+const slideOnTrackpad: Action = (random, phone) => {
+  const key = phone.drawing.keys.find(({ id }) => id === "space");
+  if (key === undefined) return;
+  const pointer = pressKey(random, phone, key);
+  phone.advanceTime(850);
+  for (let count = random.getInteger(1, 5); count > 0; count -= 1) {
+    pointer.x += random.pickItem([-30, -7, -3, 3, 7, 30]);
+    phone.sendEvent({ type: "touchMove", ...pointer });
+    phone.advanceTime(
+      random.pickItem([10, GESTURES.liftTimeoutMs, GESTURES.trackpadPauseMs]),
+    );
+  }
+  phone.sendEvent({ type: "touchUp", ...pointer });
+};
+
+/** Taps one point twice, although the first tap may have changed the panel. */
+const tapPointTwice: Action = (random, phone) => {
+  const pointer = pressKey(random, phone, pickKey(random, phone));
+  phone.sendEvent({ type: "touchUp", ...pointer });
+  phone.advanceTime(random.pickItem([150, GESTURES.doubleTapMs, 500]));
+  phone.sendEvent({ type: "touchDown", ...pointer });
+  phone.sendEvent({ type: "touchUp", ...pointer });
 };
 
 const leaveKeyPressed: Action = (random, phone) => {
@@ -200,6 +278,11 @@ export const TOUCH_ACTIONS: [Action, number][] = [
   [switchPanel, 5],
   [sendUnpairedTouch, 5],
   [typeTrigger, 6],
+  [slipWhileTyping, 6],
+  [overlapTouches, 5],
+  [deliverTouchLate, 3],
+  [slideOnTrackpad, 2],
+  [tapPointTwice, 2],
   [leaveKeyPressed, 3],
   [undoAndRedo, 3],
   [overflowHistory, 0.02],

@@ -1,16 +1,29 @@
-import { fuzzEngines } from "../fuzz/fuzzEngines";
+import { fuzzRunner } from "../fuzz/fuzzRunner";
 import { describeScenarios } from "../replay/describeScenarios";
-import { startRunner } from "../replay/runners";
+import { LEVELS, type Runner } from "../replay/protocol";
+import { listHosts, startRunner } from "../replay/runners";
 
-const ENGINES = ["swift", "kotlin"];
 const SEED = 1;
 const EVENT_COUNT = 50_000;
 
-for (const engine of ENGINES) describeScenarios(engine);
+describe.each(["swift", "kotlin"])("%s", (engine) => {
+  for (const level of LEVELS) describeScenarios(engine, level);
 
-test("the native engines match the TypeScript engine on random events", () => {
-  const runners = new Map(
-    ENGINES.map((engine) => [engine, startRunner(engine)]),
-  );
-  expect(() => fuzzEngines(runners, SEED, EVENT_COUNT)).not.toThrow();
+  describe("on random events", () => {
+    let runner: Runner;
+    beforeEach(() => {
+      runner = startRunner(engine);
+    });
+    afterEach(() => runner.close());
+
+    test.each(LEVELS)("the %s matches the TypeScript engine", (level) => {
+      const eventCount = fuzzRunner(runner, {
+        level,
+        hostNames: listHosts(engine, level),
+        seed: SEED,
+        minEventCount: EVENT_COUNT,
+      });
+      expect(eventCount).toBeGreaterThanOrEqual(EVENT_COUNT);
+    });
+  });
 });

@@ -1,19 +1,24 @@
 import { resolve } from "node:path";
 import { isDeepStrictEqual, parseArgs } from "node:util";
 
-import type { Runner } from "./protocol";
-import { startRunner } from "./runners";
+import type { Level, Runner } from "./protocol";
+import { listHosts, parseLevel, startRunner } from "./runners";
 import { runScenario } from "./runScenario";
 import type { Scenario } from "./scenario";
-import { readScenarioFile } from "./scenarioFiles";
+import { expandForHosts, readScenarioFile } from "./scenarioFiles";
 
-const USAGE = "Usage: npm run -s replay -- [--engine ts|swift|kotlin] FILE...";
+const USAGE =
+  "Usage: npm run -s replay -- [--engine ts|swift|kotlin] [--level engine|controller] [--all-hosts] FILE...";
 
 /** Prints the result line, and any mismatch to stderr. Returns whether it passed. */
-const replayScenario = (runner: Runner, scenario: Scenario) => {
+const replayScenario = (runner: Runner, scenario: Scenario, level: Level) => {
   const name = scenario?.name;
   try {
-    const result: Record<string, unknown> = runScenario(runner, scenario);
+    const result: Record<string, unknown> = runScenario(
+      runner,
+      scenario,
+      level,
+    );
     console.log(JSON.stringify({ name, ...result }));
     const mismatches = Object.entries(scenario.expect ?? {}).filter(
       ([field, expected]) => !isDeepStrictEqual(result[field], expected),
@@ -32,17 +37,26 @@ const replayScenario = (runner: Runner, scenario: Scenario) => {
 
 const replayFiles = () => {
   const { values, positionals } = parseArgs({
-    options: { engine: { type: "string", default: "ts" } },
+    options: {
+      engine: { type: "string", default: "ts" },
+      level: { type: "string", default: "engine" },
+      "all-hosts": { type: "boolean", default: false },
+    },
     allowPositionals: true,
   });
   if (positionals.length === 0) throw new Error(USAGE);
   // npm runs scripts in the package root; INIT_CWD is the caller's directory.
-  const scenarios = positionals.flatMap((path) =>
+  const fileScenarios = positionals.flatMap((path) =>
     readScenarioFile(resolve(process.env.INIT_CWD ?? "", path)),
   );
+  const level = parseLevel(values.level);
+  const scenarios =
+    values["all-hosts"] || level === "controller"
+      ? expandForHosts(fileScenarios, listHosts(values.engine, level))
+      : fileScenarios;
   const runner = startRunner(values.engine);
   const outcomes = scenarios.map((scenario) =>
-    replayScenario(runner, scenario),
+    replayScenario(runner, scenario, level),
   );
   runner.close();
   return outcomes.every(Boolean);

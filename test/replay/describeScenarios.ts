@@ -1,39 +1,35 @@
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 
-import { HOST_NAMES } from "./hosts";
-import type { Runner } from "./protocol";
-import { startRunner } from "./runners";
+import type { Level, Runner } from "./protocol";
+import { listHosts, startRunner } from "./runners";
 import { runScenario } from "./runScenario";
-import type { Scenario } from "./scenario";
-import { readScenarioFile } from "./scenarioFiles";
+import { expandForHosts, readScenarioFile } from "./scenarioFiles";
 
 const SCENARIO_DIRECTORY = join(__dirname, "../scenarios");
 
-/** Returns every committed scenario, once for each host unless it names one. */
-const listSuiteScenarios = (): Scenario[] =>
+const readCommittedScenarios = () =>
   readdirSync(SCENARIO_DIRECTORY).flatMap((fileName) =>
-    readScenarioFile(join(SCENARIO_DIRECTORY, fileName)).flatMap((scenario) =>
-      (scenario.host === undefined ? HOST_NAMES : [scenario.host]).map(
-        (host) => ({
-          ...scenario,
-          name: `${fileName}: ${scenario.name} (${host})`,
-          host,
-        }),
-      ),
-    ),
+    readScenarioFile(join(SCENARIO_DIRECTORY, fileName)).map((scenario) => ({
+      ...scenario,
+      name: `${fileName}: ${scenario.name}`,
+    })),
   );
 
 /** Declares one Jest test for each committed scenario and host. */
-export const describeScenarios = (engine: string) =>
-  describe(`scenarios on the ${engine} engine`, () => {
+export const describeScenarios = (engine: string, level: Level = "engine") =>
+  describe(`scenarios on the ${engine} ${level}`, () => {
     let runner: Runner;
     beforeAll(() => {
       runner = startRunner(engine);
     });
     afterAll(() => runner.close());
 
-    test.each(listSuiteScenarios())("$name", (scenario) => {
-      expect(runScenario(runner, scenario)).toMatchObject(scenario.expect!);
+    test.each(
+      expandForHosts(readCommittedScenarios(), listHosts(engine, level)),
+    )("$name", (scenario) => {
+      expect(runScenario(runner, scenario, level)).toMatchObject(
+        scenario.expect!,
+      );
     });
   });

@@ -14,6 +14,7 @@ import { join } from "node:path";
 import type { EngineEvent } from "@/schema/events";
 
 import type {
+  CallHandler,
   Measurement,
   MeasureRequest,
   Request,
@@ -40,6 +41,10 @@ const openPipe = () => {
   return { reader, writer };
 };
 
+const rejectCall: CallHandler = ({ call }) => {
+  throw new Error(`Unexpected "${call}" call outside a controller request`);
+};
+
 /** Talks to a runner process over its standard input and output. */
 export class ProcessRunner implements Runner {
   private readonly input = openPipe();
@@ -54,12 +59,20 @@ export class ProcessRunner implements Runner {
     closeSync(this.output.writer);
   }
 
-  sendRequest(request: Request): Response {
-    return this.exchangeJson(request);
+  sendRequest(request: Request, answerCall = rejectCall): Response {
+    let message = this.exchangeJson(request, request.type);
+    while ("call" in message) {
+      const answer = { result: answerCall(message) ?? null };
+      message = this.exchangeJson(answer, request.type);
+    }
+    return message;
   }
 
   measureEvents(events: EngineEvent[]): Measurement {
-    return this.exchangeJson({ type: "measure", events });
+    return this.exchangeJson(
+      { type: "measure", events } satisfies MeasureRequest,
+      "measure",
+    );
   }
 
   close() {
@@ -67,13 +80,13 @@ export class ProcessRunner implements Runner {
     closeSync(this.output.reader);
   }
 
-  private exchangeJson(request: Request | MeasureRequest) {
-    writeFileSync(this.input.writer, `${JSON.stringify(request)}\n`);
+  private exchangeJson(message: object, requestType: string) {
+    writeFileSync(this.input.writer, `${JSON.stringify(message)}\n`);
     const chunks: Buffer[] = [];
     while (chunks.at(-1)?.at(-1) !== NEWLINE) {
       const byteCount = readSync(this.output.reader, this.buffer);
       if (byteCount === 0)
-        throw new Error(`The runner exited during a "${request.type}" request`);
+        throw new Error(`The runner exited during a "${requestType}" request`);
       chunks.push(Buffer.from(this.buffer.subarray(0, byteCount)));
     }
     return JSON.parse(Buffer.concat(chunks).toString());

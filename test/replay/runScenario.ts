@@ -1,73 +1,36 @@
-import { HOST_NAMES } from "./hosts";
-import type { Runner } from "./protocol";
+import type { Level, Runner } from "./protocol";
 import { collectResult } from "./results";
 import type { Scenario, Step } from "./scenario";
 import { seedStores } from "./seedStores";
 import { SETTLE_MS, SimulatedPhone } from "./simulatedPhone";
 import { TouchDriver } from "./touchDriver";
-
-const FIELD_KINDS = [
-  "text",
-  "password",
-  "pin",
-  "url",
-  "email",
-  "number",
-  "terminal",
-];
+import { validateScenario } from "./validateScenario";
 
 const FINAL_WAIT_MS = 1_000;
-
-const requireDuration = (durationMs: number) => {
-  if (Number.isFinite(durationMs) && durationMs >= 0) return durationMs;
-  throw new Error(
-    `A duration must be a non-negative number of ms, not ${JSON.stringify(durationMs)}`,
-  );
-};
-
-/** A native runner cannot decode a request with a non-numeric coordinate or id. */
-const validateStep = (step: Step) => {
-  for (const [name, value] of Object.entries(step)) {
-    const isPair =
-      Array.isArray(value) &&
-      value.length === 2 &&
-      value.every(Number.isFinite);
-    if (["at", "by", "move"].includes(name) && !isPair) {
-      throw new Error(
-        `"${name}" must be a pair of numbers, not ${JSON.stringify(value)}`,
-      );
-    }
-    if (
-      ["finger", "up", "cancel", "action"].includes(name) &&
-      !Number.isInteger(value)
-    ) {
-      throw new Error(
-        `"${name}" must be an integer, not ${JSON.stringify(value)}`,
-      );
-    }
-  }
-};
 
 export const runStep = (
   phone: SimulatedPhone,
   driver: TouchDriver,
   step: Step,
 ) => {
-  validateStep(step);
   if ("tap" in step) driver.tapKey(step.tap, step.at);
   else if ("type" in step) driver.typeText(step.type);
   else if ("swipe" in step)
-    driver.swipeKey(step.swipe, step.by, requireDuration(step.ms ?? 120));
-  else if ("hold" in step) driver.holdKey(step.hold, requireDuration(step.ms));
-  else if ("down" in step) driver.pressKey(step.down, step.at, step.finger);
-  else if ("move" in step) driver.movePointer(step.move, step.finger);
+    driver.swipeKey(step.swipe, step.by, step.ms, step.at);
+  else if ("hold" in step) driver.holdKey(step.hold, step.ms, step.at);
+  else if ("down" in step)
+    driver.pressKey(step.down, step.at, step.finger, step.lateMs);
+  else if ("move" in step)
+    driver.movePointer(step.move, step.finger, step.lateMs);
   else if ("choose" in step) driver.choosePopupCell(step.choose, step.finger);
-  else if ("up" in step) driver.releasePointer(step.up);
+  else if ("up" in step) driver.releasePointer(step.up, step.lateMs);
   else if ("cancel" in step) driver.cancelPointer(step.cancel);
-  else if ("wait" in step) phone.advanceTime(requireDuration(step.wait));
+  else if ("wait" in step) phone.advanceTime(step.wait);
+  else if ("stall" in step) phone.stallApp(step.stall);
   else if ("traits" in step) phone.changeHost(step.traits);
   else if ("clipboard" in step)
     phone.setClipboard(step.clipboard, step.sensitive);
+  else if ("reopen" in step) phone.reopenKeyboard();
   else if ("activate" in step) {
     phone.sendEvent({
       type: "activateKey",
@@ -75,26 +38,25 @@ export const runStep = (
       actionIndex: step.action ?? null,
     });
     phone.advanceTime(SETTLE_MS);
-  } else if ("host" in step) {
-    phone.setFieldText(step.host);
-    phone.advanceTime(SETTLE_MS);
-  } else if ("reopen" in step) {
-    phone.reopenKeyboard();
   } else {
-    throw new Error(`Unknown step ${JSON.stringify(step)}`);
+    if ("host" in step) phone.setFieldText(step.host);
+    else phone.moveFocus(step.focus);
+    phone.advanceTime(SETTLE_MS);
   }
 };
 
 /** Sets up a scenario's phone and opens the keyboard on it. */
-export const startScenario = (runner: Runner, scenario: Partial<Scenario>) => {
-  const { host = "exact", field = "text", fullAccess = true } = scenario;
-  if (!HOST_NAMES.includes(host)) throw new Error(`Unknown host "${host}"`);
-  if (!FIELD_KINDS.includes(field)) throw new Error(`Unknown field "${field}"`);
-
-  const phone = new SimulatedPhone(runner, host, {
-    fieldKind: field,
-    hasFullAccess: fullAccess,
-    ...scenario.traits,
+export const startScenario = (
+  runner: Runner,
+  scenario: Partial<Scenario>,
+  level: Level = "engine",
+) => {
+  const { field = "text", fullAccess = true } = scenario;
+  const phone = new SimulatedPhone(runner, {
+    hostName: scenario.host,
+    level,
+    traits: { fieldKind: field, hasFullAccess: fullAccess, ...scenario.traits },
+    editor: scenario.editor,
   });
   seedStores(phone, scenario);
   phone.field.setText(scenario.text ?? "‸");
@@ -104,12 +66,29 @@ export const startScenario = (runner: Runner, scenario: Partial<Scenario>) => {
   return { phone, driver: new TouchDriver(phone) };
 };
 
-export const runScenario = (runner: Runner, scenario: Scenario) => {
-  if (typeof scenario?.name !== "string" || !Array.isArray(scenario.steps)) {
-    throw new Error('A scenario needs a "name" string and a "steps" array');
-  }
-  const { phone, driver } = startScenario(runner, scenario);
-  for (const step of scenario.steps) runStep(phone, driver, step);
+/** Lets every command finish. Returns the last notice, which has expired by then. */
+const finishScenario = (phone: SimulatedPhone) => {
   phone.advanceTime(FINAL_WAIT_MS);
-  return collectResult(phone);
+  const { notice } = phone.drawing;
+  const noticeCount = phone.notices.length;
+  // A held key can repeat forever.
+  if (phone.activePointerIds.size === 0) phone.runUntilIdle();
+  return phone.notices.slice(noticeCount).at(-1) ?? notice;
+};
+
+export const runScenario = (
+  runner: Runner,
+  scenario: Scenario,
+  level: Level = "engine",
+) => {
+  validateScenario(scenario);
+  const { phone, driver } = startScenario(runner, scenario, level);
+  for (const step of scenario.steps) runStep(phone, driver, step);
+  const notice = finishScenario(phone);
+  const result = { ...collectResult(phone), notice };
+  for (const name of Object.keys(scenario.expect ?? {})) {
+    if (!Object.hasOwn(result, name))
+      throw new Error(`Unknown expectation "${name}"`);
+  }
+  return result;
 };

@@ -1,5 +1,6 @@
 import type { FieldKind, Host } from "@/schema/events";
 
+import type { EditorOptions } from "../editors/editorOptions";
 import type { HostName } from "./hosts";
 import type { StoreName } from "./protocol";
 import type { ScenarioResult } from "./results";
@@ -13,6 +14,7 @@ export interface Scenario {
   field?: FieldKind;
   host?: HostName;
   traits?: Partial<Host>;
+  editor?: Partial<EditorOptions>;
   settings?: Record<string, unknown>;
   macros?: { trigger: string; expansion: string; enabled?: boolean }[];
   remaps?: {
@@ -31,15 +33,17 @@ export interface Scenario {
 export type Step =
   | { tap: string; at?: Offset }
   | { type: string }
-  | { swipe: string; by?: Offset; ms?: number }
-  | { hold: string; ms: number }
-  | { down: string; at?: Offset; finger?: number }
-  | { move: Offset; finger?: number }
+  | { swipe: string; at?: Offset; by?: Offset; ms?: number }
+  | { hold: string; at?: Offset; ms: number }
+  | { down: string; at?: Offset; finger?: number; lateMs?: number }
+  | { move: Offset; finger?: number; lateMs?: number }
   | { choose: string; finger?: number }
-  | { up: number }
+  | { up: number; lateMs?: number }
   | { cancel: number }
   | { wait: number }
   | { host: string }
+  | { focus: string }
+  | { stall: number }
   | { reopen: true }
   | { traits: Partial<Host> }
   | { clipboard: string; sensitive?: boolean }

@@ -2,42 +2,81 @@ import type { Drawing } from "@/schema/drawing";
 import type { Effect } from "@/schema/effects";
 import type { EventPayload, Host } from "@/schema/events";
 
+import type { EditorOptions } from "../editors/editorOptions";
+import { type Scheduler, TaskQueue } from "../editors/scheduler";
+import { parseNotation, SimulatedField } from "../editors/simulatedField";
 import { createMemoryStores } from "../standIns/memoryStore";
-import { type HostName, HOSTS, UNREADABLE_REPORT } from "./hosts";
-import type { Runner, StoreName, StoreWrite } from "./protocol";
-import { SimulatedField } from "./simulatedField";
+import { createHostTraits, type HostName, HOSTS } from "./hosts";
+import { AndroidLink } from "./links/androidLink";
+import { EngineLink } from "./links/engineLink";
+import { IosLink } from "./links/iosLink";
+import type { KeyboardLink, LinkEnvironment } from "./links/keyboardLink";
+import type {
+  CallHandler,
+  Level,
+  Request,
+  Runner,
+  StoreName,
+  StoreWrite,
+} from "./protocol";
 
 const START_EPOCH_MS = Date.UTC(2027, 0, 1);
 /** The time that the keyboard takes to appear, and that a host change takes. */
 export const SETTLE_MS = 100;
+const IDLE_TIMEOUT_MS = 3_600_000;
 
-/** A shell, a host app and a clock around an engine. Time is simulated. */
-export class SimulatedPhone {
-  readonly field = new SimulatedField();
+export interface PhoneOptions {
+  hostName?: HostName;
+  level?: Level;
+  traits?: Partial<Host>;
+  editor?: Partial<EditorOptions>;
+}
+
+const createLink = (
+  environment: LinkEnvironment,
+  hostName: HostName,
+  level: Level,
+): KeyboardLink => {
+  if (level === "engine") return new EngineLink(environment, hostName);
+  if (hostName === "ios") return new IosLink(environment);
+  if (hostName === "android") return new AndroidLink(environment);
+  throw new Error(`The host "${hostName}" has no controller`);
+};
+
+/** A platform, a host app and a clock around a runner. Time is simulated. */
+export class SimulatedPhone implements Scheduler {
+  readonly field: SimulatedField;
   /** Mirrors the runner's stores. */
   readonly stores = createMemoryStores();
   /** Every effect so far. */
   readonly effects: Effect[] = [];
+  /** Every notice so far. */
+  readonly notices: string[] = [];
   readonly clipboard = { text: "", changeCount: 0, isSensitive: false };
+  readonly activePointerIds = new Set<number>();
   host: Host;
+  /** Adding to it directly stalls the keyboard's process and the app alike. */
   time = 0;
   /** Added to the wall clock; a negative value sets the clock back. */
   clockOffsetMs = 0;
-  reportDelayMs: number;
   wakeTime: number | null = null;
   isVisible = false;
   /** The last drawing, which remains after the keyboard hides. */
   drawing!: Drawing;
-  private scheduledEvents: { time: number; payload: EventPayload }[] = [];
+  private readonly tasks = new TaskQueue();
+  private readonly link: KeyboardLink;
 
   constructor(
     private readonly runner: Runner,
-    private readonly hostName: HostName = "exact",
-    traits: Partial<Host> = {},
+    { hostName = "exact", level = "engine", traits, editor }: PhoneOptions,
   ) {
-    this.host = { ...HOSTS[hostName].traits, ...traits };
-    this.reportDelayMs = HOSTS[hostName].reportDelayMs;
-    runner.sendRequest({ type: "reset" });
+    this.field = new SimulatedField({
+      ...HOSTS[hostName].editorOptions,
+      ...editor,
+    });
+    this.host = createHostTraits(hostName, this.field.options, traits ?? {});
+    this.link = createLink(this.createLinkEnvironment(), hostName, level);
+    runner.sendRequest({ type: "reset", level });
   }
 
   setEntry(store: StoreName, key: string, value: string | null) {
@@ -63,11 +102,9 @@ export class SimulatedPhone {
   }
 
   openKeyboard() {
-    this.scheduledEvents = [];
     this.isVisible = true;
-    this.scheduleReport();
-    const epochMs = START_EPOCH_MS + this.time + this.clockOffsetMs;
-    this.sendEvent({ type: "open", host: this.host, epochMs });
+    this.link.openKeyboard();
+    this.advanceTime(0);
   }
 
   closeKeyboard() {
@@ -87,110 +124,116 @@ export class SimulatedPhone {
     this.sendEvent({ type: "hostChange", host: this.host });
   }
 
-  /** Sets the text and the cursor as the host app would. */
+  /** Sets the text and the cursor as the host app or a finger would. */
   setFieldText(notation: string) {
+    const { value } = this.field;
     this.field.setText(notation);
-    this.scheduleReport();
+    this.link.editor.announceChange(
+      this.field.value === value ? "selection" : "text",
+    );
     this.advanceTime(0);
   }
 
-  /** Sends `payload`, then the answers that its effects get without delay. */
-  sendEvent(payload: EventPayload) {
-    this.deliverEvent(payload);
+  /** Gives the focus to another field of the same app. */
+  moveFocus(notation: string) {
+    this.field.moveFocus(parseNotation(notation));
+    this.link.editor.announceChange("focus");
     this.advanceTime(0);
+  }
+
+  /** The app handles no further call for `durationMs`. No time passes. */
+  stallApp(durationMs: number) {
+    this.link.editor.stallApp(durationMs);
+  }
+
+  /**
+   * Sends `payload`, then the answers that its effects get without delay. Its
+   * timestamp is `lateMs` in the past.
+   */
+  sendEvent(payload: EventPayload, lateMs = 0) {
+    if (payload.type === "touchDown")
+      this.activePointerIds.add(payload.pointerId);
+    if (payload.type === "touchUp" || payload.type === "touchCancel")
+      this.activePointerIds.delete(payload.pointerId);
+    this.link.sendEvent(payload, this.time - lateMs);
+    this.advanceTime(0);
+  }
+
+  scheduleTask(time: number, task: () => void) {
+    this.tasks.addTask(time, task);
   }
 
   advanceTime(durationMs: number) {
     const endTime = this.time + durationMs;
-    for (;;) {
-      const eventTime = this.scheduledEvents[0]?.time ?? Infinity;
-      const nextTime = Math.min(eventTime, this.wakeTime ?? Infinity);
-      if (nextTime > endTime) break;
-      this.time = Math.max(this.time, nextTime);
-      this.deliverEvent(
-        eventTime === nextTime
-          ? this.scheduledEvents.shift()!.payload
-          : { type: "wake" },
-      );
-    }
+    this.runTasksUntil(endTime);
     this.time = endTime;
   }
 
-  createReport() {
-    const isUnreadable =
-      this.host.fieldKind === "terminal" && this.host.acceptsKeyEvents;
-    return isUnreadable
-      ? UNREADABLE_REPORT
-      : HOSTS[this.hostName].createReport(this.field);
+  /** Advances time until no timer runs and no message is in transit. */
+  runUntilIdle() {
+    this.runTasksUntil(this.time + IDLE_TIMEOUT_MS);
+    if (this.nextTaskTime !== Infinity)
+      throw new Error(`The phone is still busy after ${IDLE_TIMEOUT_MS} ms`);
   }
 
-  private scheduleEvent(payload: EventPayload, delayMs = 0) {
-    this.scheduledEvents.push({ time: this.time + delayMs, payload });
-    this.scheduledEvents.sort((first, second) => first.time - second.time);
+  private get nextTaskTime() {
+    return Math.min(this.tasks.nextTime, this.wakeTime ?? Infinity);
   }
 
-  private scheduleReport() {
-    const report = this.createReport();
-    this.scheduleEvent({ type: "fieldReport", report }, this.reportDelayMs);
+  private runTasksUntil(endTime: number) {
+    while (this.nextTaskTime <= endTime) {
+      const isWake = this.nextTaskTime !== this.tasks.nextTime;
+      this.time = Math.max(this.time, this.nextTaskTime);
+      if (isWake) this.link.sendEvent({ type: "wake" }, this.time);
+      else this.tasks.runNextTask();
+    }
+  }
+
+  private createLinkEnvironment(): LinkEnvironment {
+    return {
+      field: this.field,
+      scheduler: this,
+      getTraits: () => this.host,
+      getEpochMs: () => START_EPOCH_MS + this.time + this.clockOffsetMs,
+      isKeyboardVisible: () => this.isVisible,
+      readClipboard: () => {
+        const { changeCount, ...content } = this.clipboard;
+        return { ...content, changeToken: String(changeCount) };
+      },
+      writeClipboard: (text) => this.setClipboard(text),
+      sendRequest: (request, answerCall) =>
+        this.sendRequest(request, answerCall),
+    };
   }
 
   private mirrorWrite({ store, key, value }: StoreWrite) {
-    if (value === null) this.stores[store].remove(key);
-    else this.stores[store].set(key, value);
+    const { entries } = this.stores[store];
+    if (value === null) entries.delete(key);
+    else entries.set(key, value);
   }
 
-  private deliverEvent(payload: EventPayload) {
-    const { effects, writes, wakeTime, drawing } = this.runner.sendRequest({
-      ...payload,
-      time: this.time,
-    });
-    this.wakeTime = wakeTime;
-    if (drawing !== null) {
-      this.drawing =
-        drawing.keys.length > 0
-          ? drawing
-          : { ...drawing, keys: this.drawing.keys };
-    }
+  private sendRequest(request: Request, answerCall?: CallHandler) {
+    const response = this.runner.sendRequest(request, answerCall);
+    const { effects, writes, wakeTime, drawing } = response;
+    // Native encoders omit null values.
+    this.wakeTime = wakeTime ?? null;
+    if (drawing) this.showDrawing(drawing);
     for (const write of writes) this.mirrorWrite(write);
-    this.effects.push(...effects);
-    const editResults = effects.map((effect) => this.applyEffect(effect));
-    if (editResults.includes(true)) this.scheduleReport();
+    for (const effect of effects) {
+      this.effects.push(effect);
+      if (effect.type === "dismiss" || effect.type === "nextKeyboard")
+        this.scheduleTask(this.time, () => this.closeKeyboard());
+    }
+    return response;
   }
 
-  /** Returns whether the effect calls for a field report. */
-  private applyEffect(effect: Effect): boolean {
-    const { text, changeCount, isSensitive } = this.clipboard;
-    switch (effect.type) {
-      case "sendKey":
-        if (effect.key === "delete" && !effect.ctrl && !effect.alt) {
-          this.field.applyEffect({ type: "backspace" });
-        }
-        return true;
-      case "copy":
-        this.setClipboard(effect.text);
-        return false;
-      case "readClipboardText":
-        this.scheduleEvent({
-          type: "clipboardText",
-          purpose: effect.purpose,
-          text,
-        });
-        return false;
-      case "readClipboardMetadata":
-        this.scheduleEvent({
-          type: "clipboardMetadata",
-          purpose: effect.purpose,
-          changeToken: String(changeCount),
-          isSensitive,
-        });
-        return false;
-      case "dismiss":
-      case "nextKeyboard":
-        this.isVisible = false;
-        this.scheduleEvent({ type: "close" });
-        return false;
-      default:
-        return this.field.applyEffect(effect);
-    }
+  private showDrawing({ keys, notice = null, ...rest }: Drawing) {
+    if (notice !== null && notice !== this.drawing?.notice)
+      this.notices.push(notice);
+    this.drawing = {
+      ...rest,
+      notice,
+      keys: keys.length > 0 ? keys : this.drawing.keys,
+    };
   }
 }

@@ -1,8 +1,8 @@
-import { KEYBOARD_CONFIG } from "@/keyboard/config/keyboardConfig";
 import { loadEmojiCategory } from "@/keyboard/config/emoji";
+import { EMOJI_GRID } from "@/keyboard/config/gridRows";
 import type { Point } from "@/schema/geometry";
 import { getCenter } from "@/keyboard/engine/geometry";
-import { clamp } from "@/records/limits";
+import { clamp } from "@/records/numbers";
 
 import type { SimulatedPhone } from "./simulatedPhone";
 
@@ -22,7 +22,7 @@ const WHITESPACE_KEYS = new Map([
 
 /** Returns the index of the category key that leads to `emoji`, or 0. */
 const findEmojiCategory = (emoji: string) => {
-  for (let index = 1; index < KEYBOARD_CONFIG.emojiCategoryCount; index += 1) {
+  for (let index = 1; index < EMOJI_GRID.categories.length; index += 1) {
     if (loadEmojiCategory(index - 1).some(([base]) => base === emoji))
       return index;
   }
@@ -39,7 +39,7 @@ export class TouchDriver {
   constructor(private readonly phone: SimulatedPhone) {}
 
   /** `offset` is from the key's centre, in its cell's widths and heights. */
-  pressKey(keyId: string, offset: Offset = [0, 0], pointerId = 1) {
+  pressKey(keyId: string, offset: Offset = [0, 0], pointerId = 1, lateMs = 0) {
     const { cell } = this.revealKey(keyId);
     const center = getCenter(cell);
     const start = {
@@ -51,33 +51,33 @@ export class TouchDriver {
       ),
     };
     this.pointers.set(pointerId, { start, position: start });
-    this.phone.sendEvent({ type: "touchDown", pointerId, ...start });
+    this.phone.sendEvent({ type: "touchDown", pointerId, ...start }, lateMs);
   }
 
   /** `offset` is in pt from where the pointer went down. */
-  movePointer([dx, dy]: Offset, pointerId = 1) {
+  movePointer([dx, dy]: Offset, pointerId = 1, lateMs = 0) {
     const pointer = this.getPointer(pointerId);
     pointer.position = { x: pointer.start.x + dx, y: pointer.start.y + dy };
-    this.phone.sendEvent({ type: "touchMove", pointerId, ...pointer.position });
+    this.phone.sendEvent(
+      { type: "touchMove", pointerId, ...pointer.position },
+      lateMs,
+    );
   }
 
   choosePopupCell(character: string, pointerId = 1) {
-    // The first two overlays are the pressed key and the popup's frame.
-    const cell = this.phone.drawing.overlays
-      .slice(2)
-      .find((box) => box.labels[0]?.text === character);
+    // The pressed key can show the same character, and is painted first.
+    const cell = this.phone.drawing.overlays.findLast(
+      (box) => box.labels[0]?.text === character,
+    );
     if (cell === undefined) throw new Error(`No open popup has "${character}"`);
     const { start } = this.getPointer(pointerId);
     const center = getCenter(cell.frame);
     this.movePointer([center.x - start.x, center.y - start.y], pointerId);
   }
 
-  releasePointer(pointerId = 1) {
-    this.phone.sendEvent({
-      type: "touchUp",
-      pointerId,
-      ...this.getPointer(pointerId).position,
-    });
+  releasePointer(pointerId = 1, lateMs = 0) {
+    const { position } = this.getPointer(pointerId);
+    this.phone.sendEvent({ type: "touchUp", pointerId, ...position }, lateMs);
   }
 
   cancelPointer(pointerId = 1) {
@@ -94,8 +94,13 @@ export class TouchDriver {
     this.holdKey(keyId, TAP_MS, offset);
   }
 
-  swipeKey(keyId: string, [dx, dy]: Offset = [0, 24], durationMs = 120) {
-    this.pressKey(keyId, undefined, GESTURE_POINTER_ID);
+  swipeKey(
+    keyId: string,
+    [dx, dy]: Offset = [0, 24],
+    durationMs = 120,
+    offset?: Offset,
+  ) {
+    this.pressKey(keyId, offset, GESTURE_POINTER_ID);
     let elapsedMs = 0;
     do {
       const stepMs = Math.min(MOVE_INTERVAL_MS, durationMs - elapsedMs);
@@ -134,12 +139,9 @@ export class TouchDriver {
   }
 
   private findSwipeKeyId(character: string) {
-    return KEYBOARD_CONFIG.rows
-      .filter((row) => row.panels.includes(this.phone.drawing.panel))
-      .flatMap((row) => row.slots)
-      .find(
-        ({ key }) => key?.alternates[0] === character && this.findKey(key.id),
-      )?.key?.id;
+    return this.phone.drawing.keys.find(
+      ({ outputs }) => outputs[1] === character,
+    )?.id;
   }
 
   /** Turns the pages of the emoji or clips panel until `keyId` is visible. */

@@ -1,18 +1,18 @@
 import { createInterface } from "node:readline";
 
-import type { Measurement, MeasureRequest, Request } from "./protocol";
+import type { EngineRequest, Measurement, MeasureRequest } from "./protocol";
 import type { TypeScriptRunner } from "./typescriptRunner";
 
 // The TypeScript engine as a runner process. Start Node with --expose-gc.
 
-/** Null until the first `Request`, so that an empty process can be measured. */
+/** Null until the first `EngineRequest`, so that an empty process can be measured. */
 let runner: TypeScriptRunner | null = null;
-let blueprintLoadMs = 0;
+let configLoadMs = 0;
 
 const loadRunner = async () => {
   const startMs = performance.now();
-  await import("@/keyboard/config/keyboardConfig");
-  blueprintLoadMs = performance.now() - startMs;
+  await import("@/keyboard/config/resources");
+  configLoadMs = performance.now() - startMs;
   const { TypeScriptRunner } = await import("./typescriptRunner");
   return new TypeScriptRunner();
 };
@@ -22,14 +22,14 @@ const measureEvents = ({ events }: MeasureRequest): Measurement => {
   if (events.length === 0) gc!();
   return {
     durationsMs: runner?.timeEvents(events) ?? [],
-    blueprintLoadMs,
+    configLoadMs,
     memoryBytes: process.memoryUsage().heapUsed,
   };
 };
 
 const serveRequests = async () => {
   for await (const line of createInterface({ input: process.stdin })) {
-    const request: Request | MeasureRequest = JSON.parse(line);
+    const request: EngineRequest | MeasureRequest = JSON.parse(line);
     if (request.type === "measure") {
       console.log(JSON.stringify(measureEvents(request)));
     } else {

@@ -1,19 +1,31 @@
-import { loadEmojiCategory } from "@/keyboard/config/emoji";
+import { KEYBOARD_RESOURCES } from "@/keyboard/config/resources";
 import { Engine } from "@/keyboard/engine/engine";
+import type { Effect } from "@/schema/effects";
 import type { EngineEvent } from "@/schema/events";
 
 import { intlGraphemes } from "../standIns/graphemes";
 import { createMemoryStores } from "../standIns/memoryStore";
-import type { Request, Response, Runner, StoreWrite } from "./protocol";
+import type { EngineRequest, Response, Runner, StoreWrite } from "./protocol";
 
+/** Runs at the engine level only. */
 export class TypeScriptRunner implements Runner {
   private stores = createMemoryStores();
   private writes: StoreWrite[] = [];
   private sentRevision = 0;
   private engine = this.createEngine();
 
-  sendRequest(request: Request): Response {
-    const effects = this.applyRequest(request);
+  sendRequest(request: EngineRequest): Response {
+    return this.createResponse(this.applyRequest(request));
+  }
+
+  /** Handles all the events of one turn of a controller. */
+  sendEvents(events: EngineEvent[]): Response {
+    return this.createResponse(
+      events.flatMap((event) => this.engine.handleEvent(event)),
+    );
+  }
+
+  private createResponse(effects: Effect[]): Response {
     const drawing = this.engine.getDrawing();
     if (drawing !== null) {
       if (drawing.keysRevision === this.sentRevision) drawing.keys = [];
@@ -42,7 +54,7 @@ export class TypeScriptRunner implements Runner {
 
   close() {}
 
-  private applyRequest(request: Request) {
+  private applyRequest(request: EngineRequest) {
     switch (request.type) {
       case "reset":
         this.stores = createMemoryStores();
@@ -73,7 +85,7 @@ export class TypeScriptRunner implements Runner {
       sharedStore: this.stores.shared,
       localStore: this.stores.local,
       graphemes: intlGraphemes,
-      loadEmojiCategory,
+      resources: KEYBOARD_RESOURCES,
     });
   }
 }

@@ -1,5 +1,5 @@
 import type { Effect } from "@/schema/effects";
-import type { FieldReport } from "@/schema/events";
+import type { FieldReport, ReportSource } from "@/schema/events";
 import { trimContext } from "@/keyboard/engine/field/context";
 import type { Graphemes } from "@/services/graphemes";
 
@@ -15,6 +15,20 @@ export const EMPTY_FIELD_TEXT: FieldText = {
   selected: "",
   after: "",
 };
+
+const FIELD_EFFECT_TYPES = new Set<Effect["type"]>([
+  "insert",
+  "erase",
+  "eraseSelection",
+  "backspace",
+  "move",
+  "collapseSelection",
+  "performReturnAction",
+  "sendKey",
+]);
+
+export const isFieldEffect = ({ type }: Effect): boolean =>
+  FIELD_EFFECT_TYPES.has(type);
 
 const createCursorText = (before: string, after: string): FieldText => ({
   before,
@@ -68,7 +82,11 @@ export const applyTextEffects = (
   );
 
 /** Reports about `EDITING.contextUnits` on each side of the selection. */
-export const createFieldReport = (text: FieldText): FieldReport => ({
+export const createFieldReport = (
+  text: FieldText,
+  source: ReportSource,
+): FieldReport => ({
+  source,
   isReadable: true,
   ...trimContext({ ...text, reachesStart: true, reachesEnd: true }),
 });

@@ -1,8 +1,17 @@
-import type { Request, StoreWrite } from "../replay/protocol";
+import { HOST_NAMES } from "../replay/hosts";
+import type { EngineRequest, Runner, StoreWrite } from "../replay/protocol";
 import { TypeScriptRunner } from "../replay/typescriptRunner";
-import { fuzzEngines } from "./fuzzEngines";
+import { fuzzRunner } from "./fuzzRunner";
 
 const EVENT_COUNT = 1_500;
+
+const fuzzEngine = (runner: Runner, seed: number, minEventCount: number) =>
+  fuzzRunner(runner, {
+    level: "engine",
+    hostNames: HOST_NAMES,
+    seed,
+    minEventCount,
+  });
 
 /** Fuzzes a TypeScript runner whose responses pass through a JSON replacer. */
 const fuzzAlteredRunner = (
@@ -10,11 +19,11 @@ const fuzzAlteredRunner = (
 ) => {
   const runner = new TypeScriptRunner();
   const altered = {
-    sendRequest: (request: Request) =>
+    sendRequest: (request: EngineRequest) =>
       JSON.parse(JSON.stringify(runner.sendRequest(request), replaceValue)),
     close: () => runner.close(),
   };
-  return fuzzEngines(new Map([["altered", altered]]), 7, EVENT_COUNT);
+  return fuzzEngine(altered, 7, EVENT_COUNT);
 };
 
 const fuzzAlteredProperty = (
@@ -26,13 +35,14 @@ const fuzzAlteredProperty = (
   );
 
 test("the engine agrees with itself and never throws", () => {
-  const candidates = new Map([["ts", new TypeScriptRunner()]]);
-  expect(fuzzEngines(candidates, 1, 10_000)).toBeGreaterThanOrEqual(10_000);
+  expect(fuzzEngine(new TypeScriptRunner(), 1, 10_000)).toBeGreaterThanOrEqual(
+    10_000,
+  );
 });
 
 test("a failure names the seed, the last requests and the differing path", () => {
   expect(() => fuzzAlteredProperty("background", () => "red")).toThrow(
-    /^Seed 7 failed at event 1\..*"type":"open".*\naltered: response\.drawing\.background is "red", expected "#/s,
+    /^Seed 7 failed at event 1\..*"type":"open".*\nresponse\.drawing\.background is "red", expected "#/s,
   );
 });
 

@@ -1,0 +1,22 @@
+import type { EventPayload, Host } from "@/schema/events";
+
+import type { EditorEnvironment, EditorModel } from "../../editors/editorModel";
+import type { CallHandler, Request, Response } from "../protocol";
+
+/** What a link needs from the simulated phone. */
+export interface LinkEnvironment extends EditorEnvironment {
+  getTraits(): Host;
+  getEpochMs(): number;
+  isKeyboardVisible(): boolean;
+  readClipboard(): { text: string; changeToken: string; isSensitive: boolean };
+  writeClipboard(text: string): void;
+  sendRequest(request: Request, answerCall?: CallHandler): Response;
+}
+
+/** Connects a runner, at one level, to the editor model of a host. */
+export interface KeyboardLink {
+  readonly editor: EditorModel;
+  openKeyboard(): void;
+  /** `timestamp` is when the input happened, at most the current time. */
+  sendEvent(payload: EventPayload, timestamp: number): void;
+}
