@@ -1,37 +1,59 @@
-import letterPairs from "../letterPairs.json";
+import type { Integer } from "@/schema/primitives";
 
-/** Without a floor, rare pairs would lose taps as they do under autocorrect. */
-const MIN_PAIR_PROBABILITY = 0.01;
-
-/** A prefix of `letterPairs.symbols`. Other characters get the floor. */
-const PAIR_SYMBOLS = [..."abcdefghijklmnopqrstuvwxyz "];
-
-// Costs are negative logarithms, taken here because `exp` and `log` differ in
-// the last bit between runtimes. Rounding lets every JSON parser agree.
-const getCost = (probability: number): number =>
-  Number((-Math.log(Math.max(probability, MIN_PAIR_PROBABILITY))).toFixed(6));
-
-const getRowCosts = (counts: number[]): number[] => {
-  const total = counts.reduce((sum, count) => sum + count, 0);
-  return PAIR_SYMBOLS.map((_, index) => getCost(counts[index] / total));
-};
-
-/** Distances are in letter-key widths. */
-export const TAP_MODEL = {
-  sigma: 0.3,
-  candidateRadius: 1.2,
+/** Distances are in letter-key widths. Costs are negative log probabilities. */
+export const TAP_RESOLUTION = {
+  sigma: 0.32,
+  /** Measured from the cell, so it is 1.2 from the centre of a letter key. */
+  candidateRadius: 0.7,
   /** The sure zone's inset, as a fraction of the cell's shorter side. */
   sureZoneInset: 0.24,
-  /** The space target is a line that stops this far from each end of the key. */
-  spaceInset: 0.5,
-  /** The mean offset of all keys counts as this many samples of each key. */
-  meanOffsetWeight: 3,
-  maxOffset: 0.3,
   /** Wider keyboards are scored in the proportions of `referenceWidth`. */
   maxPortraitWidth: 480,
   referenceWidth: 390,
-  pairSymbols: PAIR_SYMBOLS,
-  /** Indexed by previous symbol, then by candidate symbol. */
-  pairCosts: letterPairs.counts.slice(0, PAIR_SYMBOLS.length).map(getRowCosts),
-  maxPairCost: getCost(0),
+  /** The height of a letter row in pt, at a height scale of 1. */
+  referenceRowHeight: 50,
+  /** Typing ends this long after the last touch-down that was part of it. */
+  typingTimeoutMs: 1_500,
+  /** The cost of every text key while pair costs do not apply. */
+  uniformCost: 3.2,
+  /**
+   * The cost of a probability of 0.01. Without this limit, rare letters would
+   * lose taps as they do under autocorrect.
+   */
+  maxPairCost: 4.6,
+  /** A digit can cost more after a letter, but not against a function key. */
+  maxCostOnFunctionKey: 5,
+  /** The encoding of `PairRow.costs`. */
+  zeroCostUnit: 35 as Integer,
+  costStep: 0.1,
+  /** How many UTF-16 units of a word are searched for a rare pair. */
+  maxWordUnits: 32 as Integer,
+};
+
+/** The higher the cost of a function key, the more of its edge it yields. */
+export const SLIP_COSTS = {
+  /** One character is lost, and the key is often pressed in mid-typing. */
+  minor: 4.7,
+  /** Typing is interrupted. This is the default. */
+  moderate: 5.9,
+  /** Text is erased, rewritten, revealed or sent. */
+  severe: 6.7,
+};
+
+export const TAP_KEY_IDS = {
+  minorSlip: ["delete"],
+  severeSlip: [
+    "deleteWord",
+    "deleteLine",
+    "cut",
+    "selectAll",
+    "paste",
+    "undo",
+    "escape",
+    "ctrl",
+  ],
+  /** Its slip is severe unless it only breaks the line. */
+  returnKey: "return",
+  /** These open a panel whose keys the next tap is aimed at. */
+  endsTyping: ["tools", "clips", "emoji"],
 };

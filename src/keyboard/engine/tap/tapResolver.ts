@@ -1,13 +1,19 @@
-import { METRICS } from "@/keyboard/config/parameters/metrics";
-import { TAP_MODEL } from "@/keyboard/config/parameters/tapModel";
-import type { KeyOffset } from "@/records/calibration";
-import type { Point, Rect } from "@/schema/geometry";
+import {
+  SLIP_COSTS,
+  TAP_KEY_IDS,
+  TAP_RESOLUTION,
+} from "@/keyboard/config/parameters/tapModel";
+import type { KeyOffset } from "@/schema/calibration";
+import type { Point } from "@/schema/geometry";
 
 import type { Environment } from "../environment";
-import { containsPoint, findNearestIndex, insetRect } from "../geometry";
+import { findNearestIndex, getSquaredDistance } from "../geometry";
 import type { ComputedLayout, Key } from "../layout/types";
 import { usesLetterPairs } from "../policy";
-import { createTapTargets, type TapTarget } from "./tapTargets";
+import { estimateOffset, getMeanOffset } from "./calibration";
+import { getSlipCost, isTextKey, isTypingKey } from "./keyRoles";
+import { findPairRow, getPairCost } from "./pairCosts";
+import { getSquaredTapDistance, isInSureZone } from "./tapGeometry";
 
 /** A touch-down inside the layout's active area. */
 export interface Tap {
@@ -19,108 +25,120 @@ export interface Tap {
   isChord: boolean;
 }
 
-/** Returns the costs of the next symbol, or null if geometry alone decides. */
-const getPairCosts = (
-  { host, settings }: Environment,
-  tap: Tap,
-): number[] | null => {
-  if (!usesLetterPairs(host, settings) || tap.isChord) return null;
-  const previous = tap.textBeforeCursor.at(-1) ?? " ";
-  const index = TAP_MODEL.pairSymbols.indexOf(previous.toLowerCase());
-  return index < 0 ? null : TAP_MODEL.pairCosts[index];
-};
-
-/** Returns one letter-key width in pt, along each axis. */
-const getTapUnit = (layout: ComputedLayout, width: number): Point => {
-  const x = layout.letterWidth;
-  if (width <= TAP_MODEL.maxPortraitWidth) return { x, y: x };
-  return { x, y: (x / width) * TAP_MODEL.referenceWidth * layout.heightScale };
-};
-
-const isInSureZone = (cell: Rect, point: Point): boolean => {
-  const inset = TAP_MODEL.sureZoneInset * Math.min(cell.width, cell.height);
-  return containsPoint(insetRect(cell, inset, inset), point);
-};
-
-/** The spacebar also takes its neighbours' share of the gaps beside it. */
-const isOnSpacebar = ({ definition, cell }: Key, point: Point): boolean =>
-  definition.behavior === "space" &&
-  containsPoint(insetRect(cell, -METRICS.keyInsetX, 0), point);
-
-const getSquaredTapDistance = (
-  target: TapTarget,
-  unit: Point,
-  point: Point,
-): number => {
-  const dx =
-    Math.max(0, Math.abs(point.x - target.center.x) - target.halfLength) /
-    unit.x;
-  const dy = (point.y - target.center.y) / unit.y;
-  return dx * dx + dy * dy;
-};
-
-/** Minimises -log(Gaussian(distance) × pair probability); key order breaks ties. */
-const findLikeliestKey = (
-  tapTargets: TapTarget[],
-  tapUnit: Point,
-  pairCosts: number[] | null,
-  point: Point,
-  nearest: Key,
-): Key => {
-  const { candidateRadius, sigma, maxPairCost } = TAP_MODEL;
-  let bestKey = nearest;
-  let bestCost = Infinity;
-  for (const target of tapTargets) {
-    const squaredDistance = getSquaredTapDistance(target, tapUnit, point);
-    if (
-      squaredDistance > candidateRadius * candidateRadius &&
-      target.key !== nearest
-    )
-      continue;
-    const pairCost =
-      pairCosts === null || target.pairIndex < 0
-        ? maxPairCost
-        : pairCosts[target.pairIndex];
-    const cost = squaredDistance / (2 * sigma * sigma) + pairCost;
-    if (cost < bestCost) {
-      bestKey = target.key;
-      bestCost = cost;
-    }
-  }
-  return bestKey;
-};
-
 /** Chooses the key that a touch-down presses. The only entry to `tap/`. */
 export class TapResolver {
-  private layout: ComputedLayout | null = null;
-  private targets: TapTarget[] = [];
+  private readonly meanOffset: Point;
+  /** The user counts as typing before this time. */
+  private typingEndTime = -Infinity;
+  private previousKeyId = "";
 
   constructor(
     private readonly environment: Environment,
     private readonly offsets: KeyOffset[],
-  ) {}
+  ) {
+    this.meanOffset = getMeanOffset(offsets);
+  }
 
+  /** Call it once for every touch-down, in order. */
   resolveTap(layout: ComputedLayout, tap: Tap): Key {
-    const { keys, cells } = layout;
-    const nearest =
-      keys.find((key) => isOnSpacebar(key, tap.point)) ??
-      keys[findNearestIndex(cells, tap.point)];
-    if (
-      !layout.hasLetters ||
-      nearest.definition.behavior !== "character" ||
-      isInSureZone(nearest.cell, tap.point)
-    )
-      return nearest;
-    if (layout !== this.layout) {
-      this.layout = layout;
-      this.targets = createTapTargets(keys, this.offsets, layout.letterWidth);
+    const touched = layout.keys[findNearestIndex(layout.cells, tap.point)];
+    const key = this.isAmbiguous(touched, tap)
+      ? this.findLikeliestKey(layout, touched, tap)
+      : touched;
+    this.previousKeyId = key.id;
+    if (isTypingKey(key)) {
+      this.typingEndTime = tap.time + TAP_RESOLUTION.typingTimeoutMs;
+    } else if (TAP_KEY_IDS.endsTyping.includes(key.id)) {
+      this.typingEndTime = -Infinity;
     }
-    return findLikeliestKey(
-      this.targets,
-      getTapUnit(layout, this.environment.host.width),
-      getPairCosts(this.environment, tap),
-      tap.point,
-      nearest,
+    return key;
+  }
+
+  private getOffset(key: Key): Point {
+    return estimateOffset(this.offsets, this.meanOffset, key.position);
+  }
+
+  private isAmbiguous(touched: Key, tap: Tap): boolean {
+    // Function keys are often pressed in runs, but a letter follows Shift.
+    const isRepeat =
+      touched.id === this.previousKeyId &&
+      touched.definition.behavior !== "shift";
+    const keepsWholeCell =
+      !isTextKey(touched) && (tap.time >= this.typingEndTime || isRepeat);
+    return (
+      !keepsWholeCell &&
+      !isInSureZone(touched, this.getOffset(touched), tap.point)
     );
+  }
+
+  /** A function key takes a tap only from one whose slip is severe. */
+  private canTakeTap(key: Key, touched: Key): boolean {
+    if (isTextKey(key) || key.id === touched.id) return true;
+    const { host } = this.environment;
+    return (
+      getSlipCost(touched, host) === SLIP_COSTS.severe &&
+      getSlipCost(key, host) < SLIP_COSTS.severe
+    );
+  }
+
+  /** Returns a function that gives a key's cost, apart from its distance. */
+  private createPrior(
+    layout: ComputedLayout,
+    touched: Key,
+    tap: Tap,
+  ): (key: Key) => number {
+    const { dependencies, host, settings } = this.environment;
+    const model =
+      layout.hasLetters && usesLetterPairs(host, settings) && !tap.isChord
+        ? dependencies.resources.loadTapModel(layout.tapModelId)
+        : null;
+    const row =
+      model === null ? null : findPairRow(model, tap.textBeforeCursor);
+    return (key) => {
+      if (!isTextKey(key)) return getSlipCost(key, host);
+      const cost =
+        model === null || row === null
+          ? TAP_RESOLUTION.uniformCost
+          : getPairCost(model, row, key.outputs);
+      if (isTextKey(touched)) return cost;
+      // A space is likely, but the wide spacebar is seldom missed at its ends.
+      return key.definition.behavior === "space"
+        ? TAP_RESOLUTION.maxPairCost
+        : Math.min(cost, TAP_RESOLUTION.maxCostOnFunctionKey);
+    };
+  }
+
+  /** Minimises -log(Gaussian(distance) × prior); key order breaks ties. */
+  private findLikeliestKey(
+    layout: ComputedLayout,
+    touched: Key,
+    tap: Tap,
+  ): Key {
+    const { sigma, candidateRadius } = TAP_RESOLUTION;
+    const maxDistance = candidateRadius * layout.letterWidth;
+    const getPriorCost = this.createPrior(layout, touched, tap);
+    let bestKey = touched;
+    let bestCost = Infinity;
+    for (const key of layout.keys) {
+      if (
+        getSquaredDistance(key.cell, tap.point) > maxDistance * maxDistance ||
+        !this.canTakeTap(key, touched)
+      ) {
+        continue;
+      }
+      const squaredDistance = getSquaredTapDistance(
+        layout,
+        this.environment.host.width,
+        key,
+        this.getOffset(key),
+        tap.point,
+      );
+      const cost = squaredDistance / (2 * sigma * sigma) + getPriorCost(key);
+      if (cost < bestCost) {
+        bestKey = key;
+        bestCost = cost;
+      }
+    }
+    return bestKey;
   }
 }
