@@ -1,69 +1,62 @@
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from "@react-navigation/native-stack";
-import { type ReactElement, useState } from "react";
+import { createStaticNavigation } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactElement, useMemo, useState } from "react";
 
-import { ROUTE_TITLES, type RouteParams } from "@/common/routes";
+import { createNavigationTheme } from "@/common/styles/theme";
+import { useBlockSecondTap } from "@/context/DoubleTapGuard";
+import { useReloadRecords } from "@/context/RecordsContext";
 import { useServices } from "@/context/ServicesContext";
-import { useSettingsState } from "@/context/SettingsContext";
-import { BackupScreen } from "@/features/Backup/screens/BackupScreen";
-import { CalibrationScreen } from "@/features/Calibration/screens/CalibrationScreen";
-import { ClipboardScreen } from "@/features/Clipboard/screens/ClipboardScreen";
-import { FeedbackScreen } from "@/features/Feedback/screens/FeedbackScreen";
-import { HomeScreen } from "@/features/Home/screens/HomeScreen";
-import { LayoutScreen } from "@/features/Layout/screens/LayoutScreen";
-import { MacroEditorScreen } from "@/features/Macros/screens/MacroEditorScreen";
-import { MacrosScreen } from "@/features/Macros/screens/MacrosScreen";
-import { RemapEditorScreen } from "@/features/Remaps/screens/RemapEditorScreen";
-import { RemapsScreen } from "@/features/Remaps/screens/RemapsScreen";
-import { SetupScreen } from "@/features/Setup/screens/SetupScreen";
+import { useAppearance } from "@/context/ThemeContext";
 import { isFirstLaunch } from "@/features/Setup/services/setupRecord";
 
-import { DeferredScreen } from "./DeferredScreen";
+import { SCREENS } from "./screens";
+import { useForegroundTasks } from "./useForegroundTasks";
 
-const Stack = createNativeStackNavigator<RouteParams>();
+const Stack = createNativeStackNavigator({
+  screens: SCREENS,
+  screenOptions: {
+    // A back swipe from anywhere would take over slider drags and key swipes.
+    fullScreenGestureEnabled: false,
+    headerBackButtonDisplayMode: "minimal",
+    // The menu can pop several screens, which `usePreventRemove` cannot stop.
+    headerBackButtonMenuEnabled: false,
+    headerShadowVisible: false,
+    headerTitleAlign: "center",
+    headerTitleStyle: { fontFamily: "System", fontSize: 22, fontWeight: "700" },
+  },
+});
 
-const SCREEN_OPTIONS: NativeStackNavigationOptions = {
-  // A back swipe from anywhere would take over slider drags and key swipes.
-  fullScreenGestureEnabled: false,
-  headerBackButtonDisplayMode: "minimal",
-  // The menu can pop several screens, which `usePreventRemove` cannot stop.
-  headerBackButtonMenuEnabled: false,
-  headerShadowVisible: false,
-  headerTitleAlign: "center",
-  headerTitleStyle: { fontFamily: "System", fontSize: 22, fontWeight: "700" },
-};
+type StackType = typeof Stack;
+
+declare module "@react-navigation/core" {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+  interface RootNavigator extends StackType {}
+}
+
+const Navigation = createStaticNavigation(Stack);
+
+const FIRST_LAUNCH_STATE = { routes: [{ name: "Setup" }] };
 
 export const RootStack = (): ReactElement => {
   const { store } = useServices();
-  const reloadSettings = useSettingsState((state) => state.reloadSettings);
+  const appearance = useAppearance();
+  const theme = useMemo(() => createNavigationTheme(appearance), [appearance]);
+  const blockSecondTap = useBlockSecondTap();
+  const reloadRecords = useReloadRecords();
   const [startsWithSetup] = useState(() => isFirstLaunch(store));
+  useForegroundTasks();
+
+  const handleStateChange = (): void => {
+    blockSecondTap();
+    // The keyboard may have written a record from a field of the last screen.
+    reloadRecords();
+  };
 
   return (
-    <Stack.Navigator
-      initialRouteName={startsWithSetup ? "Setup" : "Home"}
-      // The keyboard may have changed a setting from a field of any screen.
-      screenListeners={{ focus: reloadSettings }}
-      screenLayout={({ children }) => (
-        <DeferredScreen>{children}</DeferredScreen>
-      )}
-      screenOptions={({ route }) => ({
-        ...SCREEN_OPTIONS,
-        title: ROUTE_TITLES[route.name],
-      })}
-    >
-      <Stack.Screen name="Setup" component={SetupScreen} />
-      <Stack.Screen name="Home" component={HomeScreen} />
-      <Stack.Screen name="Layout" component={LayoutScreen} />
-      <Stack.Screen name="Feedback" component={FeedbackScreen} />
-      <Stack.Screen name="Remaps" component={RemapsScreen} />
-      <Stack.Screen name="RemapEditor" component={RemapEditorScreen} />
-      <Stack.Screen name="Macros" component={MacrosScreen} />
-      <Stack.Screen name="MacroEditor" component={MacroEditorScreen} />
-      <Stack.Screen name="Clipboard" component={ClipboardScreen} />
-      <Stack.Screen name="Calibration" component={CalibrationScreen} />
-      <Stack.Screen name="Backup" component={BackupScreen} />
-    </Stack.Navigator>
+    <Navigation
+      theme={theme}
+      initialState={startsWithSetup ? FIRST_LAUNCH_STATE : undefined}
+      onStateChange={handleStateChange}
+    />
   );
 };

@@ -1,4 +1,3 @@
-import { NavigationContainer } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
@@ -6,10 +5,11 @@ import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 
-import { createNavigationTheme, createPaperTheme } from "@/common/styles/theme";
-import { useSettingsState } from "@/context/SettingsContext";
+import { createPaperTheme } from "@/common/styles/theme";
+import { useRecord } from "@/context/RecordsContext";
 import { ThemeContext } from "@/context/ThemeContext";
-import { type Appearance, PALETTES } from "@/keyboard/config/palette";
+import { PALETTES } from "@/keyboard/config/palette";
+import type { Appearance } from "@/schema/drawing";
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
@@ -27,14 +27,10 @@ export const ThemedRoot = ({
   systemAppearance,
   children,
 }: ThemedRootProps): ReactElement => {
-  const theme = useSettingsState((state) => state.settings.theme);
+  const { theme } = useRecord("settings").settings;
   const appearance = theme === "auto" ? systemAppearance : theme;
   const backgroundColor = PALETTES[appearance].background;
   const paperTheme = useMemo(() => createPaperTheme(appearance), [appearance]);
-  const navigationTheme = useMemo(
-    () => createNavigationTheme(appearance),
-    [appearance],
-  );
 
   useEffect(() => {
     void setBackgroundColorAsync(backgroundColor);
@@ -45,11 +41,7 @@ export const ThemedRoot = ({
       <StatusBar style={appearance === "dark" ? "light" : "dark"} />
       <GestureHandlerRootView style={[styles.fill, { backgroundColor }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <PaperProvider theme={paperTheme}>
-            <NavigationContainer theme={navigationTheme}>
-              {children}
-            </NavigationContainer>
-          </PaperProvider>
+          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </ThemeContext>

@@ -6,7 +6,11 @@ import {
 } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 
-import { SAVE_FAILURE_MESSAGE } from "@/records/saveFailure";
+import {
+  SAVE_FAILURE_MESSAGES,
+  type WriteFailure,
+} from "@/records/saveFailure";
+import type { WriteResult } from "@/schema/records";
 
 import { useRequiredContext } from "./useRequiredContext";
 
@@ -31,10 +35,15 @@ interface Confirmation {
   onConfirm: () => void;
 }
 
+/** `message` explains an outcome that a retry would not change. */
+export type RestoreResult = WriteResult | { message: string };
+
 interface OverlayActions {
   showSnackbar: (text: string, action?: SnackbarAction) => void;
   /** Pass `retryWrite` if the screen has no control that repeats the write. */
-  showSaveFailure: (retryWrite?: () => void) => void;
+  showSaveFailure: (failure: WriteFailure, retryWrite?: () => void) => void;
+  /** Reports a deletion. Undo stays available after a failed write. */
+  offerUndo: (text: string, restoreItem: () => RestoreResult) => void;
   /** Does nothing if a later message has replaced the message `id`. */
   hideSnackbar: (id: number) => void;
   setSnackbarOffset: (snackbarOffset: number) => void;
@@ -65,11 +74,21 @@ const createOverlayStore = (): StoreApi<OverlayState> =>
         const id = (get().snackbar?.id ?? 0) + 1;
         set({ snackbar: { id, text, action }, isSnackbarVisible: true });
       },
-      showSaveFailure: (retryWrite) =>
+      showSaveFailure: (failure, retryWrite) =>
         get().actions.showSnackbar(
-          SAVE_FAILURE_MESSAGE,
+          SAVE_FAILURE_MESSAGES[failure],
           retryWrite && { label: "Retry", onPress: retryWrite },
         ),
+      offerUndo: (text, restoreItem) => {
+        const { offerUndo, showSnackbar } = get().actions;
+        const handleUndo = (): void => {
+          const result = restoreItem();
+          if (result === "saved") return;
+          if (typeof result === "object") showSnackbar(result.message);
+          else offerUndo(SAVE_FAILURE_MESSAGES[result], restoreItem);
+        };
+        showSnackbar(text, { label: "Undo", onPress: handleUndo });
+      },
       hideSnackbar: (id) => {
         if (get().snackbar?.id === id) set({ isSnackbarVisible: false });
       },

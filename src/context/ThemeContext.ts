@@ -1,10 +1,7 @@
 import { createContext, use } from "react";
 
-import {
-  type Appearance,
-  type Palette,
-  PALETTES,
-} from "@/keyboard/config/palette";
+import { type Palette, PALETTES } from "@/keyboard/config/palette";
+import type { Appearance } from "@/schema/drawing";
 
 /** The system appearance, unless the theme setting overrides it. */
 export const ThemeContext = createContext<Appearance>("light");

@@ -2,7 +2,6 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
-  startTransition,
   useState,
 } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -26,9 +25,7 @@ export const ViewportProvider = ({
   return (
     <View
       style={styles.fill}
-      onLayout={({ nativeEvent: { layout } }) =>
-        startTransition(() => setMeasuredSize(layout))
-      }
+      onLayout={({ nativeEvent }) => setMeasuredSize(nativeEvent.layout)}
     >
       <ViewportContext value={measuredSize ?? windowSize}>
         {children}

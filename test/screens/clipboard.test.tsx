@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { addClip } from "@/records/clips";
 import { listClipTexts, seedClips } from "@test/fixtures/records";
 import type { StandInServices } from "@test/standIns/services";
 
@@ -27,7 +28,8 @@ const returnToApp = ({ keyboardSystem }: StandInServices) =>
   act(async () => keyboardSystem.notifyListeners());
 
 test("the 101st pin is refused with the limit", async () => {
-  await openHistory({ pinCount: 100 });
+  const { store } = await openHistory({ pinCount: 0 });
+  seedClips(store, "pin", 100, true);
   await pressControl("Pin recent0");
   expect(screen.getByText(/pin at most 100 clips/)).toBeOnTheScreen();
 });
@@ -38,6 +40,31 @@ test("Undo restores a deleted clip", async () => {
   expect(screen.queryByText("pin0")).toBeNull();
   await pressControl("Undo");
   expect(screen.getByLabelText("Unpin pin0")).toBeOnTheScreen();
+});
+
+test("Clear all withdraws a pending Undo", async () => {
+  await openHistory();
+  await pressControl("Delete pin0");
+  await pressControl("Clear all");
+  await pressControl("Clear");
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+});
+
+test("pinned clips precede newer ones", async () => {
+  await openHistory({ pinCount: 2 });
+  const texts = screen.getAllByText(/^(pin|recent)\d$/);
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    "pin1",
+    "pin0",
+    "recent0",
+  ]);
+});
+
+test("a long link shows its start and its end", async () => {
+  const { store, graphemes } = await renderApp();
+  addClip(store, graphemes, `https://example.com/${"a/".repeat(300)}page-2`, 0);
+  await openScreen("Clipboard History");
+  expect(screen.getByText(/^https:.*….*page-2$/)).toBeOnTheScreen();
 });
 
 test("a failed delete is reported and keeps the clip", async () => {
@@ -104,7 +131,7 @@ test("capture also runs while another screen is open", async () => {
 });
 
 test.each([
-  ["damaged", '{"version":1,"te', 0, /were damaged/],
+  ["corrupt", '{"version":1,"te', 0, /were damaged/],
   ["newer", '{"version":2}', 0, /saved by a newer version/],
   ["unreadable", "{}", Infinity, /Couldn't read your clips/],
 ])(

@@ -1,6 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { createSeededStore, renderApp } from "./renderApp";
+import { createMacros, createRemap } from "@test/fixtures/records";
+
+import { createSeededStore, openScreen, renderApp } from "./renderApp";
 
 jest.useFakeTimers();
 
@@ -56,14 +58,61 @@ test("the trial field opts out of the system's corrections", async () => {
   expect(screen.getByLabelText("Try the keyboard").props).toMatchObject({
     autoCapitalize: "none",
     autoCorrect: false,
-    keyboardType: "ascii-capable",
     spellCheck: false,
   });
 });
 
-test("damaged settings are reported as replaced by the defaults", async () => {
+test("corrupt settings are reported as replaced by the defaults", async () => {
   const store = createSeededStore();
   store.set("settings", "{");
   await renderApp({ store });
   expect(screen.getByText(/the defaults are in use/)).toBeOnTheScreen();
+});
+
+test("Home leads to the privacy policy", async () => {
+  await renderApp();
+  await openScreen("Privacy");
+  expect(screen.getByText(/collects nothing/)).toBeOnTheScreen();
+});
+
+describe("without Full Access", () => {
+  const RECORDS = {
+    settings: { layout: "coding", rowMode: 5, heightPct: 130 },
+    remaps: { items: [createRemap("q", "ä")] },
+    macros: { items: createMacros(2) },
+    calibration: { items: [], sampleCount: 40 },
+  };
+
+  const revokeFullAccess = async (platform: "ios" | "android") => {
+    const store = createSeededStore(RECORDS);
+    const { keyboardSystem } = await renderApp({ platform, store });
+    await act(async () => keyboardSystem.setStatus({ hasFullAccess: false }));
+  };
+
+  test("Home on iOS says that earlier settings stop applying", async () => {
+    await revokeFullAccess("ios");
+    expect(
+      screen.getByText(/won't reach the keyboard.*Earlier ones stop applying/),
+    ).toBeOnTheScreen();
+  });
+
+  test("Home on iOS says what the keyboard uses instead", async () => {
+    await revokeFullAccess("ios");
+    expect(screen.getByText(/keyboard uses its defaults/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    "Coding, 5 rows (not applied)",
+    "1 key remapped (not applied)",
+    "2 macros (not applied)",
+    "40 samples (not applied)",
+  ])("a row on iOS reads %j", async (expectedSummary) => {
+    await revokeFullAccess("ios");
+    expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+  });
+
+  test("Home on Android marks nothing", async () => {
+    await revokeFullAccess("android");
+    expect(screen.queryByText(/not applied|won't reach/i)).toBeNull();
+  });
 });

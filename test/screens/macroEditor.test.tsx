@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import {
@@ -11,6 +11,7 @@ import type { StandInServices } from "@test/standIns/services";
 
 import {
   createSeededStore,
+  NO_MACRO_PROPS,
   openScreen,
   pressControl,
   renderApp,
@@ -72,6 +73,23 @@ test.each([
     expect(listTriggers(services.store)).toEqual(["draft", "m0"]);
   },
 );
+
+test("a full store is reported as full and keeps the draft", async () => {
+  services.store.capacityUnits = 0;
+  await pressControl("Save");
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Trigger")).toHaveDisplayValue("draft");
+});
+
+test("a failed reload keeps the draft", async () => {
+  services.store.readFailureCount = Infinity;
+  await act(async () => services.keyboardSystem.notifyListeners());
+  expect(screen.getByLabelText("Trigger")).toHaveDisplayValue("draft");
+});
+
+test("Trigger is marked as a field without macros", () => {
+  expect(screen.getByLabelText("Trigger").props).toMatchObject(NO_MACRO_PROPS);
+});
 
 test("Save keeps macros that were stored after the editor opened", async () => {
   seedList(services.store, "macros", createMacros(2));

@@ -74,7 +74,7 @@ test("the Raw notice turns Raw off", async () => {
 
 test.each([
   ["newer", { version: 2 }, /saved by a newer version/],
-  ["damaged", { items: [7] }, /were damaged/],
+  ["corrupt", { items: [7] }, /were damaged/],
 ])(
   "a %s record is not shown as an empty list",
   async (_name, macros, message) => {

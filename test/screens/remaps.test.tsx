@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import {
   activateButton,
   createSeededStore,
+  NO_MACRO_PROPS,
   openScreen,
   pressControl,
   readStoredFields,
@@ -75,9 +76,59 @@ test("a failed Undo can be retried", async () => {
   await pressControl("Delete remap of q on Standard");
   store.writeFailureCount = 2;
   await pressControl("Undo");
-  await pressControl("Retry");
+  await pressControl("Undo");
   expect(readStoredFields(store, "remaps").items).toMatchObject([REMAP]);
 });
+
+test("a stale Undo keeps a newer remap of the key", async () => {
+  await openRemaps();
+  await pressControl("Delete remap of q on Standard");
+  await editPrimaryOutput("ß");
+  await pressControl("Save");
+  await pressControl("Undo");
+  expect(screen.getByLabelText("q on Standard types ß")).toBeOnTheScreen();
+  expect(screen.getByText(/has a newer remap/)).toBeOnTheScreen();
+});
+
+test("a full store is reported as full", async () => {
+  const store = await openRemaps({ items: [] });
+  await editPrimaryOutput("ß");
+  store.capacityUnits = 0;
+  await pressControl("Save");
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+});
+
+test.each([
+  [5, 1],
+  [6, 0],
+])(
+  "with %i rows, %i remaps are marked as not in use",
+  async (rowMode, expectedCount) => {
+    const codingRemap = {
+      ...REMAP,
+      id: "coding:<",
+      layout: "coding",
+      keyId: "<",
+    };
+    await renderApp({
+      store: createSeededStore({
+        settings: { rowMode },
+        remaps: { items: [REMAP, codingRemap] },
+      }),
+    });
+    await openScreen("Key Remaps");
+    expect(screen.queryAllByText(/^Not in use/)).toHaveLength(expectedCount);
+  },
+);
+
+test.each(["Primary output", "Long-press outputs"])(
+  "%s is marked as a field without macros",
+  async (label) => {
+    await openRemaps();
+    await activateButton("Remap q");
+    expect(screen.getByLabelText(label).props).toMatchObject(NO_MACRO_PROPS);
+  },
+);
 
 test("a newer record is not shown as empty", async () => {
   await openRemaps({ version: 2 });
@@ -85,18 +136,18 @@ test("a newer record is not shown as empty", async () => {
   expect(screen.queryByText("No keys remapped.")).toBeNull();
 });
 
-test("valid remaps are listed beside a damaged one", async () => {
+test("valid remaps are listed beside a corrupt one", async () => {
   await openRemaps({ items: [REMAP, { id: 7 }] });
   expect(screen.getByText(/were damaged/)).toBeOnTheScreen();
   expect(screen.getByLabelText("q on Standard types ä")).toBeOnTheScreen();
 });
 
-test("a repaired record is reported as damaged", async () => {
+test("a repaired record is reported as corrupt", async () => {
   await openRemaps({ items: [REMAP], repaired: true });
   expect(screen.getByText(/were damaged/)).toBeOnTheScreen();
 });
 
-test("a damaged record is not shown as empty", async () => {
+test("a corrupt record is not shown as empty", async () => {
   await openRemaps({ items: [{ id: 7 }] });
   expect(screen.queryByText("No keys remapped.")).toBeNull();
 });

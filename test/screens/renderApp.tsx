@@ -11,6 +11,14 @@ import { createStandInServices } from "@test/standIns/services";
 
 export const SAVE_FAILURE = "Couldn't save. Try again.";
 
+/** The traits by which both keyboards recognise a field without macros. */
+export const NO_MACRO_PROPS = {
+  autoCorrect: false,
+  multiline: false,
+  smartInsertDelete: false,
+  textContentType: "nameSuffix",
+};
+
 /** Returns a store whose Setup Guide has been seen. */
 export const createSeededStore = (records: Record<string, object> = {}) =>
   new MemoryStore(

@@ -44,6 +44,14 @@ describe("Layout & Size", () => {
     expect(screen.getByRole("radio", { name: "6 rows" })).toBeChecked();
   });
 
+  test("a full store is reported as full", async () => {
+    const { store } = await renderApp();
+    await openScreen("Layout & Size");
+    store.capacityUnits = 0;
+    await pressControl("5 rows", "radio");
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  });
+
   test("the slider returns to the saved value after a failed write", async () => {
     const { store } = await renderApp();
     await openScreen("Layout & Size");
@@ -116,14 +124,17 @@ describe("Feedback", () => {
 describe("the notice that changes won't reach the keyboard", () => {
   const NOTICE = /won't reach the keyboard/;
 
-  test.each(["Layout & Size", "Feedback", "Key Remaps", "Calibration"])(
-    "is on %s on iOS without Full Access",
-    async (title) => {
-      await renderApp({ hasFullAccess: false });
-      await openScreen(title);
-      expect(screen.getByText(NOTICE)).toBeOnTheScreen();
-    },
-  );
+  test.each([
+    "Layout & Size",
+    "Feedback",
+    "Key Remaps",
+    "Macros",
+    "Calibration",
+  ])("is on %s on iOS without Full Access", async (title) => {
+    await renderApp({ hasFullAccess: false });
+    await openScreen(title);
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
 
   test.each([
     { platform: "ios", hasFullAccess: true },

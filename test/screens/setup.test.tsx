@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { MemoryStore } from "@test/standIns/memoryStore";
 
@@ -32,6 +32,17 @@ test("Open Settings opens the system settings", async () => {
   const { keyboardSystem } = await renderFirstLaunch("ios");
   await pressControl("Open Settings");
   expect(keyboardSystem.openSettingsCount).toBe(1);
+});
+
+test.each([
+  [150, 1],
+  [500, 2],
+])("two presses %i ms apart count as %i", async (intervalMs, expectedCount) => {
+  const { keyboardSystem } = await renderFirstLaunch("ios");
+  fireEvent.press(screen.getByRole("button", { name: "Open Settings" }));
+  await act(() => jest.advanceTimersByTimeAsync(intervalMs));
+  await pressControl("Open Settings");
+  expect(keyboardSystem.openSettingsCount).toBe(expectedCount);
 });
 
 describe("on Android", () => {

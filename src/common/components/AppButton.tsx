@@ -1,7 +1,8 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Button, type ButtonProps } from "react-native-paper";
 
+import { useGuardedPress } from "@/context/DoubleTapGuard";
 import { usePalette } from "@/context/ThemeContext";
 
 import { MIN_TOUCH_SIZE } from "../styles/theme";
@@ -33,23 +34,19 @@ export const AppButton = ({
 }: AppButtonProps): ReactElement => {
   const palette = usePalette();
   const textColor = isDestructive ? palette.errorText : palette.primaryText;
-  // Paper deep-merges each new `theme` object with the whole theme.
-  const theme = useMemo(
-    () => ({ colors: { outline: textColor } }),
-    [textColor],
-  );
+  const handlePress = useGuardedPress(onPress);
   return (
     <Button
       mode={mode}
       accessibilityLabel={label}
       textColor={mode === "contained" ? palette.onPrimary : textColor}
-      theme={theme}
+      theme={{ colors: { outline: textColor } }}
       // Paper truncates a label to one line.
       maxFontSizeMultiplier={1.6}
       style={[styles.button, style]}
       contentStyle={styles.content}
       labelStyle={styles.label}
-      onPress={() => onPress()}
+      onPress={handlePress}
       {...props}
     >
       {label}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
+import { useGuardedPress } from "@/context/DoubleTapGuard";
 import { useOverlays, useOverlayState } from "@/context/OverlayContext";
 
 import { useAnnouncement } from "../hooks/useAnnouncement";
@@ -22,6 +23,7 @@ export const AppSnackbar = (): ReactElement | null => {
   const isVisible = useOverlayState((state) => state.isSnackbarVisible);
   const offset = useOverlayState((state) => state.snackbarOffset);
   const { hideSnackbar } = useOverlays();
+  const handlePress = useGuardedPress(() => snackbar?.action?.onPress());
   useAnnouncement(isVisible ? snackbar?.text : null);
   if (snackbar === null) return null;
   return (
@@ -30,8 +32,8 @@ export const AppSnackbar = (): ReactElement | null => {
       key={snackbar.id}
       visible={isVisible}
       action={{
-        label: "Dismiss",
-        ...snackbar.action,
+        label: snackbar.action?.label ?? "Dismiss",
+        onPress: handlePress,
         contentStyle: styles.action,
       }}
       duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}

@@ -23,23 +23,18 @@ type MonospaceBoxProps = {
   text: ReactNode;
   /** Bold and violet, as for a macro trigger. */
   isEmphasized?: boolean;
-  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 };
 
 export const MonospaceBox = ({
   text,
   isEmphasized = false,
-  numberOfLines,
   style,
 }: MonospaceBoxProps): ReactElement => {
   const styles = useStyles();
   return (
     <View style={[styles.box, style]}>
-      <AppText
-        numberOfLines={numberOfLines}
-        style={[styles.text, isEmphasized && styles.emphasized]}
-      >
+      <AppText style={[styles.text, isEmphasized && styles.emphasized]}>
         {text}
       </AppText>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
-import type { RecordStatus } from "@/records/record";
+import { useReloadRecords } from "@/context/RecordsContext";
+import type { RecordStatus } from "@/schema/records";
 
 import { Notice } from "./Notice";
 
@@ -8,21 +9,20 @@ type RecordNoticeProps = {
   status: RecordStatus;
   /** A plural noun for the record's content, such as "macros". */
   subject: string;
-  onRetry: () => void;
 };
 
-/** Explains an unreadable, newer or damaged record; otherwise renders nothing. */
+/** Explains an unreadable, newer or corrupt record; otherwise renders nothing. */
 export const RecordNotice = ({
   status,
   subject,
-  onRetry,
 }: RecordNoticeProps): ReactElement | null => {
+  const reloadRecords = useReloadRecords();
   switch (status) {
     case "unreadable":
       return (
         <Notice
           message={`Couldn't read your ${subject}. Nothing was changed.`}
-          action={{ label: "Try again", onPress: onRetry }}
+          action={{ label: "Try again", onPress: reloadRecords }}
         />
       );
     case "newer":
@@ -31,7 +31,7 @@ export const RecordNotice = ({
           message={`Your ${subject} were saved by a newer version of Precision Keyboard. Update the app to see or change them.`}
         />
       );
-    case "damaged":
+    case "corrupt":
       return (
         <Notice
           message={`Some of your ${subject} were damaged and can't be shown. Check them and add what is missing.`}

@@ -5,6 +5,7 @@ import { useContentStyle } from "../hooks/useContentStyle";
 import {
   FocusedFieldContext,
   useFieldScrolling,
+  VisibleHeightContext,
 } from "../hooks/useFieldScrolling";
 import { SPACING } from "../styles/theme";
 import { ActionBar } from "./ActionBar";
@@ -27,14 +28,16 @@ type ScreenProps = {
   actions?: AppButtonProps[];
 };
 
-/**
- * A scrolling screen. A screen with a long list renders a FlatList with
- * `useContentStyle` instead. `App` keeps both clear of the system keyboard.
- */
+/** A scrolling screen. `App` keeps it clear of the system keyboard. */
 export const Screen = ({ children, actions }: ScreenProps): ReactElement => {
   const contentStyle = useContentStyle();
-  const { contentRef, scrollViewRef, scrollViewProps, setFocusedField } =
-    useFieldScrolling();
+  const {
+    visibleHeight,
+    contentRef,
+    scrollViewRef,
+    scrollViewProps,
+    setFocusedField,
+  } = useFieldScrolling();
   const [isShort, setIsShort] = useState(false);
   const actionBar = actions && <ActionBar actions={actions} />;
   return (
@@ -60,7 +63,9 @@ export const Screen = ({ children, actions }: ScreenProps): ReactElement => {
           ]}
         >
           <FocusedFieldContext value={setFocusedField}>
-            {children}
+            <VisibleHeightContext value={visibleHeight}>
+              {children}
+            </VisibleHeightContext>
           </FocusedFieldContext>
         </View>
         {isShort && actionBar}

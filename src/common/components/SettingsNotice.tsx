@@ -1,23 +1,17 @@
 import type { ReactElement } from "react";
 
-import { useSettings } from "@/context/SettingsContext";
+import { useRecord } from "@/context/RecordsContext";
 
 import { Notice } from "./Notice";
 import { RecordNotice } from "./RecordNotice";
 
-/** Renders only while the settings record is unreadable, newer or damaged. */
+/** Renders only while the settings record is unreadable, newer or corrupt. */
 export const SettingsNotice = (): ReactElement => {
-  const { record, reloadSettings } = useSettings();
-  if (record.status === "damaged") {
+  const { status } = useRecord("settings");
+  if (status === "corrupt") {
     return (
       <Notice message="Your settings were damaged, so the defaults are in use. Choose them again." />
     );
   }
-  return (
-    <RecordNotice
-      status={record.status}
-      subject="settings"
-      onRetry={reloadSettings}
-    />
-  );
+  return <RecordNotice status={status} subject="settings" />;
 };

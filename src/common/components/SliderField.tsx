@@ -3,7 +3,8 @@ import { type ReactElement, useState } from "react";
 import { type NativeSyntheticEvent, StyleSheet, View } from "react-native";
 
 import { usePalette } from "@/context/ThemeContext";
-import { clamp, type NumberRange } from "@/records/limits";
+import { clamp } from "@/records/numbers";
+import type { RangeSetting } from "@/schema/settingDefinitions";
 
 import { MIN_TOUCH_SIZE } from "../styles/theme";
 import { AppText } from "./AppText";
@@ -26,10 +27,9 @@ const styles = StyleSheet.create({
 
 type SliderFieldProps = {
   label: string;
-  range: NumberRange;
+  range: RangeSetting;
   value: number;
-  /** Appended to the value, as in "100%". */
-  unitSuffix: string;
+  valueText: string;
   /** Called at each step. Returns false if the value was not saved. */
   onValueChange: (value: number) => boolean;
 };
@@ -38,14 +38,13 @@ export const SliderField = ({
   label,
   range: { min, max, step },
   value,
-  unitSuffix,
+  valueText,
   onValueChange,
 }: SliderFieldProps): ReactElement => {
   const palette = usePalette();
   // The slider moves its thumb only when its `value` prop changes. Clearing
   // `unsavedValue` on release therefore returns the thumb to the saved value.
   const [unsavedValue, setUnsavedValue] = useState<number | null>(null);
-  const valueText = `${value}${unitSuffix}`;
 
   // React Native's TypeScript declarations omit `onKeyDown`.
   const keyHandlers = {

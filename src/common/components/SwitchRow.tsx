@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.35 },
 });
 
-type SwitchRowProps = {
+export type SwitchRowProps = {
   label: string;
   description?: string;
   value: boolean;

@@ -5,14 +5,21 @@ import { useServices } from "@/context/ServicesContext";
 import { useKeyboardStatus } from "../hooks/useKeyboardStatus";
 import { Notice } from "./Notice";
 
+type SyncNoticeProps = {
+  /** A plural noun for what the screen edits, such as "macros". */
+  subject: string;
+};
+
 /** Renders only on iOS without Full Access, where records are not shared. */
-export const SyncNotice = (): ReactElement | null => {
+export const SyncNotice = ({
+  subject,
+}: SyncNoticeProps): ReactElement | null => {
   const { keyboardSystem } = useServices();
-  const { hasFullAccess } = useKeyboardStatus();
-  if (keyboardSystem.platform !== "ios" || hasFullAccess) return null;
+  const { isSyncBlocked } = useKeyboardStatus();
+  if (!isSyncBlocked) return null;
   return (
     <Notice
-      message="Changes won't reach the keyboard without Full Access."
+      message={`Your ${subject} won't reach the keyboard without Full Access. Earlier ones stop applying too.`}
       action={{
         label: "Settings",
         onPress: () => keyboardSystem.openSettings(),

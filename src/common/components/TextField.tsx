@@ -1,5 +1,4 @@
 import {
-  memo,
   type ReactElement,
   type Ref,
   use,
@@ -15,9 +14,12 @@ import {
 import { TextInput, type TextInputProps } from "react-native-paper";
 
 import { useAppearance, usePalette } from "@/context/ThemeContext";
-import { useViewport } from "@/context/ViewportContext";
+import { clamp } from "@/records/numbers";
 
-import { FocusedFieldContext } from "../hooks/useFieldScrolling";
+import {
+  FocusedFieldContext,
+  VisibleHeightContext,
+} from "../hooks/useFieldScrolling";
 import { MONOSPACE_FONT } from "../styles/theme";
 import { FieldFooter, type FieldFooterProps } from "./FieldFooter";
 
@@ -27,8 +29,11 @@ import { FieldFooter, type FieldFooterProps } from "./FieldFooter";
  */
 const TRUNCATION_MARGIN_UNITS = 1_000;
 
-/** Lies between the short side and the long side of every phone. */
-const PHONE_BREAKPOINT = 480;
+/** The heights of a multiline field's text area, from two lines up. */
+const TEXT_AREA_HEIGHTS = { min: 40, initial: 96, max: 140 };
+
+/** The label, the margins, a message of two lines and the screen's padding. */
+const FIELD_FRAME_HEIGHT = 84;
 
 const styles = StyleSheet.create({
   outline: { borderRadius: 12 },
@@ -40,9 +45,6 @@ const styles = StyleSheet.create({
     paddingBottom: 0,
     paddingTop: 0,
   },
-  tall: { maxHeight: 140, minHeight: 96 },
-  // In landscape, two lines fit above the system keyboard.
-  short: { height: 40 },
 });
 
 /** Includes `error`, which still applies to the text in the field. */
@@ -74,8 +76,11 @@ export interface TextFieldHandle {
   focus: () => void;
 }
 
-/** A monospace field that opts out of the system's text corrections. */
-export const TextField = memo(function TextField({
+/**
+ * A monospace field that opts out of the system's text corrections. Our keyboard
+ * expands no macro in it unless it is multiline.
+ */
+export const TextField = ({
   ref,
   label,
   value,
@@ -88,12 +93,15 @@ export const TextField = memo(function TextField({
   onFocus,
   onBlur,
   ...props
-}: TextFieldProps): ReactElement {
+}: TextFieldProps): ReactElement => {
   const appearance = useAppearance();
   const palette = usePalette();
-  const { width, height } = useViewport();
-  const isLandscapePhone =
-    width > PHONE_BREAKPOINT && height < PHONE_BREAKPOINT;
+  const maxHeight = clamp(
+    use(VisibleHeightContext) - FIELD_FRAME_HEIGHT,
+    TEXT_AREA_HEIGHTS.min,
+    TEXT_AREA_HEIGHTS.max,
+  );
+  const minHeight = Math.min(TEXT_AREA_HEIGHTS.initial, maxHeight);
   const containerRef = useRef<View>(null);
   const inputRef = useRef<NativeTextInput>(null);
   const setFocusedField = use(FocusedFieldContext);
@@ -133,16 +141,15 @@ export const TextField = memo(function TextField({
         autoCorrect={false}
         spellCheck={false}
         smartInsertDelete={false}
+        // The iOS keyboard recognises a field without macros by this value.
+        textContentType={props.multiline ? "none" : "nameSuffix"}
         keyboardAppearance={appearance}
         disableFullscreenUI
         activeOutlineColor={palette.primaryText}
         outlineStyle={styles.outline}
         contentStyle={[
           styles.content,
-          props.multiline && [
-            styles.multiline,
-            isLandscapePhone ? styles.short : styles.tall,
-          ],
+          props.multiline && [styles.multiline, { maxHeight, minHeight }],
         ]}
         onChangeText={handleChangeText}
         onFocus={(event) => {
@@ -158,4 +165,4 @@ export const TextField = memo(function TextField({
       <FieldFooter hint={hint} error={errorText} counter={counter} />
     </View>
   );
-});
+};

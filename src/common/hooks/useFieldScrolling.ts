@@ -1,4 +1,10 @@
-import { createContext, type RefObject, useCallback, useRef } from "react";
+import {
+  createContext,
+  type RefObject,
+  useCallback,
+  useRef,
+  useState,
+} from "react";
 import type { ScrollView, ScrollViewProps, View } from "react-native";
 
 import { SPACING } from "../styles/theme";
@@ -10,7 +16,11 @@ export const FocusedFieldContext = createContext<FocusedFieldSetter | null>(
   null,
 );
 
+/** The height in which the focused field and its messages have to fit. */
+export const VisibleHeightContext = createContext(Infinity);
+
 interface FieldScrolling {
+  visibleHeight: number;
   contentRef: RefObject<View | null>;
   scrollViewRef: RefObject<ScrollView | null>;
   scrollViewProps: ScrollViewProps;
@@ -22,6 +32,7 @@ export const useFieldScrolling = (): FieldScrolling => {
   const contentRef = useRef<View>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const fieldRef = useRef<View>(null);
+  const [visibleHeight, setVisibleHeight] = useState(Infinity);
   const visibleRangeRef = useRef({ offset: 0, height: 0 });
 
   const scrollToField = useCallback(() => {
@@ -54,9 +65,16 @@ export const useFieldScrolling = (): FieldScrolling => {
     },
     onLayout: ({ nativeEvent }) => {
       visibleRangeRef.current.height = nativeEvent.layout.height;
+      setVisibleHeight(nativeEvent.layout.height);
       scrollToField();
     },
     onContentSizeChange: scrollToField,
   };
-  return { contentRef, scrollViewRef, scrollViewProps, setFocusedField };
+  return {
+    visibleHeight,
+    contentRef,
+    scrollViewRef,
+    scrollViewProps,
+    setFocusedField,
+  };
 };

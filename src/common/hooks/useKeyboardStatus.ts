@@ -1,14 +1,15 @@
+import { useRecord } from "@/context/RecordsContext";
+import { useServices } from "@/context/ServicesContext";
 import type { KeyboardStatus } from "@/services/keyboardSystem";
-import type { Services } from "@/services/services";
-
-import { useServiceValue } from "./useServiceValue";
-
-const readStatus = ({ keyboardSystem }: Services): KeyboardStatus =>
-  keyboardSystem.getStatus();
 
 export const useKeyboardStatus = (): KeyboardStatus & {
-  reloadStatus: () => void;
+  /** On iOS without Full Access, the keyboard can't read the app's records. */
+  isSyncBlocked: boolean;
 } => {
-  const [status, reloadStatus] = useServiceValue(readStatus);
-  return { ...status, reloadStatus };
+  const { platform } = useServices().keyboardSystem;
+  const status = useRecord("keyboardStatus");
+  return {
+    ...status,
+    isSyncBlocked: platform === "ios" && !status.hasFullAccess,
+  };
 };

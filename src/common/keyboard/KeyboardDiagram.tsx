@@ -1,15 +1,10 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  startTransition,
-  useState,
-} from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import type { KeyDrawing } from "@/schema/drawing";
 import { StaticKeyboard } from "@/keyboard/view/StaticKeyboard";
-import type { KeyRemap } from "@/records/remaps";
-import type { Settings } from "@/records/settings";
+import type { KeyDrawing } from "@/schema/drawing";
+import type { KeyRemap } from "@/schema/records";
+import type { Settings } from "@/schema/settings";
 
 import { createStyleHook } from "../styles/createStyleHook";
 import { useStaticDrawing } from "./useStaticDrawing";
@@ -23,7 +18,6 @@ const useStyles = createStyleHook((palette) => ({
     overflow: "hidden",
     padding: PADDING,
   },
-  unmeasured: { opacity: 0 },
 }));
 
 type KeyboardDiagramProps = {
@@ -46,11 +40,11 @@ export const KeyboardDiagram = ({
   const drawing = useStaticDrawing(settings, width, remaps);
   return (
     <View
-      style={[styles.frame, width === undefined && styles.unmeasured]}
+      style={styles.frame}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden screen measures 0.
         if (layout.width === 0) return;
-        startTransition(() => setWidth(layout.width - 2 * PADDING));
+        setWidth(layout.width - 2 * PADDING);
       }}
     >
       <StaticKeyboard drawing={drawing} renderKey={renderKey}>

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -7,8 +7,8 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { useRecord } from "@/context/RecordsContext";
 import { useServices } from "@/context/ServicesContext";
-import { useSettings } from "@/context/SettingsContext";
 import { KeyboardView } from "@/keyboard/view/KeyboardView";
 
 import { AppButton } from "../components/AppButton";
@@ -63,7 +63,7 @@ export const KeyboardPreview = ({
 }: KeyboardPreviewProps): ReactElement => {
   const styles = useStyles();
   const { clipboard, haptics } = useServices();
-  const settings = useDeferredValue(useSettings().settings);
+  const { settings } = useRecord("settings");
   const host = useKeyboardHost();
   const { dependencies, target } = usePreviewSession();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -83,7 +83,7 @@ export const KeyboardPreview = ({
   const animatedHeight = useDerivedValue(() =>
     withTiming(height * scale, TIMING),
   );
-  // During a slide the keys keep their layout, and only the transform changes.
+  // The keys are laid out at the new height, and a transform animates to it.
   const layoutHeight = useSharedValue(height);
   const frameStyle = useAnimatedStyle(() => ({ height: animatedHeight.get() }));
   const keyboardStyle = useAnimatedStyle(() => ({
@@ -123,7 +123,6 @@ export const KeyboardPreview = ({
             dependencies={dependencies}
             host={host}
             target={target}
-            defersReopening
             clipboard={clipboard}
             haptics={haptics}
             testID="preview-keyboard"

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useSettings } from "@/context/SettingsContext";
+import { useRecord } from "@/context/RecordsContext";
 
 import { Screen } from "../components/Screen";
 import { SettingsNotice } from "../components/SettingsNotice";
@@ -29,7 +29,7 @@ export const PreviewScreen = ({
   maxHeightPct,
   children,
 }: PreviewScreenProps): ReactElement => {
-  const { record } = useSettings();
+  const { record } = useRecord("settings");
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const hasSettings = isContentKnown(record);
@@ -43,7 +43,7 @@ export const PreviewScreen = ({
     >
       <Screen>
         <SettingsNotice />
-        {hasSettings && <SyncNotice />}
+        {hasSettings && <SyncNotice subject="settings" />}
         {hasSettings && children}
       </Screen>
       {hasSettings && height > 0 && (

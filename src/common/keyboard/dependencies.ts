@@ -1,20 +1,19 @@
-import { loadEmojiCategory } from "@/keyboard/config/emoji";
+import { KEYBOARD_RESOURCES } from "@/keyboard/config/resources";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
-import { FORMAT_VERSION, RECORD_KEYS } from "@/records/record";
-import type { KeyRemap } from "@/records/remaps";
-import type { Settings } from "@/records/settings";
+import { type KeyRemap, RECORD_KEYS } from "@/schema/records";
+import type { Settings } from "@/schema/settings";
 import type { Graphemes } from "@/services/graphemes";
 import type { Services } from "@/services/services";
 import type { SharedStore } from "@/services/sharedStore";
 
-const rejectWrite = (key: string): never => {
-  throw new Error(`Cannot write "${key}" to a read-only store`);
+const rejectWrite = (): never => {
+  throw new Error("Cannot write to a read-only store");
 };
 
 const createReadOnlyStore = (records: Record<string, object>): SharedStore => ({
   get: (key) =>
     Object.hasOwn(records, key)
-      ? JSON.stringify({ version: FORMAT_VERSION, ...records[key] })
+      ? JSON.stringify({ version: 1, ...records[key] })
       : null,
   keys: () => Object.keys(records),
   set: rejectWrite,
@@ -28,7 +27,7 @@ export const createIsolatedDependencies = (
   remaps: KeyRemap[] = [],
 ): EngineDependencies => ({
   graphemes,
-  loadEmojiCategory,
+  resources: KEYBOARD_RESOURCES,
   localStore: createReadOnlyStore({}),
   sharedStore: createReadOnlyStore({
     [RECORD_KEYS.settings]: settings,
@@ -42,12 +41,12 @@ export const createConnectedDependencies = (
   onSettingsWrite: (recordText: string) => void,
 ): EngineDependencies => ({
   graphemes,
-  loadEmojiCategory,
+  resources: KEYBOARD_RESOURCES,
   localStore: createReadOnlyStore({}),
   sharedStore: {
     get: (key) => store.get(key),
     keys: () => store.keys(),
-    remove: (key) => store.remove(key),
+    remove: (keys) => store.remove(keys),
     set: (key, value) => {
       store.set(key, value);
       if (key === RECORD_KEYS.settings) onSettingsWrite(value);

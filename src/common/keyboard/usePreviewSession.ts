@@ -1,15 +1,11 @@
 import { useState } from "react";
 
+import { useRecord } from "@/context/RecordsContext";
 import { useServices } from "@/context/ServicesContext";
-import { useSettings } from "@/context/SettingsContext";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
 import { MemoryTextTarget } from "@/keyboard/view/textTarget";
 
-import { useDebouncedValue } from "../hooks/useDebouncedValue";
 import { createConnectedDependencies } from "./dependencies";
-
-/** The keyboard reopens once a slider has paused for this long, not at each step. */
-const SLIDER_DEBOUNCE_MS = 200;
 
 interface PreviewSession {
   dependencies: EngineDependencies;
@@ -23,23 +19,16 @@ interface PreviewSession {
  */
 export const usePreviewSession = (): PreviewSession => {
   const services = useServices();
-  const { record, settings, reloadSettings } = useSettings();
+  const { record } = useRecord("settings");
   const [target, setTarget] = useState(
     () => new MemoryTextTarget(services.graphemes),
   );
   const [keyboardRecordText, setKeyboardRecordText] = useState(record.text);
   const [dependencies] = useState(() =>
-    createConnectedDependencies(services, (recordText) => {
-      setKeyboardRecordText(recordText);
-      reloadSettings();
-    }),
+    createConnectedDependencies(services, setKeyboardRecordText),
   );
 
-  const sliderValues = `${settings.heightPct},${settings.longPressMs}`;
-  const isSliding =
-    useDebouncedValue(sliderValues, SLIDER_DEBOUNCE_MS) !== sliderValues;
-
-  if (record.text !== keyboardRecordText && !isSliding) {
+  if (record.text !== keyboardRecordText) {
     setKeyboardRecordText(record.text);
     setTarget(new MemoryTextTarget(services.graphemes, target.getText()));
   }

@@ -1,10 +1,10 @@
 import { useMemo } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import type { Drawing } from "@/schema/drawing";
 import { createStaticDrawing } from "@/keyboard/view/staticDrawing";
-import type { KeyRemap } from "@/records/remaps";
-import type { Settings } from "@/records/settings";
+import type { Drawing } from "@/schema/drawing";
+import type { KeyRemap } from "@/schema/records";
+import type { Settings } from "@/schema/settings";
 
 import { createIsolatedDependencies } from "./dependencies";
 import { useKeyboardHost } from "./useKeyboardHost";

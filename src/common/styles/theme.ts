@@ -2,7 +2,8 @@ import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
 import { Platform } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
 
-import { type Appearance, PALETTES } from "@/keyboard/config/palette";
+import { PALETTES } from "@/keyboard/config/palette";
+import type { Appearance } from "@/schema/drawing";
 
 /** The padding of screens and cards, and the gap between cards. */
 export const SPACING = 12;

@@ -10,7 +10,7 @@ export const deviceServices: Services = {
   store: {
     get: (key) => keyboardBridge.getValue(key) ?? null,
     set: (key, value) => keyboardBridge.setValue(key, value),
-    remove: (key) => keyboardBridge.removeValue(key),
+    remove: (keys) => keyboardBridge.removeValues(keys),
     keys: () => keyboardBridge.listKeys(),
   },
   clipboard: deviceClipboard,

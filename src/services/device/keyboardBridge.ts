@@ -7,7 +7,7 @@ import type { KeyboardStatus } from "../keyboardSystem";
 interface KeyboardBridge {
   getValue(key: string): string | null | undefined;
   setValue(key: string, value: string): void;
-  removeValue(key: string): void;
+  removeValues(keys: string[]): void;
   listKeys(): string[];
 
   getStatus(): KeyboardStatus;

@@ -9,8 +9,11 @@ import {
   restoreClip,
   setClipPinned,
 } from "@/features/Clipboard/services/clipHistory";
-import { describeClipCounts } from "@/features/Clipboard/services/clipMessages";
-import { addClip, readClips } from "@/records/clips";
+import {
+  describeClipCounts,
+  formatClipPreview,
+} from "@/features/Clipboard/services/clipMessages";
+import { addClip } from "@/records/clips";
 
 let store: MemoryStore;
 beforeEach(() => {
@@ -20,7 +23,7 @@ beforeEach(() => {
 test("the 100th pin is accepted and the 101st is refused", () => {
   seedClips(store, "pin", 99, true);
   seedClips(store, "recent", 2);
-  expect(setClipPinned(store, "recent0", true)).toBe("changed");
+  expect(setClipPinned(store, "recent0", true)).toBe("saved");
   expect(setClipPinned(store, "recent1", true)).toBe("pinLimit");
 });
 
@@ -46,7 +49,7 @@ test("unpinning into a full history evicts nothing and announces the next evicti
   seedClips(store, "pin", 1, true);
   seedClips(store, "recent", 30);
   setClipPinned(store, "pin0", false);
-  expect(describeClipCounts(readClips(store)!)).toBe(
+  expect(describeClipCounts(loadClipHistory(store).clips)).toBe(
     "31 recent, 0 pinned. Your next copy removes the 2 oldest unpinned clips.",
   );
 });
@@ -55,7 +58,7 @@ test("a restore returns a clip with its pin and position", () => {
   const clips = seedClips(store, "pin", 3, true);
   deleteClip(store, "pin1");
   restoreClip(store, clips[1]);
-  expect(readClips(store)).toEqual(clips.reverse());
+  expect(loadClipHistory(store).clips).toEqual(clips.reverse());
 });
 
 test("a restore adds no duplicate of text that was copied again", () => {
@@ -63,16 +66,39 @@ test("a restore adds no duplicate of text that was copied again", () => {
   deleteClip(store, clip.id);
   addClip(store, intlGraphemes, clip.text, 0);
   restoreClip(store, clip);
-  expect(readClips(store)).toMatchObject([{ text: "pin0", pinned: true }]);
+  expect(loadClipHistory(store).clips).toMatchObject([
+    { text: "pin0", pinned: true },
+  ]);
 });
 
-test("clearing also removes damaged clips and their preserved text", () => {
-  seedClips(store, "pin", 1, true);
+test("a restore at the pin limit says that the pin is gone", () => {
+  const [clip] = seedClips(store, "deleted", 1, true);
+  deleteClip(store, clip.id);
+  seedClips(store, "pin", 100, true);
+  expect(restoreClip(store, clip)).toEqual({
+    message: expect.stringContaining("Restored without its pin"),
+  });
+});
+
+test("clearing also removes corrupt clips", () => {
   store.set("clip:truncated", '{"version":1,"text":"secr');
-  store.set("damaged:clip:old:0", "secret");
-  store.set("damaged:macros:0", "not a clip");
   clearClipHistory(store, loadClipHistory(store));
-  expect(store.keys()).toEqual(["damaged:macros:0"]);
+  expect(store.keys()).toEqual([]);
+});
+
+test("clearing is one write", () => {
+  seedClips(store, "recent", 30);
+  const removeSpy = jest.spyOn(store, "remove");
+  clearClipHistory(store, loadClipHistory(store));
+  expect(removeSpy).toHaveBeenCalledTimes(1);
+});
+
+test("clearing keeps a clip that was copied after the user was asked", () => {
+  seedClips(store, "recent", 1);
+  const history = loadClipHistory(store);
+  addClip(store, intlGraphemes, "later", 0);
+  clearClipHistory(store, history);
+  expect(listClipTexts(store)).toEqual(["later"]);
 });
 
 test("clearing reports a clip that was unreadable when the user confirmed", () => {
@@ -81,4 +107,15 @@ test("clearing reports a clip that was unreadable when the user confirmed", () =
     throw new Error("Simulated read failure");
   });
   expect(clearClipHistory(store, loadClipHistory(store))).toBe(false);
+});
+
+test.each([
+  ["    ", "␣␣␣␣"],
+  ["\t\r\n\n", "⇥↵↵"],
+  [" ls -l\n", "␣ls -l↵"],
+  ["1\n2\n3\n4\n5\n6", "1\n2\n…\n5\n6"],
+])("the preview of %j is %j", (text, expectedPreview) => {
+  addClip(store, intlGraphemes, text, 0);
+  const [clip] = loadClipHistory(store).clips;
+  expect(formatClipPreview(clip)).toBe(expectedPreview);
 });

@@ -29,7 +29,7 @@ test("capture adds a changed clipboard", async () => {
 });
 
 test("capture reads nothing under the default settings", async () => {
-  services.store.remove("settings");
+  services.store.remove(["settings"]);
   await captureClipboard(services);
   expect(getText).not.toHaveBeenCalled();
 });
@@ -82,7 +82,7 @@ describe.each([
 
 test.each([
   ["empty", ""],
-  ["added", "a".repeat(20_000)],
+  ["saved", "a".repeat(20_000)],
   ["tooLong", "a".repeat(20_001)],
   ["malformed", "cut \ud83d"],
 ])("saveClipboard returns %s", async (expected, text) => {

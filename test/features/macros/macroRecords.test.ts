@@ -56,6 +56,9 @@ describe("triggers", () => {
     ["my sig", "Trigger can't contain spaces."],
     ["my\u00a0sig", "Trigger can't contain spaces."],
     ["my\u200bsig", "Trigger can't contain invisible characters."],
+    ["\u3164", "Trigger can't contain invisible characters."],
+    ["\u2800", "Trigger can't contain invisible characters."],
+    ["\ufe0f", "Trigger can't contain invisible characters."],
     ["a".repeat(17), "Trigger can be at most 16 characters."],
     ["a\ud83d", "Trigger has a broken character, probably half of an emoji."],
   ])("rejects %j", (trigger, error) => {
@@ -125,7 +128,7 @@ describe("with 200 macros", () => {
   beforeEach(() => seedList(store, "macros", createMacros(200)));
 
   test("another is refused", () => {
-    expect(saveDraft("extra")).toEqual({ status: "full" });
+    expect(saveDraft("extra")).toEqual({ status: "macroLimit" });
   });
 
   test("one can be edited", () => {
@@ -135,7 +138,9 @@ describe("with 200 macros", () => {
   test("a restore cannot exceed the limit", () => {
     const deleted = deleteMacro(store, "id-m0")!;
     saveDraft("extra");
-    expect(restoreMacro(store, deleted)).toBe("full");
+    expect(restoreMacro(store, deleted)).toEqual({
+      message: expect.stringContaining("at most 200 macros"),
+    });
   });
 });
 
@@ -149,5 +154,7 @@ test("a restore is refused if the trigger has been reused", () => {
   seedList(store, "macros", createMacros(1));
   const deleted = deleteMacro(store, "id-m0")!;
   saveDraft("m0");
-  expect(restoreMacro(store, deleted)).toBe("conflict");
+  expect(restoreMacro(store, deleted)).toEqual({
+    message: expect.stringContaining("Not restored"),
+  });
 });

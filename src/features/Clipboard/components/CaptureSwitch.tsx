@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 
 import { Card } from "@/common/components/Card";
-import { SwitchRow } from "@/common/components/SwitchRow";
+import { SettingSwitch } from "@/common/components/SettingControls";
+import { useSettings } from "@/common/hooks/useSettings";
 import { useServices } from "@/context/ServicesContext";
-import { useSettings } from "@/context/SettingsContext";
 import { ignoreClipboardContent } from "@/records/clipboardState";
 
 export const CaptureSwitch = (): ReactElement => {
   const services = useServices();
-  const { settings, updateSettings } = useSettings();
+  const { updateSettings } = useSettings();
 
   const handleValueChange = async (
     captureClipboard: boolean,
@@ -20,10 +20,9 @@ export const CaptureSwitch = (): ReactElement => {
 
   return (
     <Card hasPadding={false}>
-      <SwitchRow
-        label="Keep what I copy in other apps"
+      <SettingSwitch
+        name="captureClipboard"
         description="Saves your latest copy when the keyboard or this app opens, unless it's marked sensitive."
-        value={settings.captureClipboard}
         onValueChange={handleValueChange}
       />
     </Card>

@@ -1,67 +1,79 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { IconButton } from "react-native-paper";
 
+import { AppIconButton } from "@/common/components/AppIconButton";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
-import { formatOneLine, truncateText } from "@/common/textPreview";
+import { useOverlays } from "@/context/OverlayContext";
+import { useServices } from "@/context/ServicesContext";
 import { usePalette } from "@/context/ThemeContext";
-import type { Clip } from "@/records/clips";
+import { copyText } from "@/records/clipboardState";
+import type { Clip } from "@/schema/records";
 
-import type { ClipActions } from "../hooks/useClipActions";
-import { formatCopyTime } from "../services/clipMessages";
+import {
+  deleteClip,
+  restoreClip,
+  setClipPinned,
+} from "../services/clipHistory";
+import {
+  CLIP_MESSAGES,
+  formatClipName,
+  formatClipPreview,
+  formatCopyTime,
+} from "../services/clipMessages";
 import { useClipboardStyles } from "../styles/useClipboardStyles";
 
-const PREVIEW_LINES = 4;
-const PREVIEW_UNITS = 320;
-const SPOKEN_NAME_UNITS = 40;
+type ClipCardProps = { clip: Clip };
 
-type ClipCardProps = { clip: Clip; actions: ClipActions };
-
-export const ClipCard = memo(function ClipCard({
-  clip,
-  actions,
-}: ClipCardProps): ReactElement {
+export const ClipCard = ({ clip }: ClipCardProps): ReactElement => {
   const styles = useClipboardStyles();
   const palette = usePalette();
-  const name = formatOneLine(clip.text, SPOKEN_NAME_UNITS);
+  const services = useServices();
+  const { offerUndo, showSaveFailure, showSnackbar } = useOverlays();
+  const name = formatClipName(clip);
+
+  const handlePin = (): void => {
+    const result = setClipPinned(services.store, clip.id, !clip.pinned);
+    if (result !== "saved") showSnackbar(CLIP_MESSAGES[result]);
+  };
+
+  const handleDelete = (): void => {
+    if (!deleteClip(services.store, clip.id)) return showSaveFailure("failed");
+    offerUndo("Clip deleted.", () => restoreClip(services.store, clip));
+  };
+
+  const handleCopy = async (): Promise<void> => {
+    const isCopied = await copyText(services, clip.text);
+    showSnackbar(isCopied ? "Copied." : "Couldn't copy. Try again.");
+  };
+
   return (
     <Card style={[styles.clip, clip.pinned && styles.pinnedClip]}>
-      <MonospaceBox
-        text={
-          clip.text.trim() === ""
-            ? name
-            : truncateText(clip.text, PREVIEW_UNITS)
-        }
-        numberOfLines={PREVIEW_LINES}
-      />
+      <MonospaceBox text={formatClipPreview(clip)} />
       <View style={styles.clipFooter}>
         <AppText variant="secondary" style={styles.clipTime}>
           {formatCopyTime(clip.copiedAt)}
         </AppText>
-        <IconButton
+        <AppIconButton
           icon={clip.pinned ? "pin" : "pin-outline"}
           iconColor={clip.pinned ? palette.primaryText : palette.secondaryText}
           accessibilityLabel={`${clip.pinned ? "Unpin" : "Pin"} ${name}`}
-          style={styles.clipButton}
-          onPress={() => actions.togglePin(clip)}
+          onPress={handlePin}
         />
-        <IconButton
+        <AppIconButton
           icon="trash-can-outline"
           accessibilityLabel={`Delete ${name}`}
-          style={styles.clipButton}
-          onPress={() => actions.removeClip(clip)}
+          onPress={handleDelete}
         />
-        <IconButton
+        <AppIconButton
           icon="content-copy"
           size={22}
           iconColor={palette.primaryText}
           accessibilityLabel={`Copy ${name}`}
-          style={styles.clipButton}
-          onPress={() => actions.copyClip(clip)}
+          onPress={handleCopy}
         />
       </View>
     </Card>
   );
-});
+};

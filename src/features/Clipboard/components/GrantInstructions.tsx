@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { AppButton } from "@/common/components/AppButton";
@@ -8,11 +9,8 @@ import { useServices } from "@/context/ServicesContext";
 import { CLIP_MESSAGES } from "../services/clipMessages";
 import { useClipboardStyles } from "../styles/useClipboardStyles";
 
-type GrantInstructionsProps = { onOpenSetupGuide: () => void };
-
-export const GrantInstructions = ({
-  onOpenSetupGuide,
-}: GrantInstructionsProps): ReactElement => {
+export const GrantInstructions = (): ReactElement => {
+  const navigation = useNavigation();
   const styles = useClipboardStyles();
   const { keyboardSystem } = useServices();
   const isIos = keyboardSystem.platform === "ios";
@@ -30,7 +28,10 @@ export const GrantInstructions = ({
           onPress={() => keyboardSystem.openSettings()}
         />
       ) : (
-        <AppButton label="Open Setup Guide" onPress={onOpenSetupGuide} />
+        <AppButton
+          label="Open Setup Guide"
+          onPress={() => navigation.navigate("Setup")}
+        />
       )}
     </EmptyState>
   );

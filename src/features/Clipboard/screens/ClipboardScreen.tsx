@@ -1,49 +1,72 @@
-import type { ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { type ReactElement, useMemo } from "react";
+import { View } from "react-native";
 
 import { AppButton } from "@/common/components/AppButton";
 import { AppText } from "@/common/components/AppText";
 import { EmptyState } from "@/common/components/EmptyState";
+import { ListScreen } from "@/common/components/ListScreen";
 import { RecordNotice } from "@/common/components/RecordNotice";
 import { SettingsNotice } from "@/common/components/SettingsNotice";
 import { formatCount } from "@/common/format";
-import { useContentStyle } from "@/common/hooks/useContentStyle";
 import { useKeyboardStatus } from "@/common/hooks/useKeyboardStatus";
-import { useServiceValue } from "@/common/hooks/useServiceValue";
-import type { ScreenProps } from "@/common/routes";
-import type { Services } from "@/services/services";
+import { useOverlays } from "@/context/OverlayContext";
+import { useRecord } from "@/context/RecordsContext";
+import { useServices } from "@/context/ServicesContext";
 
 import { CaptureSwitch } from "../components/CaptureSwitch";
 import { ClipCard } from "../components/ClipCard";
 import { GrantInstructions } from "../components/GrantInstructions";
-import { useClipActions } from "../hooks/useClipActions";
-import { type ClipHistory, loadClipHistory } from "../services/clipHistory";
-import { describeClipCounts } from "../services/clipMessages";
+import { saveClipboard } from "../services/clipboardCapture";
+import { clearClipHistory, loadClipHistory } from "../services/clipHistory";
+import {
+  CLIP_MESSAGES,
+  describeClearAll,
+  describeClipCounts,
+} from "../services/clipMessages";
 import { useClipboardStyles } from "../styles/useClipboardStyles";
 
-const readHistory = ({ store }: Services): ClipHistory =>
-  loadClipHistory(store);
-
-export const ClipboardScreen = ({
-  navigation,
-}: ScreenProps<"Clipboard">): ReactElement => {
+export const ClipboardScreen = (): ReactElement => {
   const styles = useClipboardStyles();
-  const contentStyle = useContentStyle();
+  const services = useServices();
+  const { showConfirmation, showSaveFailure, showSnackbar } = useOverlays();
   const { hasFullAccess } = useKeyboardStatus();
-  const [{ clips, records, status }, reloadHistory] =
-    useServiceValue(readHistory);
-  const actions = useClipActions();
+  // `keys` is a new array after every change to a clip.
+  const { keys } = useRecord("clips");
+  const history = useMemo(
+    () => loadClipHistory(services.store, keys),
+    [keys, services.store],
+  );
+  const { clips, records, status } = history;
+  const sortedClips = [
+    ...clips.filter((clip) => clip.pinned),
+    ...clips.filter((clip) => !clip.pinned),
+  ];
+
+  const handleSave = async (): Promise<void> =>
+    showSnackbar(CLIP_MESSAGES[await saveClipboard(services)]);
+
+  const handleClear = (): void => {
+    // Either message replaces a pending Undo, which would restore a clip.
+    const isCleared = clearClipHistory(services.store, history);
+    if (isCleared) showSnackbar("History cleared.");
+    else showSaveFailure("failed");
+  };
+
+  const confirmClear = (): void =>
+    showConfirmation({
+      title: "Clear clipboard history?",
+      message: describeClearAll(clips, hasFullAccess),
+      confirmLabel: "Clear",
+      onConfirm: handleClear,
+    });
 
   return (
-    <FlatList
-      data={hasFullAccess ? clips : []}
-      renderItem={({ item }) => <ClipCard clip={item} actions={actions} />}
-      initialNumToRender={6}
-      maxToRenderPerBatch={3}
-      windowSize={5}
-      contentContainerStyle={contentStyle}
-      ListHeaderComponent={
-        <View style={styles.header}>
+    <ListScreen
+      items={hasFullAccess ? sortedClips : []}
+      renderItem={(clip) => <ClipCard clip={clip} />}
+      getHeading={(clip) => (clip.pinned ? "Pinned" : "Recent")}
+      header={
+        <>
           {hasFullAccess ? (
             <>
               <SettingsNotice />
@@ -52,19 +75,13 @@ export const ClipboardScreen = ({
                 mode="outlined"
                 icon="clipboard-plus-outline"
                 label="Save current clipboard"
-                onPress={actions.saveCurrentClipboard}
+                onPress={handleSave}
               />
             </>
           ) : (
-            <GrantInstructions
-              onOpenSetupGuide={() => navigation.navigate("Setup")}
-            />
+            <GrantInstructions />
           )}
-          <RecordNotice
-            status={status}
-            subject="clips"
-            onRetry={reloadHistory}
-          />
+          <RecordNotice status={status} subject="clips" />
           {records.some((record) => record.status !== "newer") && (
             <View style={styles.summary}>
               <AppText variant="secondary" style={styles.summaryText}>
@@ -76,14 +93,14 @@ export const ClipboardScreen = ({
                 isDestructive
                 mode="text"
                 label="Clear all"
-                onPress={actions.confirmClearAll}
+                onPress={confirmClear}
               />
             </View>
           )}
-        </View>
+        </>
       }
-      ListEmptyComponent={
-        hasFullAccess && status === "valid" ? (
+      footer={
+        hasFullAccess && status === "valid" && clips.length === 0 ? (
           <EmptyState
             icon="clipboard-text-clock-outline"
             message="Nothing copied yet."

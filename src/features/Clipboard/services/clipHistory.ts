@@ -1,12 +1,19 @@
-import { type Clip, getClipKey, parseClip, writeClip } from "@/records/clips";
-import { LIMITS } from "@/records/limits";
+import type { RestoreResult } from "@/context/OverlayContext";
+import { getClipKey, parseClip, writeClip } from "@/records/clips";
 import {
+  listKeys,
+  readEntry,
   readRecord,
-  RECORD_KEYS,
-  type RecordStatus,
-  removeRecord,
+  removeRecords,
   type StoredRecord,
 } from "@/records/record";
+import { LIMITS } from "@/schema/limits";
+import {
+  type Clip,
+  RECORD_KEYS,
+  type RecordStatus,
+  type WriteResult,
+} from "@/schema/records";
 import type { SharedStore } from "@/services/sharedStore";
 
 export interface ClipHistory {
@@ -14,40 +21,28 @@ export interface ClipHistory {
   clips: Clip[];
   /** The most serious status among the clips' records. */
   status: RecordStatus;
-  /** Every entry that holds copied text, including damaged text set aside. */
+  /** Every entry that holds copied text, including corrupt ones. */
   records: StoredRecord[];
 }
 
-const DAMAGED_CLIP_PREFIX = RECORD_KEYS.damagedPrefix + RECORD_KEYS.clipPrefix;
+const ERROR_STATUSES = ["unreadable", "newer", "corrupt"] as const;
 
-const isClipKey = (key: string): boolean =>
-  key.startsWith(RECORD_KEYS.clipPrefix);
-
-/** Unlike `readClips`, reports the entries that it cannot show. */
-export const loadClipHistory = (store: SharedStore): ClipHistory => {
-  let keys: string[];
-  try {
-    keys = store.keys();
-  } catch {
-    return { clips: [], status: "unreadable", records: [] };
-  }
-  const records = keys
-    .filter((key) => isClipKey(key) || key.startsWith(DAMAGED_CLIP_PREFIX))
-    .sort()
-    .map((key) => readRecord(store, key));
-
+/** Reports the entries that it can't show. `keys` is null if listing failed. */
+export const loadClipHistory = (
+  store: SharedStore,
+  keys = listKeys(store, RECORD_KEYS.clipPrefix),
+): ClipHistory => {
+  if (keys === null) return { clips: [], status: "unreadable", records: [] };
+  const records = keys.map((key) => readRecord(store, key));
   const clips: Clip[] = [];
-  const errorStatuses = new Set<RecordStatus>();
-  for (const record of records.filter(({ key }) => isClipKey(key))) {
+  const statuses = new Set<RecordStatus>();
+  for (const record of records) {
     const clip = parseClip(record);
     if (clip !== null) clips.push(clip);
-    else
-      errorStatuses.add(record.status === "valid" ? "damaged" : record.status);
+    else statuses.add(record.status === "valid" ? "corrupt" : record.status);
   }
   clips.sort((first, second) => second.sequence - first.sequence);
-  const status = (["unreadable", "newer", "damaged"] as const).find(
-    (candidate) => errorStatuses.has(candidate),
-  );
+  const status = ERROR_STATUSES.find((candidate) => statuses.has(candidate));
   return { clips, status: status ?? "valid", records };
 };
 
@@ -58,8 +53,6 @@ export const countPins = (clips: Clip[]): number =>
 export const countNextEvictions = (clips: Clip[]): number =>
   Math.max(0, clips.length - countPins(clips) + 1 - LIMITS.clipCount);
 
-export type ClipChangeResult = "changed" | "movedToTop" | "pinLimit" | "failed";
-
 /**
  * Unpinning a clip that the next copy would evict makes it the newest, so that
  * it stays as long as a fresh copy does. Unpinning itself evicts nothing.
@@ -68,7 +61,7 @@ export const setClipPinned = (
   store: SharedStore,
   clipId: string,
   pinned: boolean,
-): ClipChangeResult => {
+): WriteResult | "movedToTop" | "pinLimit" => {
   const { clips } = loadClipHistory(store);
   const index = clips.findIndex((clip) => clip.id === clipId);
   if (index < 0) return "failed";
@@ -78,25 +71,28 @@ export const setClipPinned = (
   const movesToTop =
     !pinned && countNextEvictions([...clips.slice(0, index), clip]) > 0;
   if (movesToTop) clip.sequence = clips[0].sequence + 1;
-  if (!writeClip(store, clip)) return "failed";
-  return movesToTop ? "movedToTop" : "changed";
+  const result = writeClip(store, clip);
+  return result === "saved" && movesToTop ? "movedToTop" : result;
 };
 
 export const deleteClip = (store: SharedStore, clipId: string): boolean =>
-  removeRecord(store, getClipKey(clipId));
+  removeRecords(store, [getClipKey(clipId)]);
 
 /** If the text was copied again after the delete, that clip takes the pin. */
 export const restoreClip = (
   store: SharedStore,
   deleted: Clip,
-): ClipChangeResult => {
+): RestoreResult => {
   const { clips } = loadClipHistory(store);
   const duplicate = clips.find((clip) => clip.text === deleted.text);
-  if (duplicate?.pinned) return "changed";
+  if (duplicate?.pinned) return "saved";
 
   const pinned = deleted.pinned && countPins(clips) < LIMITS.pinCount;
-  if (!writeClip(store, { ...(duplicate ?? deleted), pinned })) return "failed";
-  return pinned === deleted.pinned ? "changed" : "pinLimit";
+  const result = writeClip(store, { ...(duplicate ?? deleted), pinned });
+  if (result !== "saved" || pinned === deleted.pinned) return result;
+  return {
+    message: `Restored without its pin: you can pin at most ${LIMITS.pinCount} clips.`,
+  };
 };
 
 /**
@@ -107,11 +103,12 @@ export const clearClipHistory = (
   store: SharedStore,
   history: ClipHistory,
 ): boolean => {
-  const results = history.records.map(({ key, status, text }) => {
-    const current = readRecord(store, key);
-    if ([status, current.status].includes("unreadable")) return false;
-    if (current.status === "newer" || current.text !== text) return true;
-    return removeRecord(store, key);
-  });
-  return history.status !== "unreadable" && !results.includes(false);
+  const keys: string[] = [];
+  let isReadable = history.status !== "unreadable";
+  for (const { key, status, text } of history.records) {
+    const current = readEntry(store, key);
+    if ([status, current.status].includes("unreadable")) isReadable = false;
+    else if (status !== "newer" && current.text === text) keys.push(key);
+  }
+  return removeRecords(store, keys) && isReadable;
 };

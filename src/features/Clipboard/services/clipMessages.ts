@@ -1,35 +1,44 @@
 import { formatCount, formatNumber } from "@/common/format";
-import { formatOneLine } from "@/common/textPreview";
-import type { Clip } from "@/records/clips";
-import { LIMITS } from "@/records/limits";
-import { SAVE_FAILURE_MESSAGE } from "@/records/saveFailure";
-import { UNPAIRED_SURROGATE_MESSAGE } from "@/records/storableText";
-
-import type { SaveClipboardResult } from "./clipboardCapture";
 import {
-  type ClipChangeResult,
-  countNextEvictions,
-  countPins,
-} from "./clipHistory";
+  formatOneLine,
+  revealOuterWhitespace,
+  truncateMiddle,
+} from "@/common/textPreview";
+import { SAVE_FAILURE_MESSAGES } from "@/records/saveFailure";
+import { UNPAIRED_SURROGATE_MESSAGE } from "@/records/storableText";
+import { LIMITS } from "@/schema/limits";
+import type { Clip } from "@/schema/records";
+
+import { countNextEvictions, countPins } from "./clipHistory";
 
 const MAX_NAMED_PINS = 5;
-const PIN_NAME_UNITS = 28;
+const NAME_UNITS = 40;
+const PREVIEW_UNITS = 160;
+const PREVIEW_LINE_COUNT = 5;
 
-export const CLIP_MESSAGES: Record<
-  SaveClipboardResult | Exclude<ClipChangeResult, "changed">,
-  string
-> = {
-  added: "Saved to history.",
+export const CLIP_MESSAGES = {
+  ...SAVE_FAILURE_MESSAGES,
+  saved: "Saved to history.",
   empty: "The clipboard has no text. Copy something first.",
   tooLong: `Not saved: history keeps clips of up to ${formatNumber(LIMITS.clipLength)} characters.`,
   sensitive: "Not saved: the app you copied this from marked it as sensitive.",
   malformed: `Not saved: the text ${UNPAIRED_SURROGATE_MESSAGE}.`,
   unreadable: "Couldn't read the clipboard. Allow pasting and try again.",
   noFullAccess: "Clipboard History needs Full Access.",
-  failed: SAVE_FAILURE_MESSAGE,
   pinLimit: `You can pin at most ${LIMITS.pinCount} clips. Unpin one first.`,
   movedToTop:
     "Unpinned and moved to the top, so your next copy won't remove it.",
+};
+
+export const formatClipName = ({ text }: Clip): string =>
+  formatOneLine(truncateMiddle(text, NAME_UNITS));
+
+/** Shows both ends of the text, and whitespace that would be invisible there. */
+export const formatClipPreview = ({ text }: Clip): string => {
+  const preview = revealOuterWhitespace(truncateMiddle(text, PREVIEW_UNITS));
+  const lines = preview.split(/\r\n?|\n/);
+  if (lines.length <= PREVIEW_LINE_COUNT) return preview;
+  return [...lines.slice(0, 2), "…", ...lines.slice(-2)].join("\n");
 };
 
 export const describeClipCounts = (clips: Clip[]): string => {
@@ -54,7 +63,7 @@ export const describeClearAll = (clips: Clip[], showsText: boolean): string => {
   if (!showsText) return summary;
   const names = pins
     .slice(0, MAX_NAMED_PINS)
-    .map((clip) => `• ${formatOneLine(clip.text, PIN_NAME_UNITS)}`);
+    .map((clip) => `• ${formatClipName(clip)}`);
   if (pins.length > MAX_NAMED_PINS)
     names.push(`and ${pins.length - MAX_NAMED_PINS} more`);
   return [summary, "", ...names].join("\n");

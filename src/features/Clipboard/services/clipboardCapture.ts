@@ -1,14 +1,10 @@
 import type { ClipboardServices } from "@/records/clipboardState";
-import {
-  addClip,
-  type AddClipResult,
-  updateChangeToken,
-} from "@/records/clips";
-import { readRecord, RECORD_KEYS } from "@/records/record";
-import { parseSettings } from "@/records/settings";
+import { addClip, updateChangeToken } from "@/records/clips";
+import { readSettings } from "@/records/settings";
 import { hasUnpairedSurrogate } from "@/records/storableText";
+import type { AddClipResult } from "@/schema/records";
 
-export type SaveClipboardResult =
+type SaveClipboardResult =
   AddClipResult | "noFullAccess" | "sensitive" | "malformed" | "unreadable";
 
 /** Adds the clipboard's text to the history. */
@@ -39,21 +35,16 @@ export const saveClipboard = async ({
 
 /**
  * Saves the clipboard if the user has turned capture on and the content has
- * changed since the app or the keyboard last saw it. Returns whether it did.
+ * changed since the app or the keyboard last saw it.
  */
 export const captureClipboard = async (
   services: ClipboardServices,
-): Promise<boolean> => {
+): Promise<void> => {
   const { clipboard, keyboardSystem, store } = services;
-  const settings = parseSettings(
-    readRecord(store, RECORD_KEYS.settings).fields,
-  );
-  if (!settings.captureClipboard || !keyboardSystem.getStatus().hasFullAccess) {
-    return false;
-  }
+  if (!readSettings(store).settings.captureClipboard) return;
+  if (!keyboardSystem.getStatus().hasFullAccess) return;
   const metadata = await clipboard.getMetadata().catch(() => null);
-  if (metadata === null || !updateChangeToken(store, metadata.changeToken)) {
-    return false;
+  if (metadata !== null && updateChangeToken(store, metadata.changeToken)) {
+    await saveClipboard(services);
   }
-  return (await saveClipboard(services)) === "added";
 };

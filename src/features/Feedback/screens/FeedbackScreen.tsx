@@ -2,13 +2,14 @@ import type { ReactElement } from "react";
 import { Divider } from "react-native-paper";
 
 import { Card } from "@/common/components/Card";
-import { SliderField } from "@/common/components/SliderField";
-import { SwitchRow } from "@/common/components/SwitchRow";
+import {
+  SettingSlider,
+  SettingSwitch,
+} from "@/common/components/SettingControls";
 import { useKeyboardStatus } from "@/common/hooks/useKeyboardStatus";
+import { useSettings } from "@/common/hooks/useSettings";
 import { PreviewScreen } from "@/common/keyboard/PreviewScreen";
 import { useServices } from "@/context/ServicesContext";
-import { useSettings } from "@/context/SettingsContext";
-import { LIMITS } from "@/records/limits";
 
 export const FeedbackScreen = (): ReactElement => {
   const { haptics } = useServices();
@@ -26,8 +27,8 @@ export const FeedbackScreen = (): ReactElement => {
       maxHeightPct={settings.heightPct}
     >
       <Card hasPadding={false}>
-        <SwitchRow
-          label="Haptics"
+        <SettingSwitch
+          name="haptics"
           description={
             hasFullAccess
               ? "Feel each key press"
@@ -38,28 +39,18 @@ export const FeedbackScreen = (): ReactElement => {
           onValueChange={handleHapticsChange}
         />
         <Divider />
-        <SwitchRow
-          label="Sound"
+        <SettingSwitch
+          name="sound"
           description="Key clicks, except in this preview"
-          value={settings.sound}
-          onValueChange={(sound) => updateSettings({ sound })}
         />
         <Divider />
-        <SwitchRow
-          label="Key popups"
+        <SettingSwitch
+          name="popups"
           description="Show each key above your finger"
-          value={settings.popups}
-          onValueChange={(popups) => updateSettings({ popups })}
         />
       </Card>
       <Card>
-        <SliderField
-          label="Long-press time"
-          range={LIMITS.longPressMs}
-          value={settings.longPressMs}
-          unitSuffix=" ms"
-          onValueChange={(longPressMs) => updateSettings({ longPressMs })}
-        />
+        <SettingSlider name="longPressMs" />
       </Card>
     </PreviewScreen>
   );

@@ -1,38 +1,36 @@
-import { type NavigationProp, useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
 import { Keyboard, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { AppIcon, type IconName } from "@/common/components/AppIcon";
 import { AppText } from "@/common/components/AppText";
-import {
-  ROUTE_TITLES,
-  type RouteName,
-  type RouteParams,
-} from "@/common/routes";
+import type { Records } from "@/context/recordStores";
 import { usePalette } from "@/context/ThemeContext";
 
+import type { Summary } from "../services/summaries";
 import { useHomeStyles } from "../styles/useHomeStyles";
 
-type MenuRowProps = {
-  routeName: Exclude<RouteName, "MacroEditor" | "RemapEditor">;
+export interface MenuItem {
+  name: keyof ReactNavigation.RootParamList;
+  title: string;
   icon: IconName;
-  summary: string;
-};
+  getSummary: (records: Records) => Summary;
+}
 
-export const MenuRow = memo(function MenuRow({
-  routeName,
-  icon,
+type MenuRowProps = { item: MenuItem; summary: string };
+
+export const MenuRow = ({
+  item: { name, title, icon },
   summary,
-}: MenuRowProps): ReactElement {
+}: MenuRowProps): ReactElement => {
   const styles = useHomeStyles();
   const palette = usePalette();
-  const navigation = useNavigation<NavigationProp<RouteParams>>();
-  const title = ROUTE_TITLES[routeName];
+  const navigation = useNavigation();
 
   const handlePress = (): void => {
     Keyboard.dismiss();
-    navigation.navigate(routeName);
+    navigation.dispatch(CommonActions.navigate(name));
   };
 
   return (
@@ -51,4 +49,4 @@ export const MenuRow = memo(function MenuRow({
       </View>
     </TouchableRipple>
   );
-});
+};

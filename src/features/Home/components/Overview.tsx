@@ -3,25 +3,20 @@ import { View } from "react-native";
 
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
-import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
-import type { Settings } from "@/records/settings";
+import { useKeyboardStatus } from "@/common/hooks/useKeyboardStatus";
+import { formatSetting } from "@/common/settingLabels";
+import { useRecord } from "@/context/RecordsContext";
 
 import { useHomeStyles } from "../styles/useHomeStyles";
 
-type OverviewProps = {
-  settings: Settings;
-  hasFullAccess: boolean;
-};
-
-export const Overview = ({
-  settings,
-  hasFullAccess,
-}: OverviewProps): ReactElement => {
+export const Overview = (): ReactElement => {
   const styles = useHomeStyles();
+  const { settings } = useRecord("settings");
+  const { hasFullAccess, isSyncBlocked } = useKeyboardStatus();
   const items = [
-    { label: "Layout", value: LAYOUT_NAMES[settings.layout] },
+    { label: "Layout", value: formatSetting("layout", settings.layout) },
     { label: "Rows", value: `${settings.rowMode}` },
-    { label: "Height", value: `${settings.heightPct}%` },
+    { label: "Height", value: formatSetting("heightPct", settings.heightPct) },
     { label: "Full Access", value: hasFullAccess ? "On" : "Off" },
   ];
   return (
@@ -29,11 +24,20 @@ export const Overview = ({
       {items.map(({ label, value }) => (
         <View key={label} accessible role="group" style={styles.overviewItem}>
           <AppText variant="secondary">{label}</AppText>
-          <AppText variant="subtitle" style={styles.overviewValue}>
+          <AppText
+            variant="subtitle"
+            style={isSyncBlocked ? styles.inactiveValue : styles.activeValue}
+          >
             {value}
           </AppText>
         </View>
       ))}
+      {isSyncBlocked && (
+        <AppText variant="secondary" style={styles.overviewCaption}>
+          Not applied. The keyboard uses its defaults and what you choose in its
+          Tools panel.
+        </AppText>
+      )}
     </Card>
   );
 };

@@ -2,18 +2,14 @@ import { type ReactElement, useEffect, useState } from "react";
 
 import { TextField } from "@/common/components/TextField";
 import { formatNumber } from "@/common/format";
-import { useSettingsState } from "@/context/SettingsContext";
+import { useRecordStores } from "@/context/RecordsContext";
 
 const POLL_INTERVAL_MS = 500;
 const MAX_TEXT_UNITS = 50_000;
 const LIMIT_MESSAGE = `This field takes ${formatNumber(MAX_TEXT_UNITS)} characters.`;
 
-type TrialFieldProps = {
-  onBlur: () => void;
-};
-
-export const TrialField = ({ onBlur }: TrialFieldProps): ReactElement => {
-  const reloadSettings = useSettingsState((state) => state.reloadSettings);
+export const TrialField = (): ReactElement => {
+  const reloadSettings = useRecordStores().settings.reloadRecord;
   const [text, setText] = useState("");
   const [isFocused, setIsFocused] = useState(false);
 
@@ -24,24 +20,16 @@ export const TrialField = ({ onBlur }: TrialFieldProps): ReactElement => {
     return () => clearInterval(intervalId);
   }, [isFocused, reloadSettings]);
 
-  const handleBlur = (): void => {
-    setIsFocused(false);
-    reloadSettings();
-    onBlur();
-  };
-
   return (
     <TextField
       label="Try the keyboard"
       multiline
-      // React Native has no other way to turn off iOS smart punctuation.
-      keyboardType="ascii-capable"
       value={text}
       maxUnits={MAX_TEXT_UNITS}
       limitMessage={LIMIT_MESSAGE}
       onChangeText={setText}
       onFocus={() => setIsFocused(true)}
-      onBlur={handleBlur}
+      onBlur={() => setIsFocused(false)}
     />
   );
 };

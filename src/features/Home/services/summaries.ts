@@ -1,101 +1,84 @@
 import { formatCount } from "@/common/format";
-import { getSampleCount } from "@/common/storedRecords";
-import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
-import type { Macro } from "@/records/macros";
-import { RECORD_KEYS, type RecordStatus } from "@/records/record";
-import { loadKeyOffsets, loadMacros, loadRemaps } from "@/records/recovery";
-import type { Settings } from "@/records/settings";
-import type { KeyboardStatus } from "@/services/keyboardSystem";
-import type { Services } from "@/services/services";
+import { formatSetting } from "@/common/settingLabels";
+import type { Records } from "@/context/recordStores";
+import type { RecordStatus } from "@/schema/records";
 
-const UNREADABLE_SUMMARY = "Couldn't be read";
-
-const ERROR_SUMMARIES: Partial<Record<RecordStatus, string>> = {
-  unreadable: UNREADABLE_SUMMARY,
-  newer: "Needs a newer version",
-  damaged: "Damaged. Open to check",
-};
-
-/** Returns `summary` unless `status` is an error. */
-export const summarizeRecord = (
-  status: RecordStatus,
-  summary: string,
-): string => ERROR_SUMMARIES[status] ?? summary;
-
-export const summarizeLayout = ({ layout, rowMode, raw }: Settings): string =>
-  `${LAYOUT_NAMES[layout]}, ${rowMode} rows${raw ? ", raw mode" : ""}`;
-
-export const summarizeFeedback = (
-  { haptics, sound, popups }: Settings,
-  { hasFullAccess }: KeyboardStatus,
-): string => {
-  const summary = [
-    haptics && hasFullAccess && "haptics",
-    sound && "sound",
-    popups && "popups",
-  ]
-    .filter(Boolean)
-    .join(", ");
-  if (summary === "") return "All off";
-  return summary[0].toUpperCase() + summary.slice(1);
-};
-
-export const summarizeSetup = (status: KeyboardStatus): string => {
-  if (!status.isEnabled) return "Keyboard not enabled";
-  return status.hasFullAccess ? "All set" : "Enabled, without Full Access";
-};
-
-const summarizeRemaps = ({ store, graphemes }: Services): string => {
-  const { status, items } = loadRemaps(store, graphemes);
-  const subject =
-    items.length === 0 ? "No keys" : formatCount(items.length, "key");
-  return summarizeRecord(status, `${subject} remapped`);
-};
-
-const formatMacroCount = (macros: Macro[]): string => {
-  if (macros.length === 0) return "No macros";
-  const total = formatCount(macros.length, "macro");
-  const disabledCount = macros.filter((macro) => !macro.enabled).length;
-  return disabledCount === 0 ? total : `${total}, ${disabledCount} off`;
-};
-
-const summarizeMacros = ({ store }: Services): string => {
-  const { status, items } = loadMacros(store);
-  return summarizeRecord(status, formatMacroCount(items));
-};
-
-/** Counts the store's keys, because the clips' texts can total megabytes. */
-const summarizeClips = ({ store, keyboardSystem }: Services): string => {
-  if (!keyboardSystem.getStatus().hasFullAccess) return "Needs Full Access";
-  try {
-    const clipCount = store
-      .keys()
-      .filter((key) => key.startsWith(RECORD_KEYS.clipPrefix)).length;
-    return clipCount === 0 ? "Empty" : formatCount(clipCount, "item");
-  } catch {
-    return UNREADABLE_SUMMARY;
-  }
-};
-
-const summarizeCalibration = ({ store }: Services): string => {
-  const offsets = loadKeyOffsets(store);
-  const sampleCount = getSampleCount(offsets);
-  return summarizeRecord(
-    offsets.status,
-    sampleCount === 0 ? "Not calibrated" : formatCount(sampleCount, "sample"),
-  );
-};
-
-interface RecordSummaries {
-  remaps: string;
-  macros: string;
-  clips: string;
-  calibration: string;
+/** The second line of a row in Home's menu. */
+export interface Summary {
+  text: string;
+  /** The status of the record that `text` describes. */
+  status?: RecordStatus;
+  /** True if `text` describes saved data that the keyboard has to read. */
+  needsSync?: boolean;
 }
 
-export const readRecordSummaries = (services: Services): RecordSummaries => ({
-  remaps: summarizeRemaps(services),
-  macros: summarizeMacros(services),
-  clips: summarizeClips(services),
-  calibration: summarizeCalibration(services),
-});
+const ERROR_TEXTS: Partial<Record<RecordStatus, string>> = {
+  unreadable: "Couldn't be read",
+  newer: "Needs a newer version",
+  corrupt: "Damaged. Open to check",
+};
+
+export const formatSummary = (
+  { text, status = "valid", needsSync = false }: Summary,
+  isSyncBlocked: boolean,
+): string =>
+  ERROR_TEXTS[status] ??
+  (needsSync && isSyncBlocked ? `${text} (not applied)` : text);
+
+export const summarizeLayout = ({
+  settings: { settings, status },
+}: Records): Summary => {
+  const parts = [
+    formatSetting("layout", settings.layout),
+    formatSetting("rowMode", settings.rowMode),
+  ];
+  if (settings.raw) parts.push("raw mode");
+  return { text: parts.join(", "), status, needsSync: status === "valid" };
+};
+
+export const summarizeFeedback = ({
+  settings: { settings, status },
+  keyboardStatus,
+}: Records): Summary => {
+  const names = [
+    settings.haptics && keyboardStatus.hasFullAccess && "haptics",
+    settings.sound && "sound",
+    settings.popups && "popups",
+  ];
+  const list = names.filter(Boolean).join(", ") || "all off";
+  const text = list[0].toUpperCase() + list.slice(1);
+  return { text, status, needsSync: status === "valid" };
+};
+
+export const summarizeRemaps = ({ remaps }: Records): Summary => {
+  const count = remaps.items.length;
+  const text = `${count > 0 ? formatCount(count, "key") : "No keys"} remapped`;
+  return { text, status: remaps.status, needsSync: count > 0 };
+};
+
+export const summarizeMacros = ({ macros }: Records): Summary => {
+  const count = macros.items.length;
+  const disabledCount = macros.items.filter(({ enabled }) => !enabled).length;
+  const total = count > 0 ? formatCount(count, "macro") : "No macros";
+  const text = disabledCount > 0 ? `${total}, ${disabledCount} off` : total;
+  return { text, status: macros.status, needsSync: count > 0 };
+};
+
+export const summarizeClips = ({ clips, keyboardStatus }: Records): Summary => {
+  if (!keyboardStatus.hasFullAccess) return { text: "Needs Full Access" };
+  const count = clips.keys?.length ?? 0;
+  const text = count > 0 ? formatCount(count, "item") : "Empty";
+  return { text, status: clips.keys === null ? "unreadable" : "valid" };
+};
+
+export const summarizeCalibration = ({ calibration }: Records): Summary => {
+  const count = calibration.sampleCount;
+  const text = count > 0 ? formatCount(count, "sample") : "Not calibrated";
+  return { text, status: calibration.status, needsSync: count > 0 };
+};
+
+export const summarizeSetup = ({ keyboardStatus }: Records): Summary => {
+  const { isEnabled, hasFullAccess } = keyboardStatus;
+  if (!isEnabled) return { text: "Keyboard not enabled" };
+  return { text: hasFullAccess ? "All set" : "Enabled, without Full Access" };
+};

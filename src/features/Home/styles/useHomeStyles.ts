@@ -10,7 +10,9 @@ export const useHomeStyles = createStyleHook((palette) => ({
   },
   // The label is read first and drawn below its value.
   overviewItem: { alignItems: "center", flexDirection: "column-reverse" },
-  overviewValue: { color: palette.primaryText },
+  activeValue: { color: palette.primaryText },
+  inactiveValue: { color: palette.secondaryText },
+  overviewCaption: { textAlign: "center", width: "100%" },
   menu: { paddingVertical: 4 },
   menuRow: {
     alignItems: "center",

@@ -1,41 +1,33 @@
 import type { ReactElement } from "react";
-import { FAB } from "react-native-paper";
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useOverlayState } from "@/context/OverlayContext";
+import { AppIconButton } from "@/common/components/AppIconButton";
+import { useOverlays } from "@/context/OverlayContext";
+import { useRecord } from "@/context/RecordsContext";
+import { usePalette } from "@/context/ThemeContext";
+import { LIMITS } from "@/schema/limits";
 
+import { MACRO_LIMIT_MESSAGE } from "../services/macroRecords";
 import { useMacrosStyles } from "../styles/useMacrosStyles";
 
-/** The space that a list leaves below its content for the button. */
-export const ADD_BUTTON_CLEARANCE = 76;
+type AddMacroButtonProps = { onAdd: () => void };
 
-const SNACKBAR_CLEARANCE = 64;
-
-type AddMacroButtonProps = { onPress: () => void };
-
-/** A floating button that moves above the snackbar while one is visible. */
+/** At the limit, explains it instead of calling `onAdd`. */
 export const AddMacroButton = ({
-  onPress,
+  onAdd,
 }: AddMacroButtonProps): ReactElement => {
   const styles = useMacrosStyles();
-  const { bottom } = useSafeAreaInsets();
-  const isRaised = useOverlayState((state) => state.isSnackbarVisible);
-  const raisedStyle = useAnimatedStyle(() => ({
-    transform: [
-      {
-        translateY: withTiming(isRaised ? -SNACKBAR_CLEARANCE : 0, {
-          duration: 200,
-        }),
-      },
-    ],
-  }));
+  const palette = usePalette();
+  const { showSnackbar } = useOverlays();
+  const isAtLimit = useRecord("macros").items.length >= LIMITS.macroCount;
+  const explainLimit = (): void => showSnackbar(MACRO_LIMIT_MESSAGE);
   return (
-    <Animated.View style={[styles.addButtonArea, { bottom }, raisedStyle]}>
-      <FAB icon="plus" accessibilityLabel="Add macro" onPress={onPress} />
-    </Animated.View>
+    <AppIconButton
+      icon="plus"
+      accessibilityLabel="Add macro"
+      containerColor={palette.primary}
+      iconColor={palette.onPrimary}
+      style={styles.addButton}
+      onPress={isAtLimit ? explainLimit : onAdd}
+    />
   );
 };

@@ -6,8 +6,7 @@ import { AppButton } from "@/common/components/AppButton";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
-import { truncateText } from "@/common/textPreview";
-import { alignToCodePoint } from "@/records/characters";
+import { truncateStart, truncateText } from "@/common/textPreview";
 import { CURSOR_MARK, splitAtCursorMark } from "@/records/macros";
 
 import type { DraftStore } from "../services/draftStore";
@@ -15,11 +14,6 @@ import { useMacrosStyles } from "../styles/useMacrosStyles";
 
 /** The amount of text shown on each side of the cursor. */
 const CONTEXT_UNITS = 120;
-
-const truncateStart = (text: string): string =>
-  text.length > CONTEXT_UNITS
-    ? `…${text.slice(alignToCodePoint(text, text.length - CONTEXT_UNITS))}`
-    : text;
 
 type ExpansionPreviewProps = {
   draftStore: DraftStore;
@@ -33,7 +27,7 @@ export const ExpansionPreview = ({
   const styles = useMacrosStyles();
   const expansion = useStore(draftStore, (state) => state.draft.expansion);
   const { beforeCursor, afterCursor } = splitAtCursorMark(expansion);
-  const before = truncateStart(beforeCursor);
+  const before = truncateStart(beforeCursor, CONTEXT_UNITS);
   const after = truncateText(afterCursor, CONTEXT_UNITS);
   return (
     <Card>

@@ -10,12 +10,16 @@ import type { TextFieldHandle } from "@/common/components/TextField";
 import { useUnsavedChangesGuard } from "@/common/hooks/useUnsavedChangesGuard";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
-import type { Macro } from "@/records/macros";
+import type { Macro } from "@/schema/records";
 
-import { useDeleteMacro } from "../hooks/useDeleteMacro";
 import { setCursorMark } from "../services/cursorMark";
 import { createDraftStore } from "../services/draftStore";
-import { MACRO_LIMIT_MESSAGE, saveMacro } from "../services/macroRecords";
+import {
+  deleteMacro,
+  MACRO_LIMIT_MESSAGE,
+  restoreMacro,
+  saveMacro,
+} from "../services/macroRecords";
 import { DraftField } from "./DraftField";
 import { ExpansionPreview } from "./ExpansionPreview";
 
@@ -26,13 +30,12 @@ type MacroFormProps = {
 
 export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
   const { graphemes, store } = useServices();
-  const { showSaveFailure, showSnackbar } = useOverlays();
+  const { offerUndo, showSaveFailure, showSnackbar } = useOverlays();
   const [draftStore] = useState(() => createDraftStore(macro));
   const { setText, setEnabled, setErrors } = draftStore.getState();
   const isEnabled = useStore(draftStore, (state) => state.draft.enabled);
   const hasChanges = useStore(draftStore, (state) => state.hasChanges);
   const closeEditor = useUnsavedChangesGuard(hasChanges);
-  const deleteMacro = useDeleteMacro();
   const triggerRef = useRef<TextFieldHandle>(null);
   const expansionRef = useRef<TextFieldHandle>(null);
   const cursorIndexRef = useRef(Infinity);
@@ -43,10 +46,11 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
     switch (result.status) {
       case "saved":
         return closeEditor();
-      case "full":
+      case "macroLimit":
         return showSnackbar(MACRO_LIMIT_MESSAGE);
       case "failed":
-        return showSaveFailure();
+      case "full":
+        return showSaveFailure(result.status);
       case "invalid":
         setErrors(result.errors);
         // Focus scrolls the error into view on a small screen.
@@ -54,8 +58,11 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
     }
   };
 
-  const handleDelete = (): void => {
-    if (macro && deleteMacro(macro.id)) closeEditor();
+  const handleDelete = (macroId: string): void => {
+    const deleted = deleteMacro(store, macroId);
+    if (typeof deleted === "string") return showSaveFailure(deleted);
+    offerUndo("Macro deleted.", () => restoreMacro(store, deleted));
+    closeEditor();
   };
 
   const handleSetCursorMark = (): void => {
@@ -63,17 +70,19 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
     setText("expansion", setCursorMark(expansion, cursorIndexRef.current));
   };
 
-  const saveAction: AppButtonProps = { label: "Save", onPress: handleSave };
-  const deleteAction: AppButtonProps = {
-    label: "Delete",
-    mode: "outlined",
-    isDestructive: true,
-    onPress: handleDelete,
-  };
+  const actions: AppButtonProps[] = [{ label: "Save", onPress: handleSave }];
+  if (macro) {
+    actions.unshift({
+      label: "Delete",
+      mode: "outlined",
+      isDestructive: true,
+      onPress: () => handleDelete(macro.id),
+    });
+  }
 
   return (
-    <Screen actions={macro ? [deleteAction, saveAction] : [saveAction]}>
-      <SyncNotice />
+    <Screen actions={actions}>
+      <SyncNotice subject="macros" />
       <DraftField
         ref={triggerRef}
         draftStore={draftStore}

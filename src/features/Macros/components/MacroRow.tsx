@@ -1,61 +1,54 @@
-import { memo, type ReactElement, useDeferredValue } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Switch, TouchableRipple } from "react-native-paper";
 
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
+import { formatOneLine, truncateText } from "@/common/textPreview";
+import { useOverlays } from "@/context/OverlayContext";
+import { useServices } from "@/context/ServicesContext";
+import type { Macro } from "@/schema/records";
 
-import { useRowHeight } from "../hooks/useRowHeight";
+import { setMacroEnabled } from "../services/macroRecords";
 import { useMacrosStyles } from "../styles/useMacrosStyles";
 
-/** Primitive values, so that a reload re-renders only the rows that changed. */
-type MacroRowProps = {
-  id: string;
-  trigger: string;
-  preview: string;
-  enabled: boolean;
-  onOpen: (macroId: string) => void;
-  onEnabledChange: (macroId: string, enabled: boolean) => void;
-};
+const PREVIEW_UNITS = 64;
+
+type MacroRowProps = { macro: Macro };
 
 export const MacroRow = memo(function MacroRow({
-  id,
-  trigger,
-  preview,
-  enabled,
-  onOpen,
-  onEnabledChange,
+  macro: { id, trigger, expansion, enabled },
 }: MacroRowProps): ReactElement {
   const styles = useMacrosStyles();
-  const rowStyle = [styles.row, { height: useRowHeight() }];
-  // A fling mounts a screenful of rows at once. Each starts as an empty card,
-  // and React fills them in a background render that yields to touches.
-  const hasContent = useDeferredValue(true, false);
-  if (!hasContent) return <Card hasPadding={false} style={rowStyle} />;
+  const navigation = useNavigation();
+  const { store } = useServices();
+  const { showSaveFailure } = useOverlays();
+  const preview = formatOneLine(truncateText(expansion, PREVIEW_UNITS));
+
+  const toggleEnabled = (): void => {
+    const result = setMacroEnabled(store, id, !enabled);
+    if (result !== "saved") showSaveFailure(result);
+  };
 
   return (
-    <Card hasPadding={false} style={rowStyle}>
+    <Card hasPadding={false} style={styles.row}>
       <TouchableRipple
         role="button"
         aria-label={`Edit ${trigger}`}
         accessibilityHint={preview}
-        style={styles.fill}
-        onPress={() => onOpen(id)}
+        style={styles.rowButton}
+        onPress={() => navigation.navigate("MacroEditor", { macroId: id })}
       >
         <View style={styles.rowContent}>
-          <MonospaceBox
-            isEmphasized
-            text={trigger}
-            numberOfLines={1}
-            style={styles.trigger}
-          />
-          <AppText variant="secondary">→</AppText>
+          <MonospaceBox isEmphasized text={trigger} style={styles.trigger} />
           <AppText
             variant={enabled ? "body" : "secondary"}
             numberOfLines={1}
-            style={styles.fill}
+            style={styles.expansion}
           >
+            <AppText variant="secondary">→ </AppText>
             {preview}
           </AppText>
         </View>
@@ -65,7 +58,7 @@ export const MacroRow = memo(function MacroRow({
         aria-label={`Enable ${trigger}`}
         aria-checked={enabled}
         style={styles.switchTarget}
-        onPress={() => onEnabledChange(id, !enabled)}
+        onPress={toggleEnabled}
       >
         <View aria-hidden style={styles.switchIndicator}>
           <Switch value={enabled} />

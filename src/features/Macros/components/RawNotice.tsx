@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Notice } from "@/common/components/Notice";
-import { useSettings } from "@/context/SettingsContext";
+import { useSettings } from "@/common/hooks/useSettings";
 
 /** Renders only while the keyboard's Raw setting suspends macros. */
 export const RawNotice = (): ReactElement | null => {

@@ -1,4 +1,5 @@
-import { LIMITS } from "@/records/limits";
+import type { RestoreResult } from "@/context/OverlayContext";
+import { containsWhitespace } from "@/records/characters";
 import {
   containsUntypeableCharacter,
   createMacroId,
@@ -6,10 +7,11 @@ import {
   getTriggerKey,
   type MacroField,
 } from "@/records/macroRules";
-import type { Macro } from "@/records/macros";
-import { containsWhitespace } from "@/records/characters";
-import { formatTimestamp, writeRecord } from "@/records/record";
-import { loadMacros } from "@/records/recovery";
+import { formatTimestamp } from "@/records/record";
+import { loadMacros, saveMacros } from "@/records/recovery";
+import type { WriteFailure } from "@/records/saveFailure";
+import { LIMITS } from "@/schema/limits";
+import type { Macro, WriteResult } from "@/schema/records";
 import type { Graphemes } from "@/services/graphemes";
 import type { SharedStore } from "@/services/sharedStore";
 
@@ -20,15 +22,13 @@ export type MacroDraft = Pick<Macro, "trigger" | "expansion" | "enabled">;
 export type MacroErrors = Record<MacroField, string | null>;
 
 type SaveMacroResult =
-  | { status: "saved" | "full" | "failed" }
+  | { status: WriteResult | "macroLimit" }
   | { status: "invalid"; errors: MacroErrors };
 
-export interface DeletedMacro {
+interface DeletedMacro {
   macro: Macro;
   index: number;
 }
-
-export const TRIGGER_CONFLICT_MESSAGE = "Trigger already used.";
 
 export const MACRO_LIMIT_MESSAGE = `You can have at most ${LIMITS.macroCount} macros. Delete one to add another.`;
 
@@ -56,19 +56,23 @@ export const saveMacro = (
   draft: MacroDraft,
   macroId?: string,
 ): SaveMacroResult => {
-  const { record, items } = loadMacros(store);
+  const list = loadMacros(store);
+  const { items } = list;
   const existing = items.find((macro) => macro.id === macroId);
   const others = items.filter((macro) => macro !== existing);
 
-  const trigger = trimTrigger(draft.trigger);
+  // A trigger of invisible characters only is reported as such, not as empty.
+  const trigger = trimTrigger(draft.trigger) || draft.trigger.trim();
   const errors: MacroErrors = {
     trigger:
       findMacroFieldError(graphemes, "trigger", trigger) ??
-      (hasTrigger(others, trigger) ? TRIGGER_CONFLICT_MESSAGE : null),
+      (hasTrigger(others, trigger) ? "Trigger already used." : null),
     expansion: findMacroFieldError(graphemes, "expansion", draft.expansion),
   };
   if (errors.trigger || errors.expansion) return { status: "invalid", errors };
-  if (!existing && items.length >= LIMITS.macroCount) return { status: "full" };
+  if (!existing && items.length >= LIMITS.macroCount) {
+    return { status: "macroLimit" };
+  }
 
   const epochMs = Date.now();
   const saved: Macro = {
@@ -81,47 +85,51 @@ export const saveMacro = (
     createdAt: existing?.createdAt ?? formatTimestamp(epochMs),
     updatedAt: formatTimestamp(epochMs),
   };
-  const isSaved = writeRecord(store, record, {
-    items: existing
-      ? items.map((macro) => (macro === existing ? saved : macro))
-      : [saved, ...items],
-  });
-  return { status: isSaved ? "saved" : "failed" };
+  const newItems = existing
+    ? items.map((macro) => (macro === existing ? saved : macro))
+    : [saved, ...items];
+  return { status: saveMacros(store, list, newItems) };
 };
 
 export const setMacroEnabled = (
   store: SharedStore,
   macroId: string,
   enabled: boolean,
-): boolean => {
-  const { record, items } = loadMacros(store);
+): WriteResult => {
+  const list = loadMacros(store);
   const updatedAt = formatTimestamp(Date.now());
-  return writeRecord(store, record, {
-    items: items.map((macro) =>
-      macro.id === macroId ? { ...macro, enabled, updatedAt } : macro,
-    ),
-  });
+  const items = list.items.map((macro) =>
+    macro.id === macroId ? { ...macro, enabled, updatedAt } : macro,
+  );
+  return saveMacros(store, list, items);
 };
 
-/** Returns the argument for `restoreMacro`, or null on failure. */
+/** On success, returns the argument for `restoreMacro`. */
 export const deleteMacro = (
   store: SharedStore,
   macroId: string,
-): DeletedMacro | null => {
-  const { record, items } = loadMacros(store);
-  const index = items.findIndex((macro) => macro.id === macroId);
-  if (index < 0) return null;
+): DeletedMacro | WriteFailure => {
+  const list = loadMacros(store);
+  const index = list.items.findIndex((macro) => macro.id === macroId);
+  if (index < 0) return "failed";
+  const items = [...list.items];
   const [macro] = items.splice(index, 1);
-  return writeRecord(store, record, { items }) ? { macro, index } : null;
+  const result = saveMacros(store, list, items);
+  return result === "saved" ? { macro, index } : result;
 };
 
 export const restoreMacro = (
   store: SharedStore,
   { macro, index }: DeletedMacro,
-): "restored" | "conflict" | "full" | "failed" => {
-  const { record, items } = loadMacros(store);
-  if (hasTrigger(items, macro.trigger)) return "conflict";
-  if (items.length >= LIMITS.macroCount) return "full";
+): RestoreResult => {
+  const list = loadMacros(store);
+  const items = [...list.items];
+  if (hasTrigger(items, macro.trigger)) {
+    return { message: "Not restored: another macro now has that trigger." };
+  }
+  if (items.length >= LIMITS.macroCount) {
+    return { message: MACRO_LIMIT_MESSAGE };
+  }
   items.splice(index, 0, macro);
-  return writeRecord(store, record, { items }) ? "restored" : "failed";
+  return saveMacros(store, list, items);
 };

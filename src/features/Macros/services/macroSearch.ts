@@ -1,4 +1,4 @@
-import type { Macro } from "@/records/macros";
+import type { Macro } from "@/schema/records";
 
 interface SearchEntry {
   macro: Macro;

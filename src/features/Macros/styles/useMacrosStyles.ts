@@ -1,30 +1,23 @@
 import { createStyleHook } from "@/common/styles/createStyleHook";
-import { MAX_CONTENT_WIDTH, SPACING } from "@/common/styles/theme";
+import { SPACING } from "@/common/styles/theme";
 
 export const useMacrosStyles = createStyleHook((palette) => ({
-  fill: { flex: 1 },
-  header: { gap: SPACING },
   count: { textAlign: "center" },
-  row: { flexDirection: "row", marginBottom: SPACING },
+  row: { flexDirection: "row" },
+  rowButton: { flex: 1 },
   rowContent: {
     alignItems: "center",
-    flex: 1,
     flexDirection: "row",
+    flexWrap: "wrap",
     gap: 8,
-    paddingLeft: SPACING,
+    padding: SPACING,
   },
-  trigger: { maxWidth: "60%" },
+  trigger: { flexShrink: 1 },
+  // The trigger is always shown whole. With less room, this moves below it.
+  expansion: { flexBasis: 100, flexGrow: 1 },
   switchTarget: { justifyContent: "center", paddingHorizontal: SPACING },
   switchIndicator: { pointerEvents: "none" },
-  addButtonArea: {
-    alignItems: "flex-end",
-    alignSelf: "center",
-    maxWidth: MAX_CONTENT_WIDTH,
-    padding: 20,
-    pointerEvents: "box-none",
-    position: "absolute",
-    width: "100%",
-  },
+  addButton: { marginHorizontal: 8 },
   previewHeader: {
     alignItems: "center",
     flexDirection: "row",

@@ -43,8 +43,6 @@ export const DiagramKey = ({
         accessibilityActions={[{ name: "activate" }]}
         style={styles.key}
         onAccessibilityAction={onPress}
-        // The tap must not also click the editor control that replaces the key.
-        onTouchEnd={(event) => event.preventDefault()}
       >
         {children}
         {(isRemapped || isPressed) && (

@@ -19,7 +19,7 @@ export const KeySummary = ({
   longPress,
 }: KeySummaryProps): ReactElement => {
   const styles = useRemapStyles();
-  const alternates = listAlternates(keyId, { primary, longPress });
+  const alternates = listAlternates({ layout, keyId }, { primary, longPress });
   return (
     <Card style={styles.summary}>
       <View aria-hidden style={styles.keyCap}>

@@ -1,10 +1,10 @@
-import { memo, type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
 import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
 import type { KeyDrawing } from "@/schema/drawing";
-import type { KeyRemap } from "@/records/remaps";
-import type { Settings } from "@/records/settings";
+import type { KeyRemap } from "@/schema/records";
+import type { Settings } from "@/schema/settings";
 
 import { findRemap, type KeyAddress } from "../services/remapRecords";
 import { useRemapStyles } from "../styles/useRemapStyles";
@@ -16,11 +16,11 @@ type RemapDiagramProps = {
   onKeyPress: (address: KeyAddress) => void;
 };
 
-export const RemapDiagram = memo(function RemapDiagram({
+export const RemapDiagram = ({
   settings,
   remaps,
   onKeyPress,
-}: RemapDiagramProps): ReactElement {
+}: RemapDiagramProps): ReactElement => {
   const styles = useRemapStyles();
   const diagramSettings = useMemo(
     () => ({ ...settings, heightPct: 100 }),
@@ -51,4 +51,4 @@ export const RemapDiagram = memo(function RemapDiagram({
       renderKey={renderKey}
     />
   );
-});
+};

@@ -6,15 +6,12 @@ import { TextField, type TextFieldHandle } from "@/common/components/TextField";
 import { useUnsavedChangesGuard } from "@/common/hooks/useUnsavedChangesGuard";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
-import { LIMITS } from "@/records/limits";
+import { LIMITS } from "@/schema/limits";
+import type { KeyRemap } from "@/schema/records";
 
 import { useDeleteRemap } from "../hooks/useDeleteRemap";
 import { createDraft, parseDraft, REMAP_FIELDS } from "../services/remapDraft";
-import {
-  type KeyAddress,
-  type KeyOutputs,
-  saveRemap,
-} from "../services/remapRecords";
+import { type KeyAddress, saveRemap } from "../services/remapRecords";
 import { KeySummary } from "./KeySummary";
 
 /** Well above any valid value, so that the user can shorten a paste. */
@@ -22,15 +19,14 @@ const MAX_FIELD_UNITS = 1_000;
 
 type RemapFormProps = {
   address: KeyAddress;
-  savedOutputs: KeyOutputs;
+  /** Undefined while the key has its default outputs. */
+  remap?: KeyRemap;
 };
 
-export const RemapForm = ({
-  address,
-  savedOutputs,
-}: RemapFormProps): ReactElement => {
+export const RemapForm = ({ address, remap }: RemapFormProps): ReactElement => {
   const services = useServices();
   const { showSaveFailure } = useOverlays();
+  const savedOutputs = remap ?? { primary: address.keyId, longPress: [] };
   const savedDraft = createDraft(savedOutputs);
   const [primary, setPrimary] = useState(savedDraft.primary);
   const [longPress, setLongPress] = useState(savedDraft.longPress);
@@ -51,15 +47,15 @@ export const RemapForm = ({
     if (outputs === null) {
       // Focus scrolls the error into view on a small screen.
       (errors.primary ? primaryRef : longPressRef).current?.focus();
-    } else if (saveRemap(services, { ...address, ...outputs })) {
-      closeEditor();
-    } else {
-      showSaveFailure();
+      return;
     }
+    const result = saveRemap(services, { ...address, ...outputs });
+    if (result === "saved") closeEditor();
+    else showSaveFailure(result);
   };
 
   const handleReset = (): void => {
-    if (deleteRemap({ ...address, ...savedOutputs })) closeEditor();
+    if (remap === undefined || deleteRemap(remap)) closeEditor();
   };
 
   return (
@@ -69,7 +65,7 @@ export const RemapForm = ({
         { label: "Save", onPress: handleSave },
       ]}
     >
-      <SyncNotice />
+      <SyncNotice subject="remaps" />
       <KeySummary {...address} {...(outputs ?? savedOutputs)} />
       <TextField
         ref={primaryRef}

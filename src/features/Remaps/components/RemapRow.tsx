@@ -1,49 +1,46 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { IconButton, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 
 import { AppIcon } from "@/common/components/AppIcon";
+import { AppIconButton } from "@/common/components/AppIconButton";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
+import { useRecord } from "@/context/RecordsContext";
 import { usePalette } from "@/context/ThemeContext";
 import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
-import type { KeyRemap } from "@/records/remaps";
+import type { KeyRemap } from "@/schema/records";
 
+import { useDeleteRemap } from "../hooks/useDeleteRemap";
 import { getSpokenName } from "../services/keyDescriptions";
 import { useRemapStyles } from "../styles/useRemapStyles";
 
 type RemapRowProps = {
   remap: KeyRemap;
-  /** True for the first remap of a layout. */
-  hasHeading: boolean;
-  onEdit: (remap: KeyRemap) => void;
-  onDelete: (remap: KeyRemap) => void;
+  /** False if the current rows lack the key, so the remap has no effect. */
+  isKeyVisible: boolean;
+  onPress: () => void;
 };
 
-export const RemapRow = memo(function RemapRow({
+export const RemapRow = ({
   remap,
-  hasHeading,
-  onEdit,
-  onDelete,
-}: RemapRowProps): ReactElement {
+  isKeyVisible,
+  onPress,
+}: RemapRowProps): ReactElement => {
   const styles = useRemapStyles();
   const palette = usePalette();
-  const layoutName = LAYOUT_NAMES[remap.layout];
-  const keyName = `${getSpokenName(remap.keyId)} on ${layoutName}`;
+  const deleteRemap = useDeleteRemap();
+  const { rowMode } = useRecord("settings").settings;
+  const keyName = `${getSpokenName(remap.keyId)} on ${LAYOUT_NAMES[remap.layout]}`;
   return (
-    <View style={styles.listItem}>
-      {hasHeading && (
-        <AppText variant="heading" role="heading" style={styles.listHeading}>
-          {layoutName} layout
-        </AppText>
-      )}
-      <Card hasPadding={false} style={styles.row}>
+    <Card hasPadding={false}>
+      <View style={styles.row}>
         <TouchableRipple
           role="button"
           aria-label={`${keyName} types ${getSpokenName(remap.primary)}`}
           style={styles.rowButton}
-          onPress={() => onEdit(remap)}
+          onPress={onPress}
         >
           <View style={styles.rowContent}>
             <MonospaceBox text={remap.keyId} />
@@ -60,13 +57,17 @@ export const RemapRow = memo(function RemapRow({
             )}
           </View>
         </TouchableRipple>
-        <IconButton
+        <AppIconButton
           icon="trash-can-outline"
           accessibilityLabel={`Delete remap of ${keyName}`}
-          style={styles.deleteButton}
-          onPress={() => onDelete(remap)}
+          onPress={() => deleteRemap(remap)}
         />
-      </Card>
-    </View>
+      </View>
+      {!isKeyVisible && (
+        <AppText style={styles.rowWarning}>
+          Not in use: with {rowMode} rows, this layout has no such key.
+        </AppText>
+      )}
+    </Card>
   );
-});
+};

@@ -1,43 +1,21 @@
-import { useCallback } from "react";
-
-import { notifyRecordChange } from "@/common/recordChanges";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
+import type { KeyRemap } from "@/schema/records";
 
-import {
-  deleteRemap,
-  isDefaultMapping,
-  type KeyAddress,
-  type KeyOutputs,
-  saveRemap,
-} from "../services/remapRecords";
-
-type KeyMapping = KeyAddress & KeyOutputs;
+import { deleteRemap, restoreRemap } from "../services/remapRecords";
 
 /** Returns a function that deletes a remap, offers Undo and reports success. */
-export const useDeleteRemap = (): ((mapping: KeyMapping) => boolean) => {
+export const useDeleteRemap = (): ((remap: KeyRemap) => boolean) => {
   const services = useServices();
-  const { showSaveFailure, showSnackbar } = useOverlays();
+  const { offerUndo, showSaveFailure } = useOverlays();
 
-  return useCallback(
-    (mapping) => {
-      const restoreRemap = (): void => {
-        if (saveRemap(services, mapping)) notifyRecordChange();
-        else showSaveFailure(restoreRemap);
-      };
-
-      if (isDefaultMapping(mapping.keyId, mapping)) return true;
-      if (!deleteRemap(services, mapping)) {
-        showSaveFailure();
-        return false;
-      }
-      notifyRecordChange();
-      showSnackbar("Remap deleted.", {
-        label: "Undo",
-        onPress: restoreRemap,
-      });
-      return true;
-    },
-    [services, showSaveFailure, showSnackbar],
-  );
+  return (remap) => {
+    const result = deleteRemap(services, remap);
+    if (result !== "saved") {
+      showSaveFailure(result);
+      return false;
+    }
+    offerUndo("Remap deleted.", () => restoreRemap(services, remap));
+    return true;
+  };
 };

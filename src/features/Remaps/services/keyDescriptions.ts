@@ -1,27 +1,24 @@
-import { KEYBOARD_CONFIG } from "@/keyboard/config/keyboardConfig";
 import { CHARACTER_NAMES } from "@/keyboard/config/parameters/strings";
+import { listRemappableKeys } from "@/keyboard/config/remappableKeys";
 
-import { isDefaultMapping, type KeyOutputs } from "./remapRecords";
-
-const { rows } = KEYBOARD_CONFIG;
+import {
+  isDefaultMapping,
+  type KeyAddress,
+  type KeyOutputs,
+} from "./remapRecords";
 
 export const getSpokenName = (character: string): string =>
   Object.hasOwn(CHARACTER_NAMES, character)
     ? CHARACTER_NAMES[character]
     : character;
 
-const getDefaultAlternates = (keyId: string): string[] =>
-  rows
-    .flatMap((row) => row.slots)
-    .find(({ key }) => key?.isRemappable && key.id === keyId)?.key
-    ?.alternates ?? [];
-
 /** Returns the characters of the key's hold popup. A swipe types the first. */
 export const listAlternates = (
-  keyId: string,
+  { layout, keyId }: KeyAddress,
   outputs: KeyOutputs,
 ): string[] => {
-  const defaults = getDefaultAlternates(keyId);
+  const defaults =
+    listRemappableKeys(layout).find(({ id }) => id === keyId)?.alternates ?? [];
   if (isDefaultMapping(keyId, outputs)) return defaults;
   return [...new Set([...outputs.longPress, keyId, ...defaults])];
 };

@@ -1,10 +1,11 @@
-import { isInvisible, takeGraphemes } from "@/records/characters";
-import { LIMITS } from "@/records/limits";
-import { isValidKeyOutput } from "@/records/remaps";
+import { startsWithBlank } from "@/records/blankCharacters";
+import { takeGraphemes } from "@/records/graphemeCount";
+import { isValidKeyOutput } from "@/records/remapRules";
 import {
   hasUnpairedSurrogate,
   UNPAIRED_SURROGATE_MESSAGE,
 } from "@/records/storableText";
+import { LIMITS } from "@/schema/limits";
 import type { Graphemes } from "@/services/graphemes";
 
 import type { KeyOutputs } from "./remapRecords";
@@ -59,7 +60,7 @@ const findOutputsError = (
   outputs: string[],
   { maxCount, countError }: FieldRule,
 ): string | null => {
-  if (outputs.some(isInvisible)) {
+  if (outputs.some(startsWithBlank)) {
     return "A key can't type an invisible character.";
   }
   if (!outputs.every((output) => isValidKeyOutput(graphemes, output))) {

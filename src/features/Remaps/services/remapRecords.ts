@@ -1,15 +1,17 @@
-import { formatTimestamp, writeRecord } from "@/records/record";
-import { loadRemaps } from "@/records/recovery";
-import { getRemapId, isStorableRemap } from "@/records/remapRules";
-import type { KeyRemap } from "@/records/remaps";
+import type { RestoreResult } from "@/context/OverlayContext";
+import { formatTimestamp } from "@/records/record";
+import { loadRemaps, saveRemaps } from "@/records/recovery";
+import { getRemapId } from "@/records/remapRules";
+import type { KeyRemap, WriteResult } from "@/schema/records";
 import type { Services } from "@/services/services";
 
 export type KeyAddress = Pick<KeyRemap, "layout" | "keyId">;
 export type KeyOutputs = Pick<KeyRemap, "primary" | "longPress">;
+type KeyMapping = KeyAddress & KeyOutputs;
 
 type RemapServices = Pick<Services, "store" | "graphemes">;
 
-const isSameKey = (first: KeyAddress, second: KeyAddress): boolean =>
+export const isSameKey = (first: KeyAddress, second: KeyAddress): boolean =>
   first.layout === second.layout && first.keyId === second.keyId;
 
 /** A character key's id is its default output. */
@@ -21,37 +23,42 @@ export const findRemap = (
   key: KeyAddress,
 ): KeyRemap | undefined => remaps.find((remap) => isSameKey(remap, key));
 
-/** Replaces the stored remaps of `key`. Returns whether the write succeeded. */
-const replaceRemaps = (
+const replaceRemap = (
   { store, graphemes }: RemapServices,
   key: KeyAddress,
-  replacements: KeyRemap[],
-): boolean => {
-  const { record, items } = loadRemaps(store, graphemes);
-  const otherRemaps = items.filter((remap) => !isSameKey(remap, key));
-  return writeRecord(store, record, {
-    items: [...otherRemaps, ...replacements],
-  });
+  replacement: KeyRemap | null,
+): WriteResult => {
+  const list = loadRemaps(store, graphemes);
+  const items = list.items.filter((remap) => !isSameKey(remap, key));
+  if (replacement !== null) items.push(replacement);
+  return saveRemaps(store, list, items);
 };
 
 export const deleteRemap = (
   services: RemapServices,
   key: KeyAddress,
-): boolean => replaceRemaps(services, key, []);
+): WriteResult => replaceRemap(services, key, null);
 
 /** Saving a key's default outputs deletes its remap. */
 export const saveRemap = (
   services: RemapServices,
-  { layout, keyId, primary, longPress }: KeyAddress & KeyOutputs,
-): boolean => {
-  const key = { layout, keyId };
-  if (isDefaultMapping(keyId, { primary, longPress })) {
-    return deleteRemap(services, key);
+  mapping: KeyMapping,
+): WriteResult => {
+  if (isDefaultMapping(mapping.keyId, mapping)) {
+    return deleteRemap(services, mapping);
   }
-  if (!isStorableRemap({ primary, longPress })) return false;
-  const id = getRemapId(key);
+  const id = getRemapId(mapping);
   const updatedAt = formatTimestamp(Date.now());
-  return replaceRemaps(services, key, [
-    { id, ...key, primary, longPress, updatedAt },
-  ]);
+  return replaceRemap(services, mapping, { ...mapping, id, updatedAt });
+};
+
+export const restoreRemap = (
+  { store, graphemes }: RemapServices,
+  deleted: KeyRemap,
+): RestoreResult => {
+  const list = loadRemaps(store, graphemes);
+  if (findRemap(list.items, deleted)) {
+    return { message: "Not restored: that key has a newer remap." };
+  }
+  return saveRemaps(store, list, [...list.items, deleted]);
 };

@@ -1,5 +1,5 @@
 import { createStyleHook } from "@/common/styles/createStyleHook";
-import { MIN_TOUCH_SIZE, MONOSPACE_FONT, SPACING } from "@/common/styles/theme";
+import { MONOSPACE_FONT, SPACING } from "@/common/styles/theme";
 import { METRICS } from "@/keyboard/config/parameters/metrics";
 
 export const useRemapStyles = createStyleHook((palette) => ({
@@ -16,10 +16,7 @@ export const useRemapStyles = createStyleHook((palette) => ({
     pointerEvents: "none",
   },
   pressedKey: { backgroundColor: `${palette.primary}55` },
-  header: { gap: SPACING },
-  listItem: { gap: 8, paddingTop: 8 },
-  listHeading: { paddingHorizontal: 4, paddingTop: 8 },
-  row: { alignItems: "center", flexDirection: "row" },
+  row: { alignItems: "center", flexDirection: "row", paddingRight: 6 },
   rowButton: { flex: 1 },
   rowContent: {
     alignItems: "center",
@@ -28,7 +25,11 @@ export const useRemapStyles = createStyleHook((palette) => ({
     padding: SPACING,
   },
   rowDetail: { flex: 1, paddingLeft: 4 },
-  deleteButton: { height: MIN_TOUCH_SIZE, width: MIN_TOUCH_SIZE },
+  rowWarning: {
+    color: palette.warningText,
+    paddingBottom: 10,
+    paddingHorizontal: SPACING,
+  },
   summary: { alignItems: "center", flexDirection: "row", gap: 16 },
   keyCap: {
     alignItems: "center",

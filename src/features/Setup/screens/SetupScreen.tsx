@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -7,8 +8,8 @@ import { AppText } from "@/common/components/AppText";
 import { Screen } from "@/common/components/Screen";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { useKeyboardStatus } from "@/common/hooks/useKeyboardStatus";
-import type { ScreenProps } from "@/common/routes";
 import { useOverlays } from "@/context/OverlayContext";
+import { useReloadRecords } from "@/context/RecordsContext";
 import { useServices } from "@/context/ServicesContext";
 import { writeWithRetry } from "@/records/record";
 
@@ -18,26 +19,26 @@ import { INSTRUCTIONS } from "../services/instructions";
 import { markSetupSeen } from "../services/setupRecord";
 import { useSetupStyles } from "../styles/useSetupStyles";
 
-export const SetupScreen = ({
-  navigation,
-}: ScreenProps<"Setup">): ReactElement => {
+export const SetupScreen = (): ReactElement => {
   const styles = useSetupStyles();
+  const navigation = useNavigation();
   const { keyboardSystem, store } = useServices();
   const { showSaveFailure } = useOverlays();
-  const { isEnabled, hasFullAccess, reloadStatus } = useKeyboardStatus();
+  const { isEnabled, hasFullAccess } = useKeyboardStatus();
+  const reloadRecords = useReloadRecords();
   const instructions = INSTRUCTIONS[keyboardSystem.platform];
   const isAndroid = keyboardSystem.platform === "android";
 
   const handleFullAccessChange = (value: boolean): void => {
-    const isSaved = writeWithRetry(() => keyboardSystem.setFullAccess(value));
-    if (!isSaved) showSaveFailure();
-    reloadStatus();
+    const result = writeWithRetry(() => keyboardSystem.setFullAccess(value));
+    if (result !== "saved") showSaveFailure(result);
+    reloadRecords();
   };
 
   const handleContinue = (): void => {
     markSetupSeen(store);
     // On the first launch Home is not in the stack, so it replaces this screen.
-    navigation.popTo("Home");
+    navigation.dispatch(StackActions.popTo("Home"));
   };
 
   return (

@@ -11,7 +11,7 @@ export const INSTRUCTIONS: Record<PhonePlatform, Instructions> = {
     enableKeyboard:
       "In Settings, open Keyboards and turn on Precision Keyboard.",
     allowFullAccess:
-      "On the same page, turn on Allow Full Access for your settings, macros, remaps, clipboard and haptics. Typing works without it. iOS shows its standard warning, but this keyboard never goes online.",
+      "On the same page, turn on Allow Full Access. Typing works without it, but your settings, macros, remaps, calibration, clipboard and haptics work only while it is on. iOS shows its standard warning, but this keyboard never goes online.",
     switchKeyboard:
       "In any text field, hold the globe key and pick Precision Keyboard.",
   },

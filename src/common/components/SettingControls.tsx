@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+
+import {
+  SETTING_DEFINITIONS,
+  type SettingName,
+  type Settings,
+} from "@/schema/settings";
+
+import { useSettings } from "../hooks/useSettings";
+import { formatSetting, SETTING_LABELS } from "../settingLabels";
+import { SegmentedPicker } from "./SegmentedPicker";
+import { SliderField } from "./SliderField";
+import { SwitchRow, type SwitchRowProps } from "./SwitchRow";
+
+/** `name` is a setting whose values have the type `Value`. */
+type SettingProps<Value> = {
+  name: {
+    [Name in SettingName]: Settings[Name] extends Value ? Name : never;
+  }[SettingName];
+};
+
+export const SettingSwitch = ({
+  name,
+  ...props
+}: SettingProps<boolean> & Partial<SwitchRowProps>): ReactElement => {
+  const { settings, updateSettings } = useSettings();
+  return (
+    <SwitchRow
+      label={SETTING_LABELS[name].label}
+      value={settings[name]}
+      onValueChange={(value) => updateSettings({ [name]: value })}
+      {...props}
+    />
+  );
+};
+
+export const SettingSlider = ({ name }: SettingProps<number>): ReactElement => {
+  const { settings, updateSettings } = useSettings();
+  return (
+    <SliderField
+      label={SETTING_LABELS[name].label}
+      range={SETTING_DEFINITIONS[name]}
+      value={settings[name]}
+      valueText={formatSetting(name, settings[name])}
+      onValueChange={(value) => updateSettings({ [name]: value })}
+    />
+  );
+};
+
+type SettingPickerProps = SettingProps<string | number>;
+
+const listOptions = (
+  name: SettingPickerProps["name"],
+): readonly Settings[typeof name][] => {
+  const definition = SETTING_DEFINITIONS[name];
+  if (definition.type === "choice") return definition.values;
+  const { min, max, step } = definition;
+  const length = (max - min) / step + 1;
+  return Array.from({ length }, (_, index) => min + index * step);
+};
+
+export const SettingPicker = ({ name }: SettingPickerProps): ReactElement => {
+  const { settings, updateSettings } = useSettings();
+  return (
+    <SegmentedPicker
+      label={SETTING_LABELS[name].label}
+      options={listOptions(name)}
+      value={settings[name]}
+      formatOption={(value) => formatSetting(name, value)}
+      onValueChange={(value) => updateSettings({ [name]: value })}
+    />
+  );
+};
