@@ -6,7 +6,8 @@ export type TypeReference =
   | { kind: "boolean" | "integer" | "number" | "string" }
   | { kind: "nullable"; value: TypeReference }
   | { kind: "list"; value: TypeReference }
-  | { kind: "map"; key: TypeReference; value: TypeReference }
+  /** A total map has a value for every case of its enum key. */
+  | { kind: "map"; key: TypeReference; value: TypeReference; isTotal: boolean }
   | { kind: "named"; name: string };
 
 interface Named {

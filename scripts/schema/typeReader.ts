@@ -220,7 +220,7 @@ export class TypeReader {
         throw createUnsupportedError(path, "its keys are not strings");
       }
       const key = { kind: "string" } as const;
-      return { kind: "map", key, value: readValue(index.type) };
+      return { kind: "map", key, value: readValue(index.type), isTotal: false };
     }
 
     // The properties of a Record with literal keys have no declarations.
@@ -234,7 +234,9 @@ export class TypeReader {
       checker.getStringLiteralType(name),
     );
     const key = this.readMembers(keys, `${path}.key`);
-    return { kind: "map", key, value: readValue(valueTypes[0]) };
+    const isOptional = (properties[0].flags & ts.SymbolFlags.Optional) !== 0;
+    const isTotal = key.kind === "named" && !isOptional;
+    return { kind: "map", key, value: readValue(valueTypes[0]), isTotal };
   }
 
   private readUnion(

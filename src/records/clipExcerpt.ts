@@ -19,15 +19,14 @@ export const createExcerpt = (text: string): string => {
   return `${start}…${end}`;
 };
 
-/** Returns an index near `start` that splits no escape sequence or code point. */
+/** Returns an index after `start` that splits no escape sequence or code point. */
 const findCutIndex = (json: string, start: number): number => {
-  let cutIndex = start;
-  for (let index = start - ESCAPE_UNITS; index < cutIndex; index += 1) {
-    if (json[index] === "\\") {
-      cutIndex = Math.min(json.length, index + ESCAPE_UNITS + 1);
-    }
-  }
-  return alignToCodePoint(json, cutIndex);
+  let index = start;
+  while (index < json.length && json[index] === "\\") index += 1;
+  // The next backslash begins an escape, and an earlier one ends by `maxIndex`.
+  const maxIndex = Math.min(json.length, index + ESCAPE_UNITS);
+  while (index < maxIndex && json[index] !== "\\") index += 1;
+  return alignToCodePoint(json, index);
 };
 
 /**

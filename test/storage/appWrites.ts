@@ -48,35 +48,36 @@ export const APP_WRITES: AppWrite[] = [
   {
     name: "disabling a macro",
     key: "macros",
-    runWrite: (store) => setMacroEnabled(store, MACRO_ID, false),
+    runWrite: (store) => setMacroEnabled(store, MACRO_ID, false) === "saved",
   },
   {
     name: "deleting a macro",
     key: "macros",
-    runWrite: (store) => deleteMacro(store, MACRO_ID) !== null,
+    runWrite: (store) => typeof deleteMacro(store, MACRO_ID) === "object",
   },
   {
     name: "restoring a macro",
     key: "macros",
     runWrite: (store) =>
-      restoreMacro(store, { macro: createMacro("old"), index: 0 }) ===
-      "restored",
+      restoreMacro(store, { macro: createMacro("old"), index: 0 }) === "saved",
   },
   {
     name: "saving a remap",
     key: "remaps",
-    runWrite: (store) => saveRemap({ store, graphemes }, createRemap("w", "ω")),
+    runWrite: (store) =>
+      saveRemap({ store, graphemes }, createRemap("w", "ω")) === "saved",
   },
   {
     name: "deleting a remap",
     key: "remaps",
     runWrite: (store) =>
-      deleteRemap({ store, graphemes }, { layout: "coding", keyId: "q" }),
+      deleteRemap({ store, graphemes }, { layout: "coding", keyId: "q" }) ===
+      "saved",
   },
   {
     name: "pinning a clip",
     key: `clip:${CLIP_ID}`,
-    runWrite: (store) => setClipPinned(store, CLIP_ID, true) === "changed",
+    runWrite: (store) => setClipPinned(store, CLIP_ID, true) === "saved",
   },
   {
     name: "importing macros",

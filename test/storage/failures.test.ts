@@ -44,8 +44,15 @@ describe.each(APP_WRITES)("$name", ({ key, runWrite }) => {
     expect(getEntries()).toEqual(storeVersion1.shared);
   });
 
+  test("reports failure and keeps the record if the store is full", () => {
+    const expected = store.get(key);
+    store.capacityUnits = 0;
+    expect(runWrite(store)).toBe(false);
+    expect(store.get(key)).toBe(expected);
+  });
+
   test("leaves a newer format unchanged", () => {
-    const newerText = '{"version":2,"entries":[]}';
+    const newerText = '{"version":99,"entries":[]}';
     store.set(key, newerText);
     expect(runWrite(store)).toBe(false);
     expect(getEntries()).toEqual({ ...storeVersion1.shared, [key]: newerText });
@@ -63,7 +70,7 @@ describe.each(["settings", "macros", "remaps", "calibration"])(
     });
 
     test("is refused if the record has a newer format", () => {
-      store.set(key, '{"version":2}');
+      store.set(key, '{"version":99}');
       expect(() => exportParts({ store, graphemes })).toThrow("Update the app");
     });
   },

@@ -6,7 +6,8 @@ import { readStoredBackup } from "@/features/Backup/services/storedBackup";
 import { loadClipHistory } from "@/features/Clipboard/services/clipHistory";
 import { isFirstLaunch } from "@/features/Setup/services/setupRecord";
 import { updateChangeToken } from "@/records/clips";
-import { readRecord, RECORD_KEYS } from "@/records/record";
+import { readRecord } from "@/records/record";
+import { RECORD_KEYS } from "@/schema/records";
 
 import { startPhoneWithApp } from "./phoneWithApp";
 
@@ -54,12 +55,12 @@ describe("the app", () => {
     ]);
   });
 
-  test("reads the calibration", () => {
+  test("reads the calibration by key position", () => {
     expect(content.calibration).toEqual({
       sampleCount: 258,
       items: [
-        { keyId: "e", dx: 0.12, dy: -0.08, n: 200 },
-        { keyId: "t", dx: -0.05, dy: 0.2, n: 31 },
+        { row: 3, x: 0.25, dx: 0.12, dy: -0.08, n: 200 },
+        { row: 3, x: 0.45, dx: -0.05, dy: 0.2, n: 31 },
       ],
     });
   });
@@ -97,6 +98,15 @@ describe("the keyboard", () => {
 
   test("lists the recent emoji", () => {
     expect(startPhone().runSteps().recents).toEqual(["👍🏽", "🎉"]);
+  });
+
+  test("leaves the lists and the clips as they are", () => {
+    const { entries } = startPhone().phone.stores.shared;
+    expect(Object.fromEntries(entries)).toEqual({
+      ...storeVersion1.shared,
+      settings: expect.any(String),
+      clipboardState: expect.any(String),
+    });
   });
 
   test("merges the pending quick setting", () => {

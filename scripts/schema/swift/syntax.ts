@@ -40,8 +40,11 @@ export const formatType = (type: TypeReference): string => {
       return `${formatType(type.value)}?`;
     case "list":
       return `[${formatType(type.value)}]`;
-    case "map":
-      return `[${formatType(type.key)}: ${formatType(type.value)}]`;
+    case "map": {
+      const [key, value] = [type.key, type.value].map(formatType);
+      // The subscript of the engine's `EnumMap` is not optional.
+      return type.isTotal ? `EnumMap<${key}, ${value}>` : `[${key}: ${value}]`;
+    }
     case "named":
       return type.name;
   }
