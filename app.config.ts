@@ -65,6 +65,8 @@ const config: ExpoConfig = {
         android: {
           enableMinifyInReleaseBuilds: true,
           enableShrinkResourcesInReleaseBuilds: true,
+          // R8's optimizer breaks the reflection that converts Expo modules' arguments.
+          extraProguardRules: "-keep class expo.modules.** { *; }",
         },
       },
     ],
