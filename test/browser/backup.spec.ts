@@ -40,12 +40,12 @@ test("a copied backup brings a deleted macro back to the keyboard", async ({
 test("Back closes the preview first, then asks before discarding the text", async ({
   page,
 }) => {
-  const text = createBackupText({ settings: { rowMode: 5 } });
+  const text = createBackupText({ settings: { heightPct: 120 } });
   await openHome(page);
   await openScreen(page, "Backup");
   await getAppField(page, "Backup text").fill(text);
   await getAppButton(page, "Preview").tap();
-  await expect(getAppText(page, "Rows: 6 → 5")).toBeVisible();
+  await expect(getAppText(page, "Height: 100% → 120%")).toBeVisible();
   await navigateBack(page);
   await expect(getAppField(page, "Backup text")).toHaveValue(text);
   await navigateBack(page);

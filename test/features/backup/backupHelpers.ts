@@ -1,8 +1,16 @@
-import { formatBackup } from "@/features/Backup/services/formatBackup";
+import { readFileSync } from "node:fs";
+
+import { intlGraphemes } from "@test/standIns/graphemes";
+
+import {
+  formatPart,
+  splitIntoParts,
+} from "@/features/Backup/services/formatBackup";
 import { importBackup } from "@/features/Backup/services/importBackup";
 import {
-  DEFAULT_CHOICES,
+  createDefaultChoices,
   type ImportChoices,
+  planImport,
 } from "@/features/Backup/services/importPlan";
 import { parseBackup } from "@/features/Backup/services/parseBackup";
 import {
@@ -18,17 +26,22 @@ export const createBackupText = (fields: object) =>
   });
 
 export const exportParts = (services: BackupServices) =>
-  formatBackup(readStoredBackup(services));
+  splitIntoParts(readStoredBackup(services)).map(formatPart);
+
+export const readFixture = (name: string) =>
+  readFileSync(`test/fixtures/${name}`, "utf8").trim();
+
+export const parseText = (text: string) => parseBackup(intlGraphemes, text);
 
 export const importText = (
   services: BackupServices,
   text: string,
   choices: Partial<ImportChoices> = {},
-) =>
-  importBackup(services, parseBackup(services.graphemes, text), {
-    ...DEFAULT_CHOICES,
-    ...choices,
-  });
+) => {
+  const backup = parseText(text);
+  const plan = planImport(readStoredBackup(services), backup);
+  importBackup(services, backup, { ...createDefaultChoices(plan), ...choices });
+};
 
 export const readContent = (services: BackupServices) => {
   const { settings, macros, remaps, calibration } = readStoredBackup(services);

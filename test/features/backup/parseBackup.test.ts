@@ -1,130 +1,128 @@
-import { readFileSync } from "node:fs";
+import { createMacro, createRemap } from "@test/fixtures/records";
 
-import { createMacro, createMacros, createRemap } from "@test/fixtures/records";
-import { intlGraphemes } from "@test/standIns/graphemes";
+import { createBackupText, parseText, readFixture } from "./backupHelpers";
+import { LOSSLESS_TRANSFORMS } from "./mailTransforms";
 
-import { parseBackup } from "@/features/Backup/services/parseBackup";
+const macro = { trigger: "brb", expansion: "be right back" };
+const handWrittenText = JSON.stringify({ macros: [macro] }, null, 2);
 
-import { createBackupText } from "./backupHelpers";
-
-const text = readFileSync(
-  require.resolve("@test/fixtures/backupVersion1.txt"),
-  "utf8",
-).trim();
-
-const parseText = (pastedText: string) =>
-  parseBackup(intlGraphemes, pastedText);
-
-test("a version 1 backup parses", () => {
-  expect(parseText(text)).toMatchObject({
-    settings: { layout: "coding", heightPct: 115 },
-    macros: [
-      { trigger: "sig", expansion: "Best regards,\nZoë 👩🏽‍💻" },
-      { trigger: ";log", expansion: 'console.log("$|$");' },
-      { trigger: "brb", enabled: false },
-    ],
-    remaps: [{ layout: "coding", keyId: "q", primary: "ä" }],
-    calibration: { sampleCount: 258 },
+describe("hand-written JSON", () => {
+  test("needs only a trigger and an expansion", () => {
+    expect(parseText(handWrittenText).macros).toMatchObject([
+      { ...macro, enabled: true },
+    ]);
   });
-});
 
-test.each([
-  ["a byte-order mark", `\ufeff${text}`],
-  ["CRLF", text.replaceAll("\n", "\r\n")],
-  ["blank lines", `\n\n  ${text}\n\n`],
-  ["a code fence", `\`\`\`json\n${text}\n\`\`\``],
-  [
-    "a greeting and a signature",
-    `Here's "my setup:\n\n${text}\n\n-- \nAda {she/her}`,
-  ],
-  ["a chat header", `[09:30, 05/01/2027] Ada: ${text}`],
-  ["reply marks", text.replace(/^/gm, "> > ")],
-  ["a second copy of itself", text + text],
-])("%s makes no difference", (_name, variant) => {
-  expect(parseText(variant)).toEqual(parseText(text));
-});
+  test("may be a bare list of macros", () => {
+    expect(parseText(JSON.stringify([macro])).macros).toMatchObject([macro]);
+  });
 
-test("a hand-written macro needs only a trigger and an expansion", () => {
-  const { macros } = parseText(
-    createBackupText({ macros: [{ trigger: "a", expansion: "b" }] }),
+  test.each(Object.entries(LOSSLESS_TRANSFORMS))(
+    "is unaffected by %s",
+    (_name, transformText) => {
+      expect(parseText(transformText(handWrittenText))).toEqual(
+        parseText(handWrittenText),
+      );
+    },
   );
-  expect(macros).toMatchObject([
-    { trigger: "a", expansion: "b", enabled: true },
-  ]);
+
+  test("warns about macros after a closing brace that comes too early", () => {
+    const text = `${handWrittenText},\n${JSON.stringify(macro)}]}`;
+    expect(parseText(text).warnings).toEqual([
+      expect.stringContaining("The backup ends on line 8."),
+    ]);
+  });
+
+  test.each([
+    ["curly quotes and no-break spaces", "“Note”: 5\u00a0km"],
+    ["a backup block", readFixture("backupVersion2.txt")],
+    ["a version 1 export", readFixture("backupVersion1.txt")],
+  ])("keeps %s in an expansion", (_name, expansion) => {
+    const text = JSON.stringify({ macros: [{ trigger: "a", expansion }] });
+    expect(parseText(text).macros).toMatchObject([{ expansion }]);
+  });
+
+  test.each([
+    ['{"macros": [\n  {} {}\n]}', "line 2, column 6. Expected a comma or ]"],
+    ['{"macros": [\r\n  {},\r\n]}', "line 2, column 5. Remove the comma"],
+    ['{"macros": ["👩 C:\\Users"]}', "line 1, column 18. Write a backslash"],
+    ['{"macros": ["a\nb"]}', "line 1, column 15. The line ends inside quotes"],
+    ["{'macros': []}", "line 1, column 2. Use straight double quotes"],
+    ["{ macros: [] }", "line 1, column 3. Expected a name in double quotes"],
+    ['{"macros": [], "macros": []}', "column 16. This name is used twice"],
+    ['Hi :-{\n{"macros" []}', "line 2, column 11. Expected a colon"],
+    ['{"macros": [{}\n}', "line 2, column 1. Expected a comma or ]"],
+    ['{"macros": [\n{}]', "cut off at line 2"],
+  ])("%j has an error at %s", (text, message) => {
+    expect(() => parseText(text)).toThrow(message);
+  });
 });
 
 test.each([
   ["blank text", " \n", "Paste a backup first"],
   ["other JSON", '{"version":1}', "isn't a Precision Keyboard backup"],
-  ["a missing start", text.slice(200), "beginning is missing"],
+  ["a greeting alone", "Hi :-{", "isn't a Precision Keyboard backup"],
   [
-    "curly quotes",
-    text.replace(/"([^"]*)"/g, "“$1”"),
-    "quotation marks were changed",
+    "a missing start",
+    readFixture("backupVersion1.txt").slice(200),
+    "beginning is missing",
   ],
-  [
-    "HTML entities",
-    text.replaceAll('"', "&quot;"),
-    "quotation marks were changed",
-  ],
-  [
-    "wrapped lines",
-    text.replace("right back", "right\r\nback"),
-    "long lines were split",
-  ],
-  ["a missing comma", text.replace("1,", "1"), "isn't valid JSON"],
-  ["two parts", text + createBackupText({}), "one at a time"],
-  ["over 5 MB of ASCII", text + " ".repeat(5_000_000), "5 MB"],
-  ["over 5 MB of three-byte characters", text + "語".repeat(1_700_000), "5 MB"],
-])("refuses %s", (_name, variant, cause) => {
-  expect(() => parseText(variant)).toThrow(cause);
+  ["deep nesting", `{"macros":${"[".repeat(1e5)}`, "nested too deeply"],
+  ["two backups", handWrittenText + createBackupText({}), "one at a time"],
+  ["a newer version", createBackupText({ version: 3 }), "Update the app"],
+  ["a quoted version", createBackupText({ version: "1" }), "must be a number"],
+  ["over 5 MB of ASCII", " ".repeat(5_000_001), "5 MB"],
+  ["over 5 MB of three-byte characters", "語".repeat(1_700_000), "5 MB"],
+])("refuses %s", (_name, text, cause) => {
+  expect(() => parseText(text)).toThrow(cause);
 });
 
-test("refuses a backup truncated at any index after its header", () => {
-  for (let length = 50; length < text.length; length += 1) {
-    expect(() => parseText(text.slice(0, length))).toThrow("cut off");
-  }
+test("an invalid macro is skipped and its neighbours are kept", () => {
+  const macros = ["a", "x".repeat(17), "b"].map((name) => createMacro(name));
+  expect(parseText(createBackupText({ macros }))).toMatchObject({
+    macros: [{ trigger: "a" }, { trigger: "b" }],
+    skippedItems: [
+      {
+        label: `Macro 2, "${"x".repeat(17)}"`,
+        reason: "Trigger can be at most 16 characters.",
+      },
+    ],
+  });
 });
 
-const offset = { keyId: "q", dx: 0, dy: 0, n: 1 };
+test("an invalid setting is skipped and the others are kept", () => {
+  const text = createBackupText({ settings: { heightPct: 500, raw: true } });
+  expect(parseText(text).settings).toEqual({ raw: true });
+});
+
+const offset = { row: 1, x: 0.5, dx: 0, dy: 0, n: 1 };
 
 test.each([
-  ["Update the app", { version: 2 }],
-  ["no valid version", { version: "1" }],
-  ["settings can't be read", { settings: [] }],
-  ['"Height" has an invalid value', { settings: { heightPct: 500 } }],
-  ["isn't a list", { macros: {} }],
-  ["Macro 1: Trigger and expansion must be text", { macros: [null] }],
-  [
-    "Macro 2: Trigger can't contain spaces",
-    { macros: [createMacro("a"), createMacro("b c")] },
-  ],
-  [
-    "at most 2,000 characters",
-    { macros: [createMacro("a", "b".repeat(2_001))] },
-  ],
+  ['Did you mean "macros"?', { macro: [macro] }],
+  ['Did you mean "settings"?', { Setings: {} }],
+  ['A backup has only "settings"', { snippets: [macro] }],
+  ["names and values", { settings: [] }],
+  ["a whole number from 75 to 140", { settings: { heightPct: 500 } }],
+  ['one of "auto", "light" and "dark"', { settings: { theme: "Dark" } }],
+  ["true or false", { settings: { raw: null } }],
+  ["no such setting", { settings: { constructor: 1 } }],
+  ["must be a list", { macros: {} }],
+  ['needs a "trigger"', { macros: [null] }],
+  ['needs an "expansion"', { macros: [{ trigger: "a", expansoin: "b" }] }],
+  ["can't contain spaces", { macros: [createMacro("b c")] }],
+  ["at most 2,000", { macros: [createMacro("a", "b".repeat(2_001))] }],
   ["broken character", { macros: [createMacro("a", "\ud83d")] }],
-  [
-    "Macro 2 repeats an earlier trigger",
-    { macros: [createMacro("a"), createMacro("a")] },
-  ],
-  ["201 macros, and the limit is 200", { macros: createMacros(201) }],
-  [
-    "Remap 1: Its key can't be remapped",
-    { remaps: [createRemap("shift", "a")] },
-  ],
-  ["one character to type", { remaps: [createRemap("q", "ab")] }],
+  ["same trigger", { macros: [createMacro("é"), createMacro("e\u0301")] }],
+  ["can't be remapped", { remaps: [createRemap("shift", "a")] }],
+  ["one visible character", { remaps: [createRemap("q", "ab")] }],
+  ["one visible character", { remaps: [createRemap("q", "\u3164")] }],
   ["no valid sample count", { calibration: { items: [offset] } }],
   [
-    "out of range",
-    { calibration: { sampleCount: 1, items: [{ ...offset, dx: 9 }] } },
+    "entry 2 is incomplete or out of range",
+    { calibration: { sampleCount: 1, items: [offset, { ...offset, dx: 9 }] } },
   ],
-  [
-    "key is unknown",
-    {
-      calibration: { sampleCount: 1, items: [{ ...offset, keyId: "\ud83d" }] },
-    },
-  ],
-])("refuses with the cause: %s", (cause, fields) => {
-  expect(() => parseText(createBackupText(fields))).toThrow(cause);
+])("skips with the reason: %s", (reason, fields) => {
+  expect(parseText(createBackupText(fields)).skippedItems).toMatchObject([
+    { reason: expect.stringContaining(reason) },
+  ]);
 });

@@ -1,18 +1,17 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppButton } from "@/common/components/AppButton";
 import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
 import { formatCount } from "@/common/format";
-import type { Macro } from "@/records/macros";
+import type { Macro } from "@/schema/records";
 
 import type { Change } from "../services/importPlan";
 import { useBackupStyles } from "../styles/useBackupStyles";
 import { CardTitle } from "./CardTitle";
 import { ConflictOption } from "./ConflictOption";
-
-const PAGE_SIZE = 10;
+import { PagedList } from "./PagedList";
 
 type ConflictCardProps = {
   conflicts: Change<Macro>[];
@@ -26,7 +25,6 @@ export const ConflictCard = ({
   onChange,
 }: ConflictCardProps): ReactElement => {
   const styles = useBackupStyles();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   const renderConflict = ({
     current,
@@ -90,14 +88,11 @@ export const ConflictCard = ({
           />
         </View>
       )}
-      {conflicts.slice(0, visibleCount).map(renderConflict)}
-      {conflicts.length > visibleCount && (
-        <AppButton
-          mode="text"
-          label={`Show more (${conflicts.length - visibleCount} left)`}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <PagedList
+        items={conflicts}
+        subject="triggers"
+        renderItem={renderConflict}
+      />
     </Card>
   );
 };

@@ -4,7 +4,7 @@ import { TouchableRipple } from "react-native-paper";
 
 import { AppIcon } from "@/common/components/AppIcon";
 import { AppText } from "@/common/components/AppText";
-import type { Macro } from "@/records/macros";
+import type { Macro } from "@/schema/records";
 
 import { formatDifference } from "../services/planDescriptions";
 import { useBackupStyles } from "../styles/useBackupStyles";
@@ -36,10 +36,10 @@ export const ConflictOption = ({
       <View style={styles.optionContent}>
         <AppIcon name={isSelected ? "radiobox-marked" : "radiobox-blank"} />
         <View style={styles.fill}>
-          <AppText style={styles.optionLabel}>
+          <AppText style={styles.boldText}>
             {macro.enabled ? label : `${label} (turned off)`}
           </AppText>
-          <AppText variant="secondary" style={styles.optionText}>
+          <AppText variant="secondary" style={styles.expansion}>
             {formatDifference(macro.expansion, otherMacro.expansion)}
           </AppText>
         </View>

@@ -25,8 +25,7 @@ type ImportCardProps = { backupImport: BackupImport };
 export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
   const styles = useBackupStyles();
   const { hasFullAccess } = useKeyboardStatus();
-  const { text, error, isBusy, changeText, pasteText, openPreview } =
-    backupImport;
+  const { text, error, changeText, pasteText, openPreview } = backupImport;
   const isTruncated = text.length > MAX_EDITABLE_UNITS;
   useUnsavedChangesGuard(text.trim() !== "");
   return (
@@ -54,8 +53,6 @@ export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
         <AppButton
           label="Preview"
           icon="eye-outline"
-          loading={isBusy}
-          disabled={isBusy}
           style={styles.button}
           onPress={openPreview}
         />
@@ -64,7 +61,6 @@ export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
             mode="outlined"
             icon="close"
             label="Clear"
-            disabled={isBusy}
             style={styles.button}
             onPress={() => changeText("")}
           />

@@ -2,7 +2,7 @@ import { usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
 import { Card } from "@/common/components/Card";
-import { EmptyState } from "@/common/components/EmptyState";
+import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { SyncNotice } from "@/common/components/SyncNotice";
@@ -10,32 +10,36 @@ import { SyncNotice } from "@/common/components/SyncNotice";
 import type { BackupSection } from "../services/backupFormat";
 import {
   applyChoices,
-  DEFAULT_CHOICES,
-  hasChanges,
+  createDefaultChoices,
+  hasWrites,
   type ImportChoices,
   type ImportPlan,
 } from "../services/importPlan";
-import type { BackupPart } from "../services/parseBackup";
-import { describeSections, formatPartName } from "../services/planDescriptions";
+import type { ParsedBackup } from "../services/parseBackup";
+import {
+  describePlan,
+  describeSections,
+  formatPartName,
+} from "../services/planDescriptions";
 import { CardTitle } from "./CardTitle";
 import { ConflictCard } from "./ConflictCard";
+import { NewMacrosCard } from "./NewMacrosCard";
+import { SkippedCard } from "./SkippedCard";
 
 type ImportPreviewProps = {
-  backup: BackupPart;
+  backup: ParsedBackup;
   plan: ImportPlan;
-  isBusy: boolean;
-  onImport: (backup: BackupPart, choices: ImportChoices) => void;
+  onImport: (backup: ParsedBackup, choices: ImportChoices) => void;
   onClose: () => void;
 };
 
 export const ImportPreview = ({
   backup,
   plan,
-  isBusy,
   onImport,
   onClose,
 }: ImportPreviewProps): ReactElement => {
-  const [choices, setChoices] = useState(DEFAULT_CHOICES);
+  const [choices, setChoices] = useState(() => createDefaultChoices(plan));
   const sections = describeSections(plan);
   // Back closes the preview and stays on the Backup screen.
   usePreventRemove(true, onClose);
@@ -51,42 +55,35 @@ export const ImportPreview = ({
     });
   };
 
-  if (!hasChanges(plan)) {
-    return (
-      <Screen actions={[{ label: "Done", onPress: onClose }]}>
-        <EmptyState
-          icon="check-circle-outline"
-          message="Nothing would change. You already have everything in this backup."
-        />
-      </Screen>
-    );
-  }
-
   return (
     <Screen
-      actions={[
-        {
-          label: "Cancel",
-          mode: "outlined",
-          disabled: isBusy,
-          onPress: onClose,
-        },
-        {
-          label: "Import",
-          loading: isBusy,
-          disabled: isBusy || !hasChanges(applyChoices(plan, choices)),
-          onPress: () => onImport(backup, choices),
-        },
-      ]}
+      actions={
+        hasWrites(plan)
+          ? [
+              { label: "Cancel", mode: "outlined", onPress: onClose },
+              {
+                label: "Import",
+                disabled: !hasWrites(applyChoices(plan, choices)),
+                onPress: () => onImport(backup, choices),
+              },
+            ]
+          : [{ label: "Close", onPress: onClose }]
+      }
     >
-      <SyncNotice />
+      <SyncNotice subject="imports" />
       <Card>
         <CardTitle
           icon="eye-outline"
           title={`${formatPartName(backup)} preview`}
-          description="Nothing changes until you import."
+          description={describePlan(backup, plan)}
         />
       </Card>
+      {backup.warnings.map((warning) => (
+        <Notice key={warning} message={warning} />
+      ))}
+      {backup.skippedItems.length > 0 && (
+        <SkippedCard items={backup.skippedItems} />
+      )}
       {sections.length > 0 && (
         <Card hasPadding={false}>
           {sections.map(({ section, title, details }) => (
@@ -101,6 +98,19 @@ export const ImportPreview = ({
             />
           ))}
         </Card>
+      )}
+      {plan.newMacros.length > 0 && (
+        <NewMacrosCard
+          plan={plan}
+          isIncluded={!choices.skippedSections.includes("macros")}
+          selectedTriggers={choices.selectedTriggers}
+          onIncludedChange={(isIncluded) =>
+            setSectionIncluded("macros", isIncluded)
+          }
+          onSelectionChange={(selectedTriggers) =>
+            setChoices({ ...choices, selectedTriggers })
+          }
+        />
       )}
       {plan.macroConflicts.length > 0 && (
         <ConflictCard

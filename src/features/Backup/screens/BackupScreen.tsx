@@ -9,12 +9,11 @@ import { useBackupImport } from "../hooks/useBackupImport";
 
 export const BackupScreen = (): ReactElement => {
   const backupImport = useBackupImport();
-  const { preview, isBusy, confirmImport, closePreview } = backupImport;
+  const { preview, confirmImport, closePreview } = backupImport;
   if (preview !== null) {
     return (
       <ImportPreview
         {...preview}
-        isBusy={isBusy}
         onImport={confirmImport}
         onClose={closePreview}
       />

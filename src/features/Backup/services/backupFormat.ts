@@ -1,27 +1,23 @@
-import type { KeyOffset } from "@/records/calibration";
-import type { Macro } from "@/records/macros";
-import type { KeyRemap } from "@/records/remaps";
-import type { Settings } from "@/records/settings";
+import type { Calibration } from "@/records/storedCalibration";
+import type { KeyRemap, Macro } from "@/schema/records";
+import {
+  SETTING_DEFINITIONS,
+  type SettingName,
+  type Settings,
+} from "@/schema/settings";
 
 // docs/backup.md describes the format.
 
 export const BACKUP_FORMAT = "precision-keyboard-backup";
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
-/** In UTF-16 units. Android passes at most 1 MB between processes. */
-export const MAX_PART_UNITS = 200_000;
 export const MAX_IMPORT_BYTES = 5_000_000;
-
-export interface CalibrationBackup {
-  sampleCount: number;
-  items: KeyOffset[];
-}
 
 export interface Backup {
   settings: Partial<Settings>;
   macros: Macro[];
   remaps: KeyRemap[];
-  calibration: CalibrationBackup | null;
+  calibration: Calibration | null;
 }
 
 export type BackupSection = keyof Backup;
@@ -34,6 +30,24 @@ export const SECTION_NAMES: Record<BackupSection, string> = {
 };
 
 export const SECTIONS = Object.keys(SECTION_NAMES) as BackupSection[];
+
+export const SETTING_NAMES = Object.keys(SETTING_DEFINITIONS) as SettingName[];
+
+/** Returns the section that `name` spells, allowing for a typo, or null. */
+export const suggestSection = (name: string): BackupSection | null => {
+  const letters = name.trim().toLowerCase();
+  const isSimilar = (section: string): boolean =>
+    letters.startsWith(section.slice(0, 2)) &&
+    Math.abs(letters.length - section.length) <= 1 &&
+    [...section].filter((letter) => !letters.includes(letter)).length <= 1;
+  return SECTIONS.find(isSimilar) ?? null;
+};
+
+export const NEWER_BACKUP_MESSAGE =
+  "A newer version of Precision Keyboard made this backup. Update the app to import it.";
+
+export const MULTIPLE_BACKUPS_MESSAGE =
+  "This text holds more than one backup or part. Import them one at a time.";
 
 /** An error whose `message` is written for the user. */
 export class BackupError extends Error {}

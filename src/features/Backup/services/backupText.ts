@@ -1,19 +1,24 @@
-import { findClosedObjects, parseJson } from "@/records/jsonObjects";
-import {
-  isFiniteNumber,
-  type JsonObject,
-  toJsonObject,
-} from "@/records/record";
+import { parseJson, toJsonObject, toText } from "@/records/json";
 
+import { decodeBlock, findBlockMarker } from "./backupBlock";
+import { BackupError, MAX_IMPORT_BYTES } from "./backupFormat";
 import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  BackupError,
-  MAX_IMPORT_BYTES,
-} from "./backupFormat";
+  type BackupJson,
+  extractBackupJson,
+  findJsonAnchor,
+} from "./backupJson";
+import { formatList, formatName } from "./nameFormatting";
 
-/** Indentation and reply marks. A JSON string holds no raw line break. */
-const LINE_PREFIX = /\n[>\t\p{Zs}]+/gu;
+/** Signs that the text of a macro was changed in transit. */
+const MACRO_CHECKS = [
+  {
+    // A link target that was appended to an address, or a link scanner's URL.
+    pattern:
+      /<(?:mailto|tel):|(?:[\w/]|\.\w{2,20}\/? )<https?:\/\/|safelinks\.protection\.outlook\.com|urldefense\.(?:proofpoint\.)?com/,
+    finding: "A mail app seems to have rewritten an address or link",
+  },
+  { pattern: /\ufffd/, finding: "A character was lost on the way" },
+];
 
 export const assertWithinSizeLimit = (text: string): void => {
   // A UTF-16 unit takes at least one byte, so huge text is never encoded.
@@ -27,55 +32,40 @@ export const assertWithinSizeLimit = (text: string): void => {
   }
 };
 
-const endsInsideString = (line: string): boolean =>
-  line.replace(/\\./g, "").split('"').length % 2 === 0;
-
-/** Names the likeliest reason why `text` holds no valid JSON backup. */
-const describeDamage = (text: string, closedSource?: string): string => {
-  if (!text.includes(`"${BACKUP_FORMAT}"`)) {
-    return "This backup's quotation marks were changed on the way. Send it again as plain text.";
-  }
-  if (closedSource === undefined) {
-    return "This backup is cut off. Copy all of it, from the first { to the last }.";
-  }
-  if (closedSource.split(/[\r\n]/).some(endsInsideString)) {
-    return "This backup's long lines were split on the way, as some mail and chat apps do. Send it again as a note or a file.";
-  }
-  return "This backup is damaged: it isn't valid JSON. Export it again.";
+const listMacroWarnings = (values: unknown): string[] => {
+  const macros = Array.isArray(values) ? values.map(toJsonObject) : [];
+  return MACRO_CHECKS.flatMap(({ pattern, finding }) => {
+    const names = macros
+      .filter(({ trigger, expansion }) =>
+        [trigger, expansion].some((text) => pattern.test(toText(text))),
+      )
+      .map(({ trigger }) => formatName(toText(trigger)));
+    return names.length === 0
+      ? []
+      : `${finding} in ${formatList(names)}. Check the text, and correct it after you import.`;
+  });
 };
 
 /**
- * Finds the backup in pasted text, ignoring whatever surrounds it, and checks
- * its version. Throws a BackupError that names the cause of a refusal.
+ * Finds the backup in pasted text, as a block or as plain JSON, and ignores
+ * whatever surrounds it. Throws a BackupError that names the cause of a refusal.
  */
-export const extractBackupFields = (pastedText: string): JsonObject => {
+export const extractBackup = (pastedText: string): BackupJson => {
   assertWithinSizeLimit(pastedText);
   if (pastedText.trim() === "") throw new BackupError("Paste a backup first.");
-  if (!pastedText.includes(BACKUP_FORMAT)) {
-    throw new BackupError(
-      "This isn't a Precision Keyboard backup, or its beginning is missing.",
-    );
-  }
 
-  // An export escapes no-break spaces, so a raw one was a space when it was sent.
-  const text = pastedText.replace(LINE_PREFIX, "\n").replaceAll("\u00a0", " ");
-  const sources = findClosedObjects(text).filter((source) =>
-    source.includes(BACKUP_FORMAT),
-  );
-  if (new Set(sources).size > 1) {
-    throw new BackupError(
-      "This text holds more than one backup or part. Import them one at a time.",
-    );
+  // A marker after the start of JSON can be part of an expansion.
+  const markerIndex = findBlockMarker(pastedText);
+  if (
+    markerIndex >= 0 &&
+    findJsonAnchor(pastedText.slice(0, markerIndex)) < 0
+  ) {
+    const fields = toJsonObject(parseJson(decodeBlock(pastedText)));
+    return { fields, warnings: [] };
   }
-  const fields = toJsonObject(parseJson(sources[0] ?? ""));
-  if (fields.format !== BACKUP_FORMAT)
-    throw new BackupError(describeDamage(text, sources[0]));
-
-  const { version } = fields;
-  if (version === BACKUP_VERSION) return fields;
-  throw new BackupError(
-    isFiniteNumber(version) && version > BACKUP_VERSION
-      ? "A newer version of Precision Keyboard made this backup. Update the app to import it."
-      : "This backup is damaged: it has no valid version number.",
-  );
+  const { fields, warnings } = extractBackupJson(pastedText);
+  return {
+    fields,
+    warnings: [...warnings, ...listMacroWarnings(fields.macros)],
+  };
 };

@@ -1,107 +1,99 @@
 import { formatTimestamp } from "@/records/record";
 
+import { encodeBlock, MAX_BLOCK_BYTES } from "./backupBlock";
 import {
-  type Backup,
   BACKUP_FORMAT,
   BACKUP_VERSION,
   type BackupSection,
-  MAX_PART_UNITS,
   SECTIONS,
 } from "./backupFormat";
-import { assertReadable, type StoredBackup } from "./storedBackup";
+import {
+  assertReadable,
+  getSectionStatus,
+  type StoredBackup,
+} from "./storedBackup";
 
 /** The smallest piece that a part can hold: one list item or one object. */
 interface Entry {
   section: BackupSection;
-  json: string;
+  value: object;
 }
 
-/** Upper bounds on a part's header and on the separator before an entry. */
-const HEADER_UNITS = 500;
-const SEPARATOR_UNITS = 6;
+export interface ExportPart {
+  /** One-based. */
+  part: number;
+  partCount: number;
+  entries: Entry[];
+}
 
-/**
- * What messengers and mail rewrite: formatting marks, curly quotes, invisible
- * characters, and any whitespace other than a single space.
- */
-const REWRITTEN_CHARACTERS = /[*_~`“”\p{Cf}]|\|{2,}|[^\S ]| {2,}/gu;
+/** An upper bound on the JSON of a part without its entries. */
+const HEADER_BYTES = 500;
 
-const escapeUnits = (text: string): string => {
-  let escaped = "";
-  for (let index = 0; index < text.length; index += 1) {
-    escaped += `\\u${text.charCodeAt(index).toString(16).padStart(4, "0")}`;
+const listEntries = (stored: StoredBackup): Entry[] => {
+  const { settings, calibration, remaps, macros } = stored;
+  const entries: Entry[] = [];
+  // Corrupt settings parse as the defaults, which the user never chose.
+  if (getSectionStatus(stored, "settings") !== "corrupt") {
+    entries.push({ section: "settings", value: settings });
   }
-  return escaped;
-};
-
-const createEntry = (section: BackupSection, value: object): Entry => ({
-  section,
-  json: JSON.stringify(value).replace(REWRITTEN_CHARACTERS, escapeUnits),
-});
-
-const listEntries = ({
-  settings,
-  calibration,
-  remaps,
-  macros,
-}: Backup): Entry[] => [
-  createEntry("settings", settings),
-  ...(calibration ? [createEntry("calibration", calibration)] : []),
-  ...remaps.map((remap) => createEntry("remaps", remap)),
-  ...macros.map((macro) => createEntry("macros", macro)),
-];
-
-const splitIntoParts = (entries: Entry[]): Entry[][] => {
-  const parts: Entry[][] = [];
-  let freeUnits = 0;
-  for (const entry of entries) {
-    const units = entry.json.length + SEPARATOR_UNITS;
-    if (units > freeUnits) {
-      parts.push([]);
-      freeUnits = MAX_PART_UNITS - HEADER_UNITS;
-    }
-    parts[parts.length - 1].push(entry);
-    freeUnits -= units;
+  if (calibration !== null) {
+    entries.push({ section: "calibration", value: calibration });
   }
-  return parts;
-};
-
-const formatPart = (header: object, entries: Entry[]): string => {
-  const members = Object.entries(header).map(
-    ([name, value]) => `"${name}": ${JSON.stringify(value)}`,
-  );
-  for (const section of new Set(entries.map((entry) => entry.section))) {
-    const json = entries
-      .filter((entry) => entry.section === section)
-      .map((entry) => entry.json)
-      .join(",\n    ");
-    const isList = section === "macros" || section === "remaps";
-    members.push(`"${section}": ${isList ? `[\n    ${json}\n  ]` : json}`);
-  }
-  return `{\n  ${members.join(",\n  ")}\n}`;
+  for (const value of remaps) entries.push({ section: "remaps", value });
+  for (const value of macros) entries.push({ section: "macros", value });
+  return entries;
 };
 
 /**
- * Returns the backup as parts of at most MAX_PART_UNITS that each import
- * alone. Throws a BackupError rather than omit a record that it cannot read.
+ * Splits the backup into parts that each fit in a block and import alone.
+ * Throws a BackupError rather than omit a record that it cannot read.
  */
-export const formatBackup = (stored: StoredBackup): string[] => {
+export const splitIntoParts = (stored: StoredBackup): ExportPart[] => {
   assertReadable(stored, SECTIONS);
-  // Damaged settings parse as the defaults, which the user never chose.
-  const settings =
-    stored.records.settings.status === "damaged" ? {} : stored.settings;
-  const exportedAt = formatTimestamp(Date.now());
-  return splitIntoParts(listEntries({ ...stored, settings })).map(
-    (entries, index, parts) =>
-      formatPart(
-        {
-          format: BACKUP_FORMAT,
-          version: BACKUP_VERSION,
-          exportedAt,
-          part: index + 1,
-          partCount: parts.length,
-        },
-        entries,
-      ),
-  );
+  const encoder = new TextEncoder();
+  const groups: Entry[][] = [];
+  let freeBytes = 0;
+  for (const entry of listEntries(stored)) {
+    const byteCount = encoder.encode(`${JSON.stringify(entry.value)},`).length;
+    if (byteCount > freeBytes) {
+      groups.push([]);
+      freeBytes = MAX_BLOCK_BYTES - HEADER_BYTES;
+    }
+    groups[groups.length - 1].push(entry);
+    freeBytes -= byteCount;
+  }
+  return groups.map((entries, index) => ({
+    part: index + 1,
+    partCount: groups.length,
+    entries,
+  }));
+};
+
+/** Returns the text to share: a note for whoever finds it, and the block. */
+export const formatPart = ({
+  part,
+  partCount,
+  entries,
+}: ExportPart): string => {
+  const listValues = (section: BackupSection): object[] =>
+    entries
+      .filter((entry) => entry.section === section)
+      .map(({ value }) => value);
+  const json = JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt: formatTimestamp(Date.now()),
+    part,
+    partCount,
+    settings: listValues("settings")[0],
+    calibration: listValues("calibration")[0],
+    remaps: listValues("remaps"),
+    macros: listValues("macros"),
+  });
+  return [
+    `Precision Keyboard backup${partCount > 1 ? `, part ${part} of ${partCount}` : ""}.`,
+    "To import it, paste all of this text in the app, under Backup.",
+    "",
+    encodeBlock(json),
+  ].join("\n");
 };

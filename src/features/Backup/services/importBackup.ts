@@ -1,14 +1,17 @@
 import { createMacroId } from "@/records/macroRules";
-import type { Macro } from "@/records/macros";
 import {
   formatTimestamp,
   type StoredRecord,
-  writeRecord,
   writeWithRetry,
 } from "@/records/record";
-import type { KeyRemap } from "@/records/remaps";
-import { SAVE_FAILURE_MESSAGE } from "@/records/saveFailure";
+import { saveMacros, saveRemaps } from "@/records/recovery";
+import {
+  SAVE_FAILURE_MESSAGES,
+  type WriteFailure,
+} from "@/records/saveFailure";
 import { writeSettings } from "@/records/settings";
+import { saveCalibration } from "@/records/storedCalibration";
+import type { KeyRemap, Macro, WriteResult } from "@/schema/records";
 import type { SharedStore } from "@/services/sharedStore";
 
 import {
@@ -75,22 +78,22 @@ const prepareWrites = (
   store: SharedStore,
   stored: StoredBackup,
   plan: ImportPlan,
-): Map<BackupSection, () => boolean> => {
+): Map<BackupSection, () => WriteResult> => {
   const { records } = stored;
   const epochMs = Date.now();
-  const writes = new Map<BackupSection, () => boolean>();
+  const writes = new Map<BackupSection, () => WriteResult>();
   if (plan.newMacros.length + plan.macroConflicts.length > 0) {
     const items = mergeMacros(stored.macros, plan, epochMs);
-    writes.set("macros", () => writeRecord(store, records.macros, { items }));
+    writes.set("macros", () => saveMacros(store, records.macros, items));
   }
   if (plan.remaps.length > 0) {
     const items = mergeRemaps(stored.remaps, plan);
-    writes.set("remaps", () => writeRecord(store, records.remaps, { items }));
+    writes.set("remaps", () => saveRemaps(store, records.remaps, items));
   }
   if (plan.calibration !== null) {
     const { incoming } = plan.calibration;
     writes.set("calibration", () =>
-      writeRecord(store, records.calibration, incoming),
+      saveCalibration(store, records.calibration, incoming),
     );
   }
   if (plan.settings.length > 0) {
@@ -98,7 +101,12 @@ const prepareWrites = (
       plan.settings.map(({ name, incoming }) => [name, incoming]),
     );
     writes.set("settings", () =>
-      writeSettings(store, records.settings, changes, formatTimestamp(epochMs)),
+      writeSettings(
+        store,
+        records.settings.record,
+        changes,
+        formatTimestamp(epochMs),
+      ),
     );
   }
   return writes;
@@ -109,13 +117,17 @@ const restoreRecord = (
   { key, status, text }: StoredRecord,
 ): boolean =>
   writeWithRetry(() =>
-    status === "absent" ? store.remove(key) : store.set(key, text),
-  );
+    status === "absent" ? store.remove([key]) : store.set(key, text),
+  ) === "saved";
 
-const describeFailure = (unrestoredSections: BackupSection[]): string => {
-  if (unrestoredSections.length === 0) return SAVE_FAILURE_MESSAGE;
+const describeFailure = (
+  failure: WriteFailure,
+  unrestoredSections: BackupSection[],
+): string => {
+  const message = SAVE_FAILURE_MESSAGES[failure];
+  if (unrestoredSections.length === 0) return message;
   const names = unrestoredSections.map((section) => SECTION_NAMES[section]);
-  return `Couldn't save everything. Imported so far: ${names.join(", ")}. Try again to finish.`;
+  return `${message} Imported so far: ${names.join(", ")}.`;
 };
 
 /**
@@ -132,11 +144,12 @@ export const importBackup = (
   const plan = applyChoices(planImport(stored, backup), choices);
   const writtenSections: BackupSection[] = [];
   for (const [section, writeSection] of prepareWrites(store, stored, plan)) {
-    if (!writeSection()) {
+    const result = writeSection();
+    if (result !== "saved") {
       const unrestoredSections = writtenSections.filter(
-        (written) => !restoreRecord(store, stored.records[written]),
+        (written) => !restoreRecord(store, stored.records[written].record),
       );
-      throw new BackupError(describeFailure(unrestoredSections));
+      throw new BackupError(describeFailure(result, unrestoredSections));
     }
     writtenSections.push(section);
   }

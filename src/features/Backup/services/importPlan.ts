@@ -1,18 +1,17 @@
-import { LIMITS } from "@/records/limits";
 import { getTriggerKey } from "@/records/macroRules";
-import type { Macro } from "@/records/macros";
 import { getRemapId } from "@/records/remapRules";
-import type { KeyRemap } from "@/records/remaps";
-import type { Settings } from "@/records/settings";
+import type { Calibration } from "@/records/storedCalibration";
+import { LIMITS } from "@/schema/limits";
+import type { KeyRemap, Macro } from "@/schema/records";
+import type { SettingName, Settings } from "@/schema/settings";
 
 import {
   type Backup,
-  BackupError,
   type BackupSection,
-  type CalibrationBackup,
   SECTIONS,
+  SETTING_NAMES,
 } from "./backupFormat";
-import { SETTING_NAMES, type SettingName } from "./settingLabels";
+import { isSameJson } from "./jsonEquality";
 import { assertReadable, type StoredBackup } from "./storedBackup";
 
 export interface Change<Incoming, Current = Incoming> {
@@ -20,13 +19,21 @@ export interface Change<Incoming, Current = Incoming> {
   incoming: Incoming;
 }
 
-/** The differences between a backup and the store. */
+type SettingChange = Change<Settings[SettingName]> & { name: SettingName };
+
+/** What importing a backup would write to the store. */
 export interface ImportPlan {
-  settings: (Change<Settings[SettingName]> & { name: SettingName })[];
+  /**
+   * Every setting in the backup. One that equals the stored value is written
+   * too, so that it overrides an older change in the keyboard's own store.
+   */
+  settings: SettingChange[];
+  /** May exceed `freeMacroCount` until the user's choices are applied. */
   newMacros: Macro[];
+  freeMacroCount: number;
   macroConflicts: Change<Macro>[];
   remaps: Change<KeyRemap, KeyRemap | null>[];
-  calibration: Change<CalibrationBackup, CalibrationBackup | null> | null;
+  calibration: Change<Calibration, Calibration | null> | null;
 }
 
 const hasSameFields = <Item>(
@@ -35,11 +42,10 @@ const hasSameFields = <Item>(
   names: (keyof Item)[],
 ): boolean =>
   first !== null &&
-  names.every(
-    (name) => JSON.stringify(first?.[name]) === JSON.stringify(second[name]),
-  );
+  names.every((name) => isSameJson(first?.[name], second[name]));
 
-const listSections = (backup: Backup): BackupSection[] =>
+/** Returns the sections of `backup` that have content. */
+export const listSections = (backup: Backup): BackupSection[] =>
   SECTIONS.filter((section) => Object.keys(backup[section] ?? {}).length > 0);
 
 const compareMacros = (
@@ -58,17 +64,10 @@ const compareMacros = (
       macroConflicts.push({ current, incoming });
     }
   }
-
-  const totalCount = storedMacros.length + newMacros.length;
-  if (newMacros.length > 0 && totalCount > LIMITS.macroCount) {
-    throw new BackupError(
-      `This would make ${totalCount} macros, and the limit is ${LIMITS.macroCount}. Delete ${totalCount - LIMITS.macroCount} of yours first.`,
-    );
-  }
   return { newMacros, macroConflicts };
 };
 
-/** Throws a BackupError if `backup` cannot be merged into `stored`. */
+/** Throws a BackupError if a record that `backup` would change is unreadable. */
 export const planImport = (
   stored: StoredBackup,
   backup: Backup,
@@ -79,12 +78,13 @@ export const planImport = (
   );
   const { calibration } = backup;
   return {
-    settings: SETTING_NAMES.map((name) => ({
-      name,
-      current: stored.settings[name],
-      incoming: backup.settings[name] ?? stored.settings[name],
-    })).filter(({ current, incoming }) => current !== incoming),
+    settings: SETTING_NAMES.flatMap((name) => {
+      const incoming = backup.settings[name];
+      const current = stored.settings[name];
+      return incoming === undefined ? [] : { name, current, incoming };
+    }),
     ...compareMacros(stored.macros, backup.macros),
+    freeMacroCount: Math.max(0, LIMITS.macroCount - stored.macros.length),
     remaps: backup.remaps
       .map((incoming) => ({
         current: remapsByKey.get(getRemapId(incoming)) ?? null,
@@ -104,31 +104,61 @@ export const planImport = (
 
 export interface ImportChoices {
   skippedSections: BackupSection[];
+  /** The triggers of the new macros to add. */
+  selectedTriggers: string[];
   /** The backup's triggers whose macros replace the user's own. */
   replacedTriggers: string[];
 }
 
-/** Imports every section, and keeps the user's own macro on a conflict. */
-export const DEFAULT_CHOICES: ImportChoices = {
+/**
+ * Imports every section and as many macros as fit, and keeps the user's own
+ * macro on a conflict.
+ */
+export const createDefaultChoices = (plan: ImportPlan): ImportChoices => ({
   skippedSections: [],
+  selectedTriggers: plan.newMacros
+    .slice(0, plan.freeMacroCount)
+    .map(({ trigger }) => trigger),
   replacedTriggers: [],
-};
-
-/** Returns the changes of `plan` that the user has accepted. */
-export const applyChoices = (
-  plan: ImportPlan,
-  { skippedSections, replacedTriggers }: ImportChoices,
-): ImportPlan => ({
-  settings: skippedSections.includes("settings") ? [] : plan.settings,
-  newMacros: skippedSections.includes("macros") ? [] : plan.newMacros,
-  macroConflicts: plan.macroConflicts.filter(({ incoming }) =>
-    replacedTriggers.includes(incoming.trigger),
-  ),
-  remaps: skippedSections.includes("remaps") ? [] : plan.remaps,
-  calibration: skippedSections.includes("calibration")
-    ? null
-    : plan.calibration,
 });
 
-export const hasChanges = ({ calibration, ...lists }: ImportPlan): boolean =>
-  calibration !== null || Object.values(lists).some((list) => list.length > 0);
+/** Returns the part of `plan` that the user has accepted. */
+export const applyChoices = (
+  plan: ImportPlan,
+  choices: ImportChoices,
+): ImportPlan => {
+  const isIncluded = (section: BackupSection): boolean =>
+    !choices.skippedSections.includes(section);
+  const selectedTriggers = new Set(choices.selectedTriggers);
+  const selectedMacros = plan.newMacros
+    .filter(({ trigger }) => selectedTriggers.has(trigger))
+    .slice(0, plan.freeMacroCount);
+  return {
+    settings: isIncluded("settings") ? plan.settings : [],
+    newMacros: isIncluded("macros") ? selectedMacros : [],
+    freeMacroCount: plan.freeMacroCount,
+    macroConflicts: plan.macroConflicts.filter(({ incoming }) =>
+      choices.replacedTriggers.includes(incoming.trigger),
+    ),
+    remaps: isIncluded("remaps") ? plan.remaps : [],
+    calibration: isIncluded("calibration") ? plan.calibration : null,
+  };
+};
+
+export const listChangedSettings = (plan: ImportPlan): SettingChange[] =>
+  plan.settings.filter(
+    ({ current, incoming }) => !isSameJson(current, incoming),
+  );
+
+/** Whether `plan` differs from what the app shows. */
+export const hasDifferences = (plan: ImportPlan): boolean =>
+  plan.calibration !== null ||
+  [
+    listChangedSettings(plan),
+    plan.newMacros,
+    plan.macroConflicts,
+    plan.remaps,
+  ].some((list) => list.length > 0);
+
+export const hasWrites = (plan: ImportPlan): boolean =>
+  plan.settings.length > 0 || hasDifferences(plan);

@@ -1,200 +1,210 @@
-import { formatNumber } from "@/common/format";
-import { KEYBOARD_CONFIG } from "@/keyboard/config/keyboardConfig";
-import { type KeyOffset, parseKeyOffset } from "@/records/calibration";
-import { LIMITS } from "@/records/limits";
-import { findMacroFieldError, getTriggerKey } from "@/records/macroRules";
-import type { Macro } from "@/records/macros";
+import { SETTING_LABELS } from "@/common/settingLabels";
 import {
   isFiniteNumber,
   isJsonObject,
   type JsonObject,
   toJsonObject,
   toText,
-} from "@/records/record";
-import { getRemapId, isStorableRemap } from "@/records/remapRules";
-import { type KeyRemap, parseRemap } from "@/records/remaps";
-import { parseSettings, type Settings } from "@/records/settings";
-import { hasUnpairedSurrogate } from "@/records/storableText";
+} from "@/records/json";
+import { getTriggerKey } from "@/records/macroRules";
+import { getRemapId } from "@/records/remapRules";
+import { parseSettingValue } from "@/records/settings";
+import type { Calibration } from "@/records/storedCalibration";
+import type { KeyRemap, Macro } from "@/schema/records";
+import type { SettingDefinition } from "@/schema/settingDefinitions";
+import { SETTING_DEFINITIONS, type Settings } from "@/schema/settings";
 import type { Graphemes } from "@/services/graphemes";
 
 import {
   type Backup,
+  BACKUP_VERSION,
   BackupError,
-  type CalibrationBackup,
+  NEWER_BACKUP_MESSAGE,
+  SECTIONS,
+  SETTING_NAMES,
+  suggestSection,
 } from "./backupFormat";
-import { extractBackupFields } from "./backupText";
-import { SETTING_LABELS, SETTING_NAMES } from "./settingLabels";
+import { extractBackup } from "./backupText";
+import { isSameJson } from "./jsonEquality";
+import { formatList, formatName } from "./nameFormatting";
+import { parseCalibration, parseMacroItem, parseRemapItem } from "./parseItems";
 
-export interface BackupPart extends Backup {
+/** Something in the text that cannot be imported. Both fields are for the user. */
+export interface SkippedItem {
+  label: string;
+  reason: string;
+}
+
+/** The valid content of one pasted backup or part. */
+export interface ParsedBackup extends Backup {
   /** One-based. */
   part: number;
   partCount: number;
+  skippedItems: SkippedItem[];
+  warnings: string[];
 }
 
-/** An id can repeat: the number pad's "1" is not the remappable "1". */
-const KEYS = KEYBOARD_CONFIG.rows
-  .flatMap((row) => row.slots)
-  .flatMap(({ key }) => key ?? []);
-const KEY_IDS = new Set(KEYS.map(({ id }) => id));
-const REMAPPABLE_KEY_IDS = new Set(
-  KEYS.filter((key) => key.isRemappable).map(({ id }) => id),
-);
+type SkipItem = (label: string, reason: string) => void;
 
-const MAX_METADATA_UNITS = 64;
-
-const createDamageError = (cause: string): BackupError =>
-  new BackupError(`This backup is damaged. ${cause}`);
-
-/** Reads an id or a timestamp. The import generates one for "". */
-const parseMetadata = (value: unknown): string => {
-  const text = toText(value);
-  return text.length > MAX_METADATA_UNITS || hasUnpairedSurrogate(text)
-    ? ""
-    : text;
-};
+const KNOWN_FIELD_NAMES = new Set([
+  "format",
+  "version",
+  "exportedAt",
+  "part",
+  "partCount",
+  ...SECTIONS,
+]);
 
 interface ListRules<Item> {
   itemLabel: string;
+  /** The field that identifies an item to the user. */
+  nameField: string;
   /** Returns the item, or the reason why it is invalid. */
   parseItem: (fields: JsonObject) => Item | string;
   /** Returns the value that must be unique in the list. */
   getKey: (item: Item) => string;
-  keyLabel: string;
+  duplicateReason: string;
 }
 
-const parseList = <Item>(values: unknown, rules: ListRules<Item>): Item[] => {
+const parseItems = <Item>(
+  values: unknown,
+  skipItem: SkipItem,
+  rules: ListRules<Item>,
+): Item[] => {
   if (!Array.isArray(values)) {
-    throw createDamageError(
-      `Its ${rules.itemLabel.toLowerCase()} list isn't a list.`,
-    );
+    skipItem(`${rules.itemLabel}s`, "They must be a list, between [ and ].");
+    return [];
   }
-  const usedKeys = new Set<string>();
-  return values.map((value, index) => {
-    const label = `${rules.itemLabel} ${index + 1}`;
-    const item = rules.parseItem(toJsonObject(value));
-    if (typeof item === "string") throw createDamageError(`${label}: ${item}`);
-    const key = rules.getKey(item);
-    if (usedKeys.has(key))
-      throw createDamageError(`${label} repeats an earlier ${rules.keyLabel}.`);
-    usedKeys.add(key);
-    return item;
-  });
-};
-
-const parseMacroItem = (
-  graphemes: Graphemes,
-  fields: JsonObject,
-): Macro | string => {
-  const { trigger, expansion, enabled = true } = fields;
-  if (typeof trigger !== "string" || typeof expansion !== "string") {
-    return "Trigger and expansion must be text.";
-  }
-  if (typeof enabled !== "boolean") return "Enabled must be true or false.";
-  return (
-    findMacroFieldError(graphemes, "trigger", trigger) ??
-    findMacroFieldError(graphemes, "expansion", expansion) ?? {
-      id: parseMetadata(fields.id),
-      trigger,
-      expansion,
-      enabled,
-      createdAt: parseMetadata(fields.createdAt),
-      updatedAt: parseMetadata(fields.updatedAt),
+  const itemsByKey = new Map<string, Item>();
+  values.map(toJsonObject).forEach((fields, index) => {
+    const item = rules.parseItem(fields);
+    if (typeof item !== "string" && !itemsByKey.has(rules.getKey(item))) {
+      itemsByKey.set(rules.getKey(item), item);
+      return;
     }
-  );
+    const name = toText(fields[rules.nameField]);
+    skipItem(
+      `${rules.itemLabel} ${index + 1}${name === "" ? "" : `, ${formatName(name)}`}`,
+      typeof item === "string" ? item : rules.duplicateReason,
+    );
+  });
+  return [...itemsByKey.values()];
 };
 
-const parseMacros = (graphemes: Graphemes, values: unknown): Macro[] => {
-  if (Array.isArray(values) && values.length > LIMITS.macroCount) {
+const describeValidValues = (definition: SettingDefinition): string => {
+  switch (definition.type) {
+    case "boolean":
+      return "true or false";
+    case "range":
+      return `a whole number from ${definition.min} to ${definition.max}`;
+    case "choice":
+      return `one of ${formatList(definition.values.map(formatName))}`;
+    case "idList":
+      return `a list of at most ${definition.maxCount} different names`;
+  }
+};
+
+const parseSettingsSection = (
+  section: unknown,
+  skipItem: SkipItem,
+): Partial<Settings> => {
+  if (!isJsonObject(section)) {
+    skipItem("Settings", "They must be names and values, between { and }.");
+    return {};
+  }
+  const settings: JsonObject = {};
+  for (const [fieldName, value] of Object.entries(section)) {
+    const name = SETTING_NAMES.find((candidate) => candidate === fieldName);
+    if (name === undefined) {
+      skipItem(
+        `Setting ${formatName(fieldName)}`,
+        "This version of the app has no such setting.",
+      );
+      continue;
+    }
+    const definition = SETTING_DEFINITIONS[name];
+    const parsedValue = parseSettingValue(definition, value);
+    if (parsedValue !== null && isSameJson(parsedValue, value)) {
+      settings[name] = parsedValue;
+    } else {
+      skipItem(
+        `Setting "${SETTING_LABELS[name].label}"`,
+        `It must be ${describeValidValues(definition)}.`,
+      );
+    }
+  }
+  return settings;
+};
+
+const parseCalibrationSection = (
+  section: unknown,
+  skipItem: SkipItem,
+): Calibration | null => {
+  if (section === null) return null;
+  const calibration = parseCalibration(toJsonObject(section));
+  if (typeof calibration === "string") {
+    skipItem("Calibration", calibration);
+    return null;
+  }
+  return calibration.items.length === 0 ? null : calibration;
+};
+
+const describeUnknownField = (name: string): string => {
+  const section = suggestSection(name);
+  return section === null
+    ? `A backup has only ${formatList(SECTIONS.map(formatName))}.`
+    : `A backup has no such section. Did you mean "${section}"?`;
+};
+
+/** Hand-written JSON may omit the version. */
+const assertSupportedVersion = (version: unknown = BACKUP_VERSION): void => {
+  if (!isFiniteNumber(version) || version < 1) {
     throw new BackupError(
-      `This backup has ${formatNumber(values.length)} macros, and the limit is ${LIMITS.macroCount}.`,
+      `This backup's "version" must be a number, such as ${BACKUP_VERSION}.`,
     );
   }
-  return parseList(values, {
-    itemLabel: "Macro",
-    parseItem: (fields) => parseMacroItem(graphemes, fields),
-    getKey: (macro) => getTriggerKey(macro.trigger),
-    keyLabel: "trigger",
-  });
+  if (version > BACKUP_VERSION) throw new BackupError(NEWER_BACKUP_MESSAGE);
 };
 
-const parseRemapItem = (
+/**
+ * Returns what is valid in `text` and lists the rest in `skippedItems`. Throws
+ * a BackupError only if `text` holds no readable backup.
+ */
+export const parseBackup = (
   graphemes: Graphemes,
-  fields: JsonObject,
-): KeyRemap | string => {
-  const keyId = toText(fields.keyId);
-  if (!REMAPPABLE_KEY_IDS.has(keyId)) return "Its key can't be remapped.";
-  const remap = parseRemap(graphemes, {
-    ...fields,
-    id: getRemapId({ layout: toText(fields.layout), keyId }),
-    updatedAt: parseMetadata(fields.updatedAt),
-  });
-  return remap === null || !isStorableRemap(remap)
-    ? `It needs a known layout, one character to type and at most ${LIMITS.longPressCount} long-press characters.`
-    : remap;
-};
+  text: string,
+): ParsedBackup => {
+  const { fields, warnings } = extractBackup(text);
+  assertSupportedVersion(fields.version);
 
-const parseRemaps = (graphemes: Graphemes, values: unknown): KeyRemap[] =>
-  parseList(values, {
-    itemLabel: "Remap",
-    parseItem: (fields) => parseRemapItem(graphemes, fields),
-    getKey: getRemapId,
-    keyLabel: "key",
-  });
-
-const parseOffsetItem = (fields: JsonObject): KeyOffset | string => {
-  if (!KEY_IDS.has(toText(fields.keyId))) return "Its key is unknown.";
-  const offset = parseKeyOffset(fields);
-  const isInRange =
-    offset?.dx === fields.dx &&
-    offset?.dy === fields.dy &&
-    offset?.n === fields.n;
-  return offset !== null && isInRange
-    ? offset
-    : "Its numbers are out of range.";
-};
-
-const parseCalibration = (value: unknown): CalibrationBackup | null => {
-  if (value === null) return null;
-  const { sampleCount, items } = toJsonObject(value);
-  if (
-    !isFiniteNumber(sampleCount) ||
-    !Number.isSafeInteger(sampleCount) ||
-    sampleCount < 0
-  ) {
-    throw createDamageError("Its calibration has no valid sample count.");
+  const skippedItems: SkippedItem[] = [];
+  const skipItem: SkipItem = (label, reason) =>
+    skippedItems.push({ label, reason });
+  for (const name of Object.keys(fields)) {
+    if (!KNOWN_FIELD_NAMES.has(name)) {
+      skipItem(formatName(name), describeUnknownField(name));
+    }
   }
-  const offsets = parseList(items, {
-    itemLabel: "Calibration entry",
-    parseItem: parseOffsetItem,
-    getKey: (offset) => offset.keyId,
-    keyLabel: "key",
-  });
-  return offsets.length === 0 ? null : { sampleCount, items: offsets };
-};
-
-const parseBackupSettings = (value: unknown): Partial<Settings> => {
-  if (!isJsonObject(value))
-    throw createDamageError("Its settings can't be read.");
-  const settings = parseSettings(value);
-  const names = SETTING_NAMES.filter((name) => name in value);
-  const invalidName = names.find((name) => settings[name] !== value[name]);
-  if (invalidName !== undefined) {
-    throw createDamageError(
-      `The setting "${SETTING_LABELS[invalidName]}" has an invalid value.`,
-    );
-  }
-  return Object.fromEntries(names.map((name) => [name, settings[name]]));
-};
-
-/** Validates all of `text`. Throws a BackupError for the first invalid value. */
-export const parseBackup = (graphemes: Graphemes, text: string): BackupPart => {
-  const fields = extractBackupFields(text);
   return {
     part: isFiniteNumber(fields.part) ? fields.part : 1,
     partCount: isFiniteNumber(fields.partCount) ? fields.partCount : 1,
-    settings: parseBackupSettings(fields.settings ?? {}),
-    macros: parseMacros(graphemes, fields.macros ?? []),
-    remaps: parseRemaps(graphemes, fields.remaps ?? []),
-    calibration: parseCalibration(fields.calibration ?? null),
+    settings: parseSettingsSection(fields.settings ?? {}, skipItem),
+    macros: parseItems<Macro>(fields.macros ?? [], skipItem, {
+      itemLabel: "Macro",
+      nameField: "trigger",
+      parseItem: (item) => parseMacroItem(graphemes, item),
+      getKey: (macro) => getTriggerKey(macro.trigger),
+      duplicateReason: "An earlier macro has the same trigger.",
+    }),
+    remaps: parseItems<KeyRemap>(fields.remaps ?? [], skipItem, {
+      itemLabel: "Remap",
+      nameField: "keyId",
+      parseItem: (item) => parseRemapItem(graphemes, item),
+      getKey: getRemapId,
+      duplicateReason: "An earlier remap has the same key and layout.",
+    }),
+    calibration: parseCalibrationSection(fields.calibration ?? null, skipItem),
+    skippedItems,
+    warnings,
   };
 };

@@ -1,12 +1,17 @@
 import { formatCount } from "@/common/format";
-import { formatOneLine } from "@/common/textPreview";
+import { formatSetting, SETTING_LABELS } from "@/common/settingLabels";
+import { formatOneLine, truncateText } from "@/common/textPreview";
 import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
 import { alignToCodePoint } from "@/records/characters";
 
 import type { BackupSection } from "./backupFormat";
-import type { ImportPlan } from "./importPlan";
-import type { BackupPart } from "./parseBackup";
-import { formatSetting, SETTING_LABELS } from "./settingLabels";
+import {
+  hasDifferences,
+  type ImportPlan,
+  listChangedSettings,
+  listSections,
+} from "./importPlan";
+import type { ParsedBackup } from "./parseBackup";
 
 interface SectionDescription {
   section: BackupSection;
@@ -14,36 +19,55 @@ interface SectionDescription {
   details: string;
 }
 
-const MAX_LISTED_TRIGGERS = 12;
 const EXCERPT_UNITS = 70;
 /** The amount of equal text that an excerpt shows before a difference. */
 const CONTEXT_UNITS = 24;
 
-export const formatPartName = ({ part, partCount }: BackupPart): string =>
+export const formatPartName = ({ part, partCount }: ParsedBackup): string =>
   partCount > 1 ? `Part ${part} of ${partCount}` : "Backup";
 
-const describeSettings = ({ settings }: ImportPlan): SectionDescription => ({
-  section: "settings",
-  title: `Change ${formatCount(settings.length, "setting")}`,
-  details: settings
-    .map(
-      ({ name, current, incoming }) =>
-        `${SETTING_LABELS[name]}: ${formatSetting(name, current)} → ${formatSetting(name, incoming)}`,
-    )
-    .join("\n"),
-});
+export const describePlan = (
+  backup: ParsedBackup,
+  plan: ImportPlan,
+): string => {
+  if (hasDifferences(plan)) return "Nothing changes until you import.";
+  const hasSkippedItems = backup.skippedItems.length > 0;
+  if (listSections(backup).length === 0) {
+    return hasSkippedItems
+      ? "Nothing in this text can be imported."
+      : "This backup is empty.";
+  }
+  return hasSkippedItems
+    ? "You already have the part of this backup that can be imported."
+    : "You already have everything in this backup.";
+};
 
-const describeNewMacros = ({ newMacros }: ImportPlan): SectionDescription => {
-  const triggers = newMacros
-    .slice(0, MAX_LISTED_TRIGGERS)
-    .map(({ trigger }) => trigger);
-  const unlistedCount = newMacros.length - triggers.length;
+export const describeImport = (backup: ParsedBackup): string => {
+  const skippedCount = backup.skippedItems.length;
+  return skippedCount === 0
+    ? `${formatPartName(backup)} imported.`
+    : `${formatPartName(backup)} imported, with ${formatCount(skippedCount, "item")} skipped.`;
+};
+
+const describeSettings = (plan: ImportPlan): SectionDescription => {
+  const changes = listChangedSettings(plan);
+  if (changes.length === 0 && plan.settings.length > 0) {
+    return {
+      section: "settings",
+      title: `Reapply ${formatCount(plan.settings.length, "setting")}`,
+      details:
+        "This only undoes changes made on the keyboard that haven't reached the app.",
+    };
+  }
   return {
-    section: "macros",
-    title: `Add ${formatCount(newMacros.length, "macro")}`,
-    details:
-      triggers.join(", ") +
-      (unlistedCount > 0 ? ` and ${unlistedCount} more` : ""),
+    section: "settings",
+    title: `Change ${formatCount(changes.length, "setting")}`,
+    details: changes
+      .map(
+        ({ name, current, incoming }) =>
+          `${SETTING_LABELS[name].label}: ${formatSetting(name, current)} → ${formatSetting(name, incoming)}`,
+      )
+      .join("\n"),
   };
 };
 
@@ -71,11 +95,10 @@ const describeCalibration = ({
     .join(" → "),
 });
 
-/** Describes each section that `plan` changes, apart from macro conflicts. */
+/** Describes each section that `plan` writes, apart from macros. */
 export const describeSections = (plan: ImportPlan): SectionDescription[] =>
   [
     describeSettings(plan),
-    describeNewMacros(plan),
     describeRemaps(plan),
     describeCalibration(plan),
   ].filter(({ details }) => details !== "");
@@ -85,7 +108,7 @@ export const formatDifference = (text: string, other: string): string => {
   let index = 0;
   while (index < text.length && text[index] === other[index]) index += 1;
   if (text === other || index <= CONTEXT_UNITS)
-    return formatOneLine(text, EXCERPT_UNITS);
+    return formatOneLine(truncateText(text, EXCERPT_UNITS));
   const start = alignToCodePoint(text, index - CONTEXT_UNITS);
-  return `…${formatOneLine(text.slice(start), EXCERPT_UNITS)}`;
+  return formatOneLine(`…${truncateText(text.slice(start), EXCERPT_UNITS)}`);
 };

@@ -1,52 +1,46 @@
 import { formatCount } from "@/common/format";
 
 import { getBackupErrorMessage, SECTION_NAMES, SECTIONS } from "./backupFormat";
-import { formatBackup } from "./formatBackup";
-import {
-  type BackupServices,
-  readStoredBackup,
-  type StoredBackup,
-} from "./storedBackup";
+import { type ExportPart, splitIntoParts } from "./formatBackup";
+import { formatList } from "./nameFormatting";
+import { getSectionStatus, type StoredBackup } from "./storedBackup";
 
 interface PreparedExport {
-  /** Empty if the export is refused. */
-  parts: string[];
+  /** Empty if there is nothing that can be exported. */
+  parts: ExportPart[];
   description: string;
   /** Why the export is refused or incomplete. */
   warning: string | null;
 }
 
-const describeContent = ({
-  macros,
-  remaps,
-  calibration,
-}: StoredBackup): string => {
+const describeContent = (stored: StoredBackup): string => {
+  const { macros, remaps, calibration } = stored;
   const names = [
-    "Your settings",
+    getSectionStatus(stored, "settings") !== "corrupt" && "settings",
     macros.length > 0 && formatCount(macros.length, "macro"),
     remaps.length > 0 && formatCount(remaps.length, "key remap"),
     calibration !== null && "calibration",
-  ].filter(Boolean);
-  const list = names.join(", ").replace(/, (?=[^,]*$)/, " and ");
-  return `${list}, as text. Clips are never included.`;
+  ].filter((name) => name !== false);
+  return names.length === 0
+    ? "There is nothing to back up."
+    : `Your ${formatList(names)}, as text. Clips are never included.`;
 };
 
-const describeDamage = ({ records }: StoredBackup): string | null => {
+const describeCorruption = (stored: StoredBackup): string | null => {
   const names = SECTIONS.filter(
-    (section) => records[section].status === "damaged",
+    (section) => getSectionStatus(stored, section) === "corrupt",
   ).map((section) => SECTION_NAMES[section]);
   return names.length === 0
     ? null
-    : `Damaged entries in your ${names.join(" and ")} are left out.`;
+    : `Some of your ${formatList(names)} got damaged. This backup has only what could be recovered, so keep any older backup too.`;
 };
 
-export const prepareExport = (services: BackupServices): PreparedExport => {
-  const stored = readStoredBackup(services);
+export const prepareExport = (stored: StoredBackup): PreparedExport => {
   try {
     return {
-      parts: formatBackup(stored),
+      parts: splitIntoParts(stored),
       description: describeContent(stored),
-      warning: describeDamage(stored),
+      warning: describeCorruption(stored),
     };
   } catch (error) {
     return {

@@ -1,7 +1,11 @@
-import { getSampleCount } from "@/common/storedRecords";
-import { readRecord, RECORD_KEYS, type StoredRecord } from "@/records/record";
-import { loadKeyOffsets, loadMacros, loadRemaps } from "@/records/recovery";
-import { parseSettings, type Settings } from "@/records/settings";
+import { type LoadedList, loadMacros, loadRemaps } from "@/records/recovery";
+import { readSettings, type StoredSettings } from "@/records/settings";
+import {
+  loadCalibration,
+  type LoadedCalibration,
+} from "@/records/storedCalibration";
+import type { KeyRemap, Macro, RecordStatus } from "@/schema/records";
+import type { Settings } from "@/schema/settings";
 import type { Services } from "@/services/services";
 
 import {
@@ -13,36 +17,48 @@ import {
 
 export type BackupServices = Pick<Services, "graphemes" | "store">;
 
+interface LoadedRecords {
+  settings: StoredSettings;
+  macros: LoadedList<Macro>;
+  remaps: LoadedList<KeyRemap>;
+  calibration: LoadedCalibration;
+}
+
 /** What the store holds now, with the records that it was read from. */
 export interface StoredBackup extends Backup {
   settings: Settings;
-  records: Record<BackupSection, StoredRecord>;
+  records: LoadedRecords;
 }
+
+export const createStoredBackup = (records: LoadedRecords): StoredBackup => {
+  const { items, sampleCount } = records.calibration;
+  return {
+    settings: records.settings.settings,
+    macros: records.macros.items,
+    remaps: records.remaps.items,
+    calibration: items.length === 0 ? null : { sampleCount, items },
+    records,
+  };
+};
 
 export const readStoredBackup = ({
   store,
   graphemes,
-}: BackupServices): StoredBackup => {
-  const settings = readRecord(store, RECORD_KEYS.settings);
-  const macros = loadMacros(store);
-  const remaps = loadRemaps(store, graphemes);
-  const offsets = loadKeyOffsets(store);
-  return {
-    settings: parseSettings(settings.fields),
-    macros: macros.items,
-    remaps: remaps.items,
-    calibration:
-      offsets.items.length === 0
-        ? null
-        : { sampleCount: getSampleCount(offsets), items: offsets.items },
-    records: {
-      settings,
-      macros: macros.record,
-      remaps: remaps.record,
-      calibration: offsets.record,
-    },
-  };
-};
+}: BackupServices): StoredBackup =>
+  createStoredBackup({
+    settings: readSettings(store),
+    macros: loadMacros(store),
+    remaps: loadRemaps(store, graphemes),
+    calibration: loadCalibration(store),
+  });
+
+export const getSectionStatus = (
+  { records }: StoredBackup,
+  section: BackupSection,
+): RecordStatus =>
+  section === "settings"
+    ? records.settings.record.status
+    : records[section].status;
 
 /** Throws a BackupError if the content of one of `sections` is unknown. */
 export const assertReadable = (
@@ -50,7 +66,7 @@ export const assertReadable = (
   sections: BackupSection[],
 ): void => {
   for (const section of sections) {
-    const { status } = stored.records[section];
+    const status = getSectionStatus(stored, section);
     const name = SECTION_NAMES[section];
     if (status === "unreadable") {
       throw new BackupError(`Couldn't read your ${name}. Try again.`);

@@ -39,6 +39,26 @@ export const useBackupStyles = createStyleHook((palette) => ({
     minHeight: MIN_TOUCH_SIZE,
     padding: 8,
   },
-  optionLabel: { fontWeight: "700" },
-  optionText: { fontFamily: MONOSPACE_FONT },
+  skippedItem: {
+    borderTopColor: palette.cardBorder,
+    borderTopWidth: 1,
+    paddingTop: SPACING,
+  },
+  macroRow: {
+    alignItems: "center",
+    borderTopColor: palette.cardBorder,
+    borderTopWidth: 1,
+    flexDirection: "row",
+    gap: SPACING,
+    paddingHorizontal: SPACING,
+    paddingVertical: 8,
+  },
+  disabled: { opacity: 0.35 },
+  boldText: { fontWeight: "700" },
+  trigger: {
+    color: palette.primaryText,
+    fontFamily: MONOSPACE_FONT,
+    fontWeight: "700",
+  },
+  expansion: { fontFamily: MONOSPACE_FONT },
 }));
