@@ -1,8 +1,8 @@
 import {
   CALIBRATION,
   VERSION_1_KEYS,
-} from "@/keyboard/config/parameters/calibration";
-import type { KeyOffset } from "@/schema/calibration";
+  type KeyOffset,
+} from "@/schema/calibration";
 import { LIMITS } from "@/schema/limits";
 import { RECORD_KEYS } from "@/schema/records";
 

@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from "react";
 
+import { useSettings } from "@/common/hooks/useSettings";
 import { createIsolatedDependencies } from "@/common/keyboard/dependencies";
-import { KeyboardDock } from "@/common/keyboard/KeyboardDock";
 import { useKeyboardHost } from "@/common/keyboard/useKeyboardHost";
 import { useStaticDrawing } from "@/common/keyboard/useStaticDrawing";
 import { useServices } from "@/context/ServicesContext";
-import { useSettings } from "@/context/SettingsContext";
 import { KeyboardView } from "@/keyboard/view/KeyboardView";
 import { MemoryTextTarget } from "@/keyboard/view/textTarget";
 
 import type { CalibrationState } from "../services/calibrationStore";
+import { findKeyAt, isFunctionKey } from "../services/drawnKeys";
 import { removeToolRows } from "../services/keyboardSettings";
 
 /** A taller keyboard loses its tool rows, so that the sentence stays visible. */
@@ -26,29 +26,28 @@ export const CalibrationKeyboard = ({
   const { clipboard, graphemes, haptics } = useServices();
   const { settings } = useSettings();
   const host = useKeyboardHost();
-  const [target, setTarget] = useState(() => new MemoryTextTarget(graphemes));
+  const [target] = useState(() => new MemoryTextTarget(graphemes));
+  const [openCount, setOpenCount] = useState(0);
   const isTooTall =
     useStaticDrawing(settings).height > host.screenHeight * MAX_SCREEN_FRACTION;
   const keyboardSettings = isTooTall ? removeToolRows(settings) : settings;
 
   return (
-    <KeyboardDock>
-      <KeyboardView
-        // The view reads its dependencies only on mount.
-        key={JSON.stringify(keyboardSettings)}
-        dependencies={createIsolatedDependencies(graphemes, keyboardSettings)}
-        host={host}
-        target={target}
-        clipboard={clipboard}
-        haptics={haptics}
-        testID="calibration-keyboard"
-        onTouchDown={(point, drawing) => {
-          // A new target reopens the keyboard before the function key can act.
-          if (onTouch(point, drawing) === "functionKey") {
-            setTarget(new MemoryTextTarget(graphemes));
-          }
-        }}
-      />
-    </KeyboardDock>
+    <KeyboardView
+      // The view reads its dependencies only on mount.
+      key={JSON.stringify(keyboardSettings)}
+      dependencies={createIsolatedDependencies(graphemes, keyboardSettings)}
+      host={host}
+      target={target}
+      openCount={openCount}
+      clipboard={clipboard}
+      haptics={haptics}
+      testID="calibration-keyboard"
+      onTouchDown={(point, { keys }) => {
+        onTouch(keys, point);
+        // Reopening drops the touch before the function key can act.
+        if (isFunctionKey(findKeyAt(keys, point))) setOpenCount(openCount + 1);
+      }}
+    />
   );
 };

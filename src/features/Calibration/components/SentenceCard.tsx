@@ -4,36 +4,38 @@ import { Text, View } from "react-native";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { formatCount } from "@/common/format";
-import { useAnnouncement } from "@/common/hooks/useAnnouncement";
+import { useViewport } from "@/context/ViewportContext";
 
-import type { Progress } from "../services/calibrationStore";
-import { describeProgress } from "../services/messages";
-import { getSentence } from "../services/sentences";
+import { locateCharacter } from "../services/sentences";
 import { useCalibrationStyles } from "../styles/useCalibrationStyles";
 
 type SentenceCardProps = {
-  progress: Progress;
+  /** The index of the expected character, counted across sentences. */
+  textIndex: number;
   sampleCount: number;
 };
 
 export const SentenceCard = ({
-  progress,
+  textIndex,
   sampleCount,
 }: SentenceCardProps): ReactElement => {
   const styles = useCalibrationStyles();
-  const { characterIndex, completedSentenceCount, rejection } = progress;
-  const sentence = getSentence(completedSentenceCount);
+  const { width, height } = useViewport();
+  const { sentence, characterIndex } = locateCharacter(textIndex);
   const typedPct = Math.round((100 * characterIndex) / sentence.length);
-  const message = describeProgress(progress);
-  useAnnouncement(message);
+  // In landscape only the top of the card shows above the keyboard.
+  const isSentenceFirst = width > height;
+  const header = (
+    <View style={styles.header}>
+      <AppText variant="heading" role="heading">
+        Type this sentence
+      </AppText>
+      <AppText variant="value">{formatCount(sampleCount, "sample")}</AppText>
+    </View>
+  );
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <AppText variant="heading" role="heading">
-          Type this sentence
-        </AppText>
-        <AppText variant="value">{formatCount(sampleCount, "sample")}</AppText>
-      </View>
+    <Card style={[styles.card, isSentenceFirst && styles.compactCard]}>
+      {!isSentenceFirst && header}
       <AppText style={styles.sentence} testID="calibration-sentence">
         <Text style={styles.typedText}>
           {sentence.slice(0, characterIndex)}
@@ -52,13 +54,7 @@ export const SentenceCard = ({
       >
         <View style={[styles.progressFill, { width: `${typedPct}%` }]} />
       </View>
-      <AppText
-        variant="secondary"
-        accessibilityLiveRegion="polite"
-        style={rejection !== null && styles.rejection}
-      >
-        {message}
-      </AppText>
+      {isSentenceFirst && header}
     </Card>
   );
 };

@@ -4,15 +4,15 @@ import { View } from "react-native";
 import { AppButton } from "@/common/components/AppButton";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
+import { useSettings } from "@/common/hooks/useSettings";
 import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
-import { useSettings } from "@/context/SettingsContext";
+import type { KeyOffset } from "@/schema/calibration";
 import type { KeyDrawing } from "@/schema/drawing";
-import { getCenter } from "@/keyboard/engine/geometry";
-import type { KeyOffset } from "@/records/calibration";
-import { LIMITS } from "@/records/limits";
+import { SETTING_DEFINITIONS } from "@/schema/settings";
 
 import { removeToolRows } from "../services/keyboardSettings";
 import { describeOffsets } from "../services/messages";
+import { getMeanTouchPoints } from "../services/samples";
 import { useCalibrationStyles } from "../styles/useCalibrationStyles";
 
 type TapMapProps = {
@@ -25,18 +25,17 @@ export const TapMap = ({ offsets, onReset }: TapMapProps): ReactElement => {
   const styles = useCalibrationStyles();
   const { settings } = useSettings();
   const mapSettings = useMemo(
-    () => ({ ...removeToolRows(settings), heightPct: LIMITS.heightPct.min }),
+    () => ({
+      ...removeToolRows(settings),
+      heightPct: SETTING_DEFINITIONS.heightPct.min,
+    }),
     [settings],
   );
 
-  const renderDot = ({ id, cell }: KeyDrawing): ReactElement | null => {
-    const offset = offsets.find(({ keyId }) => keyId === id);
-    if (offset === undefined) return null;
-    const center = getCenter(cell);
-    const left = center.x + offset.dx * cell.width;
-    const top = center.y + offset.dy * cell.height;
-    return <View key={id} style={[styles.dot, { left, top }]} />;
-  };
+  const renderDots = (keys: KeyDrawing[]): ReactElement[] =>
+    getMeanTouchPoints(keys, offsets).map(({ x, y }, index) => (
+      <View key={index} style={[styles.dot, { left: x, top: y }]} />
+    ));
 
   return (
     <Card style={styles.mapCard}>
@@ -63,7 +62,7 @@ export const TapMap = ({ offsets, onReset }: TapMapProps): ReactElement => {
           renderKey={(_key, variant) => (
             <View style={styles.mapKey}>{variant}</View>
           )}
-          renderOverlay={(keys) => keys.map(renderDot)}
+          renderOverlay={renderDots}
         />
       </View>
       <AppText variant="secondary">{describeOffsets(offsets)}</AppText>

@@ -3,7 +3,6 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
 
-import { useReloadOnFocus } from "@/common/hooks/useReloadOnFocus";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 
@@ -15,16 +14,19 @@ import {
 /** Also saves the samples when the screen closes or the app is suspended. */
 export const useCalibration = (): CalibrationState => {
   const { store } = useServices();
-  const { showSaveFailure } = useOverlays();
+  const { showSaveFailure, showSnackbar } = useOverlays();
   const navigation = useNavigation();
   const [calibrationStore] = useState(() =>
-    createCalibrationStore(store, showSaveFailure),
+    createCalibrationStore(store, {
+      onSaveFailure: showSaveFailure,
+      // This replaces any Retry that would bring deleted samples back.
+      onReset: () => showSnackbar("Calibration reset."),
+    }),
   );
   const state = useStore(calibrationStore);
-  const { reloadCalibration, saveSamples } = state;
+  const { saveSamples } = state;
 
-  useReloadOnFocus(reloadCalibration);
-  // `beforeRemove` precedes the focus event on which Home reads the count.
+  // `beforeRemove` precedes the transition that reveals Home's sample count.
   useEffect(
     () => navigation.addListener("beforeRemove", saveSamples),
     [navigation, saveSamples],

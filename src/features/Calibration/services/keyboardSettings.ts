@@ -1,4 +1,4 @@
-import type { Settings } from "@/records/settings";
+import type { Settings } from "@/schema/settings";
 
 /** Drops the utility row and the Markdown strip. The letters do not move. */
 export const removeToolRows = (settings: Settings): Settings => ({

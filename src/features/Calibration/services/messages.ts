@@ -1,23 +1,30 @@
 import { formatCount } from "@/common/format";
-import { getMeanOffset } from "@/keyboard/engine/tap/tapTargets";
-import type { KeyOffset } from "@/records/calibration";
+import { getMeanOffset } from "@/keyboard/engine/tap/calibration";
+import type { KeyOffset } from "@/schema/calibration";
 
-import type { Progress } from "./calibrationStore";
-import { getSentence } from "./sentences";
+import type { Progress, Rejection } from "./progress";
+import { getCharacterAt, locateCharacter } from "./sentences";
 
 /** A smaller mean offset, in fractions of a key, is described as centred. */
 const MIN_DESCRIBED_OFFSET = 0.05;
 
+const REJECTION_MESSAGES: Record<Rejection, string> = {
+  skip: "You skipped one. That's fine.",
+  repeat: "That extra tap doesn't count.",
+  functionKey: "That key doesn't count.",
+  tooFar: "Too far away to count.",
+};
+
 export const describeProgress = ({
-  completedSentenceCount,
-  characterIndex,
+  textIndex,
   rejection,
 }: Progress): string => {
-  const character = getSentence(completedSentenceCount)[characterIndex];
-  const instruction = character === " " ? "Tap space." : `Tap “${character}”.`;
-  if (rejection === "tooFar") return `Too far away to count. ${instruction}`;
-  if (rejection === "functionKey")
-    return `That key doesn't count. ${instruction}`;
+  if (rejection !== null) {
+    const character = getCharacterAt(textIndex);
+    const keyName = character === " " ? "space" : `“${character}”`;
+    return `${REJECTION_MESSAGES[rejection]} Tap ${keyName}.`;
+  }
+  const { characterIndex, completedSentenceCount } = locateCharacter(textIndex);
   return completedSentenceCount > 0 && characterIndex === 0
     ? `${formatCount(completedSentenceCount, "sentence")} done. Stop any time.`
     : "Type as usual. Don't fix near misses.";

@@ -1,77 +1,73 @@
-import type { Drawing, KeyDrawing } from "@/schema/drawing";
+import { getCenter } from "@/keyboard/engine/geometry";
+import type { KeyPosition } from "@/keyboard/engine/layout/types";
+import { getMeanOffset } from "@/keyboard/engine/tap/calibration";
+import { clamp } from "@/records/numbers";
+import { CALIBRATION, type KeyOffset } from "@/schema/calibration";
+import type { KeyDrawing } from "@/schema/drawing";
 import type { Point } from "@/schema/geometry";
-import { findNearestIndex, getCenter } from "@/keyboard/engine/geometry";
-import type { KeyOffset } from "@/records/calibration";
-import { clamp, LIMITS } from "@/records/limits";
+import { LIMITS } from "@/schema/limits";
 
-/** One touch's offset from its key's centre, in fractions of the cell size. */
+import { findKeyAtPosition, getKeyPosition } from "./drawnKeys";
+
+/** The offset of one touch. */
 export type Sample = Omit<KeyOffset, "n">;
 
-export type Rejection = "functionKey" | "tooFar";
+/** As a fraction of the row's width. */
+const POSITION_TOLERANCE = 0.01;
 
-const SPACE_KEY_ID = "space";
+/** The spacebar moves along its row as keys beside it come and go. */
+const isSamePosition = (first: KeyPosition, second: KeyPosition): boolean =>
+  first.row === second.row &&
+  (first.row === CALIBRATION.spacebarRow ||
+    Math.abs(first.x - second.x) < POSITION_TOLERANCE);
 
-/** In pt. Keeps a touch on a neighbour's centre in range despite rounding. */
-const DISTANCE_TOLERANCE = 1;
-
-const isCharacterKey = (key: KeyDrawing): boolean =>
-  key.isRemappable || key.id === SPACE_KEY_ID;
-
-/** Measures a touch at `point` against the key of `expectedCharacter`. */
-export const measureTouch = (
-  { keys, panel }: Drawing,
+/** Measures a touch at `point` that was aimed at `key`, one of `keys`. */
+export const createSample = (
+  keys: KeyDrawing[],
+  key: KeyDrawing,
   point: Point,
-  expectedCharacter: string,
-): Sample | Rejection => {
-  const touchedKey =
-    keys[
-      findNearestIndex(
-        keys.map((key) => key.cell),
-        point,
-      )
-    ];
-  const keyId = expectedCharacter === " " ? SPACE_KEY_ID : expectedCharacter;
-  const cell = keys.find((key) => key.id === keyId)?.cell;
-  const letterCell = keys.find((key) => key.id === "a")?.cell;
-  if (
-    panel !== "letters" ||
-    !cell ||
-    !letterCell ||
-    !isCharacterKey(touchedKey)
-  ) {
-    return "functionKey";
-  }
-
-  const center = getCenter(cell);
-  const offset = { x: point.x - center.x, y: point.y - center.y };
-  // Half a letter key past either edge: one key from the centre for a letter.
-  const maxOffsetX = (cell.width + letterCell.width) / 2;
-  if (
-    Math.abs(offset.x) > maxOffsetX + DISTANCE_TOLERANCE ||
-    Math.abs(offset.y) > cell.height + DISTANCE_TOLERANCE
-  ) {
-    return "tooFar";
-  }
+): Sample => {
+  const center = getCenter(key.cell);
   return {
-    keyId,
-    dx: clamp(offset.x / cell.width, -1, 1),
-    dy: clamp(offset.y / cell.height, -1, 1),
+    ...getKeyPosition(keys, key),
+    dx: clamp((point.x - center.x) / key.cell.width, -1, 1),
+    dy: clamp((point.y - center.y) / key.cell.height, -1, 1),
   };
 };
 
-/** Updates the running mean of the sample's key. */
+/** Updates the running mean at the sample's position. */
 export const addSample = (
   offsets: KeyOffset[],
   sample: Sample,
 ): KeyOffset[] => {
-  const previous = offsets.find(({ keyId }) => keyId === sample.keyId);
+  const previous = offsets.find((offset) => isSamePosition(offset, sample));
   if (previous === undefined) return [...offsets, { ...sample, n: 1 }];
-  const { keyId, dx, dy, n } = previous;
+  const { dx, dy, n } = previous;
   const updated = {
-    keyId,
+    ...previous,
     dx: (dx * n + sample.dx) / (n + 1),
     dy: (dy * n + sample.dy) / (n + 1),
     n: Math.min(n + 1, LIMITS.samplesPerKey),
   };
   return offsets.map((offset) => (offset === previous ? updated : offset));
+};
+
+/** Returns the mean touch point on each of `keys` that has samples. */
+export const getMeanTouchPoints = (
+  keys: KeyDrawing[],
+  offsets: KeyOffset[],
+): Point[] => {
+  const sampledKeys = offsets.map((offset) => findKeyAtPosition(keys, offset));
+  return keys
+    .filter((key) => sampledKeys.includes(key))
+    .map((key) => {
+      const center = getCenter(key.cell);
+      const mean = getMeanOffset(
+        offsets.filter((_, index) => sampledKeys[index] === key),
+      );
+      return {
+        x: center.x + mean.x * key.cell.width,
+        y: center.y + mean.y * key.cell.height,
+      };
+    });
 };

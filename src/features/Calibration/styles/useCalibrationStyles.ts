@@ -5,6 +5,7 @@ const DOT_SIZE = 10;
 
 export const useCalibrationStyles = createStyleHook((palette) => ({
   card: { gap: 8 },
+  compactCard: { gap: 6, paddingVertical: 6 },
   header: {
     alignItems: "center",
     columnGap: 8,
@@ -27,6 +28,12 @@ export const useCalibrationStyles = createStyleHook((palette) => ({
     overflow: "hidden",
   },
   progressFill: { backgroundColor: palette.primary, flex: 1 },
+  message: {
+    color: palette.text,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+    textAlign: "center",
+  },
   rejection: { color: palette.warningText },
   resetButton: { marginRight: -8 },
   mapCard: { gap: 6, paddingTop: 2 },

@@ -1,6 +1,5 @@
-import { CALIBRATION } from "@/keyboard/config/parameters/calibration";
 import { clamp } from "@/records/numbers";
-import type { KeyOffset } from "@/schema/calibration";
+import { CALIBRATION, type KeyOffset } from "@/schema/calibration";
 import type { Point } from "@/schema/geometry";
 
 import type { KeyPosition } from "../layout/types";
