@@ -23,9 +23,6 @@ import {
   writeRecord,
 } from "./record";
 
-// Transitional re-exports.
-export type { AddClipResult, Clip };
-
 const CLIP_FIELD_NAMES = ["text", "pinned", "copiedAt", "sequence"];
 
 export const getClipKey = (id: string): string => RECORD_KEYS.clipPrefix + id;

@@ -5,9 +5,6 @@ import { containsWhitespace } from "./characters";
 import { type JsonObject, toText } from "./json";
 import { type ListFormat, readList, type StoredList } from "./record";
 
-// Transitional re-exports.
-export type { Macro };
-
 /** The first occurrence in an expansion sets the cursor position. */
 export const CURSOR_MARK = "$|$";
 

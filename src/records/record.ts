@@ -12,10 +12,6 @@ import {
   toJsonObject,
 } from "./json";
 
-// Transitional re-exports.
-export * from "./json";
-export { RECORD_KEYS, type RecordStatus };
-
 /**
  * Converts a record's fields to the next version, keeping those that it doesn't
  * know. A record's migrations are listed from version 1 on, so its current

@@ -8,9 +8,6 @@ import { isInvisible } from "./characters";
 import { type JsonObject, toText } from "./json";
 import { type ListFormat, readList, type StoredList } from "./record";
 
-// Transitional re-exports.
-export type { KeyRemap };
-
 /**
  * A key types one grapheme that is not a separator or a control. New outputs
  * must also pass `isValidKeyOutput`; stored ones stay valid without it.

@@ -11,9 +11,6 @@ import { isFiniteNumber, type JsonObject, toJsonObject, toText } from "./json";
 import { clamp } from "./numbers";
 import { readRecord, type StoredRecord, writeRecord } from "./record";
 
-// Transitional re-exports.
-export * from "@/schema/settings";
-
 /** Clamps a number and drops a list's invalid ids. Returns null if invalid. */
 export const parseSettingValue = (
   definition: SettingDefinition,

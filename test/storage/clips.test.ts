@@ -1,7 +1,7 @@
 import { formatRecord, listClipTexts } from "@test/fixtures/records";
 import { intlGraphemes } from "@test/standIns/graphemes";
 import { MemoryStore } from "@test/standIns/memoryStore";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createExcerpt } from "@/records/clipExcerpt";
 import { addClip, readClipSummaries } from "@/records/clips";

@@ -5,7 +5,7 @@ import {
 } from "@test/fixtures/records";
 import { intlGraphemes } from "@test/standIns/graphemes";
 import { MemoryStore } from "@test/standIns/memoryStore";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { takeGraphemes } from "@/records/graphemeCount";
 import { findMacroFieldError } from "@/records/macroRules";

@@ -1,3 +1,5 @@
+import assert from "node:assert";
+
 import { readEntry } from "@test/engine/keyboard";
 import { createMacro, createRemap, formatRecord } from "@test/fixtures/records";
 import storeVersion1 from "@test/fixtures/storeVersion1.json";
@@ -5,7 +7,6 @@ import { intlGraphemes as graphemes } from "@test/standIns/graphemes";
 import { MemoryStore } from "@test/standIns/memoryStore";
 
 import {
-  type DeletedMacro,
   deleteMacro,
   restoreMacro,
   saveMacro,
@@ -45,7 +46,9 @@ describe("the app", () => {
 
   test("undoing a macro's deletion restores its field", () => {
     const store = createStore("macros", createMacro("sig"));
-    restoreMacro(store, deleteMacro(store, "id-sig") as DeletedMacro);
+    const deleted = deleteMacro(store, "id-sig");
+    assert(typeof deleted === "object");
+    restoreMacro(store, deleted);
     expect(readRecord(store, "macros").fields.items).toMatchObject([UNKNOWN]);
   });
 
