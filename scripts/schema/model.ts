@@ -44,7 +44,7 @@ export interface UnionDeclaration extends Named {
   variants: Variant[];
 }
 
-export interface AliasDeclaration extends Named {
+interface AliasDeclaration extends Named {
   kind: "alias";
   type: TypeReference;
 }
@@ -58,7 +58,7 @@ export interface Constant extends Named {
 }
 
 /** An object constant without a named type. Each member is a constant. */
-export interface ConstantGroup extends Named {
+interface ConstantGroup extends Named {
   members: Constant[];
 }
 
