@@ -1,6 +1,6 @@
 import { type RefObject, useEffect, useState } from "react";
 
-import type { FieldElement } from "./domTextTarget";
+import type { FieldElement } from "./fieldElement";
 
 const isEditableField = (element: Element | null): element is FieldElement =>
   (element instanceof HTMLInputElement ||

@@ -1,12 +1,9 @@
-import { memo, type ReactElement, useEffect, useMemo, useRef } from "react";
+import { memo, type ReactElement, useEffect, useRef } from "react";
 
 import { App } from "@/app/App";
 import type { ReturnAction } from "@/schema/keyboardConfig";
 
-import {
-  createDomTextTarget,
-  type FieldElement,
-} from "../fields/domTextTarget";
+import type { FieldElement } from "../fields/fieldElement";
 import { useFocusedField } from "../fields/useFocusedField";
 import {
   useAppearance,
@@ -32,7 +29,6 @@ export const AppPhone = (): ReactElement => {
   const isEnabled = useSystemSettings((state) => state.isEnabled);
   const windowRef = useRef<HTMLDivElement>(null);
   const field = useFocusedField(windowRef);
-  const target = useMemo(() => field && createDomTextTarget(field), [field]);
 
   // Like a phone, keeps the focused field in view when the keyboard rises.
   useEffect(() => {
@@ -53,11 +49,13 @@ export const AppPhone = (): ReactElement => {
           systemAppearance={appearance}
         />
       </div>
-      {isEnabled && field !== null && target !== null && (
+      {isEnabled && field !== null && (
         <SystemKeyboard
-          target={target}
+          field={field}
           fieldKind="text"
           returnAction={getReturnAction(field)}
+          // The app forbids rewrites in all its single-line fields.
+          allowsRewrites={field instanceof HTMLTextAreaElement}
           onDismiss={() => field.blur()}
           testID="app-keyboard"
         />

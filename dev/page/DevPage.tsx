@@ -1,6 +1,7 @@
 import type { CSSProperties, ReactElement } from "react";
 
-import { type Appearance, PALETTES } from "@/keyboard/config/palette";
+import { PALETTES } from "@/keyboard/config/palette";
+import type { Appearance } from "@/schema/drawing";
 
 import { showView } from "../phone/actions";
 import {

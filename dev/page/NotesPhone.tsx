@@ -1,22 +1,15 @@
 import {
   type KeyboardEvent,
   type ReactElement,
-  useCallback,
   useLayoutEffect,
   useRef,
   useState,
 } from "react";
 
 import type { FieldKind } from "@/schema/events";
-import type { TextTarget } from "@/keyboard/view/textTarget";
 
-import {
-  createDomTextTarget,
-  type FieldElement,
-  readFieldText,
-} from "../fields/domTextTarget";
+import { type FieldElement, readFieldText } from "../fields/fieldElement";
 import { FIELD_KINDS, NOTES_FIELDS } from "../fields/notesFields";
-import { createTerminalTarget } from "../fields/terminalTarget";
 import { selectField } from "../phone/actions";
 import { usePageState, useSystemSettings } from "../phone/phoneState";
 import { services } from "../phone/services";
@@ -34,46 +27,63 @@ const FIELD_OPTIONS = FIELD_KINDS.map((value) => ({
 /** Lets a tap set the cursor before the keyboard covers that part of the field. */
 const RESTORE_DELAY_MS = 80;
 
-const createTarget = (
-  field: FieldElement | null,
-  kind: FieldKind,
-): TextTarget | null => {
-  if (field === null) return null;
-  return kind === "terminal"
-    ? createTerminalTarget(field)
-    : createDomTextTarget(field);
-};
-
 /** A host app with one field of each kind. */
 export const NotesPhone = (): ReactElement => {
   const fieldKind = usePageState((state) => state.fieldKind);
   const launchCount = usePageState((state) => state.notesLaunchCount);
+  const storeWriteCount = usePageState((state) => state.storeWriteCount);
   const isEnabled = useSystemSettings((state) => state.isEnabled);
   const fieldRef = useRef<HTMLInputElement & HTMLTextAreaElement>(null);
-  const [target, setTarget] = useState<TextTarget | null>(null);
+  const keyboardRef = useRef<HTMLDivElement>(null);
+  const isFieldPressedRef = useRef(false);
+  const isRefocusingRef = useRef(false);
+  /** Null while the keyboard is hidden. */
+  const [keyboardField, setKeyboardField] = useState<FieldElement | null>(null);
+  const [openCount, setOpenCount] = useState(0);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { hint, returnAction } = NOTES_FIELDS[fieldKind];
-
-  // A new target makes the keyboard appear anew.
-  const openKeyboard = useCallback(
-    () => setTarget(createTarget(fieldRef.current, fieldKind)),
-    [fieldKind],
-  );
-
-  // Not on click, which browsers drop for the first tap after a fast swipe.
-  const restoreKeyboard = (): void => {
-    const restored = createTarget(fieldRef.current, fieldKind);
-    setTimeout(
-      () => setTarget((current) => current ?? restored),
-      RESTORE_DELAY_MS,
-    );
-  };
 
   useLayoutEffect(() => {
     fieldRef.current?.focus();
     // A background window gets no focus event.
-    openKeyboard();
-  }, [openKeyboard, launchCount]);
+    setKeyboardField(fieldRef.current);
+    setOpenCount((count) => count + 1);
+  }, [fieldKind, launchCount]);
+
+  // A phone reopens the keyboard on the way back from the app. Here both are in
+  // view, so it reopens as soon as the app saves, and not under the next tap.
+  useLayoutEffect(() => {
+    const isInUse = [fieldRef, keyboardRef].some(({ current }) =>
+      current?.contains(document.activeElement),
+    );
+    if (!isInUse) setOpenCount((count) => count + 1);
+  }, [storeWriteCount]);
+
+  const handleFieldFocus = (): void => {
+    if (isRefocusingRef.current) return;
+    setKeyboardField(fieldRef.current);
+    setOpenCount((count) => count + 1);
+  };
+
+  // Not on click, which browsers drop for the first tap after a fast swipe.
+  const handleFieldRelease = (): void => {
+    // The swipe that hides the keyboard can end over the field too.
+    if (!isFieldPressedRef.current) return;
+    isFieldPressedRef.current = false;
+    setTimeout(() => setKeyboardField(fieldRef.current), RESTORE_DELAY_MS);
+  };
+
+  /** Takes the focus back from the page's controls without reopening. */
+  const refocusField = (): void => {
+    isRefocusingRef.current = true;
+    fieldRef.current?.focus();
+    isRefocusingRef.current = false;
+  };
+
+  const hideKeyboard = (): void => {
+    isFieldPressedRef.current = false;
+    setKeyboardField(null);
+  };
 
   const copySelection = (): void => {
     const selected =
@@ -99,8 +109,11 @@ export const NotesPhone = (): ReactElement => {
         autoCapitalize="none"
         autoComplete="off"
         spellCheck={false}
-        onFocus={openKeyboard}
-        onPointerUp={target === null ? restoreKeyboard : undefined}
+        onFocus={handleFieldFocus}
+        onPointerDown={() => {
+          isFieldPressedRef.current = keyboardField === null;
+        }}
+        onPointerUp={handleFieldRelease}
         onCopy={copySelection}
         onCut={copySelection}
         onKeyDown={({ key }: KeyboardEvent) => setIsSubmitted(key === "Enter")}
@@ -135,13 +148,14 @@ export const NotesPhone = (): ReactElement => {
           Precision Keyboard is switched off. Switch it on under Phone controls.
         </p>
       )}
-      {isEnabled && target !== null && (
-        <div onPointerDown={() => fieldRef.current?.focus()}>
+      {isEnabled && keyboardField !== null && (
+        <div ref={keyboardRef} onPointerDown={refocusField}>
           <SystemKeyboard
-            target={target}
+            field={keyboardField}
+            openCount={openCount}
             fieldKind={fieldKind}
             returnAction={returnAction}
-            onDismiss={() => setTarget(null)}
+            onDismiss={hideKeyboard}
             testID="notes-keyboard"
           />
         </div>

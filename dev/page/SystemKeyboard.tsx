@@ -1,23 +1,30 @@
-import { type ReactElement, use } from "react";
+import { createHostTraits } from "@test/replay/hosts";
+import { type ReactElement, use, useMemo } from "react";
 
 import type { Host } from "@/schema/events";
 import { KeyboardView } from "@/keyboard/view/KeyboardView";
-import type { TextTarget } from "@/keyboard/view/textTarget";
 
+import { DomTextTarget, getEditorOptions } from "../fields/domTextTarget";
+import type { FieldElement } from "../fields/fieldElement";
 import { playClickSound } from "../phone/clickSound";
 import { useAppearance, useSystemSettings } from "../phone/phoneState";
 import { services, systemKeyboardDependencies } from "../phone/services";
 import { ScreenSizeContext } from "./PhoneFrame";
 
 interface SystemKeyboardProps extends Pick<Host, "fieldKind" | "returnAction"> {
-  target: TextTarget;
+  field: FieldElement;
+  /** The keyboard appears anew whenever this changes. */
+  openCount?: number;
+  allowsRewrites?: boolean;
   onDismiss: () => void;
   testID: string;
 }
 
 /** The keyboard as the simulated system presents it for a focused field. */
 export const SystemKeyboard = ({
-  target,
+  field,
+  openCount = 0,
+  allowsRewrites = true,
   fieldKind,
   returnAction,
   onDismiss,
@@ -26,27 +33,24 @@ export const SystemKeyboard = ({
   const { hasFullAccess, platform } = useSystemSettings();
   const appearance = useAppearance();
   const screen = use(ScreenSizeContext);
-  const isAndroid = platform === "android";
+  const target = useMemo(
+    () => new DomTextTarget(field, platform, { fieldKind, returnAction }),
+    [field, platform, fieldKind, returnAction],
+  );
   return (
     <div className="system-keyboard">
       <KeyboardView
+        openCount={openCount}
         dependencies={systemKeyboardDependencies}
-        host={{
+        host={createHostTraits(platform, getEditorOptions(field), {
           screenHeight: screen.height,
           isLandscape: screen.width > screen.height,
           appearance,
           fieldKind,
           returnAction,
           hasFullAccess,
-          isLocked: false,
-          allowsLearning: true,
-          globe: isAndroid ? "toolsPanel" : "none",
-          gatesSharedStore: !isAndroid,
-          acceptsKeyEvents: isAndroid,
-          truncatesSelection: false,
-          allowsOverflow: true,
-          maxUndoUnits: null,
-        }}
+          allowsRewrites,
+        })}
         target={target}
         clipboard={services.clipboard}
         haptics={services.haptics}

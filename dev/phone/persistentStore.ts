@@ -1,5 +1,7 @@
 import { MemoryStore } from "@test/standIns/memoryStore";
 
+import { STORE_FULL_CODE } from "@/services/sharedStore";
+
 /** Other projects on the same localhost port share this origin's storage. */
 export const STORAGE_PREFIX = "precision-keyboard:";
 
@@ -27,13 +29,18 @@ export class PersistentStore extends MemoryStore {
   }
 
   override set(key: string, value: string): void {
-    localStorage.setItem(this.prefix + key, value);
+    try {
+      localStorage.setItem(this.prefix + key, value);
+    } catch (cause) {
+      const error = new Error("localStorage is full", { cause });
+      throw Object.assign(error, { code: STORE_FULL_CODE });
+    }
     super.set(key, value);
   }
 
-  override remove(key: string): void {
-    localStorage.removeItem(this.prefix + key);
-    super.remove(key);
+  override remove(keys: string[]): void {
+    for (const key of keys) localStorage.removeItem(this.prefix + key);
+    super.remove(keys);
   }
 }
 

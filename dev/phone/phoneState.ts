@@ -6,7 +6,7 @@ import {
   type StateStorage,
 } from "zustand/middleware";
 
-import type { Appearance } from "@/keyboard/config/palette";
+import type { Appearance } from "@/schema/drawing";
 import type { FieldKind } from "@/schema/events";
 import type { KeyboardStatus, PhonePlatform } from "@/services/keyboardSystem";
 
@@ -60,6 +60,7 @@ interface PageState {
   notesLaunchCount: number;
   openSettingsCount: number;
   hapticCount: number;
+  storeWriteCount: number;
 }
 
 export const usePageState = create<PageState>(() => ({
@@ -70,6 +71,7 @@ export const usePageState = create<PageState>(() => ({
   notesLaunchCount: 0,
   openSettingsCount: 0,
   hapticCount: 0,
+  storeWriteCount: 0,
 }));
 
 export const incrementCounter = (

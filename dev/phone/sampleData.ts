@@ -1,8 +1,14 @@
 import { addClip } from "@/records/clips";
-import { LIMITS } from "@/records/limits";
-import { CURSOR_MARK, type Macro, readMacros } from "@/records/macros";
-import { formatTimestamp, writeRecord } from "@/records/record";
-import { type KeyRemap, readRemaps } from "@/records/remaps";
+import { CURSOR_MARK } from "@/records/macros";
+import { formatTimestamp } from "@/records/record";
+import {
+  loadMacros,
+  loadRemaps,
+  saveMacros,
+  saveRemaps,
+} from "@/records/recovery";
+import { LIMITS } from "@/schema/limits";
+import type { KeyRemap, Macro } from "@/schema/records";
 import type { Services } from "@/services/services";
 
 const SAMPLE_EXPANSIONS: Record<string, string> = {
@@ -21,7 +27,8 @@ const SAMPLE_CLIPS = [
 ];
 
 const addSampleMacros = ({ store }: Services, timestamp: string): void => {
-  const { record, items } = readMacros(store);
+  const loaded = loadMacros(store);
+  const { items } = loaded;
   const samples = Object.entries(SAMPLE_EXPANSIONS)
     .filter(([trigger]) => !items.some((macro) => macro.trigger === trigger))
     .slice(0, Math.max(0, LIMITS.macroCount - items.length))
@@ -33,15 +40,15 @@ const addSampleMacros = ({ store }: Services, timestamp: string): void => {
       createdAt: timestamp,
       updatedAt: timestamp,
     }));
-  writeRecord(store, record, { items: [...items, ...samples] });
+  saveMacros(store, loaded, [...items, ...samples]);
 };
 
 const addSampleRemap = (
   { store, graphemes }: Services,
   timestamp: string,
 ): void => {
-  const { record, items } = readRemaps(store, graphemes);
-  if (items.length > 0) return;
+  const loaded = loadRemaps(store, graphemes);
+  if (loaded.items.length > 0) return;
   const sample: KeyRemap = {
     id: "standard:l",
     layout: "standard",
@@ -50,7 +57,7 @@ const addSampleRemap = (
     longPress: ["λ", "→"],
     updatedAt: timestamp,
   };
-  writeRecord(store, record, { items: [sample] });
+  saveRemaps(store, loaded, [sample]);
 };
 
 /** Adds sample records and keeps the existing ones. */

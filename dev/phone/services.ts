@@ -1,5 +1,6 @@
 import { createStandInServices } from "@test/standIns/services";
 
+import { KEYBOARD_RESOURCES } from "@/keyboard/config/resources";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
 
 import { loadDrawableEmoji } from "./drawableEmoji";
@@ -24,6 +25,8 @@ keyboardSystem.onOpenSystemScreen = () => {
   usePageState.setState({ view: "controls" });
   incrementCounter("openSettingsCount");
 };
+// Deferred, because the app may write while React renders.
+store.onWrite = () => queueMicrotask(() => incrementCounter("storeWriteCount"));
 haptics.onImpact = () => incrementCounter("hapticCount");
 shareSheet.onShare = (sharedText) => usePageState.setState({ sharedText });
 
@@ -39,12 +42,12 @@ export const systemKeyboardDependencies: EngineDependencies = {
       store.set(key, value);
       notifyApp();
     },
-    remove: (key) => {
-      store.remove(key);
+    remove: (keys) => {
+      store.remove(keys);
       notifyApp();
     },
   },
   localStore: new PersistentStore("local"),
   graphemes,
-  loadEmojiCategory: loadDrawableEmoji,
+  resources: { ...KEYBOARD_RESOURCES, loadEmojiCategory: loadDrawableEmoji },
 };

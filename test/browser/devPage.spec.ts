@@ -89,6 +89,27 @@ test.describe("in a wide window", () => {
     await expect(getKey(keyboard, "q")).toBeVisible();
   });
 
+  test("a tap after a phone control lands on the panel in view", async ({
+    page,
+  }) => {
+    const keyboard = getNotesKeyboard(page);
+    await tapKeys(keyboard, "symbols");
+    await getSystemSwitch(page, "Dark mode").check();
+    await tapKeys(keyboard, "#", "$");
+    await expectNotesText(page, "#$‸");
+    await expect(getNotesField(page)).toBeFocused();
+  });
+
+  test("a setting saved in the app reaches Notes before its next tap", async ({
+    page,
+  }) => {
+    await getAppButton(page, "Continue").tap();
+    await openScreen(page, "Layout & Size");
+    await getApp(page).getByRole("radio", { name: "Markdown" }).tap();
+    await tapKeys(getNotesKeyboard(page), "bold");
+    await expectNotesText(page, "**‸**");
+  });
+
   test("force-quit restarts the keyboard and keeps the text", async ({
     page,
   }) => {

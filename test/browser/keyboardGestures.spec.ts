@@ -1,4 +1,4 @@
-import { expect, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 
 import {
   expectNotesText,
@@ -117,15 +117,46 @@ test("a mouse can slide the cursor in a note that scrolls", async ({
   await expectNotesText(page, `${blankLines}abc‸def`);
 });
 
-test("a swipe up from the spacebar hides the keyboard until the field is tapped", async ({
-  page,
-}) => {
-  const keyboard = getNotesKeyboard(page);
-  await swipeKey(keyboard, "space", -40);
-  await expect(keyboard).toBeHidden();
-  await getNotesField(page).tap();
-  await typeText(keyboard, "a");
-  await expectNotesText(page, "a‸");
+test.describe("a swipe up from the spacebar that ends over the field", () => {
+  /** Longer than the delay after which a tap on the field restores the keyboard. */
+  const RESTORE_TIMEOUT_MS = 500;
+
+  const locateSwipe = async (page: Page) => ({
+    start: await getElementCenter(getKey(getNotesKeyboard(page), "space")),
+    end: await getElementCenter(getNotesField(page)),
+  });
+
+  const swipeByTouch = async (page: Page) => {
+    const { start, end } = await locateSwipe(page);
+    await swipeKey(getNotesKeyboard(page), "space", end.y - start.y);
+  };
+
+  const swipeByMouse = async (page: Page) => {
+    const { start, end } = await locateSwipe(page);
+    await page.mouse.move(start.x, start.y);
+    await page.mouse.down();
+    await page.mouse.move(start.x, end.y);
+    await page.mouse.up();
+  };
+
+  for (const [device, swipe] of [
+    ["touch", swipeByTouch],
+    ["mouse", swipeByMouse],
+  ] as const) {
+    test(`by ${device} leaves the keyboard hidden`, async ({ page }) => {
+      await swipe(page);
+      await page.waitForTimeout(RESTORE_TIMEOUT_MS);
+      await expect(getNotesKeyboard(page)).toBeHidden();
+    });
+  }
+
+  test("is undone by a tap on the field", async ({ page }) => {
+    await swipeByTouch(page);
+    await expect(getNotesKeyboard(page)).toBeHidden();
+    await getNotesField(page).tap();
+    await typeText(getNotesKeyboard(page), "a");
+    await expectNotesText(page, "a‸");
+  });
 });
 
 test.describe("two fingers", () => {

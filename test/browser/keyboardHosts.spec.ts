@@ -2,10 +2,12 @@ import { expect, type Page, test } from "@playwright/test";
 
 import {
   expectNotesText,
+  getNotesField,
   getNotesKeyboard,
   getSystemSwitch,
   openDevPage,
   pressControl,
+  setNotesText,
 } from "./support/devPage";
 import {
   getKey,
@@ -141,14 +143,52 @@ test.describe("feedback", () => {
     await typeText(getNotesKeyboard(page), "a");
     await expect(page.locator("body")).toHaveAttribute("data-has-played-sound");
   });
+});
 
-  test("below 85% height a popup sits above the keyboard", async ({ page }) => {
-    await openDevPage(page, { settings: { heightPct: 75 } });
+test.describe("below 85% height, a popup", () => {
+  test.beforeEach(({ page }) =>
+    openDevPage(page, { settings: { heightPct: 75 } }),
+  );
+
+  /** Returns the accent's top edge, in pt below the keyboard's. */
+  const measurePopupTop = async (page: Page) => {
     const keyboard = getNotesKeyboard(page);
     await pressKey(keyboard, "n");
-    const accent = (await getOverlays(keyboard).getByText("ñ").boundingBox())!;
-    expect(accent.y + accent.height).toBeLessThan(
-      (await keyboard.boundingBox())!.y,
-    );
+    const accent = await getOverlays(keyboard).getByText("ñ").boundingBox();
+    return accent!.y - (await keyboard.boundingBox())!.y;
+  };
+
+  test("sits above the keyboard on Android", async ({ page }) => {
+    await pressControl(page, "Android");
+    expect(await measurePopupTop(page)).toBeLessThan(0);
+  });
+
+  test("stays inside the keyboard on iOS", async ({ page }) => {
+    expect(await measurePopupTop(page)).toBeGreaterThanOrEqual(0);
+  });
+});
+
+test.describe("the case key on a selection of four sentences", () => {
+  const TEXT = "one. two. three. four.";
+
+  const changeCaseOfAll = async (page: Page) => {
+    await setNotesText(page, TEXT, 0, TEXT.length);
+    await tapKeys(getNotesKeyboard(page), "cycleCase");
+  };
+
+  test.beforeEach(({ page }) => openDevPage(page));
+
+  test("is refused on iOS, which drops its middle", async ({ page }) => {
+    await changeCaseOfAll(page);
+    await expect(
+      getNotesKeyboard(page).getByTestId("keyboard-notice"),
+    ).toContainText(/select/i);
+    await expect(getNotesField(page)).toHaveValue(TEXT);
+  });
+
+  test("works on Android", async ({ page }) => {
+    await pressControl(page, "Android");
+    await changeCaseOfAll(page);
+    await expect(getNotesField(page)).toHaveValue("One. Two. Three. Four.");
   });
 });

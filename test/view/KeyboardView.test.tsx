@@ -5,7 +5,7 @@ import { BoxView } from "@/keyboard/view/BoxView";
 import { MemoryTextTarget } from "@/keyboard/view/textTarget";
 
 import { intlGraphemes } from "../standIns/graphemes";
-import { pressKey, renderKeyboard } from "./renderKeyboard";
+import { pressKey, pressKeys, renderKeyboard } from "./renderKeyboard";
 
 jest.mock("@/keyboard/view/BoxView", () => {
   const original = jest.requireActual("@/keyboard/view/BoxView");
@@ -40,6 +40,12 @@ test("a tap types its key", async () => {
   const { target } = await renderKeyboard();
   pressKey("a").release();
   expect(target.getText().before).toBe("a");
+});
+
+test("two fingers that land in one frame type each key once", async () => {
+  const { target } = await renderKeyboard();
+  pressKeys("a", "l").release();
+  expect(target.getText().before).toBe("al");
 });
 
 test("a cancelled touch types nothing", async () => {

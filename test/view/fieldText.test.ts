@@ -30,7 +30,9 @@ test.each([
 });
 
 test("a report of a short text reaches both ends", () => {
-  expect(createFieldReport(createText(["a", "b", "c"]))).toMatchObject({
+  expect(
+    createFieldReport(createText(["a", "b", "c"]), "notification"),
+  ).toMatchObject({
     before: "a",
     selected: "b",
     after: "c",
@@ -41,7 +43,9 @@ test("a report of a short text reaches both ends", () => {
 
 test("a report of a long text is cut between code points", () => {
   const text = `a${"😀".repeat(5_000)}a`;
-  expect(createFieldReport(createText([text, "", text]))).toMatchObject({
+  expect(
+    createFieldReport(createText([text, "", text]), "notification"),
+  ).toMatchObject({
     before: expect.stringMatching(/^😀{511,512}a$/u),
     after: expect.stringMatching(/^a😀{511,512}$/u),
     reachesStart: false,

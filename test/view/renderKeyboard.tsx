@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 
-import { loadEmojiCategory } from "@/keyboard/config/emoji";
+import { KEYBOARD_RESOURCES } from "@/keyboard/config/resources";
 import { KeyboardView } from "@/keyboard/view/KeyboardView";
 import { MemoryTextTarget } from "@/keyboard/view/textTarget";
 
@@ -19,7 +19,7 @@ export const renderKeyboard = async (props = {}) => {
     sharedStore: store,
     localStore: new MemoryStore(),
     graphemes,
-    loadEmojiCategory,
+    resources: KEYBOARD_RESOURCES,
   };
   const initialProps = {
     dependencies,
@@ -42,33 +42,57 @@ export const renderKeyboard = async (props = {}) => {
   return { target, clipboard, setProps };
 };
 
-const sendResponderEvent = (handlerName, touch, touches) =>
+/** As in React Native, the event repeats the fields of its first changed touch. */
+const createEvent = (
+  changedTouches,
+  touches,
+  target = changedTouches[0].target,
+) => ({
+  nativeEvent: { ...changedTouches[0], target, changedTouches, touches },
+});
+
+const sendResponderEvent = (handlerName, event) =>
   act(() => {
-    screen.getByTestId("keyboard-surface").props[handlerName]({
-      nativeEvent: { ...touch, changedTouches: [touch], touches },
-    });
+    screen.getByTestId("keyboard-surface").props[handlerName](event);
   });
 
-/** Presses a key's centre with the events of a phone's responder system. */
-export const pressKey = (keyId) => {
-  const key = screen.getByTestId(`key-${keyId}`);
-  const { left, top, width, height } = StyleSheet.flatten(key.props.style);
-  const touch = {
-    identifier: 1,
+const createTouch = (keyId, identifier) => {
+  const target = `key-${keyId}`;
+  const { style } = screen.getByTestId(target).props;
+  const { left, top, width, height } = StyleSheet.flatten(style);
+  return {
+    identifier,
+    target,
     locationX: width / 2,
     locationY: height / 2,
     pageX: ORIGIN.x + left + width / 2,
     pageY: ORIGIN.y + top + height / 2,
     timestamp: 9_000_000,
   };
-  key.props.onStartShouldSetResponderCapture({ nativeEvent: touch });
-  sendResponderEvent("onResponderStart", touch, [touch]);
-  const endTouch = (handlerName) => {
-    sendResponderEvent("onResponderEnd", touch, []);
-    sendResponderEvent(handlerName, touch, []);
+};
+
+/**
+ * Presses the centres of keys in one frame, with the events of iOS's responder
+ * system: each touched view, in no set order, gets the whole list of touches.
+ */
+export const pressKeys = (...keyIds) => {
+  const touches = keyIds.map(createTouch);
+  const startEvents = touches
+    .map(({ target }) => createEvent(touches, touches, target))
+    .reverse();
+  screen
+    .getByTestId(startEvents[0].nativeEvent.target)
+    .props.onStartShouldSetResponderCapture(startEvents[0]);
+  for (const event of startEvents)
+    sendResponderEvent("onResponderStart", event);
+  const endTouches = (handlerName) => {
+    sendResponderEvent("onResponderEnd", createEvent(touches, []));
+    sendResponderEvent(handlerName, createEvent(touches, []));
   };
   return {
-    release: () => endTouch("onResponderRelease"),
-    cancel: () => endTouch("onResponderTerminate"),
+    release: () => endTouches("onResponderRelease"),
+    cancel: () => endTouches("onResponderTerminate"),
   };
 };
+
+export const pressKey = (keyId) => pressKeys(keyId);

@@ -1,7 +1,5 @@
 import {
   type ReactElement,
-  startTransition,
-  useDeferredValue,
   useEffectEvent,
   useLayoutEffect,
   useState,
@@ -22,8 +20,8 @@ interface KeyboardViewProps extends KeyboardOutputs {
   dependencies: EngineDependencies;
   host: Omit<Host, "width">;
   target: TextTarget;
-  /** Keeps the old keys on screen while those for a new `target` render. */
-  defersReopening?: boolean;
+  /** A change reopens the keyboard on the same `target`. */
+  openCount?: number;
   onTouchDown?: TouchDownListener;
   testID?: string;
 }
@@ -36,7 +34,7 @@ export const KeyboardView = ({
   dependencies,
   host,
   target,
-  defersReopening = false,
+  openCount,
   onTouchDown,
   testID,
   ...outputs
@@ -45,16 +43,10 @@ export const KeyboardView = ({
     () => new KeyboardController(dependencies, outputs),
   );
   const [tracker] = useState(() => new TouchTracker(controller));
-  const currentDrawing = useSyncExternalStore(
+  const drawing = useSyncExternalStore(
     controller.addDrawingListener,
     controller.getDrawing,
   );
-  const deferredDrawing = useDeferredValue(
-    defersReopening ? currentDrawing : null,
-  );
-  const isReopening = useDeferredValue(target) !== target;
-  const drawing =
-    defersReopening && isReopening ? deferredDrawing : currentDrawing;
   const [width, setWidth] = useState<number | null>(null);
   const windowWidth = useWindowDimensions().width;
   const sizedHost: Host = { ...host, width: width ?? windowWidth };
@@ -69,15 +61,13 @@ export const KeyboardView = ({
   useLayoutEffect(() => {
     controller.open(target, getHost());
     return () => controller.close();
-  }, [controller, target]);
+  }, [controller, target, openCount]);
 
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden screen measures 0.
-        if (layout.width === 0) return;
-        // A transition mounts the keys in slices instead of one long task.
-        startTransition(() => setWidth(layout.width));
+        if (layout.width > 0) setWidth(layout.width);
       }}
       style={{ height: drawing?.height, backgroundColor: drawing?.background }}
       testID={testID}

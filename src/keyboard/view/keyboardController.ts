@@ -2,11 +2,12 @@ import type { ClickSound } from "@/schema/keyboardConfig";
 import type { Drawing } from "@/schema/drawing";
 import type { Effect } from "@/schema/effects";
 import { Engine } from "@/keyboard/engine/engine";
-import type { EventPayload, FieldReport, Host } from "@/schema/events";
+import type { EngineEvent, EventPayload, Host } from "@/schema/events";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
 import type { Clipboard } from "@/services/clipboard";
 import type { Haptics } from "@/services/haptics";
 
+import { isFieldEffect } from "./fieldText";
 import type { TextTarget } from "./textTarget";
 
 /** The receivers of the effects that do not concern the field. */
@@ -21,27 +22,12 @@ export interface KeyboardOutputs {
 /** The link to one field, from `open` to `close`. */
 interface Connection {
   readonly target: TextTarget;
-  readonly unsubscribe: () => void;
   host: Host;
-  lastReport: FieldReport | null;
+  unsubscribe?: () => void;
 }
 
-const FIELD_EFFECT_TYPES = new Set<Effect["type"]>([
-  "insert",
-  "erase",
-  "eraseSelection",
-  "backspace",
-  "move",
-  "collapseSelection",
-  "performReturnAction",
-  "sendKey",
-]);
-
-const isShallowEqual = <Value extends object>(
-  first: Value,
-  second: Value,
-): boolean =>
-  (Object.keys(first) as (keyof Value)[]).every(
+const isSameHost = (first: Host, second: Host): boolean =>
+  (Object.keys(first) as (keyof Host)[]).every(
     (name) => first[name] === second[name],
   );
 
@@ -55,7 +41,8 @@ export class KeyboardController {
   private connection: Connection | null = null;
   private drawing: Drawing | null = null;
   private wakeTimer: ReturnType<typeof setTimeout> | undefined;
-  private isEditing = false;
+  /** The event being handled, then the events that its effects have caused. */
+  private readonly eventQueue: EngineEvent[] = [];
 
   constructor(
     dependencies: EngineDependencies,
@@ -77,72 +64,61 @@ export class KeyboardController {
   }
 
   open(target: TextTarget, host: Host): void {
-    const unsubscribe = target.addChangeListener(() => this.syncField());
-    this.connection = { target, unsubscribe, host, lastReport: null };
+    const connection: Connection = { target, host };
+    this.connection = connection;
     this.dispatchEvent({ type: "open", host, epochMs: Date.now() });
-    this.syncField();
+    connection.unsubscribe = target.connect((payload) =>
+      // A synchronous report takes the time of the event that caused it.
+      this.dispatchEvent(payload, this.eventQueue[0]?.time),
+    );
   }
 
   close(): void {
-    this.connection?.unsubscribe();
+    this.connection?.unsubscribe?.();
     this.connection = null;
     this.dispatchEvent({ type: "close" });
   }
 
   setHost(host: Host): void {
     const { connection } = this;
-    if (connection === null || isShallowEqual(connection.host, host)) return;
+    if (connection === null || isSameHost(connection.host, host)) return;
     connection.host = host;
     this.dispatchEvent({ type: "hostChange", host });
   }
 
-  /**
-   * Sends `payload` after any change that the target has not announced yet.
-   * `time` is on the clock of `performance.now`.
-   */
-  sendEvent(payload: EventPayload, time = performance.now()): void {
-    this.syncField();
+  /** `time` is on the clock of `performance.now`. */
+  sendEvent(payload: EventPayload, time?: number): void {
+    if (payload.type === "touchDown" || payload.type === "activateKey") {
+      this.connection?.target.prepareKeyPress?.();
+    }
     this.dispatchEvent(payload, time);
   }
 
-  private syncField(): void {
-    const { connection } = this;
-    if (connection === null || this.isEditing) return;
-    const { target, lastReport } = connection;
-    if (
-      lastReport === null ||
-      !isShallowEqual(lastReport, target.getReport())
-    ) {
-      this.reportField(connection, performance.now());
-    }
-  }
-
-  private reportField(connection: Connection, time: number): void {
-    const report = connection.target.getReport();
-    connection.lastReport = report;
-    this.dispatchEvent({ type: "fieldReport", report }, time);
-  }
-
+  /** A loop, since one command can take thousands of synchronous reports. */
   private dispatchEvent(payload: EventPayload, time = performance.now()): void {
-    const effects = this.engine.handleEvent({ ...payload, time });
-    this.editField(
-      effects.filter(({ type }) => FIELD_EFFECT_TYPES.has(type)),
-      time,
-    );
-    for (const effect of effects) this.applyOutputEffect(effect);
+    const { eventQueue } = this;
+    eventQueue.push({ ...payload, time });
+    if (eventQueue.length > 1) return;
+    try {
+      while (eventQueue.length > 0) {
+        this.applyEffects(this.engine.handleEvent(eventQueue[0]));
+        eventQueue.shift();
+      }
+    } finally {
+      // After an exception, a non-empty queue would block every later event.
+      eventQueue.length = 0;
+    }
     this.scheduleWake();
     this.drawing = this.engine.getDrawing();
     for (const listener of this.listeners) listener();
   }
 
-  private editField(effects: Effect[], time: number): void {
-    const { connection } = this;
-    if (connection === null || effects.length === 0) return;
-    this.isEditing = true;
-    connection.target.applyEffects(effects);
-    this.isEditing = false;
-    // A Return action may have moved the focus to another field.
-    if (connection === this.connection) this.reportField(connection, time);
+  private applyEffects(effects: Effect[]): void {
+    const fieldEffects = effects.filter(isFieldEffect);
+    if (fieldEffects.length > 0) {
+      this.connection?.target.applyEffects(fieldEffects);
+    }
+    for (const effect of effects) this.applyOutputEffect(effect);
   }
 
   private applyOutputEffect(effect: Effect): void {

@@ -1,5 +1,5 @@
 import type { Effect } from "@/schema/effects";
-import type { FieldReport } from "@/schema/events";
+import type { EventPayload, ReportSource } from "@/schema/events";
 import type { Graphemes } from "@/services/graphemes";
 
 import {
@@ -9,16 +9,16 @@ import {
   type FieldText,
 } from "./fieldText";
 
+export type FieldEventListener = (payload: EventPayload) => void;
+
 /** The field that a keyboard types into. */
 export interface TextTarget {
-  /** Applies the effects of one event, in order, as one edit. */
+  /** Sends reports as `FieldReport` describes. Returns the unsubscriber. */
+  connect(listener: FieldEventListener): () => void;
+  /** Applies the field effects of one event, in order, as one edit. */
   applyEffects(effects: Effect[]): void;
-  getReport(): FieldReport;
-  /**
-   * Calls `listener` whenever the text or the selection may have changed, by
-   * any cause. Returns the unsubscriber.
-   */
-  addChangeListener(listener: () => void): () => void;
+  /** Lets the target report an unannounced change before a key is pressed. */
+  prepareKeyPress?(): void;
 }
 
 /**
@@ -27,6 +27,7 @@ export interface TextTarget {
  */
 export class MemoryTextTarget implements TextTarget {
   private readonly listeners = new Set<() => void>();
+  private keyboardListener: FieldEventListener | null = null;
 
   constructor(
     private readonly graphemes: Graphemes,
@@ -41,15 +42,30 @@ export class MemoryTextTarget implements TextTarget {
   };
 
   setText(text: FieldText): void {
-    this.text = text;
-    for (const listener of this.listeners) listener();
+    this.updateText(text, "notification");
+  }
+
+  connect(listener: FieldEventListener): () => void {
+    this.keyboardListener = listener;
+    this.sendReport("acknowledgement");
+    return () => {
+      this.keyboardListener = null;
+    };
   }
 
   applyEffects(effects: Effect[]): void {
-    this.setText(applyTextEffects(this.graphemes, this.text, effects));
+    const text = applyTextEffects(this.graphemes, this.text, effects);
+    this.updateText(text, "acknowledgement");
   }
 
-  getReport(): FieldReport {
-    return createFieldReport(this.text);
+  private updateText(text: FieldText, source: ReportSource): void {
+    this.text = text;
+    this.sendReport(source);
+    for (const listener of this.listeners) listener();
+  }
+
+  private sendReport(source: ReportSource): void {
+    const report = createFieldReport(this.text, source);
+    this.keyboardListener?.({ type: "fieldReport", report });
   }
 }

@@ -66,13 +66,21 @@ export class TouchTracker implements KeyHandlers {
     { nativeEvent }: GestureResponderEvent,
     viewOrigin: Point,
   ): void {
+    // If two pointers land at once, the event's own location may be the other's.
+    const touch =
+      nativeEvent.changedTouches.find(
+        ({ target }) => target === nativeEvent.target,
+      ) ?? nativeEvent;
     this.origin = {
-      x: nativeEvent.pageX - nativeEvent.locationX - viewOrigin.x,
-      y: nativeEvent.pageY - nativeEvent.locationY - viewOrigin.y,
+      x: touch.pageX - touch.locationX - viewOrigin.x,
+      y: touch.pageY - touch.locationY - viewOrigin.y,
     };
   }
 
   private startTouch(touch: NativeTouchEvent): void {
+    const pointerId = Number(touch.identifier);
+    // iOS sends the whole `changedTouches` list once for each touched view.
+    if (this.pointers.has(pointerId)) return;
     const drawing = this.controller.getDrawing();
     const point = this.getPoint(touch);
     // The responder also receives later pointers that land outside its view.
@@ -80,7 +88,7 @@ export class TouchTracker implements KeyHandlers {
     if (this.pointers.size === 0) {
       this.clockOffset = performance.now() - touch.timestamp;
     }
-    this.pointers.set(Number(touch.identifier), drawing.keys);
+    this.pointers.set(pointerId, drawing.keys);
     this.onTouchDown?.(point, drawing);
     this.updateTouch("touchDown", touch);
   }

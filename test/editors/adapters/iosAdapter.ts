@@ -1,10 +1,11 @@
 import { EDITING } from "@/keyboard/config/parameters/editing";
-import { createFieldReport } from "@/keyboard/view/fieldText";
+import { createFieldReport, EMPTY_FIELD_TEXT } from "@/keyboard/view/fieldText";
 import type { Effect } from "@/schema/effects";
 import type { ReportSource } from "@/schema/events";
 
 import { intlGraphemes } from "../../standIns/graphemes";
 import { IosProxy } from "../iosProxy";
+import { isSameText } from "../simulatedField";
 import type { AdapterEnvironment, FieldAdapter } from "./fieldAdapter";
 
 export class IosAdapter implements FieldAdapter {
@@ -83,8 +84,11 @@ export class IosAdapter implements FieldAdapter {
   }
 
   private sendReport(source: ReportSource) {
+    const { copy, fieldIndex } = this.editor;
+    // Until the app has connected, an empty copy says nothing about its text.
+    if (fieldIndex === null && isSameText(copy, EMPTY_FIELD_TEXT)) return;
     const report = {
-      ...createFieldReport(this.editor.copy, source),
+      ...createFieldReport(copy, source),
       reachesStart: false,
       reachesEnd: false,
     };
