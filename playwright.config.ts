@@ -4,6 +4,8 @@ import { createLaunchOptions } from "./test/browser/support/chromium";
 
 const port = process.env.TEST_PORT ?? "8110";
 const baseURL = `http://localhost:${port}`;
+// Expo requires the output directory to be inside the exported project.
+const outputDirectory = `dist/${port}`;
 
 export default defineConfig({
   testDir: "test/browser",
@@ -11,8 +13,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
   use: {
     baseURL,
     hasTouch: true,
@@ -21,11 +23,13 @@ export default defineConfig({
     launchOptions: createLaunchOptions(),
   },
   webServer: {
-    command: `npm run dev -- --port ${port}`,
-    // Waiting for the bundle keeps its build time out of the first test.
-    url: `${baseURL}/index.tsx.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
-    // Turns off file watching, so an edit cannot reload a page under test.
-    env: { CI: "1" },
+    command: [
+      `expo export --platform web --output-dir ${outputDirectory} dev`,
+      `tsx test/browser/support/serveBuild.ts dev/${outputDirectory} ${port}`,
+    ].join(" && "),
+    url: baseURL,
+    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    reuseExistingServer: Boolean(process.env.REUSE_SERVER),
     timeout: 600_000,
   },
 });

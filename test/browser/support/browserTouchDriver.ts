@@ -1,8 +1,4 @@
-import { setTimeout } from "node:timers/promises";
-
 import type { Locator } from "@playwright/test";
-
-import type { Point } from "@/schema/geometry";
 
 import { getElementCenter, getKey } from "./keyboard";
 import { Touchscreen } from "./touchscreen";
@@ -15,33 +11,17 @@ const WHITESPACE_KEY_IDS: Record<string, string> = {
   "\t": "tab",
 };
 
-export interface KeyTouch {
-  center: Point;
-  distanceY: number;
-}
-
-const locateTouch = async (
-  key: Locator,
-  distanceY: number,
-): Promise<KeyTouch> => ({
-  center: await getElementCenter(key),
-  distanceY,
-});
-
 /** Types with one finger, by touch events at the centres of the drawn keys. */
 export class BrowserTouchDriver {
   private constructor(
     private readonly keyboard: Locator,
     private readonly touchscreen: Touchscreen,
-    private readonly phaseMs: number,
   ) {}
 
-  /** `phaseMs` is the duration of each press, and of the pause after it. */
-  static async connect(keyboard: Locator, phaseMs = 0) {
+  static async connect(keyboard: Locator) {
     return new BrowserTouchDriver(
       keyboard,
       await Touchscreen.connect(keyboard.page()),
-      phaseMs,
     );
   }
 
@@ -57,44 +37,17 @@ export class BrowserTouchDriver {
     return this.touchKey(this.getKeyById(keyId), -SWIPE_DISTANCE);
   }
 
-  async typeText(text: string) {
-    for (const character of text) {
-      await this.sendTouches(await this.locateText(character));
-    }
-  }
-
   /**
-   * Returns the touches that type `text` on the current panel: a capital follows
-   * a tap on shift, and a symbol without a key is a swipe down on the key that
-   * shows it as its hint.
+   * A capital follows a tap on shift, and a symbol without a key is a swipe down
+   * on the key that shows it as its hint.
    */
-  async locateText(text: string) {
-    const touches: KeyTouch[] = [];
+  async typeText(text: string) {
     for (const character of text) {
       const lowercase = character.toLowerCase();
       const key = this.getKeyById(WHITESPACE_KEY_IDS[character] ?? lowercase);
-      if (character !== lowercase) {
-        touches.push(await locateTouch(this.getKeyById("shift"), 0));
-      }
-      touches.push(
-        (await key.isVisible())
-          ? await locateTouch(key, 0)
-          : await locateTouch(this.getKeyByHint(character), SWIPE_DISTANCE),
-      );
-    }
-    return touches;
-  }
-
-  /** Sends input only, and runs no script in the page. */
-  async sendTouches(touches: KeyTouch[]) {
-    for (const { center, distanceY } of touches) {
-      // Sent without round trips, so a slow machine cannot turn it into a hold.
-      await Promise.all([
-        this.touchscreen.press(center),
-        distanceY !== 0 && this.touchscreen.moveBy(0, distanceY),
-        setTimeout(this.phaseMs).then(() => this.touchscreen.release()),
-      ]);
-      await setTimeout(this.phaseMs);
+      if (character !== lowercase) await this.tapKeys("shift");
+      if (await key.isVisible()) await this.touchKey(key, 0);
+      else await this.touchKey(this.getKeyByHint(character), SWIPE_DISTANCE);
     }
   }
 
@@ -111,6 +64,12 @@ export class BrowserTouchDriver {
   }
 
   private async touchKey(key: Locator, distanceY: number) {
-    await this.sendTouches([await locateTouch(key, distanceY)]);
+    const center = await getElementCenter(key);
+    // Sent without round trips, so a slow machine cannot turn it into a hold.
+    await Promise.all([
+      this.touchscreen.press(center),
+      distanceY !== 0 && this.touchscreen.moveBy(0, distanceY),
+      this.touchscreen.release(),
+    ]);
   }
 }

@@ -1,7 +1,5 @@
 import { expect, type Page } from "@playwright/test";
 
-import { FORMAT_VERSION } from "@/records/record";
-
 const SHARED_STORE_PREFIX = "precision-keyboard:shared:";
 
 export const getNotesField = (page: Page) =>
@@ -21,14 +19,14 @@ const getControls = (page: Page) => page.getByRole("complementary");
 export const getSystemSwitch = (page: Page, name: string) =>
   getControls(page).getByRole("switch", { name, exact: true });
 
-/** `records` seeds absent shared records, e.g. `{ settings: { rowMode: 5 } }`. */
+/** `records` seeds version 1 records, e.g. `{ settings: { rowMode: 5 } }`. */
 export const openDevPage = async (
   page: Page,
   records: Record<string, object> = {},
 ) => {
   const entries = Object.entries(records).map(([key, fields]) => [
     SHARED_STORE_PREFIX + key,
-    JSON.stringify({ version: FORMAT_VERSION, ...fields }),
+    JSON.stringify({ version: 1, ...fields }),
   ]);
   await page.addInitScript((seedEntries) => {
     if (sessionStorage.getItem("isSeeded") !== null) return;
