@@ -1,6 +1,6 @@
 import catalog from "@/keyboard/config/emojiCatalog.json";
 import { isKeyOutput } from "@/records/remaps";
-import { LAYOUTS } from "@/records/settings";
+import { LAYOUTS } from "@/schema/settings";
 
 import { buildEmojiCatalog } from "../../scripts/resources/emojiCatalog";
 import { intlGraphemes } from "../standIns/graphemes";

@@ -1,7 +1,5 @@
 import type { Appearance } from "@/schema/drawing";
 
-export type { Appearance };
-
 /** Colours as #rrggbb, shared by the app and all three keyboards. */
 export interface Palette {
   primary: string;

@@ -33,7 +33,10 @@ export const drawKeys = (context: DrawingContext): KeyDrawing[] => {
     const variant = findVariant(flags, key);
     if (variant === undefined) return [];
     const outputs = modifiers.getOutputs(key);
-    const style = theme.styles[variant.style];
+    const style =
+      theme.styles[
+        variant.isSelected ? variant.style : (key.style ?? variant.style)
+      ];
     const isEnabled = key.restriction === null;
     return {
       id: key.id,
