@@ -48,3 +48,7 @@ test.each([
     expect(phone.drawing.background).toBe(KEYBOARD_THEMES[expected].background);
   },
 );
+
+test("the utility row's keys have no fill", () => {
+  expect(startKeyboard().driver.findKey("undo")?.box.fill).toBeNull();
+});

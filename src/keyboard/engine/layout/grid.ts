@@ -1,6 +1,7 @@
 import type { Rect } from "@/schema/geometry";
 import type { Grid, KeyDefinition } from "@/schema/keyboardConfig";
 
+import { formatItemLabel } from "./itemLabels";
 import type { GridItem, Key, PanelState } from "./types";
 
 export interface GridPage {
@@ -28,7 +29,7 @@ const createItemKey = (
   definition,
   cell,
   position: null,
-  label,
+  label: label === null ? null : formatItemLabel(label),
   outputs,
   shiftedOutputs: outputs,
   isRemappable: false,
