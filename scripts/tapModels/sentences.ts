@@ -22,7 +22,8 @@ export const readSentences = (
     .split("\n")
     .map((line) => line.trim())
     .filter((line) => line !== "");
-  const isHeldOut = (index: number) => (index + 1) % HELD_OUT_INTERVAL === 0;
+  const isHeldOut = (index: number): boolean =>
+    (index + 1) % HELD_OUT_INTERVAL === 0;
   return {
     training: sentences.filter((_, index) => !isHeldOut(index)),
     heldOut: sentences.filter((_, index) => isHeldOut(index)),

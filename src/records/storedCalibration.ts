@@ -17,10 +17,8 @@ export interface Calibration {
 
 export interface LoadedCalibration extends LoadedList<KeyOffset>, Calibration {}
 
-export const getPositionId = ({
-  row,
-  x,
-}: Pick<KeyOffset, "row" | "x">): string => `${row}:${x}`;
+const getPositionId = ({ row, x }: Pick<KeyOffset, "row" | "x">): string =>
+  `${row}:${x}`;
 
 /** Falls back to the sum of the items' counts if the stored total is missing. */
 export const loadCalibration = (store: SharedStore): LoadedCalibration => {

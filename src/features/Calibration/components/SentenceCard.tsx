@@ -9,6 +9,9 @@ import { useViewport } from "@/context/ViewportContext";
 import { locateCharacter } from "../services/sentences";
 import { useCalibrationStyles } from "../styles/useCalibrationStyles";
 
+/** On a shorter screen, the keyboard can cover all but the top of the card. */
+const MIN_HEIGHT_FOR_WHOLE_CARD = 600;
+
 type SentenceCardProps = {
   /** The index of the expected character, counted across sentences. */
   textIndex: number;
@@ -20,11 +23,9 @@ export const SentenceCard = ({
   sampleCount,
 }: SentenceCardProps): ReactElement => {
   const styles = useCalibrationStyles();
-  const { width, height } = useViewport();
   const { sentence, characterIndex } = locateCharacter(textIndex);
   const typedPct = Math.round((100 * characterIndex) / sentence.length);
-  // In landscape only the top of the card shows above the keyboard.
-  const isSentenceFirst = width > height;
+  const isSentenceFirst = useViewport().height < MIN_HEIGHT_FOR_WHOLE_CARD;
   const header = (
     <View style={styles.header}>
       <AppText variant="heading" role="heading">

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
@@ -15,7 +14,6 @@ import {
 export const useCalibration = (): CalibrationState => {
   const { store } = useServices();
   const { showSaveFailure, showSnackbar } = useOverlays();
-  const navigation = useNavigation();
   const [calibrationStore] = useState(() =>
     createCalibrationStore(store, {
       onSaveFailure: showSaveFailure,
@@ -26,11 +24,6 @@ export const useCalibration = (): CalibrationState => {
   const state = useStore(calibrationStore);
   const { saveSamples } = state;
 
-  // `beforeRemove` precedes the transition that reveals Home's sample count.
-  useEffect(
-    () => navigation.addListener("beforeRemove", saveSamples),
-    [navigation, saveSamples],
-  );
   useEffect(() => {
     const subscription = AppState.addEventListener("change", saveSamples);
     return () => {
