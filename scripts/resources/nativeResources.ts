@@ -20,14 +20,10 @@ const ICON_FONT =
 const buildIconTable = (panels: PanelConfig[]): Record<string, string> => {
   const codePoints: Record<string, number | undefined> = glyphMap;
   const names = panels
-    .flatMap((panel) => [
-      ...Object.values(panel.functionKeys),
-      panel.grid?.pinnedItemKey,
-    ])
-    .flatMap((key) => key?.variants ?? [])
-    .flatMap((variant) => [
-      variant.font === "icon" ? variant.label : "",
-      variant.hintIcon,
+    .flatMap((panel) => [...Object.values(panel.functionKeys), ...(panel.grid?.itemKeys ?? []).map(({ definition }) => definition)])
+    .flatMap(({ variants, swipes }) => [
+      ...variants.filter(({ font }) => font === "icon").map(({ label }) => label),
+      ...[...variants, ...swipes].map(({ hintIcon }) => hintIcon),
     ])
     .filter((name) => name !== "");
   return Object.fromEntries(

@@ -1,19 +1,42 @@
 import type { EditCommand, KeyEvent } from "./editCommands";
 import type { Integer } from "./primitives";
-import type { Layout } from "./settings";
+import type { CommentStyle, Layout, Position } from "./settings";
 
 export type Panel =
-  "letters" | "symbols" | "emoji" | "tools" | "clips" | "numbers";
+  | "letters"
+  | "symbols"
+  | "emoji"
+  | "tools"
+  | "clips"
+  | "numbers"
+  | "settings"
+  | "languages"
+  | "search";
+
+export type ModifierName = "shift" | "ctrl" | "alt";
+
+export type ItemOperation =
+  | "typeEmoji"
+  | "insertMacro"
+  | "pasteClip"
+  | "pinClip"
+  | "unpinClip"
+  | "deleteClip"
+  | "selectLanguage"
+  | "removeLanguage";
 
 /** `edit` goes to the input target. The others act on the keyboard, at once. */
 export type Command =
   | { type: "none" }
   | { type: "edit"; edit: EditCommand }
-  | { type: "shift" }
-  | { type: "ctrl" }
-  | { type: "alt" }
-  | { type: "pasteClip" }
-  | { type: "typeEmoji" }
+  | { type: "modifier"; modifier: ModifierName }
+  /** Remembers `style`, then toggles the comment. */
+  | { type: "commentWithStyle"; style: CommentStyle }
+  /** The key's output is the id of a grid's item. */
+  | { type: "item"; operation: ItemOperation }
+  | { type: "nextLanguage" }
+  | { type: "closePanel" }
+  | { type: "setPosition"; position: Position }
   /** Returns to the base panel if `panel` is already shown. */
   | { type: "togglePanel"; panel: Panel }
   | { type: "showCategory"; category: Integer }

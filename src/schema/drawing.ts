@@ -43,6 +43,8 @@ export interface KeyDrawing {
   box: Box;
   /** What a tap types, followed by the hold popup's characters. */
   outputs: string[];
+  /** What a swipe to the right types, then a swipe to the left. */
+  sideOutputs: string[];
   spokenName: string;
   /** Spoken names of the key's gestures, indexed by `activateKey`. */
   actions: string[];
@@ -68,6 +70,10 @@ export interface Drawing {
   overlays: Box[];
   /** The text of the visible notice, for screen readers to announce. */
   notice: string | null;
+  /** The text of the bar that shows marked text. Announced like `notice`. */
+  status: string | null;
+  /** The active language, as a BCP 47 tag. */
+  languageTag: string;
 }
 
 export type Appearance = "light" | "dark";

@@ -26,24 +26,16 @@ export type Condition = Record<string, boolean>;
 
 /**
  * What holding a key does, and which swipes it has besides `swipes`.
- * - `character`: opens the popup; swipe down for the alternate, up for the capital
- * - `button`: shows the key's name, and the release does nothing
- * - `modifier`: nothing
+ * - `character`: opens the popup; swipes type its other characters
+ * - `button`: opens its menu, or else shows its name and cancels the tap
+ * - `modifier`: acts at touch-down, and applies to every key while held
  * - `repeat`: repeats
- * - `delete`: repeats, later by word; a swipe down does nothing
- * - `space`: starts the trackpad
- * - `shift`: acts at touch-down, and as a modifier while held
+ * - `delete`: repeats, later by word; a slide left marks words
+ * - `space`: starts the trackpad, as a slide does
  * - `grid`: opens the popup; any swipe turns the page
  */
 export type KeyBehavior =
-  | "character"
-  | "button"
-  | "modifier"
-  | "repeat"
-  | "delete"
-  | "space"
-  | "shift"
-  | "grid";
+  "character" | "button" | "modifier" | "repeat" | "delete" | "space" | "grid";
 
 export type KeyStyleName =
   "character" | "function" | "space" | "flat" | "message" | "tinted" | "solid";
@@ -69,9 +61,20 @@ export interface KeyVariant {
 }
 
 export interface KeySwipe {
+  condition: Condition;
   direction: SwipeDirection;
   action: KeyAction;
   spokenName: string;
+  hintIcon: string;
+}
+
+/** A cell of a key's hold popup. */
+export interface MenuItem {
+  label: string;
+  spokenName: string;
+  action: KeyAction;
+  /** Replaces the key's output, or is null. */
+  output: string | null;
 }
 
 export interface KeyDefinition {
@@ -80,7 +83,10 @@ export interface KeyDefinition {
   output: string;
   behavior: KeyBehavior;
   swipes: KeySwipe[];
+  menu: MenuItem[];
   restrictions: Restriction[];
+  /** A flag that lifts the restrictions, or null. */
+  exemption: string | null;
   sound: ClickSound;
   /** The first variant whose condition holds is drawn; with none, nothing is. */
   variants: KeyVariant[];
@@ -91,6 +97,9 @@ export interface KeyCharacters {
   /** A swipe down types the second. */
   outputs: string[];
   shiftedOutputs: string[];
+  /** What a swipe to the right types, then a swipe to the left, if anything. */
+  sideOutputs: string[];
+  shiftedSideOutputs: string[];
 }
 
 export interface Slot {
@@ -113,13 +122,13 @@ export type RowContent =
 
 export interface Row {
   condition: Condition;
-  /** In pt at 100%. The letters panel's rows set every panel's height. */
+  /** In pt at 100%. A panel with a flexible row is as high as the letters. */
   height: number;
   /** The weight by which rows share the remaining height. */
   flex: number;
   /** If false, the height setting does not move or resize the row's keys. */
   isScaled: boolean;
-  /** Replaces the style of each key that is not selected. */
+  /** Replaces the `function` style in this row. */
   keyStyle: KeyStyleName | null;
   /** Where nothing can be drawn above the keyboard, a notice covers this row. */
   isUnderNotice: boolean;
@@ -130,18 +139,39 @@ export interface Row {
 export type ItemSource =
   | { type: "recentEmoji" }
   | { type: "emoji"; index: Integer }
-  | { type: "clips" };
+  | { type: "clips" }
+  | { type: "macros" }
+  | { type: "languages" }
+  | { type: "search" };
+
+export type ItemKind =
+  | "emoji"
+  | "clip"
+  | "pinnedClip"
+  | "macro"
+  | "language"
+  | "enabledLanguage"
+  | "activeLanguage";
+
+export interface GridCategory {
+  source: ItemSource;
+  /** Fills the grid while the category has no items. */
+  emptyKey: KeyDefinition;
+}
+
+export interface ItemKey {
+  kind: ItemKind;
+  columnSpan: Integer;
+  definition: KeyDefinition;
+}
 
 /** A paged grid of items, such as emoji or clips. */
 export interface Grid {
   /** The grid opens on the first category that has items. */
-  categories: ItemSource[];
+  categories: GridCategory[];
   minCellWidth: number;
   minCellHeight: number;
-  itemKey: KeyDefinition;
-  pinnedItemKey: KeyDefinition;
-  /** Fills the grid while it has no items. */
-  emptyKey: KeyDefinition;
+  itemKeys: ItemKey[];
 }
 
 /**
@@ -152,8 +182,10 @@ export interface PanelConfig {
   name: Panel;
   /** The other panels close to the base panel that was shown last. */
   isBase: boolean;
-  /** The panel closes when one of these applies. */
-  restrictions: Restriction[];
+  /** It can show clips or macros, so it closes when their permissions change. */
+  isPrivate: boolean;
+  /** Its keys type into a search query instead of the field. */
+  hasQuery: boolean;
   /** Top to bottom. */
   rows: Row[];
   grid: Grid | null;
@@ -163,24 +195,6 @@ export interface PanelConfig {
   characterKey: KeyDefinition;
   /** By key id. Any other character key is the language's, and can be remapped. */
   symbols: Record<string, KeyCharacters>;
-}
-
-export interface LetterRows {
-  rows: Slot[][];
-  /** A letter key's width as a fraction of the keyboard's. */
-  letterWidth: number;
-  tapModelId: string;
-}
-
-/**
- * One language in one letter arrangement.
- * @resource
- */
-export interface LanguageConfig {
-  /** By key id. */
-  characters: Record<string, KeyCharacters>;
-  prose: LetterRows;
-  coding: LetterRows;
 }
 
 /** Each entry is an emoji followed by its skin-tone variants. */

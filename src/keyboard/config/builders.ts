@@ -6,7 +6,11 @@ import type {
   TextOperation,
   TextUnit,
 } from "@/schema/editCommands";
-import type { KeyDefinition, KeyVariant } from "@/schema/keyboardConfig";
+import type {
+  KeyDefinition,
+  KeySwipe,
+  KeyVariant,
+} from "@/schema/keyboardConfig";
 
 import type {
   CharacterKey,
@@ -16,9 +20,6 @@ import type {
   SourceRow,
   SourceSlot,
 } from "./types";
-
-/** The mean glyph width of the system font, as a fraction of its size. */
-const GLYPH_WIDTH = 0.68;
 
 type VariantOverrides = Partial<KeyVariant & { condition: FlagCondition }>;
 
@@ -59,7 +60,6 @@ export const createTextVariant = (
   spokenName,
   font: "medium",
   size: 13,
-  maxSizePerWidth: 1 / (GLYPH_WIDTH * label.replace(/\{\w+\}/g, "100%").length),
   style: "function",
   ...overrides,
 });
@@ -87,6 +87,8 @@ export const createAction = (command: Command): KeyAction => ({
   keyEvent: null,
 });
 
+export const NO_ACTION = createAction({ type: "none" });
+
 export const createPanelAction = (panel: Panel): KeyAction =>
   createAction({ type: "togglePanel", panel });
 
@@ -106,6 +108,13 @@ export const createTextAction = (
 ): KeyAction =>
   createEditAction({ type: "text", operation, unit, direction }, keyEvent);
 
+export const createDownSwipe = (
+  action: KeyAction,
+  hintIcon: string,
+  spokenName: string,
+  condition: FlagCondition = {},
+): KeySwipe => ({ condition, direction: "down", action, spokenName, hintIcon });
+
 export const createDefinition = (
   action: KeyAction,
   variants: KeyVariant[],
@@ -115,7 +124,9 @@ export const createDefinition = (
   output: "",
   behavior: "button",
   swipes: [],
+  menu: [],
   restrictions: [],
+  exemption: null,
   sound: "modifier",
   variants,
   ...overrides,
@@ -140,11 +151,26 @@ export const createIconKey = (
 ): FunctionKey =>
   createKey(id, action, [createIconVariant(icon, spokenName)], overrides);
 
+/** Creates a key that only shows `label`. */
+export const createLabelKey = (
+  id: string,
+  label: string,
+  spokenName = "",
+): FunctionKey =>
+  createKey(id, NO_ACTION, [
+    createTextVariant(label, spokenName, { style: "message" }),
+  ]);
+
 /** `groups` lists keys by spaces, each as its character and its alternates. */
 export const createSymbolKeys = (groups: string): CharacterKey[] =>
   groups.split(" ").map(([...outputs]) => ({
     id: outputs[0],
-    characters: { outputs, shiftedOutputs: outputs },
+    characters: {
+      outputs,
+      shiftedOutputs: outputs,
+      sideOutputs: [],
+      shiftedSideOutputs: [],
+    },
   }));
 
 /** Returns one key per character of `ids`, whose outputs are the language's. */
@@ -169,7 +195,13 @@ export const createSlots = (
   condition: FlagCondition = {},
 ): SourceSlot[] => keys.map((key) => createSlot(key, 1, condition));
 
-export const ROW_HEIGHTS = { utility: 38, strip: 34, numbers: 42, letters: 50 };
+export const ROW_HEIGHTS = {
+  utility: 38,
+  strip: 34,
+  numbers: 42,
+  results: 46,
+  letters: 50,
+};
 
 export const createRow = (
   content: SourceRow["content"],

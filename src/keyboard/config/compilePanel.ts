@@ -3,39 +3,61 @@ import type {
   Condition,
   Grid,
   PanelConfig,
-  Restriction,
   Row,
   Slot,
 } from "@/schema/keyboardConfig";
 import type { Layout } from "@/schema/settings";
 
 import { CHARACTER_KEY, DELETE, SHIFT } from "./functionKeys";
-import { CATEGORY_ROW, CLIP_GRID, EMOJI_GRID, GRID_ROWS } from "./gridRows";
-import { BOTTOM_ROW, LETTER_ROWS, TOP_ROWS } from "./mainRows";
-import { NUMBER_PAD_ROWS, SYMBOL_ROWS, TOOL_ROWS } from "./panelRows";
-import { CLIPS } from "./toolKeys";
+import {
+  CLIP_TAB_ROW,
+  EMOJI_TAB_ROW,
+  GRID_ROWS,
+  LANGUAGE_HELP_ROW,
+  SEARCH_ROWS,
+} from "./gridRows";
+import { CLIP_GRID, EMOJI_GRID, LANGUAGE_GRID, SEARCH_GRID } from "./grids";
+import {
+  BOTTOM_ROW,
+  LETTER_ROWS,
+  NUMBER_ROW,
+  TOOLBAR_ROWS,
+  UTILITY_ROWS,
+} from "./mainRows";
+import { SETTINGS_ROWS } from "./settingsRows";
+import { NUMBER_PAD_ROWS, SYMBOL_ROWS } from "./symbolRows";
+import { TOOL_ROWS } from "./toolRows";
 import type { SourceKey, SourceRow, SourceSlot } from "./types";
 
 interface SourcePanel {
   rows: SourceRow[];
   isBase?: boolean;
-  restrictions?: Restriction[];
+  isPrivate?: boolean;
+  hasQuery?: boolean;
   grid?: Grid;
 }
 
 const PANELS: Record<Panel, SourcePanel> = {
-  letters: { rows: [...TOP_ROWS, ...LETTER_ROWS, BOTTOM_ROW], isBase: true },
-  numbers: {
-    rows: [...TOP_ROWS.slice(0, 2), ...NUMBER_PAD_ROWS],
+  letters: {
+    rows: [...TOOLBAR_ROWS, NUMBER_ROW, ...LETTER_ROWS, BOTTOM_ROW],
     isBase: true,
   },
-  symbols: { rows: [...TOP_ROWS, ...SYMBOL_ROWS, BOTTOM_ROW] },
-  tools: { rows: [...TOP_ROWS, ...TOOL_ROWS] },
-  emoji: { rows: [CATEGORY_ROW, ...GRID_ROWS], grid: EMOJI_GRID },
+  numbers: { rows: [...UTILITY_ROWS, ...NUMBER_PAD_ROWS], isBase: true },
+  symbols: { rows: [...TOOLBAR_ROWS, NUMBER_ROW, ...SYMBOL_ROWS, BOTTOM_ROW] },
+  tools: { rows: [...TOOLBAR_ROWS, ...TOOL_ROWS] },
+  settings: { rows: SETTINGS_ROWS },
+  languages: { rows: [LANGUAGE_HELP_ROW, ...GRID_ROWS], grid: LANGUAGE_GRID },
+  emoji: { rows: [EMOJI_TAB_ROW, ...GRID_ROWS], grid: EMOJI_GRID },
   clips: {
-    rows: [...TOP_ROWS, ...GRID_ROWS],
+    rows: [...TOOLBAR_ROWS, CLIP_TAB_ROW, ...GRID_ROWS],
     grid: CLIP_GRID,
-    restrictions: CLIPS.restrictions,
+    isPrivate: true,
+  },
+  search: {
+    rows: SEARCH_ROWS,
+    grid: SEARCH_GRID,
+    isPrivate: true,
+    hasQuery: true,
   },
 };
 
@@ -69,7 +91,13 @@ export const compileSlot = ({ key, ...slot }: SourceSlot): Slot => ({
 });
 
 export const compilePanel = (name: Panel, layout: Layout): PanelConfig => {
-  const { rows, isBase = false, restrictions = [], grid = null } = PANELS[name];
+  const {
+    rows,
+    isBase = false,
+    isPrivate = false,
+    hasQuery = false,
+    grid = null,
+  } = PANELS[name];
   const staticFlags = [`panel:${name}`, `layout:${layout}`];
   const functionKeys: PanelConfig["functionKeys"] = {};
   const symbols: PanelConfig["symbols"] = {};
@@ -103,7 +131,8 @@ export const compilePanel = (name: Panel, layout: Layout): PanelConfig => {
   return {
     name,
     isBase,
-    restrictions,
+    isPrivate,
+    hasQuery,
     rows: resolveConditions(rows, staticFlags).map(compileRow),
     grid,
     functionKeys,

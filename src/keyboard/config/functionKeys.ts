@@ -1,9 +1,10 @@
 import type { KeyVariant, ReturnAction } from "@/schema/keyboardConfig";
-import { LAYOUTS } from "@/schema/settings";
+import { type Layout, LAYOUTS } from "@/schema/settings";
 
 import {
   createAction,
   createDefinition,
+  createDownSwipe,
   createEditAction,
   createIconKey,
   createIconVariant,
@@ -26,7 +27,7 @@ export const CHARACTER_KEY = createDefinition(
 
 export const SHIFT = createKey(
   "shift",
-  createAction({ type: "shift" }),
+  createAction({ type: "modifier", modifier: "shift" }),
   [
     createIconVariant("apple-keyboard-caps", "Shift, caps lock", {
       condition: { "shift:locked": true },
@@ -40,14 +41,17 @@ export const SHIFT = createKey(
     }),
     createIconVariant("apple-keyboard-shift", "Shift"),
   ],
-  { behavior: "shift" },
+  { behavior: "modifier" },
 );
 
-export const DELETE = createIconKey(
+export const DELETE = createKey(
   "delete",
   createTextAction("delete", "character", "backward", createKeyEvent("delete")),
-  "backspace-outline",
-  "Delete",
+  [
+    createIconVariant("backspace-outline", "Delete", {
+      hintIcon: "chevron-double-left",
+    }),
+  ],
   { behavior: "delete", sound: "delete" },
 );
 
@@ -56,45 +60,88 @@ export const TAB = createIconKey(
   createEditAction({ type: "tab" }, createKeyEvent("tab")),
   "keyboard-tab",
   "Tab",
+  {
+    swipes: [
+      createDownSwipe(
+        createEditAction({ type: "backTab" }),
+        "keyboard-tab-reverse",
+        "Outdent",
+        { terminal: false },
+      ),
+    ],
+  },
 );
 
 const createSpaceVariant = (
   label: string,
   condition: FlagCondition,
 ): KeyVariant =>
-  createTextVariant(label, condition.raw ? "Space, raw mode" : "Space", {
+  createTextVariant(label, `Space, ${label.replaceAll(" ·", ",")}`, {
     condition,
     style: "space",
   });
+
+const createLayoutVariants = (layout: Layout): KeyVariant[] => {
+  const name = LAYOUT_NAMES[layout];
+  const withLanguage =
+    layout === "standard" ? "{language}" : `{language} · ${name}`;
+  const condition = { [`layout:${layout}`]: true };
+  return [
+    createSpaceVariant("{language} · Raw", {
+      ...condition,
+      multilingual: true,
+      raw: true,
+    }),
+    createSpaceVariant(`${name} · Raw`, { ...condition, raw: true }),
+    createSpaceVariant(withLanguage, { ...condition, multilingual: true }),
+    { ...createSpaceVariant(name, condition), spokenName: "Space" },
+  ];
+};
+
+/** With five rows, Ctrl and Alt are out of sight while they are armed. */
+const createModifierVariant = (
+  label: string,
+  condition: FlagCondition,
+): KeyVariant => ({ ...createSpaceVariant(label, condition), style: "tinted" });
 
 export const SPACE = createKey(
   "space",
   CHARACTER_KEY.action,
   [
-    createSpaceVariant("Space", { "panel:emoji": true }),
-    createSpaceVariant("Space", { "panel:clips": true }),
-    createSpaceVariant("Raw · {height}", { "panel:tools": true, raw: true }),
-    createSpaceVariant("Height {height}", { "panel:tools": true }),
-    ...LAYOUTS.flatMap((layout) => [
-      createSpaceVariant(`${LAYOUT_NAMES[layout]} · Raw`, {
-        [`layout:${layout}`]: true,
-        raw: true,
-      }),
-      createSpaceVariant(LAYOUT_NAMES[layout], { [`layout:${layout}`]: true }),
-    ]),
+    createModifierVariant("Ctrl + Alt", {
+      "ctrl:off": false,
+      "alt:off": false,
+    }),
+    createModifierVariant("Ctrl", { "ctrl:off": false }),
+    createModifierVariant("Alt", { "alt:off": false }),
+    ...LAYOUTS.flatMap(createLayoutVariants),
   ],
   {
     output: " ",
     behavior: "space",
     swipes: [
       {
+        condition: {},
         direction: "up",
         action: createAction({ type: "dismiss" }),
         spokenName: "Hide keyboard",
+        hintIcon: "keyboard-close-outline",
       },
+      createDownSwipe(
+        createAction({ type: "nextLanguage" }),
+        "translate",
+        "Next language",
+        { multilingual: true },
+      ),
     ],
   },
 );
+
+/** The spacebar of panels that have no letters. */
+export const PLAIN_SPACE = {
+  ...SPACE,
+  variants: [createTextVariant("Space", "Space", { style: "space" })],
+};
 
 const createReturnVariant = (action: ReturnAction, name: string): KeyVariant =>
   createTextVariant(name, name, {
@@ -113,32 +160,28 @@ export const RETURN = createKey(
     createReturnVariant("previous", "Back"),
     createReturnVariant("done", "Done"),
     createIconVariant("keyboard-return", "Return", { style: "solid" }),
-  ].map((variant) => ({ ...variant, hintIcon: "subdirectory-arrow-right" })),
+  ],
   {
     swipes: [
-      {
-        direction: "down",
-        action: createEditAction(
-          { type: "continueLine" },
-          createKeyEvent("enter"),
-        ),
-        spokenName: "New line with indentation",
-      },
+      createDownSwipe(
+        createEditAction({ type: "continueLine" }, createKeyEvent("enter")),
+        "subdirectory-arrow-right",
+        "New line with indentation",
+      ),
     ],
   },
 );
 
 export const LETTERS = createKey("letters", createPanelAction("letters"), [
-  createTextVariant("ABC", "Letters", { maxSizePerWidth: 0.42 }),
+  createTextVariant("ABC", "Letters"),
 ]);
 
 export const SYMBOLS = createKey(
   "symbols",
   createPanelAction("symbols"),
-  createToggleVariants(
-    createTextVariant("#+=", "Symbols", { maxSizePerWidth: 0.45 }),
-    { "panel:symbols": true },
-  ),
+  createToggleVariants(createTextVariant("#+=", "Symbols"), {
+    "panel:symbols": true,
+  }),
 );
 
 export const EMOJI = createIconKey(
@@ -146,6 +189,9 @@ export const EMOJI = createIconKey(
   createPanelAction("emoji"),
   "emoticon-outline",
   "Emoji",
+  {
+    swipes: [createDownSwipe(createPanelAction("search"), "magnify", "Search")],
+  },
 );
 
 export const TOOLS = createKey(
@@ -154,6 +200,21 @@ export const TOOLS = createKey(
   createToggleVariants(createIconVariant("tune-variant", "Tools"), {
     "panel:tools": true,
   }),
+  {
+    swipes: [
+      createDownSwipe(
+        createEditAction({ type: "paste" }),
+        "content-paste",
+        "Paste",
+        {
+          "rows:5": true,
+          terminal: true,
+          noFullAccess: false,
+          deviceLocked: false,
+        },
+      ),
+    ],
+  },
 );
 
 export const GLOBE = createIconKey(
@@ -161,4 +222,25 @@ export const GLOBE = createIconKey(
   createAction({ type: "nextKeyboard" }),
   "web",
   "Next keyboard",
+);
+
+export const NUMBERS = createKey("numbers", createPanelAction("numbers"), [
+  createTextVariant("123", "Number pad"),
+]);
+
+export const HIDE = createIconKey(
+  "hide",
+  createAction({ type: "dismiss" }),
+  "keyboard-close-outline",
+  "Hide keyboard",
+);
+
+export const NEXT_STOP = createKey(
+  "next",
+  createEditAction({ type: "nextStop" }),
+  [
+    createIconVariant("debug-step-over", "Next place to fill in", {
+      style: "tinted",
+    }),
+  ],
 );

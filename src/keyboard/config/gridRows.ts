@@ -1,24 +1,24 @@
-import type { Grid, KeyDefinition, KeyVariant } from "@/schema/keyboardConfig";
-
 import {
   createAction,
-  createDefinition,
   createFlexRow,
   createIconKey,
   createIconVariant,
   createKey,
+  createLabelKey,
+  createPanelAction,
   createRow,
   createSlot,
   createSlots,
   createTextVariant,
-  OUTPUT_VARIANT,
+  NO_ACTION,
   ROW_HEIGHTS,
 } from "./builders";
-import { DELETE, GLOBE, LETTERS, SPACE } from "./functionKeys";
-import type { SourceRow } from "./types";
+import { DELETE, GLOBE, LETTERS, PLAIN_SPACE } from "./functionKeys";
+import { createShiftColumn, LETTER_ROWS, NUMBER_ROW } from "./mainRows";
+import type { FunctionKey, SourceRow } from "./types";
 
 /** Recents, then the catalogue's categories in order. */
-const EMOJI_CATEGORIES = [
+export const EMOJI_CATEGORIES = [
   { icon: "clock-outline", name: "Recents" },
   { icon: "emoticon-outline", name: "Smileys" },
   { icon: "hand-wave-outline", name: "People" },
@@ -31,112 +31,123 @@ const EMOJI_CATEGORIES = [
   { icon: "flag-outline", name: "Flags" },
 ];
 
-const CATEGORY_KEYS = EMOJI_CATEGORIES.map(({ icon, name }, category) =>
-  createKey(
-    `category:${category}`,
-    createAction({ type: "showCategory", category }),
-    [
-      createIconVariant(icon, name, {
-        condition: { [`category:${category}`]: true },
-        style: "tinted",
-        isSelected: true,
-      }),
-      createIconVariant(icon, name, { style: "flat" }),
-    ],
-  ),
-);
-
-const NO_ACTION = createAction({ type: "none" });
-
-const createMessageKey = (message: string): KeyDefinition =>
-  createDefinition(
-    NO_ACTION,
-    [createTextVariant(message, "", { size: 14, style: "message" })],
-    { behavior: "grid" },
-  );
-
-const EMOJI_KEY = createDefinition(
-  createAction({ type: "typeEmoji" }),
-  [
+const createCategoryKey = (
+  id: string,
+  category: number,
+  variant: FunctionKey["variants"][number],
+): FunctionKey =>
+  createKey(id, createAction({ type: "showCategory", category }), [
     {
-      ...OUTPUT_VARIANT,
-      font: "emoji",
-      size: 26,
-      maxSizePerWidth: 1,
-      style: "flat",
+      ...variant,
+      condition: { [`category:${category}`]: true },
+      style: "tinted",
+      isSelected: true,
     },
-  ],
-  { behavior: "grid", sound: "character" },
+    { ...variant, style: "flat" },
+  ]);
+
+const SEARCH = createIconKey(
+  "search",
+  createPanelAction("search"),
+  "magnify",
+  "Search",
+);
+const PREVIOUS_PAGE = createIconKey(
+  "previousPage",
+  createAction({ type: "turnPage", step: -1 }),
+  "chevron-left",
+  "Previous page",
+);
+const NEXT_PAGE = createIconKey(
+  "nextPage",
+  createAction({ type: "turnPage", step: 1 }),
+  "chevron-right",
+  "Next page",
 );
 
-export const EMOJI_GRID: Grid = {
-  categories: EMOJI_CATEGORIES.map((_, index) =>
-    index === 0 ? { type: "recentEmoji" } : { type: "emoji", index: index - 1 },
+export const EMOJI_TAB_ROW = createRow(
+  createSlots(
+    EMOJI_CATEGORIES.map(({ icon, name }, index) =>
+      createCategoryKey(
+        `category:${index}`,
+        index,
+        createIconVariant(icon, name),
+      ),
+    ),
   ),
-  minCellWidth: 42,
-  minCellHeight: 36,
-  itemKey: EMOJI_KEY,
-  pinnedItemKey: EMOJI_KEY,
-  emptyKey: createMessageKey("Emoji you use appear here."),
-};
+  { height: ROW_HEIGHTS.numbers },
+);
 
-const createClipKey = (overrides: Partial<KeyVariant>): KeyDefinition =>
-  createDefinition(
-    createAction({ type: "pasteClip" }),
-    [
-      {
-        ...OUTPUT_VARIANT,
-        font: "monospace",
-        size: 13,
-        align: "left",
-        ...overrides,
-      },
-    ],
-    { behavior: "grid" },
-  );
+export const CLIP_TAB_ROW = createRow(
+  createSlots([
+    createCategoryKey("clipsTab", 0, createTextVariant("Clips", "Clips tab")),
+    createCategoryKey("macros", 1, createTextVariant("Macros", "Macros tab")),
+  ]),
+  { height: ROW_HEIGHTS.numbers, isUnderNotice: true },
+);
 
-export const CLIP_GRID: Grid = {
-  categories: [{ type: "clips" }],
-  minCellWidth: 160,
-  minCellHeight: 44,
-  itemKey: createClipKey({}),
-  pinnedItemKey: createClipKey({ style: "tinted", hintIcon: "pin" }),
-  emptyKey: createMessageKey("Nothing copied yet."),
-};
-
-export const CATEGORY_ROW = createRow(createSlots(CATEGORY_KEYS), {
-  height: ROW_HEIGHTS.numbers,
-});
-
-const PAGE_COUNTER = createKey("page", NO_ACTION, [
-  createTextVariant("{page}", "Page {page}", { style: "message" }),
-]);
+export const LANGUAGE_HELP_ROW = createRow(
+  [
+    createSlot(
+      createLabelKey("help", "Tap to use a language. Hold for its options."),
+    ),
+  ],
+  { height: ROW_HEIGHTS.strip },
+);
 
 export const GRID_ROWS: SourceRow[] = [
   createFlexRow({ type: "grid" }),
   createRow([
     createSlot(LETTERS, 1.35),
     createSlot(GLOBE, 1, { "globe:bottomRow": true }),
-    createSlot(
-      createIconKey(
-        "previousPage",
-        createAction({ type: "turnPage", step: -1 }),
-        "chevron-left",
-        "Previous page",
-      ),
-      1.35,
-    ),
-    createSlot(PAGE_COUNTER, 1.7),
-    createSlot(
-      createIconKey(
-        "nextPage",
-        createAction({ type: "turnPage", step: 1 }),
-        "chevron-right",
-        "Next page",
-      ),
-      1.35,
-    ),
-    createSlot(SPACE, 2.9),
+    createSlot(SEARCH, 1.15, { "panel:languages": false }),
+    createSlot(PREVIOUS_PAGE, 1.15),
+    createSlot(createLabelKey("page", "{page}", "Page {page}"), 1.4),
+    createSlot(NEXT_PAGE, 1.15),
+    createSlot(PLAIN_SPACE, 2.45),
     createSlot(DELETE, 1.35),
+  ]),
+];
+
+const QUERY = createKey("query", NO_ACTION, [
+  createTextVariant("Search emoji, macros and clips", "", {
+    condition: { emptyQuery: true },
+    size: 14,
+    style: "space",
+  }),
+  createTextVariant("{query}", "Search for {query}", {
+    size: 15,
+    style: "character",
+  }),
+]);
+
+const CLOSE_ACTION = createAction({ type: "closePanel" });
+
+export const SEARCH_ROWS: SourceRow[] = [
+  createRow(
+    [
+      createSlot(
+        createIconKey("closeSearch", CLOSE_ACTION, "close", "Close search"),
+      ),
+      createSlot(QUERY, 7),
+      ...createSlots([PREVIOUS_PAGE, NEXT_PAGE]),
+    ],
+    { height: ROW_HEIGHTS.utility, keyStyle: "flat" },
+  ),
+  createRow({ type: "grid" }, { height: ROW_HEIGHTS.results }),
+  NUMBER_ROW,
+  ...LETTER_ROWS,
+  createRow([
+    ...createShiftColumn(null, {}),
+    createSlot(LETTERS, 2),
+    createSlot(GLOBE, 0.9, { "globe:bottomRow": true }),
+    createSlot(PLAIN_SPACE, 4.5),
+    createSlot({ id: "." }, 0.9),
+    createSlot(
+      createKey("return", CLOSE_ACTION, [
+        createTextVariant("Done", "Close search", { style: "solid" }),
+      ]),
+      1.35,
+    ),
   ]),
 ];

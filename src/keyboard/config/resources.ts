@@ -1,9 +1,6 @@
 import type { Panel } from "@/schema/commands";
-import type {
-  EmojiCategory,
-  LanguageConfig,
-  PanelConfig,
-} from "@/schema/keyboardConfig";
+import type { EmojiCategory, PanelConfig } from "@/schema/keyboardConfig";
+import type { LanguageConfig } from "@/schema/language";
 import type { Layout } from "@/schema/settings";
 import type { TapModel } from "@/schema/tapModel";
 

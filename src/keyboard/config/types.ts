@@ -1,4 +1,5 @@
-import type { Panel } from "@/schema/commands";
+import type { ModifierName, Panel } from "@/schema/commands";
+import type { FieldKind } from "@/schema/events";
 import type {
   KeyCharacters,
   KeyDefinition,
@@ -9,7 +10,7 @@ import type {
   ShiftState,
   Slot,
 } from "@/schema/keyboardConfig";
-import type { Layout } from "@/schema/settings";
+import type { CommentStyle, Layout, Position } from "@/schema/settings";
 
 // The forms in which panels are written. `compilePanel` turns them into resources.
 
@@ -18,15 +19,24 @@ type Flag =
   | Restriction
   | "raw"
   | "keyEvents"
-  | "ctrl"
-  | "alt"
+  | "mergedToolbar"
+  | "wideSpacebar"
+  | "multilingual"
+  | "macros"
+  | "emptyQuery"
+  | "selecting"
+  | "nextStop"
+  | `field:${FieldKind}`
+  | `base:${Panel}`
+  | `position:${Position}`
+  | `comment:${CommentStyle}`
   | `layout:${Layout}`
   | `rows:${number}`
   | `panel:${Panel}`
   | `category:${number}`
   | `globe:${string}`
   | `return:${ReturnAction}`
-  | `shift:${ShiftState}`;
+  | `${ModifierName}:${ShiftState}`;
 
 export type FlagCondition = Partial<Record<Flag, boolean>> &
   Record<string, boolean>;

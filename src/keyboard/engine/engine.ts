@@ -66,22 +66,23 @@ export class Engine {
     const { state } = this;
     if (state === null) return [];
 
-    const { environment, output } = state.keyboard;
+    const { environment, fieldTarget, output, panels } = state.keyboard;
     // A touch carries its hardware timestamp, which can precede the last wake.
     environment.time = Math.max(environment.time, event.time);
-    state.fieldTarget.beginEvent(event);
+    fieldTarget.beginEvent(event);
     dispatchEvent(state, event);
-    state.fieldTarget.finishEvent();
+    fieldTarget.finishEvent();
+    panels.followInputTarget();
     return output.effects.splice(0);
   }
 
   /** Returns when the controller must send `wake`. Ask again after every event. */
   getWakeTime(): number | null {
     if (this.state === null) return null;
-    const { fieldTarget, touchHandler } = this.state;
+    const { keyboard, touchHandler } = this.state;
     const times = [
       touchHandler.getWakeTime(),
-      fieldTarget.getWakeTime(),
+      keyboard.fieldTarget.getWakeTime(),
     ].filter((time) => time !== null);
     return times.length === 0 ? null : Math.min(...times);
   }

@@ -1,5 +1,6 @@
 import type { KeyboardResources } from "@/keyboard/config/resources";
 import type { Host } from "@/schema/events";
+import type { LanguageConfig } from "@/schema/language";
 import type { Settings } from "@/schema/settings";
 import type { Graphemes } from "@/services/graphemes";
 import type { SharedStore } from "@/services/sharedStore";
@@ -22,6 +23,8 @@ export interface Environment {
   time: number;
   host: Host;
   settings: Settings;
+  /** The active language. Only `Languages` sets it. */
+  language: LanguageConfig;
 }
 
 export const getEpochMs = ({ epochOffset, time }: Environment): number =>

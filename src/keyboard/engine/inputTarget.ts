@@ -9,6 +9,8 @@ export interface KeyInput {
   keyEvent: KeyEvent | null;
   ctrl: boolean;
   alt: boolean;
+  /** Shift applies to a move, Tab or a key event: it selects, outdents or is sent. */
+  shift: boolean;
   /** The touch's own timestamp. */
   time: number;
   /** A later repetition of a held key. */
@@ -19,6 +21,10 @@ export interface KeyInput {
 export interface InputTarget {
   handleInput(input: KeyInput): void;
   getTextBeforeCursor(): string;
-  /** Keeps the next space from counting as the second of a pair. */
-  cancelDoubleSpace(): void;
+  /** Returns the known text that `deleteWords` with `count` would remove. */
+  getLastWords(count: number): string;
+  /** While it is true, Shift shows as shifted and letters are capitals. */
+  hasAutomaticCapital(): boolean;
+  /** Shift clears the capital, and restores it if that touch is cancelled. */
+  setAutomaticCapital(isSet: boolean): void;
 }

@@ -1,84 +1,33 @@
-import { NOTICES } from "@/keyboard/config/parameters/strings";
-import { isLetter } from "@/records/characters";
-import { readClip } from "@/records/clips";
-import { SETTING_DEFINITIONS } from "@/schema/settings";
 import type { KeyAction } from "@/schema/commands";
-import type { EditCommand, KeyEvent } from "@/schema/editCommands";
+import { SETTING_DEFINITIONS, type SettingName } from "@/schema/settings";
 
-import { type Environment, getEpochMs } from "./environment";
-import type { InputTarget } from "./inputTarget";
-import type { Modifiers } from "./modifiers";
-import type { Output } from "./output";
-import type { Panels } from "./panels/panels";
-import { getSharedStore, recordsUsage } from "./policy";
+import { runItemOperation } from "./itemCommands";
+import { type Keyboard, type KeyPress, sendInput } from "./keyboard";
+import { getHeightSetting, isPhoneInLandscape } from "./layout/sizing";
 import { changeQuickSetting } from "./storage/quickSettings";
-import { addRecentEmoji } from "./storage/recentEmoji";
-
-/** What a key's command can act on. */
-export interface Keyboard {
-  readonly environment: Environment;
-  readonly output: Output;
-  readonly panels: Panels;
-  readonly modifiers: Modifiers;
-  readonly inputTarget: InputTarget;
-}
-
-export interface KeyPress {
-  /** The key's output, after remaps, shift and gestures. */
-  text: string;
-  /** The touch's own timestamp. */
-  time: number;
-  /** A later repetition of a held key. */
-  isRepeat: boolean;
-}
-
-const sendInput = (
-  { modifiers, inputTarget }: Keyboard,
-  command: EditCommand,
-  keyEvent: KeyEvent | null,
-  press: KeyPress,
-): void => {
-  const { ctrl, alt } = modifiers;
-  modifiers.consumeCtrlAndAlt();
-  if (command.type === "type" && isLetter(press.text)) modifiers.consumeShift();
-  inputTarget.handleInput({ ...press, command, keyEvent, ctrl, alt });
-};
-
-/** `press.text` is the clip's id. */
-const pasteClip = (keyboard: Keyboard, press: KeyPress): void => {
-  const { environment, output, panels } = keyboard;
-  const store = getSharedStore(environment.dependencies, environment.host);
-  const clip = store === null ? null : readClip(store, press.text);
-  if (clip === null) {
-    output.notice = NOTICES.clipUnavailable;
-    return panels.closePanel();
-  }
-  sendInput(keyboard, { type: "insertText" }, null, {
-    ...press,
-    text: clip.text,
-  });
-  // A notice may ask for a second tap on the same clip.
-  if (output.notice === null) panels.closePanel();
-};
-
-const typeEmoji = (keyboard: Keyboard, press: KeyPress): void => {
-  const { environment } = keyboard;
-  sendInput(keyboard, { type: "type" }, null, press);
-  if (recordsUsage(environment.host))
-    addRecentEmoji(
-      environment.dependencies,
-      press.text,
-      getEpochMs(environment),
-    );
-};
 
 const changeSetting = (
   { environment, output, panels }: Keyboard,
-  name: "layout" | "rowMode" | "heightPct" | "raw",
+  name: SettingName,
   value: string | number | boolean,
 ): void => {
   changeQuickSetting(environment, output, name, value);
   panels.refreshPanel();
+};
+
+/** Skips the steps that the screen's limit would hide. */
+const changeHeight = (keyboard: Keyboard, direction: number): void => {
+  const { host, settings } = keyboard.environment;
+  const { step } = SETTING_DEFINITIONS.heightPct;
+  const current = Math.min(
+    getHeightSetting(host, settings),
+    Math.ceil(keyboard.panels.getLayout().heightPct / step) * step,
+  );
+  changeSetting(
+    keyboard,
+    isPhoneInLandscape(host) ? "landscapeHeightPct" : "heightPct",
+    current + direction * step,
+  );
 };
 
 export const runKeyAction = (
@@ -86,33 +35,41 @@ export const runKeyAction = (
   { command, keyEvent }: KeyAction,
   press: KeyPress,
 ): void => {
-  const { modifiers, panels } = keyboard;
+  const { fieldTarget, languages, modifiers, panels } = keyboard;
   const { settings } = keyboard.environment;
   switch (command.type) {
     case "none":
       return;
     case "edit":
-      return sendInput(keyboard, command.edit, keyEvent, press);
-    case "shift":
-      return modifiers.cycleShift();
-    case "ctrl":
-      modifiers.ctrl = !modifiers.ctrl;
-      return;
-    case "alt":
-      modifiers.alt = !modifiers.alt;
-      return;
-    case "pasteClip":
-      return pasteClip(keyboard, press);
-    case "typeEmoji":
-      return typeEmoji(keyboard, press);
+      return sendInput(
+        keyboard,
+        panels.getInputTarget(),
+        command.edit,
+        keyEvent,
+        press,
+      );
+    case "commentWithStyle":
+      changeSetting(keyboard, "commentStyle", command.style);
+      return sendInput(keyboard, fieldTarget, { type: "comment" }, null, press);
+    case "modifier":
+      return modifiers.cycleModifier(command.modifier);
+    case "item":
+      return runItemOperation(keyboard, command.operation, press);
     case "togglePanel":
       return panels.togglePanel(command.panel);
+    case "closePanel":
+      return panels.closePanel();
     case "showCategory":
       return panels.showCategory(command.category);
     case "turnPage":
       return panels.turnPage(command.step);
+    case "nextLanguage":
+      languages.selectNextLanguage();
+      return panels.refreshPanel();
     case "setLayout":
       return changeSetting(keyboard, "layout", command.layout);
+    case "setPosition":
+      return changeSetting(keyboard, "position", command.position);
     case "toggleRows": {
       const { min, max } = SETTING_DEFINITIONS.rowMode;
       return changeSetting(
@@ -122,11 +79,7 @@ export const runKeyAction = (
       );
     }
     case "changeHeight":
-      return changeSetting(
-        keyboard,
-        "heightPct",
-        settings.heightPct + command.step * SETTING_DEFINITIONS.heightPct.step,
-      );
+      return changeHeight(keyboard, command.step);
     case "toggleRaw":
       return changeSetting(keyboard, "raw", !settings.raw);
     case "nextKeyboard":

@@ -6,7 +6,8 @@ import {
   getEpochMs,
 } from "./environment";
 import { FieldTarget } from "./fieldTarget";
-import type { Keyboard } from "./keyCommands";
+import type { Keyboard } from "./keyboard";
+import { Languages, loadInitialLanguage } from "./languages/languages";
 import { Modifiers } from "./modifiers";
 import type { Output } from "./output";
 import { Panels } from "./panels/panels";
@@ -17,7 +18,7 @@ import { TouchHandler } from "./touch/touchHandler";
 /** Everything that lives from an `open` event to the next `open` or `close`. */
 export interface EngineState {
   readonly keyboard: Keyboard;
-  readonly fieldTarget: FieldTarget;
+
   readonly touchHandler: TouchHandler;
 }
 
@@ -34,30 +35,32 @@ export const openKeyboard = (
     time,
     host,
     settings: records.settings,
+    language: loadInitialLanguage(dependencies, host, records.settings),
   };
   const output: Output = { effects: [], notice: null };
   const fieldTarget = new FieldTarget(environment, output, records.macros);
+  const languages = new Languages(environment, output);
+  const panels = new Panels(
+    environment,
+    fieldTarget,
+    languages,
+    records.remaps,
+  );
+  const modifiers = new Modifiers(() => panels.getInputTarget());
   const keyboard: Keyboard = {
     environment,
     output,
-    panels: new Panels(environment, records.remaps),
-    modifiers: new Modifiers(fieldTarget),
-    inputTarget: fieldTarget,
+    panels,
+    modifiers,
+    languages,
+    fieldTarget,
   };
   const tapResolver = new TapResolver(environment, records.keyOffsets);
-  return {
-    keyboard,
-    fieldTarget,
-    touchHandler: new TouchHandler(keyboard, tapResolver),
-  };
+  return { keyboard, touchHandler: new TouchHandler(keyboard, tapResolver) };
 };
 
-const reloadRecords = ({
-  keyboard,
-  fieldTarget,
-  touchHandler,
-}: EngineState): void => {
-  const { environment, panels } = keyboard;
+const reloadRecords = ({ keyboard, touchHandler }: EngineState): void => {
+  const { environment, fieldTarget, panels } = keyboard;
   const records = loadUserRecords(
     environment.dependencies,
     environment.host,
@@ -70,7 +73,8 @@ const reloadRecords = ({
 };
 
 export const changeHost = (state: EngineState, host: Host): void => {
-  const { environment, modifiers, panels } = state.keyboard;
+  const { environment, fieldTarget, languages, modifiers, panels } =
+    state.keyboard;
   const previous = environment.host;
   environment.host = host;
 
@@ -79,17 +83,18 @@ export const changeHost = (state: EngineState, host: Host): void => {
     host.screenHeight !== previous.screenHeight ||
     host.isLandscape !== previous.isLandscape;
   const hasNewAccess = host.hasFullAccess !== previous.hasFullAccess;
-  const hasNewField = host.fieldKind !== previous.fieldKind;
-  if (
-    isResized ||
+  const hasNewPermissions =
     hasNewAccess ||
-    hasNewField ||
-    host.isLocked !== previous.isLocked
-  ) {
+    host.isLocked !== previous.isLocked ||
+    host.allowsRewrites !== previous.allowsRewrites;
+  const hasNewField = host.fieldKind !== previous.fieldKind;
+  if (isResized || hasNewPermissions || hasNewField) {
     state.touchHandler.cancelTouches();
   }
-  state.fieldTarget.handleHostChange(previous);
+  fieldTarget.handleHostChange(previous);
   if (hasNewAccess) reloadRecords(state);
+  languages.handleHostChange(previous);
+  if (hasNewPermissions && panels.getConfig().isPrivate) panels.closePanel();
   if (hasNewField) {
     modifiers.clearModifiers();
     panels.showDefaultPanel();

@@ -1,104 +1,130 @@
+import type { ModifierName } from "@/schema/commands";
 import type { ShiftState } from "@/schema/keyboardConfig";
 
+import type { InputTarget } from "./inputTarget";
 import type { Key } from "./layout/types";
 
-/** The capital that the text asks for, as after a double space. */
-interface AutomaticCapital {
-  hasAutomaticCapital(): boolean;
-  setAutomaticCapital(isSet: boolean): void;
-}
-
-/** A touch on Shift, with the state that cancelling the touch restores. */
-interface ShiftHold {
+/** A touch on a modifier, with the state that cancelling the touch restores. */
+interface ModifierHold {
   pointerId: number;
-  previousShift: ShiftState;
+  previousState: ShiftState;
   hadAutomaticCapital: boolean;
-  /** A letter was typed during the hold. */
+  /** The modifier has applied to a key during the hold. */
   isChorded: boolean;
 }
 
-const NEXT_SHIFT_STATE: Record<ShiftState, ShiftState> = {
+interface Modifier {
+  /** `shifted` applies to one key. */
+  state: ShiftState;
+  hold: ModifierHold | null;
+}
+
+export const MODIFIER_NAMES: ModifierName[] = ["shift", "ctrl", "alt"];
+
+const NEXT_STATE: Record<ShiftState, ShiftState> = {
   off: "shifted",
   shifted: "locked",
   locked: "off",
 };
 
+const createModifiers = (): Record<ModifierName, Modifier> => ({
+  shift: { state: "off", hold: null },
+  ctrl: { state: "off", hold: null },
+  alt: { state: "off", hold: null },
+});
+
 export class Modifiers {
-  /** Ctrl and Alt apply to the next key only. */
-  ctrl = false;
-  alt = false;
-  private shift: ShiftState = "off";
-  private shiftHold: ShiftHold | null = null;
+  private modifiers = createModifiers();
 
-  constructor(private readonly automaticCapital: AutomaticCapital) {}
+  constructor(private readonly getInputTarget: () => InputTarget) {}
 
-  /** Returns the state that the Shift key shows. */
-  getShift(): ShiftState {
-    const isAutomatic =
-      this.shift === "off" && this.automaticCapital.hasAutomaticCapital();
-    return isAutomatic ? "shifted" : this.shift;
+  /** Returns the state that the modifier's key shows. */
+  getState(name: ModifierName): ShiftState {
+    const { state } = this.modifiers[name];
+    return state === "off" && this.hasAutomaticCapital(name)
+      ? "shifted"
+      : state;
   }
 
-  isUpperCase(): boolean {
-    return this.getShift() !== "off" || this.shiftHold !== null;
+  isHeld(name: ModifierName): boolean {
+    return this.modifiers[name].hold !== null;
+  }
+
+  isActive(name: ModifierName): boolean {
+    return this.getState(name) !== "off" || this.isHeld(name);
   }
 
   getOutputs(key: Key): string[] {
-    return this.isUpperCase() ? key.shiftedOutputs : key.outputs;
+    return this.isActive("shift") ? key.shiftedOutputs : key.outputs;
+  }
+
+  getSideOutputs(key: Key): string[] {
+    return this.isActive("shift") ? key.shiftedSideOutputs : key.sideOutputs;
   }
 
   /** Cancels an automatic capital, or else advances to the next state. */
-  cycleShift(): void {
-    if (this.getShift() === this.shift)
-      this.shift = NEXT_SHIFT_STATE[this.shift];
-    this.automaticCapital.setAutomaticCapital(false);
+  cycleModifier(name: ModifierName): void {
+    const modifier = this.modifiers[name];
+    if (this.getState(name) === modifier.state)
+      modifier.state = NEXT_STATE[modifier.state];
+    if (name === "shift") this.getInputTarget().setAutomaticCapital(false);
   }
 
-  pressShift(pointerId: number): void {
-    this.shiftHold = {
+  pressModifier(name: ModifierName, pointerId: number): void {
+    const modifier = this.modifiers[name];
+    modifier.hold = {
       pointerId,
-      previousShift: this.shift,
-      hadAutomaticCapital: this.automaticCapital.hasAutomaticCapital(),
+      previousState: modifier.state,
+      hadAutomaticCapital: this.hasAutomaticCapital(name),
       isChorded: false,
     };
-    this.cycleShift();
+    this.cycleModifier(name);
+  }
+
+  /** Call it when the modifier has applied to a key. */
+  consumeModifier(name: ModifierName): void {
+    const modifier = this.modifiers[name];
+    if (modifier.hold !== null) modifier.hold.isChorded = true;
+    else if (modifier.state === "shifted") modifier.state = "off";
   }
 
   releasePointer(pointerId: number): void {
-    if (this.shiftHold?.pointerId !== pointerId) return;
-    if (this.shiftHold.isChorded) this.shift = "off";
-    this.shiftHold = null;
+    for (const name of MODIFIER_NAMES) {
+      const modifier = this.modifiers[name];
+      if (modifier.hold?.pointerId !== pointerId) continue;
+      if (modifier.hold.isChorded) modifier.state = "off";
+      modifier.hold = null;
+    }
   }
 
   cancelPointer(pointerId: number): void {
-    if (this.shiftHold?.pointerId === pointerId) this.cancelHold();
+    for (const name of MODIFIER_NAMES) {
+      if (this.modifiers[name].hold?.pointerId === pointerId)
+        this.cancelHold(name);
+    }
   }
 
-  /** Restores shift to its state before the hold, less what letters have consumed. */
-  cancelHold(): void {
-    const hold = this.shiftHold;
-    if (hold === null) return;
-    this.shiftHold = null;
-    this.shift = hold.previousShift;
-    if (hold.isChorded) this.consumeShift();
-    else if (hold.hadAutomaticCapital)
-      this.automaticCapital.setAutomaticCapital(true);
-  }
-
-  /** Call it when a letter is typed. */
-  consumeShift(): void {
-    if (this.shiftHold !== null) this.shiftHold.isChorded = true;
-    else if (this.shift === "shifted") this.shift = "off";
-  }
-
-  consumeCtrlAndAlt(): void {
-    this.ctrl = false;
-    this.alt = false;
+  cancelHolds(): void {
+    for (const name of MODIFIER_NAMES) this.cancelHold(name);
   }
 
   clearModifiers(): void {
-    this.consumeCtrlAndAlt();
-    this.shift = "off";
-    this.shiftHold = null;
+    this.modifiers = createModifiers();
+  }
+
+  private hasAutomaticCapital(name: ModifierName): boolean {
+    return name === "shift" && this.getInputTarget().hasAutomaticCapital();
+  }
+
+  /** Restores the state before the hold, less what keys have consumed. */
+  private cancelHold(name: ModifierName): void {
+    const modifier = this.modifiers[name];
+    const { hold } = modifier;
+    if (hold === null) return;
+    modifier.hold = null;
+    modifier.state = hold.previousState;
+    if (hold.isChorded) this.consumeModifier(name);
+    else if (hold.hadAutomaticCapital)
+      this.getInputTarget().setAutomaticCapital(true);
   }
 }

@@ -1,8 +1,5 @@
-import type {
-  KeyCharacters,
-  LanguageConfig,
-  LetterRows,
-} from "@/schema/keyboardConfig";
+import type { KeyCharacters } from "@/schema/keyboardConfig";
+import type { LanguageConfig, LetterRows } from "@/schema/language";
 
 import { createFixedSlot, createLanguageKeys, createSlot } from "../builders";
 import { compileSlot } from "../compilePanel";
@@ -57,6 +54,8 @@ const capitalizeCharacter = (character: string): string =>
 const compileCharacters = (keyId: string, symbol = ""): KeyCharacters => {
   const alternates = [...symbol, ...(ALTERNATES[keyId] ?? "")];
   return {
+    sideOutputs: [],
+    shiftedSideOutputs: [],
     outputs: [keyId, ...alternates],
     shiftedOutputs: [
       capitalizeCharacter(keyId),
@@ -80,6 +79,8 @@ export const compileLanguage = (id: string): LanguageConfig => {
   );
   const codingRows = rows.map((row, index) => row + CODING_KEYS[index]);
   return {
+    tag: id,
+    nativeName: "English",
     characters,
     prose: compileLetterRows(rows, SHIFT_WIDTHS.prose, id),
     coding: compileLetterRows(codingRows, SHIFT_WIDTHS.coding, "code"),

@@ -1,14 +1,19 @@
 import type { KeyAction } from "@/schema/commands";
 
-import { DELETE_WORD, LEFT, RIGHT } from "../toolKeys";
+import { LEFT, RIGHT } from "../cursorKeys";
+import { DELETE_WORD } from "../utilityKeys";
 
 /** Distances are in pt. */
 export const GESTURES = {
-  swipeDistance: 18,
+  maxCommandSwipeDistance: 18,
   swipeTimeoutMs: 300,
   /** A swipe that comes this close to its start has returned. */
   returnDistance: 9,
   dismissDistance: 30,
+  /** A slide on the spacebar or Delete starts at this distance. */
+  slideDistance: 24,
+  /** Fast taps slide too, so a shorter touch is never such a slide. */
+  minSlideMs: 111,
   /** Absorbs the rounding error of subtracting coordinates. */
   travelTolerance: 0.001,
   /** A pointer that moves less than this is stationary. */

@@ -1,9 +1,22 @@
-import type { Layout } from "@/schema/settings";
+import type { CommentStyle, Layout, Position } from "@/schema/settings";
 
 export const LAYOUT_NAMES: Record<Layout, string> = {
   standard: "Standard",
   coding: "Coding",
   markdown: "Markdown",
+};
+
+export const POSITION_NAMES: Record<Position, string> = {
+  full: "Full width",
+  left: "Left hand",
+  right: "Right hand",
+  split: "Split",
+};
+
+export const COMMENT_MARKERS: Record<CommentStyle, string> = {
+  slashes: "//",
+  hash: "#",
+  dashes: "--",
 };
 
 /** Each fits on one line of a 320 pt keyboard. */
@@ -20,7 +33,33 @@ export const NOTICES = {
 };
 
 /** In a key's label or spoken name, these stand for the current values. */
-export const PLACEHOLDERS = { height: "{height}", page: "{page}" };
+export const PLACEHOLDERS = {
+  height: "{height}",
+  page: "{page}",
+  language: "{language}",
+  query: "{query}",
+};
+
+/** These start the bar that shows marked text. */
+export const STATUS_PREFIXES = {
+  deletion: "Release to delete",
+  selection: "selected",
+};
+
+export const GESTURE_NAMES = {
+  capital: "Capital",
+  cursorLeft: "Cursor left",
+  cursorRight: "Cursor right",
+  deleteWord: "Delete word",
+};
+
+export const TRACKPAD_LABEL = "‹  Cursor  ›";
+
+/** What keys show for characters that have no shape of their own. */
+export const CHARACTER_LABELS: Record<string, string> = { "\u200c": "›‹" };
+
+/** A combining mark is shown on this. */
+export const MARK_BASE = "◌";
 
 export const WHITESPACE_NAMES = {
   space: "Space",
@@ -72,6 +111,10 @@ export const CHARACTER_NAMES: Record<string, string> = {
   "„": "Low double quote",
   "«": "Left guillemet",
   "»": "Right guillemet",
+  "\u200c": "Half-space",
+  "،": "Arabic comma",
+  "؛": "Arabic semicolon",
+  "؟": "Arabic question mark",
   "¡": "Inverted exclamation mark",
   "¿": "Inverted question mark",
 };

@@ -1,11 +1,12 @@
 import { KEYBOARD_THEMES } from "@/keyboard/config/parameters/themes";
 import type { Drawing, KeyDrawing } from "@/schema/drawing";
 
-import type { Keyboard } from "../keyCommands";
-import type { Modifiers } from "../modifiers";
+import type { Keyboard } from "../keyboard";
+import { MODIFIER_NAMES, type Modifiers } from "../modifiers";
 import type { Touch } from "../touch/types";
 import { drawKeys } from "./keys";
 import { drawOverlays } from "./overlays";
+import { getStatus } from "./status";
 import type { DrawingContext } from "./types";
 
 interface CacheEntry {
@@ -15,7 +16,7 @@ interface CacheEntry {
 
 /** Modifier states with the same id draw the same keys. */
 const getModifiersId = (modifiers: Modifiers): string =>
-  `${modifiers.getShift()}:${modifiers.ctrl}:${modifiers.alt}:${modifiers.isUpperCase()}`;
+  `${modifiers.getState("shift")}:${modifiers.getState("ctrl")}:${modifiers.getState("alt")}:${modifiers.isActive("shift")}`;
 
 const createEntry = ({
   environment,
@@ -24,9 +25,9 @@ const createEntry = ({
 }: Keyboard): CacheEntry => {
   const { host, settings } = environment;
   const layout = panels.getLayout();
-  const flags = new Set(layout.flags).add(`shift:${modifiers.getShift()}`);
-  if (modifiers.ctrl) flags.add("ctrl");
-  if (modifiers.alt) flags.add("alt");
+  const flags = new Set(layout.flags);
+  for (const name of MODIFIER_NAMES)
+    flags.add(`${name}:${modifiers.getState(name)}`);
   const theme =
     KEYBOARD_THEMES[
       settings.theme === "auto" ? host.appearance : settings.theme
@@ -43,7 +44,7 @@ export class DrawingCache {
   private keysRevision = 0;
 
   getDrawing(keyboard: Keyboard, touch: Touch | null): Drawing {
-    const { modifiers, output, panels } = keyboard;
+    const { environment, modifiers, output, panels } = keyboard;
     if (panels.getLayout() !== this.currentEntry?.context.layout)
       this.entries.clear();
     const modifiersId = getModifiersId(modifiers);
@@ -53,15 +54,18 @@ export class DrawingCache {
       this.currentEntry = entry;
       this.keysRevision += 1;
     }
+    const status = getStatus(keyboard, touch);
     return {
       height: entry.context.layout.height,
       background: entry.context.theme.background,
       panel: panels.getConfig().name,
-      shift: modifiers.getShift(),
+      shift: modifiers.getState("shift"),
       keys: entry.keys,
       keysRevision: this.keysRevision,
-      overlays: drawOverlays(entry.context, touch, output.notice),
+      overlays: drawOverlays(entry.context, touch, output.notice ?? status),
       notice: output.notice,
+      status,
+      languageTag: environment.language.tag,
     };
   }
 

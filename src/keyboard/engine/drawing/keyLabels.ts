@@ -1,34 +1,15 @@
 import { METRICS } from "@/keyboard/config/parameters/metrics";
 import type { KeyStyle, Label } from "@/schema/drawing";
 import type { Rect } from "@/schema/geometry";
-import type { KeyVariant, LabelFont } from "@/schema/keyboardConfig";
+import type { KeyVariant } from "@/schema/keyboardConfig";
 import type { Graphemes } from "@/services/graphemes";
 
 import { insetRect } from "../geometry";
 import type { Key } from "../layout/types";
-import { fillPlaceholders } from "../layout/variants";
+import { fillPlaceholders, getVisibleText } from "../layout/variants";
 import { createLabel } from "./boxes";
+import { createHintLabel, isWideKey, listHints } from "./hints";
 import type { DrawingContext } from "./types";
-
-const createHint = (
-  text: string,
-  font: LabelFont,
-  keyFrame: Rect,
-  style: KeyStyle,
-): Label => {
-  const size = Math.min(
-    METRICS.hintSize,
-    keyFrame.height * METRICS.maxHintSizePerHeight,
-  );
-  const side = size + 2 * METRICS.hintInset;
-  const frame = {
-    x: keyFrame.x + keyFrame.width - side,
-    y: keyFrame.y + METRICS.hintInset,
-    width: side,
-    height: side,
-  };
-  return createLabel(text, frame, font, size, style.hint);
-};
 
 /**
  * Fits a monospace label into two lines. If it is longer, they show its start
@@ -63,40 +44,47 @@ const wrapLabel = (graphemes: Graphemes, label: Label): Label[] => {
 };
 
 export const createKeyLabels = (
-  { environment, layout, modifiers }: DrawingContext,
+  context: DrawingContext,
   key: Key,
   variant: KeyVariant,
   frame: Rect,
   style: KeyStyle,
 ): Label[] => {
-  const outputs = modifiers.getOutputs(key);
-  const hasSwipeHint =
-    key.definition.behavior === "character" && outputs.length > 1;
-  const maxSizePerHeight = hasSwipeHint
-    ? METRICS.maxHintedLabelSizePerHeight
-    : METRICS.maxLabelSizePerHeight;
-  const size = Math.min(
-    variant.size,
-    frame.width * variant.maxSizePerWidth,
-    frame.height * maxSizePerHeight,
-  );
+  const { environment, layout, modifiers } = context;
+  const hints = listHints(context, key, variant);
   const text =
     variant.label === ""
-      ? (key.label ?? outputs[0])
-      : fillPlaceholders(environment.settings, layout, variant.label);
-  const label = createLabel(text, frame, variant.font, size, style.text);
-  if (hasSwipeHint) {
-    label.frame = {
-      ...frame,
-      y: frame.y + frame.height * METRICS.hintedLabelOffset,
-    };
-    return [label, createHint(outputs[1], variant.font, frame, style)];
-  }
-  const labels =
-    variant.align === "left"
+      ? (key.label ?? getVisibleText(modifiers.getOutputs(key)[0]))
+      : fillPlaceholders(layout, variant.label);
+  const isUnderHint =
+    key.definition.behavior === "character" &&
+    hints.length > 0 &&
+    !isWideKey(frame);
+  const size = Math.min(
+    variant.size * layout.labelScale,
+    variant.font === "medium"
+      ? frame.width / (METRICS.textGlyphWidth * (text.length + 1))
+      : frame.width * variant.maxSizePerWidth,
+    frame.height *
+      (isUnderHint
+        ? METRICS.maxHintedLabelSizePerHeight
+        : METRICS.maxLabelSizePerHeight),
+  );
+  // A label moves away from a hint above it, unless there are hints below it too.
+  const movesDown =
+    hints.length > 0 && hints.every(({ isTop }) => isTop) && !isWideKey(frame);
+  const offset = movesDown ? frame.height * METRICS.hintedLabelOffset : 0;
+  const label = createLabel(
+    text,
+    { ...frame, y: frame.y + offset },
+    variant.font,
+    size,
+    style.text,
+  );
+  return [
+    ...(variant.align === "left"
       ? wrapLabel(environment.dependencies.graphemes, label)
-      : [label];
-  if (variant.hintIcon !== "")
-    labels.push(createHint(variant.hintIcon, "icon", frame, style));
-  return labels;
+      : [label]),
+    ...hints.map((hint) => createHintLabel(context, hint, frame, style.hint)),
+  ];
 };

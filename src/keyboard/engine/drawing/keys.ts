@@ -1,14 +1,12 @@
+import { TRACKPAD_LABEL } from "@/keyboard/config/parameters/strings";
 import { METRICS } from "@/keyboard/config/parameters/metrics";
 import type { Box, KeyDrawing, KeyStyle } from "@/schema/drawing";
 import type { KeyVariant } from "@/schema/keyboardConfig";
 
 import { insetRect } from "../geometry";
+import { listSpokenChoices } from "../layout/choices";
 import type { Key } from "../layout/types";
-import {
-  findVariant,
-  getCharacterName,
-  getSpokenName,
-} from "../layout/variants";
+import { findVariant, getSpokenName } from "../layout/variants";
 import { createBox } from "./boxes";
 import { createKeyLabels } from "./keyLabels";
 import type { DrawingContext } from "./types";
@@ -28,14 +26,16 @@ const drawKeyBox = (
 };
 
 export const drawKeys = (context: DrawingContext): KeyDrawing[] => {
-  const { environment, flags, layout, modifiers, theme } = context;
+  const { flags, layout, modifiers, theme } = context;
   return layout.keys.flatMap((key) => {
     const variant = findVariant(flags, key);
     if (variant === undefined) return [];
     const outputs = modifiers.getOutputs(key);
     const style =
       theme.styles[
-        variant.isSelected ? variant.style : (key.style ?? variant.style)
+        variant.style === "function"
+          ? (key.style ?? variant.style)
+          : variant.style
       ];
     const isEnabled = key.restriction === null;
     return {
@@ -45,20 +45,16 @@ export const drawKeys = (context: DrawingContext): KeyDrawing[] => {
         context,
         key,
         variant,
-        isEnabled ? style : { ...style, text: theme.disabledText },
+        isEnabled
+          ? style
+          : { ...style, text: theme.disabledText, hint: theme.disabledText },
       ),
       outputs,
-      spokenName: getSpokenName(
-        environment.settings,
-        layout,
-        flags,
-        key,
-        outputs,
+      sideOutputs: modifiers.getSideOutputs(key),
+      spokenName: getSpokenName(layout, flags, key, outputs),
+      actions: listSpokenChoices(key, outputs).map(
+        ({ spokenName }) => spokenName,
       ),
-      actions: [
-        ...key.definition.swipes.map((swipe) => swipe.spokenName),
-        ...outputs.slice(1).map(getCharacterName),
-      ],
       isEnabled,
       isSelected: variant.isSelected,
       isRemappable: key.isRemappable,
@@ -73,3 +69,11 @@ export const drawPressedKey = (context: DrawingContext, key: Key): Box[] => {
     return [];
   return [drawKeyBox(context, key, variant, context.theme.pressed)];
 };
+
+export const drawTrackpad = (context: DrawingContext, key: Key): Box =>
+  drawKeyBox(
+    context,
+    { ...key, swipes: [] },
+    { ...key.definition.variants[0], label: TRACKPAD_LABEL },
+    context.theme.styles.solid,
+  );

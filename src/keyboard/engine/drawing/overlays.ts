@@ -4,12 +4,13 @@ import type { Box, KeyboardTheme, Label } from "@/schema/drawing";
 import type { Rect } from "@/schema/geometry";
 
 import { getCenter, insetRect } from "../geometry";
+import { getVisibleText } from "../layout/variants";
 import { isPassword } from "../policy";
 import { getOverlayTop } from "../touch/popup";
 import { getPendingOutput } from "../touch/swipes";
 import type { Popup, Touch } from "../touch/types";
 import { createBox, createLabel } from "./boxes";
-import { drawPressedKey } from "./keys";
+import { drawPressedKey, drawTrackpad } from "./keys";
 import type { DrawingContext } from "./types";
 
 const drawOutlinedBox = (
@@ -39,7 +40,7 @@ const drawPreview = (
     height,
   };
   const label = createLabel(
-    getPendingOutput(touch),
+    getVisibleText(getPendingOutput(touch)),
     frame,
     "regular",
     previewLabelSize,
@@ -54,10 +55,10 @@ const drawPopup = (theme: KeyboardTheme, touch: Touch, popup: Popup): Box[] => {
     const style =
       index === popup.selectedIndex ? theme.styles.solid : theme.styles.flat;
     const label = createLabel(
-      popup.characters[index],
+      getVisibleText(popup.choices[index].label),
       cell,
-      font,
-      size,
+      popup.isMenu ? "medium" : font,
+      popup.isMenu ? METRICS.menuLabelSize : size,
       style.text,
     );
     return createBox(cell, { ...style, shadow: null }, [label]);
@@ -68,6 +69,7 @@ const drawPopup = (theme: KeyboardTheme, touch: Touch, popup: Popup): Box[] => {
 const drawTouch = (context: DrawingContext, touch: Touch): Box[] => {
   const { host, settings } = context.environment;
   if (touch.mode.type === "cancelled") return [];
+  if (touch.mode.type === "trackpad") return [drawTrackpad(context, touch.key)];
   const pressedKey = drawPressedKey(context, touch.key);
   if (touch.mode.type === "popup")
     return [

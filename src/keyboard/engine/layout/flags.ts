@@ -1,25 +1,27 @@
-import { SETTING_DEFINITIONS } from "@/schema/settings";
 import type { Condition } from "@/schema/keyboardConfig";
 
 import type { Environment } from "../environment";
 import { isPassword, isTerminal } from "../policy";
+import { isPhoneInLandscape } from "./sizing";
 
 /** Returns the flags that affect the layout; modifiers affect only variants. */
 export const getLayoutFlags = (
   { host, settings }: Environment,
-  category: number,
+  stateFlags: string[],
 ): Set<string> => {
   const flags = new Set([
     `rows:${settings.rowMode}`,
-    `category:${category}`,
+    ...stateFlags,
+    `position:${settings.position}`,
+    `comment:${settings.commentStyle}`,
+    `field:${host.fieldKind}`,
     `globe:${host.globe}`,
     `return:${host.returnAction}`,
   ]);
   if (settings.raw) flags.add("raw");
-  if (settings.heightPct === SETTING_DEFINITIONS.heightPct.min)
-    flags.add("minHeight");
-  if (settings.heightPct === SETTING_DEFINITIONS.heightPct.max)
-    flags.add("maxHeight");
+  if (settings.wideSpacebar) flags.add("wideSpacebar");
+  if (isPhoneInLandscape(host) && flags.has("rows:6") && !isTerminal(host))
+    flags.add("mergedToolbar");
   if (host.acceptsKeyEvents) flags.add("keyEvents");
   if (!host.hasFullAccess) flags.add("noFullAccess");
   if (host.isLocked) flags.add("deviceLocked");

@@ -2,6 +2,7 @@ import type { Rect } from "@/schema/geometry";
 import type { KeyCharacters, KeyStyleName } from "@/schema/keyboardConfig";
 import type { Graphemes } from "@/services/graphemes";
 
+import { matchesCondition } from "./flags";
 import type { Key, KeyPosition, LayoutInput } from "./types";
 
 /** Returns `character` unchanged if its capital is not one grapheme, as for ß. */
@@ -23,10 +24,10 @@ const removeDuplicateAlternates = ([
 
 /** A remapped key keeps its original characters, so none becomes untypeable. */
 const getRemappedCharacters = (
-  { environment, language, remaps }: LayoutInput,
+  { environment, remaps }: LayoutInput,
   id: string,
 ): KeyCharacters => {
-  const defaults = language.characters[id];
+  const defaults = environment.language.characters[id];
   const remap = remaps.find(
     ({ layout, keyId }) =>
       layout === environment.settings.layout && keyId === id,
@@ -37,6 +38,7 @@ const getRemappedCharacters = (
     capitalizeCharacter(environment.dependencies.graphemes, output),
   );
   return {
+    ...defaults,
     outputs: removeDuplicateAlternates([...outputs, ...defaults.outputs]),
     shiftedOutputs: removeDuplicateAlternates([
       ...capitals,
@@ -59,6 +61,8 @@ export const createKey = (
   const characters: KeyCharacters | undefined = isRemappable
     ? getRemappedCharacters(input, id)
     : symbols[id];
+  const isExempt =
+    definition.exemption !== null && flags.has(definition.exemption);
   return {
     id,
     definition,
@@ -67,9 +71,15 @@ export const createKey = (
     label: null,
     outputs: characters?.outputs ?? [definition.output],
     shiftedOutputs: characters?.shiftedOutputs ?? [definition.output],
+    sideOutputs: characters?.sideOutputs ?? [],
+    shiftedSideOutputs: characters?.shiftedSideOutputs ?? [],
+    swipes: definition.swipes.filter(({ condition }) =>
+      matchesCondition(flags, condition),
+    ),
     isRemappable,
     style,
-    restriction:
-      definition.restrictions.find((flag) => flags.has(flag)) ?? null,
+    restriction: isExempt
+      ? null
+      : (definition.restrictions.find((flag) => flags.has(flag)) ?? null),
   };
 };

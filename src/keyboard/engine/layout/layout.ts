@@ -1,15 +1,17 @@
-import { METRICS } from "@/keyboard/config/parameters/metrics";
+import type { Rect } from "@/schema/geometry";
 import type {
   KeyStyleName,
   PanelConfig,
   Row,
   Slot,
 } from "@/schema/keyboardConfig";
+import { SETTING_DEFINITIONS } from "@/schema/settings";
 
-import type { Environment } from "../environment";
 import { getLayoutFlags, matchesCondition } from "./flags";
 import { type GridPage, layOutGrid } from "./grid";
 import { createKey } from "./keys";
+import { computePlacement, getGapArea, placeCell } from "./position";
+import { computeSizing } from "./sizing";
 import type { ComputedLayout, Key, LayoutInput } from "./types";
 
 const getSum = (values: number[]): number =>
@@ -33,27 +35,15 @@ const computeEdges = (
 const getRows = (flags: Set<string>, panel: PanelConfig): Row[] =>
   panel.rows.filter((row) => matchesCondition(flags, row.condition));
 
-const getHeight = (
-  { host, settings }: Environment,
-  baseHeight: number,
-): number => {
-  const height = (baseHeight * settings.heightPct) / 100;
-  if (!host.isLandscape) return height;
-  return Math.min(
-    height * METRICS.landscapeScale,
-    host.screenHeight * METRICS.maxLandscapeScreenShare,
-  );
-};
-
 /** `rowEdges` runs from the top edge of the slots' row to the keyboard's bottom. */
 const layOutSlots = (
   input: LayoutInput,
   flags: Set<string>,
   rowSlots: Slot[],
+  width: number,
   rowEdges: number[],
   keyStyle: KeyStyleName | null,
 ): Key[] => {
-  const { width } = input.environment.host;
   const slots = rowSlots.filter((slot) =>
     matchesCondition(flags, slot.condition),
   );
@@ -79,26 +69,38 @@ const layOutSlots = (
 };
 
 export const computeLayout = (input: LayoutInput): ComputedLayout => {
-  const { environment, panel, language } = input;
-  const { host, settings } = environment;
+  const { environment, panel } = input;
+  const { host, language, settings } = environment;
   const letterRows =
     settings.layout === "coding" ? language.coding : language.prose;
-  const flags = getLayoutFlags(environment, panel.category);
-  const baseHeight = getSum(
-    getRows(flags, input.lettersPanel).map((row) => row.height),
-  );
-  const height = getHeight(environment, baseHeight);
-  const heightScale = height / baseHeight;
-  const fixedScale = host.isLandscape ? METRICS.landscapeScale : 1;
+  const flags = getLayoutFlags(environment, input.stateFlags);
   const rows = getRows(flags, panel.config);
+  const sizingRows = rows.some((row) => row.flex > 0)
+    ? getRows(flags, input.lettersPanel)
+    : rows;
+  const baseHeight = getSum(sizingRows.map((row) => row.height));
+  const { height, deviceScale, heightPct, isLimitedByScreen } = computeSizing(
+    host,
+    settings,
+    baseHeight,
+  );
+  const { min, max } = SETTING_DEFINITIONS.heightPct;
+  if (heightPct <= min) flags.add("minHeight");
+  if (heightPct === max || isLimitedByScreen) flags.add("maxHeight");
+
+  const heightScale = height / baseHeight;
+  const labelScale = Math.max(1, deviceScale);
+  const placement = computePlacement(settings.position, host.width);
+  const width = placement.keysWidth;
   const edges = computeEdges(
     height,
-    rows.map((row) => row.height * (row.isScaled ? heightScale : fixedScale)),
+    rows.map((row) => row.height * (row.isScaled ? heightScale : deviceScale)),
     rows.map((row) => row.flex),
   );
 
   const keys: Key[] = [];
-  let gridPage: GridPage = { keys: [], emptyCells: [], page: 0, pageCount: 1 };
+  const inactiveAreas: Rect[] = [];
+  let gridPage: GridPage = { keys: [], page: 0, pageCount: 1 };
   for (const [index, { content, keyStyle }] of rows.entries()) {
     if (content.type !== "grid") {
       const slots =
@@ -106,27 +108,43 @@ export const computeLayout = (input: LayoutInput): ComputedLayout => {
           ? content.slots
           : letterRows.rows[content.index];
       keys.push(
-        ...layOutSlots(input, flags, slots, edges.slice(index), keyStyle),
+        ...layOutSlots(
+          input,
+          flags,
+          slots,
+          width,
+          edges.slice(index),
+          keyStyle,
+        ),
       );
     } else if (panel.config.grid !== null) {
-      gridPage = layOutGrid(panel.config.grid, panel, {
+      const frame = {
         x: 0,
         y: edges[index],
-        width: host.width,
+        width,
         height: edges[index + 1] - edges[index],
-      });
+      };
+      gridPage = layOutGrid(panel.config.grid, panel, frame, labelScale);
       keys.push(...gridPage.keys);
+      inactiveAreas.push({ ...frame, width: host.width });
     }
   }
+  for (const key of keys) key.cell = placeCell(placement, key);
+  const gapArea = getGapArea(placement, height);
+  if (gapArea !== null) inactiveAreas.push(gapArea);
 
   return {
     height,
     flags,
     keys,
     cells: keys.map((key) => key.cell),
-    inactiveAreas: gridPage.emptyCells,
-    letterWidth: letterRows.letterWidth * host.width,
+    inactiveAreas,
+    letterWidth: letterRows.letterWidth * width,
     heightScale,
+    heightPct,
+    labelScale,
+    languageName: language.nativeName,
+    query: input.query,
     hasLetters: rows.some(({ content }) => content.type === "letters"),
     tapModelId: letterRows.tapModelId,
     noticeTop: edges[rows.findIndex((row) => row.isUnderNotice)] ?? 0,

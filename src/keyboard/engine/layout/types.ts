@@ -2,7 +2,8 @@ import type { Rect } from "@/schema/geometry";
 import type {
   KeyDefinition,
   KeyStyleName,
-  LanguageConfig,
+  ItemKind,
+  KeySwipe,
   PanelConfig,
   Restriction,
 } from "@/schema/keyboardConfig";
@@ -30,6 +31,10 @@ export interface Key {
   /** The tap's output, followed by the alternates. Remaps are applied. */
   outputs: string[];
   shiftedOutputs: string[];
+  sideOutputs: string[];
+  shiftedSideOutputs: string[];
+  /** The swipes of the definition whose conditions hold. */
+  swipes: KeySwipe[];
   isRemappable: boolean;
   /** The style of the key's row, or null. */
   style: KeyStyleName | null;
@@ -37,12 +42,12 @@ export interface Key {
   restriction: Restriction | null;
 }
 
-/** An emoji or a clip. */
+/** An emoji, a clip, a macro or a language. */
 export interface GridItem {
   id: string;
   label: string | null;
   outputs: string[];
-  isPinned: boolean;
+  kind: ItemKind;
 }
 
 export interface PanelState {
@@ -60,7 +65,9 @@ export interface LayoutInput {
   panel: PanelState;
   /** Its rows set the height of every panel. */
   lettersPanel: PanelConfig;
-  language: LanguageConfig;
+  /** The flags that depend on more than the host and the settings. */
+  stateFlags: string[];
+  query: string;
   remaps: KeyRemap[];
 }
 
@@ -71,12 +78,18 @@ export interface ComputedLayout {
   keys: Key[];
   /** The cells of `keys`, in the same order. */
   cells: Rect[];
-  /** A touch that starts in one of these presses no key. */
+  /** A touch that starts in one of these, outside any key, presses nothing. */
   inactiveAreas: Rect[];
   /** The width of a letter key in pt, whichever panel is shown. */
   letterWidth: number;
   /** The height relative to that of a phone in portrait at 100%. */
   heightScale: number;
+  /** The height in effect, as the height setting counts it. */
+  heightPct: number;
+  /** Labels are larger on a tablet. */
+  labelScale: number;
+  languageName: string;
+  query: string;
   /** True if `keys` includes the letter rows. */
   hasLetters: boolean;
   tapModelId: string;

@@ -1,9 +1,11 @@
 import {
+  CHARACTER_LABELS,
   CHARACTER_NAMES,
+  MARK_BASE,
   PLACEHOLDERS,
 } from "@/keyboard/config/parameters/strings";
 import type { KeyVariant } from "@/schema/keyboardConfig";
-import type { Settings } from "@/schema/settings";
+import { isCombiningMark } from "@/records/characters";
 
 import { matchesCondition } from "./flags";
 import type { ComputedLayout, Key } from "./types";
@@ -17,22 +19,28 @@ export const findVariant = (
   );
 
 export const fillPlaceholders = (
-  settings: Settings,
   layout: ComputedLayout,
   text: string,
 ): string =>
   text.includes("{")
     ? text
-        .replace(PLACEHOLDERS.height, `${settings.heightPct}%`)
+        .replace(PLACEHOLDERS.height, `${layout.heightPct}%`)
         .replace(PLACEHOLDERS.page, `${layout.page + 1} / ${layout.pageCount}`)
+        .replace(PLACEHOLDERS.language, layout.languageName)
+        .replace(PLACEHOLDERS.query, () => layout.query)
     : text;
+
+/** Returns what a key shows for the output `text`. */
+export const getVisibleText = (text: string): string => {
+  if (isCombiningMark(text)) return MARK_BASE + text;
+  return Object.hasOwn(CHARACTER_LABELS, text) ? CHARACTER_LABELS[text] : text;
+};
 
 export const getCharacterName = (text: string): string =>
   Object.hasOwn(CHARACTER_NAMES, text) ? CHARACTER_NAMES[text] : text;
 
 /** `outputs` are the key's under the current shift state. */
 export const getSpokenName = (
-  settings: Settings,
   layout: ComputedLayout,
   flags: Set<string>,
   key: Key,
@@ -41,6 +49,6 @@ export const getSpokenName = (
   const variant = findVariant(flags, key);
   const name = variant?.spokenName || variant?.label;
   return name
-    ? fillPlaceholders(settings, layout, name)
+    ? fillPlaceholders(layout, name)
     : getCharacterName(key.label ?? outputs[0]);
 };

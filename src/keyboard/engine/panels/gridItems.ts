@@ -1,5 +1,5 @@
 import { readClipSummaries } from "@/records/clips";
-import type { ItemSource } from "@/schema/keyboardConfig";
+import type { Macro } from "@/schema/records";
 
 import type { Environment } from "../environment";
 import type { GridItem } from "../layout/types";
@@ -7,7 +7,10 @@ import { getSharedStore, isPassword } from "../policy";
 import { readRecentEmoji } from "../storage/recentEmoji";
 
 /** Lists pinned clips first. An item's output is the id of its clip. */
-const listClipItems = ({ dependencies, host }: Environment): GridItem[] => {
+export const listClipItems = ({
+  dependencies,
+  host,
+}: Environment): GridItem[] => {
   const store = getSharedStore(dependencies, host);
   const clips = (store === null ? null : readClipSummaries(store)) ?? [];
   return [
@@ -17,7 +20,7 @@ const listClipItems = ({ dependencies, host }: Environment): GridItem[] => {
     id: `clip:${index}`,
     label: clip.excerpt,
     outputs: [clip.id],
-    isPinned: clip.pinned,
+    kind: clip.pinned ? "pinnedClip" : "clip",
   }));
 };
 
@@ -26,25 +29,30 @@ const createEmojiItem = (variants: string[]): GridItem => ({
   label: null,
   // The popup starts with the default tone, so a slow tap still types it.
   outputs: variants.length > 1 ? [variants[0], ...variants] : variants,
-  isPinned: false,
+  kind: "emoji",
 });
 
-export const listGridItems = (
-  environment: Environment,
-  source: ItemSource,
-): GridItem[] => {
-  const { dependencies, host } = environment;
-  switch (source.type) {
-    case "recentEmoji":
-      if (isPassword(host)) return [];
-      return readRecentEmoji(dependencies).items.map(({ emoji }) =>
+export const listRecentEmojiItems = ({
+  dependencies,
+  host,
+}: Environment): GridItem[] =>
+  isPassword(host)
+    ? []
+    : readRecentEmoji(dependencies).items.map(({ emoji }) =>
         createEmojiItem([emoji]),
       );
-    case "emoji":
-      return dependencies.resources
-        .loadEmojiCategory(source.index)
-        .map(createEmojiItem);
-    case "clips":
-      return listClipItems(environment);
-  }
-};
+
+export const listEmojiItems = (
+  { dependencies }: Environment,
+  index: number,
+): GridItem[] =>
+  dependencies.resources.loadEmojiCategory(index).map(createEmojiItem);
+
+/** An item's output is its trigger. */
+export const listMacroItems = (macros: Macro[]): GridItem[] =>
+  macros.map(({ trigger, expansion }) => ({
+    id: `macro:${trigger}`,
+    kind: "macro",
+    label: `${trigger} ${expansion}`,
+    outputs: [trigger],
+  }));

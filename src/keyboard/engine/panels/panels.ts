@@ -1,13 +1,21 @@
-import { DEFAULT_LANGUAGE_ID } from "@/keyboard/config/parameters/languages";
 import type { KeyRemap } from "@/schema/records";
 import type { Panel } from "@/schema/commands";
 import type { Host } from "@/schema/events";
-import type { PanelConfig } from "@/schema/keyboardConfig";
+import type { ItemSource, PanelConfig } from "@/schema/keyboardConfig";
 
 import type { Environment } from "../environment";
+import type { FieldTarget } from "../fieldTarget";
+import type { InputTarget } from "../inputTarget";
+import type { Languages } from "../languages/languages";
 import { computeLayout } from "../layout/layout";
-import type { ComputedLayout, PanelState } from "../layout/types";
-import { listGridItems } from "./gridItems";
+import type { ComputedLayout, GridItem, PanelState } from "../layout/types";
+import { Search } from "../search/search";
+import {
+  listClipItems,
+  listEmojiItems,
+  listMacroItems,
+  listRecentEmojiItems,
+} from "./gridItems";
 
 const getDefaultPanel = (host: Host): Panel =>
   host.fieldKind === "number" || host.fieldKind === "pin"
@@ -21,9 +29,13 @@ export class Panels {
   private basePanel: Panel;
   /** Null when it must be computed again. */
   private layout: ComputedLayout | null = null;
+  /** Null unless the panel has a query. */
+  private search: Search | null = null;
 
   constructor(
     private readonly environment: Environment,
+    private readonly fieldTarget: FieldTarget,
+    private readonly languages: Languages,
     private remaps: KeyRemap[],
   ) {
     this.basePanel = getDefaultPanel(environment.host);
@@ -34,17 +46,42 @@ export class Panels {
     return this.panel.config;
   }
 
+  /** Returns what the keys type into. */
+  getInputTarget(): InputTarget {
+    return this.search ?? this.fieldTarget;
+  }
+
   getLayout(): ComputedLayout {
     const { environment, panel, remaps } = this;
     this.layout ??= computeLayout({
       environment,
       panel,
       lettersPanel: this.loadConfig("letters"),
-      language:
-        environment.dependencies.resources.loadLanguage(DEFAULT_LANGUAGE_ID),
+      stateFlags: this.listStateFlags(),
+      query: this.search?.getQuery() ?? "",
       remaps,
     });
     return this.layout;
+  }
+
+  /** Shows the effect that input had on the query, the selection or the stops. */
+  followInputTarget(): void {
+    const { fieldTarget, search } = this;
+    const { flags, query } = this.getLayout();
+    if (search !== null && search.getQuery() !== query) this.showCategory(0);
+    if (
+      flags.has("nextStop") !== fieldTarget.hasNextStop() ||
+      flags.has("selecting") !== fieldTarget.isSelecting()
+    )
+      this.layout = null;
+  }
+
+  /** Lists the grid's items again, after one has changed, and keeps the page. */
+  reloadItems(): void {
+    const { page } = this.getLayout();
+    this.search?.reloadClips();
+    this.showCategory(this.panel.category);
+    this.panel.page = page;
   }
 
   setRemaps(remaps: KeyRemap[]): void {
@@ -58,6 +95,20 @@ export class Panels {
     this.setPanel({ ...this.panel, config });
     if (config.restrictions.some((flag) => this.getLayout().flags.has(flag)))
       this.closePanel();
+  }
+
+  showPanel(name: Panel): void {
+    this.setPanel(this.createPanel(name));
+    const { isBase, hasQuery, grid } = this.panel.config;
+    this.search = hasQuery
+      ? new Search(this.environment, this.fieldTarget.listMacros())
+      : null;
+    if (isBase) this.basePanel = name;
+    for (const category of (grid?.categories ?? []).keys()) {
+      this.showCategory(category);
+      if (this.panel.items.length > 0) return;
+    }
+    this.panel.category = 0;
   }
 
   showDefaultPanel(): void {
@@ -75,13 +126,13 @@ export class Panels {
   /** Does nothing if the panel's grid has no such category. */
   showCategory(category: number): void {
     const { config } = this.panel;
-    const source = config.grid?.categories[category];
+    const source = config.grid?.categories[category]?.source;
     if (source === undefined) return;
     this.setPanel({
       config,
       category,
       page: 0,
-      items: listGridItems(this.environment, source),
+      items: this.listItems(source),
     });
   }
 
@@ -98,6 +149,36 @@ export class Panels {
       this.panel.page = this.panel.items.length;
   }
 
+  private listStateFlags(): string[] {
+    const flags = [
+      `category:${this.panel.category}`,
+      `base:${getDefaultPanel(this.environment.host)}`,
+    ];
+    if (this.languages.isMultilingual()) flags.push("multilingual");
+    if (this.fieldTarget.listMacros().length > 0) flags.push("macros");
+    if (this.fieldTarget.hasNextStop()) flags.push("nextStop");
+    if (this.fieldTarget.isSelecting()) flags.push("selecting");
+    if (this.search?.getQuery() === "") flags.push("emptyQuery");
+    return flags;
+  }
+
+  private listItems(source: ItemSource): GridItem[] {
+    switch (source.type) {
+      case "recentEmoji":
+        return listRecentEmojiItems(this.environment);
+      case "emoji":
+        return listEmojiItems(this.environment, source.index);
+      case "clips":
+        return listClipItems(this.environment);
+      case "macros":
+        return listMacroItems(this.fieldTarget.listMacros());
+      case "languages":
+        return this.languages.listItems();
+      case "search":
+        return this.search?.listResults() ?? [];
+    }
+  }
+
   private loadConfig(name: Panel): PanelConfig {
     const { dependencies, settings } = this.environment;
     return dependencies.resources.loadPanel(name, settings.layout);
@@ -110,15 +191,5 @@ export class Panels {
   private setPanel(panel: PanelState): void {
     this.panel = panel;
     this.layout = null;
-  }
-
-  private showPanel(name: Panel): void {
-    this.setPanel(this.createPanel(name));
-    const { isBase, grid } = this.panel.config;
-    if (isBase) this.basePanel = name;
-    for (const category of (grid?.categories ?? []).keys()) {
-      this.showCategory(category);
-      if (this.panel.items.length > 0) return;
-    }
   }
 }

@@ -2,34 +2,44 @@ import { GESTURES } from "@/keyboard/config/parameters/gestures";
 import { NOTICES } from "@/keyboard/config/parameters/strings";
 import type { KeyAction } from "@/schema/commands";
 import type { Point } from "@/schema/geometry";
+import type { SwipeDirection } from "@/schema/keyboardConfig";
 
 import { playClick, playHaptic } from "../feedback";
 import { getAxisDistance } from "../geometry";
-import { type Keyboard, runKeyAction } from "../keyCommands";
+import { createPress, type Keyboard, sendInput } from "../keyboard";
+import { runKeyAction } from "../keyCommands";
+import { listSpokenChoices } from "../layout/choices";
 import type { Key } from "../layout/types";
 import { advanceHold, getHoldDelay, revertEarlyHold } from "./holds";
 import { findPopupSelection } from "./popup";
+import { advanceSlide, countMarkedWords } from "./slides";
 import { findKeySwipe, getPendingOutput, updateSwipe } from "./swipes";
 import { moveTrackpad } from "./trackpad";
 import type { Touch } from "./types";
 
 // The gesture of one pointer on one key.
 
+/** `outputs` are the key's under the shift state of the press. */
 const runAction = (
   keyboard: Keyboard,
-  action: KeyAction,
-  text: string,
+  key: Key,
+  outputs: string[],
+  { action, text }: { action: KeyAction; text: string },
   time: number,
-): void => runKeyAction(keyboard, action, { text, time, isRepeat: false });
+): void =>
+  runKeyAction(keyboard, action, {
+    ...createPress(time, text),
+    isShifted: outputs[0] !== key.outputs[0],
+  });
 
 /** Gives feedback for a press. Returns false, with a notice, if `key` is disabled. */
 const pressKey = (
-  { environment, output, inputTarget }: Keyboard,
+  { environment, output, fieldTarget }: Keyboard,
   { definition, restriction }: Key,
 ): boolean => {
   output.notice = restriction === null ? null : NOTICES[restriction];
   if (restriction !== null) return false;
-  if (definition.behavior !== "space") inputTarget.cancelDoubleSpace();
+  if (definition.behavior !== "space") fieldTarget.cancelDoubleSpace();
   if (definition.action.command.type !== "none") {
     playHaptic(environment, output);
     playClick(environment, output, definition.sound);
@@ -37,7 +47,7 @@ const pressKey = (
   return true;
 };
 
-/** Returns null if the press needs no tracking: `key` is disabled, or is Shift. */
+/** Returns null if the press needs no tracking: `key` is disabled, or a modifier. */
 export const startTouch = (
   keyboard: Keyboard,
   key: Key,
@@ -46,8 +56,9 @@ export const startTouch = (
   time: number,
 ): Touch | null => {
   if (!pressKey(keyboard, key)) return null;
-  if (key.definition.behavior === "shift") {
-    keyboard.modifiers.pressShift(pointerId);
+  const { command } = key.definition.action;
+  if (command.type === "modifier") {
+    keyboard.modifiers.pressModifier(command.modifier, pointerId);
     return null;
   }
   const holdDelay = getHoldDelay(keyboard.environment.settings, key);
@@ -55,6 +66,7 @@ export const startTouch = (
     pointerId,
     key,
     outputs: keyboard.modifiers.getOutputs(key),
+    sideOutputs: keyboard.modifiers.getSideOutputs(key),
     start: point,
     startTime: time,
     position: point,
@@ -63,6 +75,7 @@ export const startTouch = (
     hasLeftStart: false,
     mode: { type: "tap" },
     holdTime: holdDelay === null ? null : time + holdDelay,
+    holdStartTime: null,
   };
 };
 
@@ -72,7 +85,7 @@ export const moveTouch = (
   point: Point,
   time: number,
 ): void => {
-  revertEarlyHold(keyboard, touch, time);
+  revertEarlyHold(keyboard.output, touch, time);
   advanceHold(keyboard, touch, time);
   const distance = getAxisDistance(touch.position, point);
   touch.position = point;
@@ -80,12 +93,43 @@ export const moveTouch = (
     touch.restPosition = point;
     touch.restTime = time;
   }
-  updateSwipe(touch, time);
+  updateSwipe(keyboard.environment.settings, touch, time);
+  advanceSlide(keyboard, touch, time);
   const { mode } = touch;
   if (mode.type === "trackpad")
     moveTrackpad(keyboard, touch, mode.trackpad, distance, time);
   else if (mode.type === "popup")
     mode.popup.selectedIndex = findPopupSelection(mode.popup, touch);
+};
+
+const commitSwipe = (
+  keyboard: Keyboard,
+  touch: Touch,
+  direction: SwipeDirection,
+  time: number,
+): void => {
+  const { key, outputs } = touch;
+  const { action, behavior } = key.definition;
+  const isQuickSpace =
+    behavior === "space" &&
+    direction === "down" &&
+    time - touch.startTime < GESTURES.minSlideMs;
+  const swipe = findKeySwipe(key, direction);
+  if (behavior === "character" || isQuickSpace) {
+    runAction(
+      keyboard,
+      key,
+      outputs,
+      { action, text: getPendingOutput(touch) },
+      time,
+    );
+  } else if (behavior === "grid") {
+    keyboard.panels.turnPage(
+      direction === "left" || direction === "up" ? 1 : -1,
+    );
+  } else if (swipe !== undefined) {
+    runKeyAction(keyboard, swipe.action, createPress(time));
+  }
 };
 
 /** Runs what releasing `touch` does. */
@@ -94,26 +138,32 @@ export const commitTouch = (
   touch: Touch,
   time: number,
 ): void => {
-  const { mode, key } = touch;
-  const { action, behavior } = key.definition;
-  if (
-    mode.type === "tap" ||
-    (mode.type === "swipe" && behavior === "character")
-  ) {
-    runAction(keyboard, action, getPendingOutput(touch), time);
-  } else if (mode.type === "swipe" && behavior === "grid") {
-    keyboard.panels.turnPage(
-      mode.direction === "left" || mode.direction === "up" ? 1 : -1,
+  const { mode, key, outputs } = touch;
+  if (mode.type === "tap") {
+    runAction(
+      keyboard,
+      key,
+      outputs,
+      { action: key.definition.action, text: outputs[0] },
+      time,
     );
   } else if (mode.type === "swipe") {
-    const swipe = findKeySwipe(key, mode.direction);
-    if (swipe !== undefined) runAction(keyboard, swipe.action, "", time);
+    commitSwipe(keyboard, touch, mode.direction, time);
   } else if (mode.type === "popup" && mode.popup.selectedIndex !== null) {
     runAction(
       keyboard,
-      action,
-      mode.popup.characters[mode.popup.selectedIndex],
+      key,
+      outputs,
+      mode.popup.choices[mode.popup.selectedIndex],
       time,
+    );
+  } else if (mode.type === "markWords" && countMarkedWords(touch) > 0) {
+    sendInput(
+      keyboard,
+      keyboard.panels.getInputTarget(),
+      { type: "deleteWords", count: countMarkedWords(touch) },
+      null,
+      createPress(time),
     );
   }
 };
@@ -126,12 +176,10 @@ export const activateKey = (
   time: number,
 ): void => {
   if (!pressKey(keyboard, key)) return;
-  const { action, swipes } = key.definition;
-  const [output, ...alternates] = keyboard.modifiers.getOutputs(key);
-  if (actionIndex === null) return runAction(keyboard, action, output, time);
-  const swipe = swipes[actionIndex];
-  const alternate = alternates[actionIndex - swipes.length];
-  if (swipe !== undefined) runAction(keyboard, swipe.action, "", time);
-  else if (alternate !== undefined)
-    runAction(keyboard, action, alternate, time);
+  const outputs = keyboard.modifiers.getOutputs(key);
+  const choice =
+    actionIndex === null
+      ? { action: key.definition.action, text: outputs[0] }
+      : listSpokenChoices(key, outputs)[actionIndex];
+  if (choice !== undefined) runAction(keyboard, key, outputs, choice, time);
 };

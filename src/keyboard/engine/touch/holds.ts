@@ -5,11 +5,13 @@ import {
 import type { Settings } from "@/schema/settings";
 
 import { playHaptic } from "../feedback";
-import { type Keyboard, runKeyAction } from "../keyCommands";
+import { createPress, type Keyboard } from "../keyboard";
+import { runKeyAction } from "../keyCommands";
 import type { Key } from "../layout/types";
 import { getSpokenName } from "../layout/variants";
+import type { Output } from "../output";
 import { createPopup } from "./popup";
-import { stepTrackpad } from "./trackpad";
+import { startTrackpad, stepTrackpad } from "./trackpad";
 import type { Touch } from "./types";
 
 /** Returns how long a touch on `key` takes to become a hold, if it can. */
@@ -17,6 +19,7 @@ export const getHoldDelay = (
   { longPressMs }: Settings,
   key: Key,
 ): number | null => {
+  if (key.definition.menu.length > 0) return longPressMs;
   switch (key.definition.behavior) {
     case "delete":
     case "repeat":
@@ -54,43 +57,29 @@ const repeatKey = (
     ? time + GESTURES.wordDeleteIntervalMs
     : Math.min(time + GESTURES.repeatIntervalMs, wordTime);
   runKeyAction(keyboard, takesWord ? HELD_DELETE_ACTION : action, {
-    text: "",
-    time,
+    ...createPress(time),
     isRepeat,
   });
 };
 
-const startHold = (
-  { environment, output, panels, inputTarget }: Keyboard,
-  touch: Touch,
-  time: number,
-): void => {
-  const { key } = touch;
+const startHold = (keyboard: Keyboard, touch: Touch, time: number): void => {
+  const { environment, output, panels } = keyboard;
+  const { behavior, menu } = touch.key.definition;
   const layout = panels.getLayout();
-  if (key.definition.behavior === "space") {
-    touch.mode = {
-      type: "trackpad",
-      trackpad: { anchorX: touch.position.x, stepTime: time },
-    };
-    inputTarget.cancelDoubleSpace();
-  } else if (key.definition.behavior === "button") {
+  if (behavior === "space") {
+    startTrackpad(keyboard, touch, touch.position.x, 0, time);
+  } else if (behavior === "button" && menu.length === 0) {
     touch.mode = { type: "name" };
     output.notice = getSpokenName(
-      environment.settings,
       layout,
       layout.flags,
-      key,
+      touch.key,
       touch.outputs,
     );
   } else {
     touch.mode = {
       type: "popup",
-      popup: createPopup(
-        environment,
-        layout.height,
-        key.cell,
-        touch.outputs.slice(1),
-      ),
+      popup: createPopup(environment, layout.height, touch),
     };
   }
   playHaptic(environment, output);
@@ -106,25 +95,31 @@ export const advanceHold = (
   if (holdTime === null || time < holdTime) return;
   touch.holdTime = null;
   const { behavior } = touch.key.definition;
-  if (behavior === "delete" || behavior === "repeat")
-    repeatKey(keyboard, touch, holdTime, time);
-  else if (mode.type === "trackpad")
+  if (behavior === "delete" || behavior === "repeat") {
+    // A slow slide from Delete must not delete before it has marked a word.
+    const isSliding =
+      behavior === "delete" &&
+      touch.start.x - touch.position.x >= GESTURES.slideDistance / 2;
+    if (mode.type === "repeat" || !isSliding)
+      repeatKey(keyboard, touch, holdTime, time);
+  } else if (mode.type === "trackpad") {
     stepTrackpad(keyboard, touch, mode.trackpad, time);
-  else startHold(keyboard, touch, time);
+  } else {
+    touch.holdStartTime = holdTime;
+    startHold(keyboard, touch, time);
+  }
 };
 
 /** Reverts a hold that a timer started ahead of a touch event stamped `time`. */
 export const revertEarlyHold = (
-  { environment, output }: Keyboard,
+  output: Output,
   touch: Touch,
   time: number,
 ): void => {
-  const { type } = touch.mode;
-  if (type !== "popup" && type !== "trackpad" && type !== "name") return;
-  const holdTime =
-    touch.startTime + (getHoldDelay(environment.settings, touch.key) ?? 0);
-  if (time >= holdTime) return;
-  if (type === "name") output.notice = null;
+  const { holdStartTime, mode } = touch;
+  if (holdStartTime === null || time >= holdStartTime) return;
+  if (mode.type === "name") output.notice = null;
   touch.mode = { type: "tap" };
-  touch.holdTime = holdTime;
+  touch.holdTime = holdStartTime;
+  touch.holdStartTime = null;
 };

@@ -10,6 +10,7 @@ import {
   getCenter,
   insetRect,
 } from "../geometry";
+import { listPopupChoices } from "../layout/choices";
 import { hasTravelled } from "./swipes";
 import type { Popup, Touch } from "./types";
 
@@ -26,16 +27,19 @@ export const getOverlayTop = (
 };
 
 /**
- * Puts the first character nearest to the held key. The others follow toward
+ * Puts the first choice nearest to the held key. The others follow toward
  * the middle of the keyboard, then wrap upward.
  */
 export const createPopup = (
   environment: Environment,
   keyboardHeight: number,
-  cell: Rect,
-  characters: string[],
+  { key, outputs }: Touch,
 ): Popup => {
-  const { popupPadding: padding, popupCellWidth: width } = METRICS;
+  const { cell } = key;
+  const choices = listPopupChoices(key, outputs);
+  const isMenu = key.definition.menu.length > 0;
+  const padding = METRICS.popupPadding;
+  const width = isMenu ? METRICS.menuCellWidth : METRICS.popupCellWidth;
   const { host } = environment;
   const center = getCenter(cell);
   const growsRight = center.x < host.width / 2;
@@ -48,9 +52,9 @@ export const createPopup = (
     ? host.width - padding - firstX
     : firstX + width - padding;
   const rowCount = Math.ceil(
-    characters.length / Math.max(1, Math.floor(maxWidth / width)),
+    choices.length / Math.max(1, Math.floor(maxWidth / width)),
   );
-  const columnCount = Math.ceil(characters.length / rowCount);
+  const columnCount = Math.ceil(choices.length / rowCount);
 
   const maxHeight = host.allowsOverflow
     ? METRICS.overflowHeight
@@ -67,7 +71,7 @@ export const createPopup = (
     rowCount - 1,
   );
 
-  const cells = characters.map((_, index) => {
+  const cells = choices.map((_, index) => {
     const column = (index % columnCount) * (growsRight ? 1 : -1);
     const row =
       (firstRow - Math.floor(index / columnCount) + rowCount) % rowCount;
@@ -81,9 +85,10 @@ export const createPopup = (
   };
   return {
     frame: insetRect(content, -padding, -padding),
-    characters,
+    choices,
+    isMenu,
     cells,
-    selectedIndex: 0,
+    selectedIndex: isMenu ? null : 0,
   };
 };
 
@@ -95,13 +100,14 @@ export const findPopupSelection = (
   const { frame } = popup;
   const { position } = touch;
   const { cell } = touch.key;
+  const preselection = popup.isMenu ? null : 0;
   const margin = METRICS.popupMargin;
-  if (!hasTravelled(touch, GESTURES.popupSlop)) return 0;
+  if (!hasTravelled(touch, GESTURES.popupSlop)) return preselection;
   if (
     !containsPoint(frame, position) &&
     containsPoint(insetRect(cell, 0, -margin), position)
   )
-    return 0;
+    return preselection;
 
   const keyRows = {
     ...frame,

@@ -1,5 +1,6 @@
 import { GESTURES } from "@/keyboard/config/parameters/gestures";
 import type { KeySwipe, SwipeDirection } from "@/schema/keyboardConfig";
+import type { Settings } from "@/schema/settings";
 
 import { containsPoint, getAxisDistance } from "../geometry";
 import type { Key } from "../layout/types";
@@ -12,7 +13,10 @@ export const hasTravelled = (
   getAxisDistance(start, position) + GESTURES.travelTolerance >= distance;
 
 /** Returns the dominant direction of the travel. */
-const getTravelDirection = ({ start, position }: Touch): SwipeDirection => {
+export const getTravelDirection = ({
+  start,
+  position,
+}: Touch): SwipeDirection => {
   const dx = position.x - start.x;
   const dy = position.y - start.y;
   if (Math.abs(dy) + GESTURES.travelTolerance >= Math.abs(dx))
@@ -24,30 +28,44 @@ export const findKeySwipe = (
   key: Key,
   direction: SwipeDirection,
 ): KeySwipe | undefined =>
-  key.definition.swipes.find((swipe) => swipe.direction === direction);
+  key.swipes.find((swipe) => swipe.direction === direction);
+
+/** Returns what a swipe on a character key types, if anything. */
+const findSwipeOutput = (
+  { key, outputs, sideOutputs }: Touch,
+  direction: SwipeDirection,
+): string | undefined => {
+  switch (direction) {
+    case "down":
+      return outputs[1];
+    case "up":
+      return key.shiftedOutputs[0] === key.outputs[0]
+        ? undefined
+        : key.shiftedOutputs[0];
+    case "right":
+      return sideOutputs[0];
+    case "left":
+      return sideOutputs[1];
+  }
+};
 
 /** Returns whether travel in the current direction is a swipe at `time`. */
 const acceptsSwipe = (touch: Touch, time: number): boolean => {
   const { key, mode } = touch;
+  const { behavior } = key.definition;
   const direction = getTravelDirection(touch);
-  const isQuick = time - touch.startTime <= GESTURES.swipeTimeoutMs;
-  switch (key.definition.behavior) {
-    case "character":
-      if (direction === "down") return isQuick && key.outputs.length > 1;
-      // The way to an open popup leads upward too.
-      return (
-        isQuick &&
-        direction === "up" &&
-        mode.type === "tap" &&
-        key.shiftedOutputs[0] !== key.outputs[0]
-      );
-    case "delete":
-      return mode.type === "tap" && direction === "down";
-    case "grid":
-      return mode.type === "tap";
-    default:
-      return mode.type === "tap" && findKeySwipe(key, direction) !== undefined;
+  if (behavior === "character") {
+    // Any other direction leads to a cell of the open popup.
+    const canSwipe = mode.type === "tap" || direction === "down";
+    return (
+      canSwipe &&
+      time - touch.startTime <= GESTURES.swipeTimeoutMs &&
+      findSwipeOutput(touch, direction) !== undefined
+    );
   }
+  if (mode.type !== "tap") return false;
+  if (behavior === "delete") return direction === "down";
+  return behavior === "grid" || findKeySwipe(key, direction) !== undefined;
 };
 
 /** Returns whether `touch` has begun a swipe that it can still finish. */
@@ -61,22 +79,46 @@ const hasSlidOff = (touch: Touch): boolean => {
   const { behavior } = touch.key.definition;
   if (behavior === "character" || behavior === "space" || !touch.hasLeftStart)
     return false;
-  return (
-    !containsPoint(touch.key.cell, touch.position) ||
-    !hasTravelled(touch, GESTURES.returnDistance)
-  );
+  if (!hasTravelled(touch, GESTURES.returnDistance)) return true;
+  const marksWords =
+    behavior === "delete" && getTravelDirection(touch) === "left";
+  return !marksWords && !containsPoint(touch.key.cell, touch.position);
+};
+
+/** The setting never lengthens a swipe whose tap would delete or send. */
+const getSwipeDistance = (
+  { swipeDistance }: Settings,
+  touch: Touch,
+): number => {
+  switch (touch.key.definition.behavior) {
+    case "character":
+      return swipeDistance;
+    case "space":
+      return Math.max(
+        swipeDistance,
+        getTravelDirection(touch) === "up"
+          ? GESTURES.dismissDistance
+          : GESTURES.slideDistance,
+      );
+    default:
+      return Math.min(swipeDistance, GESTURES.maxCommandSwipeDistance);
+  }
 };
 
 /** Starts, reverts or cancels the gesture after `touch.position` has changed. */
-export const updateSwipe = (touch: Touch, time: number): void => {
-  const { behavior } = touch.key.definition;
-  const distance =
-    behavior === "space" ? GESTURES.dismissDistance : GESTURES.swipeDistance;
-  touch.hasLeftStart ||= hasTravelled(touch, distance);
+export const updateSwipe = (
+  settings: Settings,
+  touch: Touch,
+  time: number,
+): void => {
+  const isFarEnough = hasTravelled(touch, getSwipeDistance(settings, touch));
+  touch.hasLeftStart ||= isFarEnough;
   if (touch.mode.type === "swipe") {
     if (hasTravelled(touch, GESTURES.returnDistance)) return;
-    touch.mode = { type: behavior === "character" ? "tap" : "cancelled" };
-  } else if (hasTravelled(touch, distance) && acceptsSwipe(touch, time)) {
+    touch.mode = {
+      type: touch.key.definition.behavior === "character" ? "tap" : "cancelled",
+    };
+  } else if (isFarEnough && acceptsSwipe(touch, time)) {
     touch.mode = { type: "swipe", direction: getTravelDirection(touch) };
     touch.holdTime = null;
   } else if (touch.mode.type === "tap" && hasSlidOff(touch)) {
@@ -86,7 +128,10 @@ export const updateSwipe = (touch: Touch, time: number): void => {
 };
 
 /** Returns what a character key types if `touch` is released in tap or swipe mode. */
-export const getPendingOutput = ({ key, mode, outputs }: Touch): string => {
-  if (mode.type !== "swipe") return outputs[0];
-  return mode.direction === "up" ? key.shiftedOutputs[0] : outputs[1];
+export const getPendingOutput = (touch: Touch): string => {
+  const swipeOutput =
+    touch.mode.type === "swipe"
+      ? findSwipeOutput(touch, touch.mode.direction)
+      : undefined;
+  return swipeOutput ?? touch.outputs[0];
 };

@@ -2,12 +2,13 @@ import { GESTURES } from "@/keyboard/config/parameters/gestures";
 import type { Point } from "@/schema/geometry";
 
 import { containsPoint, getAxisDistance } from "../geometry";
-import type { Keyboard } from "../keyCommands";
+import type { Keyboard } from "../keyboard";
 import { createBackgroundKey } from "../layout/grid";
 import type { Key } from "../layout/types";
 import type { TapResolver } from "../tap/tapResolver";
 import { activateKey, commitTouch, moveTouch, startTouch } from "./gestures";
 import { advanceHold } from "./holds";
+import { advanceSlide, getSlideTime } from "./slides";
 import { isSwipeInProgress } from "./swipes";
 import type { PointerEvent, Touch } from "./types";
 
@@ -17,18 +18,19 @@ interface Backlog {
   deadline: number;
 }
 
-/** A tap that closed its panel, so that another key is now under the finger. */
-interface ClosingTap {
+/** A tap after which another key is under the finger. */
+interface DisplacingTap {
+  /** From the bottom left corner, which stays in place when the height changes. */
   point: Point;
   time: number;
 }
 
 /** Turns the events of all pointers into one key gesture at a time, in order. */
 export class TouchHandler {
-  /** The newest pointer on a key other than Shift. */
+  /** The newest pointer on a key other than a modifier. */
   touch: Touch | null = null;
   private backlog: Backlog | null = null;
-  private closingTap: ClosingTap | null = null;
+  private displacingTap: DisplacingTap | null = null;
 
   constructor(
     private readonly keyboard: Keyboard,
@@ -63,12 +65,19 @@ export class TouchHandler {
     if (this.backlog !== null) {
       if (time >= this.backlog.deadline) this.finishTouch(time);
     } else if (this.touch !== null) {
+      advanceSlide(this.keyboard, this.touch, time);
       advanceHold(this.keyboard, this.touch, time);
     }
   }
 
   getWakeTime(): number | null {
-    return this.backlog?.deadline ?? this.touch?.holdTime ?? null;
+    const { backlog, keyboard, touch } = this;
+    if (touch === null) return null;
+    return (
+      backlog?.deadline ??
+      getSlideTime(keyboard.environment.settings, touch) ??
+      touch.holdTime
+    );
   }
 
   /** Presses a key for a screen reader, bypassing tap resolution and gestures. */
@@ -81,7 +90,7 @@ export class TouchHandler {
   }
 
   cancelTouches(): void {
-    this.keyboard.modifiers.cancelHold();
+    this.keyboard.modifiers.cancelHolds();
     this.touch = null;
     this.backlog = null;
   }
@@ -107,34 +116,42 @@ export class TouchHandler {
     }
     keyboard.modifiers.releasePointer(pointerId);
     const key = this.findKey(point, time);
-    this.closingTap = key === null ? this.closingTap : null;
+    this.displacingTap = key === null ? this.displacingTap : null;
     this.touch =
       key === null ? null : startTouch(keyboard, key, pointerId, point, time);
   }
 
+  private getScreenPoint({ x, y }: Point): Point {
+    return { x, y: y - this.keyboard.panels.getLayout().height };
+  }
+
   /** Returns null if a touch-down at `point` presses nothing. */
   private findKey(point: Point, time: number): Key | null {
-    const { closingTap } = this;
+    const { displacingTap } = this;
     const isSecondTap =
-      closingTap !== null &&
-      time - closingTap.time < GESTURES.doubleTapMs &&
-      getAxisDistance(closingTap.point, point) < GESTURES.doubleTapDistance;
+      displacingTap !== null &&
+      time - displacingTap.time < GESTURES.doubleTapMs &&
+      getAxisDistance(displacingTap.point, this.getScreenPoint(point)) <
+        GESTURES.doubleTapDistance;
     if (isSecondTap) return null;
 
-    const { panels, modifiers, inputTarget } = this.keyboard;
+    const { panels, modifiers } = this.keyboard;
     const layout = panels.getLayout();
     const inactiveArea = layout.inactiveAreas.find((area) =>
       containsPoint(area, point),
     );
-    if (inactiveArea !== undefined) {
+    if (
+      inactiveArea !== undefined &&
+      !layout.cells.some((cell) => containsPoint(cell, point))
+    ) {
       const { grid } = panels.getConfig();
       return grid === null ? null : createBackgroundKey(grid, inactiveArea);
     }
     return this.tapResolver.resolveTap(layout, {
       point,
       time,
-      textBeforeCursor: inputTarget.getTextBeforeCursor(),
-      isChord: modifiers.ctrl || modifiers.alt,
+      textBeforeCursor: panels.getInputTarget().getTextBeforeCursor(),
+      isChord: modifiers.isActive("ctrl") || modifiers.isActive("alt"),
     });
   }
 
@@ -144,13 +161,15 @@ export class TouchHandler {
     if (touch === null) return;
     this.touch = null;
     this.backlog = null;
+    const point = this.getScreenPoint(touch.start);
+    const panel = keyboard.panels.getConfig().name;
+    const { position } = keyboard.environment.settings;
     commitTouch(keyboard, touch, time);
-    if (
+    const closedGrid =
       touch.key.definition.behavior === "grid" &&
-      keyboard.panels.getConfig().isBase
-    ) {
-      this.closingTap = { point: touch.start, time };
-    }
+      keyboard.panels.getConfig().name !== panel;
+    if (closedGrid || keyboard.environment.settings.position !== position)
+      this.displacingTap = { point, time };
     for (const event of backlog?.events ?? []) this.handlePointer(event);
   }
 }

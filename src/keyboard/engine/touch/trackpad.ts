@@ -4,13 +4,14 @@ import {
   TRACKPAD_RIGHT_ACTION,
 } from "@/keyboard/config/parameters/gestures";
 
-import { type Keyboard, runKeyAction } from "../keyCommands";
+import { createPress, type Keyboard } from "../keyboard";
+import { runKeyAction } from "../keyCommands";
 import type { Touch, Trackpad } from "./types";
 
-const countSteps = (touch: Touch, { anchorX }: Trackpad): number =>
+const countSteps = (touch: Touch, { anchorX, stepWidth }: Trackpad): number =>
   Math.floor(
     (Math.abs(touch.position.x - anchorX) + GESTURES.travelTolerance) /
-      GESTURES.trackpadStep,
+      stepWidth,
   );
 
 /** Moves the cursor to follow `touch.position`. */
@@ -24,15 +25,36 @@ export const stepTrackpad = (
   const isLeft = touch.position.x < trackpad.anchorX;
   touch.holdTime = null;
   if (stepCount === 0) return;
-  trackpad.anchorX += (isLeft ? -stepCount : stepCount) * GESTURES.trackpadStep;
+  trackpad.anchorX += (isLeft ? -stepCount : stepCount) * trackpad.stepWidth;
   trackpad.stepTime = time;
   for (let step = 0; step < stepCount; step += 1) {
     runKeyAction(
       keyboard,
       isLeft ? TRACKPAD_LEFT_ACTION : TRACKPAD_RIGHT_ACTION,
-      { text: "", time, isRepeat: false },
+      createPress(time),
     );
   }
+};
+
+/** The cursor has made `stepCount` steps, negative to the left, when the pointer is at `x`. */
+export const startTrackpad = (
+  keyboard: Keyboard,
+  touch: Touch,
+  x: number,
+  stepCount: number,
+  time: number,
+): void => {
+  const stepWidth =
+    (GESTURES.trackpadStep * 100) /
+    keyboard.environment.settings.trackpadSpeedPct;
+  const trackpad = {
+    anchorX: x - stepCount * stepWidth,
+    stepWidth,
+    stepTime: time,
+  };
+  touch.mode = { type: "trackpad", trackpad };
+  keyboard.fieldTarget.cancelDoubleSpace();
+  stepTrackpad(keyboard, touch, trackpad, time);
 };
 
 /**

@@ -1,6 +1,7 @@
 import type { Point, Rect } from "@/schema/geometry";
 import type { SwipeDirection } from "@/schema/keyboardConfig";
 
+import type { Choice } from "../layout/choices";
 import type { Key } from "../layout/types";
 
 /** One touch event. `time` is the touch's own timestamp. */
@@ -10,8 +11,10 @@ export type PointerEvent = { pointerId: number; time: number } & (
 
 export interface Popup {
   frame: Rect;
-  characters: string[];
-  /** The cells of `characters`, in the same order. */
+  choices: Choice[];
+  /** A menu has words in its cells, and none is preselected. */
+  isMenu: boolean;
+  /** The cells of `choices`, in the same order. */
   cells: Rect[];
   /** Null while the pointer is outside the popup. */
   selectedIndex: number | null;
@@ -20,6 +23,7 @@ export interface Popup {
 export interface Trackpad {
   /** The pointer's x at the last cursor step. */
   anchorX: number;
+  stepWidth: number;
   stepTime: number;
 }
 
@@ -32,6 +36,8 @@ type TouchMode =
   | { type: "repeat"; wordTime: number }
   /** The key's name is shown, and the release does nothing. */
   | { type: "name" }
+  /** A slide to the left from Delete. */
+  | { type: "markWords" }
   | { type: "cancelled" };
 
 export interface Touch {
@@ -40,6 +46,7 @@ export interface Touch {
   key: Key;
   /** The key's outputs under the shift state at touch-down. */
   outputs: string[];
+  sideOutputs: string[];
   start: Point;
   startTime: number;
   position: Point;
@@ -51,4 +58,6 @@ export interface Touch {
   mode: TouchMode;
   /** When the hold starts or next acts. */
   holdTime: number | null;
+  /** When the popup, the name or a held trackpad was due, once it has started. */
+  holdStartTime: number | null;
 }
