@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { RECORD_KEYS } from "@/records/record";
+import { STORE_FULL_CODE } from "@/services/sharedStore";
 
 import { PROJECT_ROOT } from "../../scripts/native/tools";
 
@@ -33,12 +33,8 @@ test.each([
   },
 );
 
-test.each([
-  `${SWIFT_DIRECTORY}/Shared/KeyValueStore.swift`,
-  `${KOTLIN_DIRECTORY}/PreferencesStore.kt`,
-])("%s recognizes the keys of clips", (path) => {
-  const { clipPrefix, damagedPrefix } = RECORD_KEYS;
-  expect(readSource(path)).toContain(
-    `"${clipPrefix}", "${damagedPrefix}${clipPrefix}"`,
+test("the Swift bridge throws the code of a full store", () => {
+  expect(readSource(`${SWIFT_DIRECTORY}/KeyboardBridgeModule.swift`)).toContain(
+    `code: "${STORE_FULL_CODE}"`,
   );
 });

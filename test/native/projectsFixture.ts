@@ -12,6 +12,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { PROJECT_ROOT } from "../../scripts/native/tools";
+import { writeNativeResources } from "../../scripts/resources/nativeResources";
 
 const INPUT_PATHS = [
   "app.config.ts",
@@ -23,12 +24,15 @@ const INPUT_PATHS = [
   "tsconfig.json",
 ];
 
-export const RESOURCE_FILE_NAMES = [
-  "blueprint.json",
-  "emoji.json",
-  "icons.json",
-  "icons.ttf",
-];
+const listResourceFileNames = () => {
+  const directory = mkdtempSync(join(tmpdir(), "precision-keyboard-"));
+  writeNativeResources(directory);
+  const fileNames = readdirSync(directory).sort();
+  rmSync(directory, { recursive: true });
+  return fileNames;
+};
+
+export const RESOURCE_FILE_NAMES = listResourceFileNames();
 
 /**
  * Generates the project of `platform` before the file's tests. It works in a

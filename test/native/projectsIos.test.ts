@@ -46,6 +46,18 @@ const getReleaseSettings = (targetName) =>
 /** Returns the XML without the whitespace between its elements. */
 const readPropertyList = (path) => readText(path).replace(/>\s+</g, "><");
 
+describe("the app", () => {
+  test("declares a scene delegate", () => {
+    expect(readPropertyList(`ios/${APP}/Info.plist`)).toContain(
+      "<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>",
+    );
+  });
+
+  test("leaves the creation of its window to the scene delegate", () => {
+    expect(readText(`ios/${APP}/AppDelegate.swift`)).not.toContain("UIWindow(");
+  });
+});
+
 describe("the keyboard extension", () => {
   test("is built as a dependency of the app", () => {
     const [dependency] = resolveObjects(
@@ -209,14 +221,14 @@ describe("the bridge", () => {
   });
 
   test("opens the app group that the targets are entitled to", () => {
-    expect(
-      readText(`${SHARED_DIRECTORY}/KeyValueStore+Containers.swift`),
-    ).toContain(`"${APP_GROUP}"`);
+    expect(readText(`${SHARED_DIRECTORY}/Identifiers.swift`)).toContain(
+      `"${APP_GROUP}"`,
+    );
   });
 
   test("looks up the extension by its bundle identifier", () => {
     const identifier = getReleaseSettings(EXTENSION).PRODUCT_BUNDLE_IDENTIFIER;
-    expect(readText("native/bridge/ios/KeyboardStatus.swift")).toContain(
+    expect(readText(`${SHARED_DIRECTORY}/Identifiers.swift`)).toContain(
       `"${identifier}"`,
     );
   });
