@@ -1,12 +1,11 @@
-import { type Macro, RECORD_KEYS } from "@/schema/records";
+import { CURSOR_MARK, type Macro, RECORD_KEYS } from "@/schema/records";
 import type { SharedStore } from "@/services/sharedStore";
 
 import { containsWhitespace } from "./characters";
 import { type JsonObject, toText } from "./json";
 import { type ListFormat, readList, type StoredList } from "./record";
 
-/** The first occurrence in an expansion sets the cursor position. */
-export const CURSOR_MARK = "$|$";
+export { CURSOR_MARK };
 
 const parseMacro = (fields: JsonObject): Macro | null => {
   const id = toText(fields.id);

@@ -26,6 +26,9 @@ export type WriteResult = "saved" | "full" | "failed";
 
 export type AddClipResult = WriteResult | "empty" | "tooLong";
 
+/** The first occurrence in an expansion sets the cursor position. */
+export const CURSOR_MARK = "$|$";
+
 export interface Macro {
   id: string;
   trigger: string;
