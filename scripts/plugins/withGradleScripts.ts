@@ -1,6 +1,10 @@
 import { type ConfigPlugin, withAppBuildGradle } from "expo/config-plugins";
 
-const SCRIPT_NAMES = ["keyboardSources.gradle", "releaseSigning.gradle"];
+const SCRIPT_NAMES = [
+  "keyboardSources.gradle",
+  "releaseOptimization.gradle",
+  "releaseSigning.gradle",
+];
 
 /** Applies this directory's Gradle scripts at the end of app/build.gradle. */
 const withGradleScripts: ConfigPlugin = (config) =>
