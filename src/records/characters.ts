@@ -1,5 +1,3 @@
-import type { Graphemes } from "@/services/graphemes";
-
 // Character classes use Unicode general categories, which Swift and Kotlin
 // expose too. Each `is…` predicate tests the first code point of its argument.
 
@@ -23,6 +21,16 @@ export const containsWhitespace = (text: string): boolean =>
 
 export const containsLineBreak = (text: string): boolean => /[\n\r]/.test(text);
 
+/**
+ * Tests a whole grapheme. It lists code point ranges, because the runtimes have
+ * different versions of the emoji properties, and Android 7 has none.
+ */
+export const isEmoji = (grapheme: string): boolean =>
+  grapheme.includes("\ufe0f") ||
+  /^[\u231a\u231b\u23e9-\u23f3\u25fd\u25fe\u2600-\u27bf\u2b1b\u2b1c\u2b50\u2b55\u{1f000}-\u{1faff}]/u.test(
+    grapheme,
+  );
+
 /** Separators, controls, format characters and unpaired surrogates. */
 export const isInvisible = (text: string): boolean =>
   /^[\p{Z}\p{Cc}\p{Cf}\p{Cs}]/u.test(text);
@@ -33,36 +41,3 @@ export const alignToCodePoint = (text: string, index: number): number =>
 
 export const getLastCodePoint = (text: string): string =>
   text.slice(alignToCodePoint(text, text.length - 1));
-
-const CHUNK_UNITS = 256;
-
-/**
- * Returns the first `maxCount` graphemes of `text`. It segments chunk by
- * chunk, so the cost depends on `maxCount` and not on the length of `text`.
- */
-export const takeGraphemes = (
-  graphemes: Graphemes,
-  text: string,
-  maxCount: number,
-): string[] => {
-  const result: string[] = [];
-  let start = 0;
-  while (start < text.length && result.length <= maxCount) {
-    // The last grapheme of a chunk may continue in the next chunk.
-    const carry = result.pop() ?? "";
-    const end = alignToCodePoint(text, start + carry.length + CHUNK_UNITS);
-    for (const grapheme of graphemes.split(carry + text.slice(start, end))) {
-      result.push(grapheme);
-    }
-    start = end;
-  }
-  return result.slice(0, maxCount);
-};
-
-export const exceedsLength = (
-  graphemes: Graphemes,
-  text: string,
-  maxCount: number,
-): boolean =>
-  text.length > maxCount &&
-  takeGraphemes(graphemes, text, maxCount + 1).length > maxCount;

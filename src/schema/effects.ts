@@ -1,8 +1,13 @@
 import type { ClickSound } from "@/schema/keyboardConfig";
 
 import type { ClipboardPurpose } from "./events";
+import type { Integer } from "./primitives";
 
-/** A shell applies the effects of one event in order, as one batch edit. */
+/**
+ * A controller applies the effects of one event in order, as one batch. The
+ * engine never follows a move with an erase, or a text edit with a move, until
+ * a report has confirmed the first.
+ */
 export type Effect =
   /** Replaces the selection, if any, and leaves the cursor after `text`. */
   | { type: "insert"; text: string }
@@ -11,8 +16,12 @@ export type Effect =
   | { type: "eraseSelection" }
   /** The platform's own backspace, for when no preceding text is visible. */
   | { type: "backspace" }
-  /** Moves the cursor by UTF-16 units. There is no selection. */
-  | { type: "move"; offset: number }
+  /**
+   * Moves the cursor by UTF-16 units; iOS passes `offset` on unchanged. There is
+   * a selection only if `Host.setsSelection` is false.
+   */
+  | { type: "move"; offset: Integer }
+  /** Sent only if `Host.setsSelection` is true. */
   | { type: "collapseSelection"; toEnd: boolean }
   /** Performs the field's action, such as Send or Search. */
   | { type: "performReturnAction" }
@@ -22,9 +31,9 @@ export type Effect =
    */
   | { type: "sendKey"; key: string; ctrl: boolean; alt: boolean }
   | { type: "copy"; text: string }
-  /** The shell answers with a `clipboardText` event. */
+  /** The controller answers with a `clipboardText` event. */
   | { type: "readClipboardText"; purpose: ClipboardPurpose }
-  /** The shell answers with a `clipboardMetadata` event. */
+  /** The controller answers with a `clipboardMetadata` event. */
   | { type: "readClipboardMetadata"; purpose: ClipboardPurpose }
   | { type: "haptic" }
   | { type: "click"; sound: ClickSound }

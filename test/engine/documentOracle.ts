@@ -18,8 +18,12 @@ export const ORACLE_KEYS = [
   ".",
 ];
 
-const isWord = (grapheme: string) => /^[\p{L}\p{Nd}_]/u.test(grapheme);
-const isSeparator = (grapheme: string) => !isWord(grapheme);
+const isEmoji = (grapheme: string) =>
+  /\p{Emoji_Presentation}|\ufe0f/u.test(grapheme);
+const isWord = (grapheme: string) =>
+  /^[\p{L}\p{Nd}_]/u.test(grapheme) && !isEmoji(grapheme);
+const isSeparator = (grapheme: string) =>
+  !isWord(grapheme) && !isEmoji(grapheme);
 const isInline = (grapheme: string) => !/[\r\n]/.test(grapheme);
 
 /** A naive editor that sees the whole text, as an array of graphemes. */
@@ -52,19 +56,37 @@ export class DocumentOracle {
           ? cursor
           : findColumn(this.skipLeft(lineStart - 1, isInline)),
       down: lineEnd === graphemes.length ? cursor : findColumn(lineEnd + 1),
-      wordLeft: this.skipLeft(this.skipLeft(cursor, isSeparator), isWord),
-      wordRight: this.skipRight(this.skipRight(cursor, isSeparator), isWord),
+      wordLeft: this.findWordStart(),
+      wordRight: this.findWordEnd(),
       lineStart,
       lineEnd,
     };
+    const wordStartInLine =
+      cursor === lineStart
+        ? targets.left
+        : Math.max(lineStart, targets.wordLeft);
     this.goalColumn = keyId === "up" || keyId === "down" ? column : null;
 
     if (keyId in targets) this.cursor = targets[keyId];
     else if (keyId === "delete") this.eraseRange(targets.left, cursor);
     else if (keyId === "deleteForward") this.eraseRange(cursor, targets.right);
-    else if (keyId === "deleteWord") this.eraseRange(targets.wordLeft, cursor);
+    else if (keyId === "deleteWord") this.eraseRange(wordStartInLine, cursor);
     else if (keyId === "deleteLine") this.eraseRange(lineStart, cursor);
     else this.insertGrapheme(keyId === "return" ? "\n" : keyId);
+  }
+
+  private findWordStart() {
+    const end = this.skipLeft(this.cursor, isSeparator);
+    return isEmoji(this.graphemes[end - 1] ?? "")
+      ? end - 1
+      : this.skipLeft(end, isWord);
+  }
+
+  private findWordEnd() {
+    const start = this.skipRight(this.cursor, isSeparator);
+    return isEmoji(this.graphemes[start] ?? "")
+      ? start + 1
+      : this.skipRight(start, isWord);
   }
 
   private insertGrapheme(grapheme: string) {

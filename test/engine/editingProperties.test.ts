@@ -1,11 +1,16 @@
 import * as fc from "fast-check";
 
+import type { EditorOptions } from "../editors/editorOptions";
 import { INLINE_PIECES, LINE_BREAKS, LONG_PIECES } from "../fuzz/texts";
 import { HOST_NAMES, type HostName } from "../replay/hosts";
 import { DocumentOracle, ORACLE_KEYS } from "./documentOracle";
+import { activateEditKey } from "./editKeys";
 import { type Keyboard, startKeyboard } from "./keyboard";
 
-const PARAMETERS = { seed: 1, numRuns: 100 };
+const PARAMETERS = {
+  seed: Number(process.env.PROPERTY_SEED ?? 1),
+  numRuns: Number(process.env.PROPERTY_RUNS ?? 100),
+};
 /** Enough for a command to cross the longest generated text on iOS. */
 const SETTLE_MS = 60_000;
 
@@ -41,41 +46,44 @@ const EDIT_KEYS = [
   "outdent",
   "continueLine",
 ];
-const SWIPED_KEYS: Record<string, string> = {
-  continueLine: "return",
-  redo: "undo",
-};
 const createKeyList = (keyIds: string[]) =>
   fc.array(fc.constantFrom(...keyIds), { minLength: 1, maxLength: 10 });
 /** With the shorter pauses, keys arrive before the host has reported. */
 const pauseMs = fc.constantFrom(SETTLE_MS, 0, 20, 45);
 
-const startEditor = (host: HostName, notation: string) =>
+const editorOptions = fc.record({
+  delayMs: fc.constantFrom(10, 60, 250),
+  movesByGrapheme: fc.boolean(),
+  contextSpansLines: fc.boolean(),
+  selectionMoveOrigin: fc.constantFrom("edge", "start", "end", "none"),
+});
+
+const startEditor = (
+  host: HostName,
+  notation: string,
+  editor: Partial<EditorOptions>,
+) =>
   startKeyboard({
     host,
+    editor: {
+      ...(host === "exact" ? {} : editor),
+      // Web views hold no CRLF.
+      movesByGrapheme: editor.movesByGrapheme && !notation.includes("\r"),
+    },
     text: notation,
     clipboard: "pasted\ntext\n",
     settings: { layout: "markdown", raw: true },
   });
 
 /** Returns the resulting text. */
-const pressKeys = (
-  { phone, driver }: Keyboard,
-  keyIds: string[],
-  pause: number,
-) => {
-  const activateKey = (keyId: string, actionIndex: number | null = null) =>
-    phone.sendEvent({ type: "activateKey", keyId, actionIndex });
+const pressKeys = (keyboard: Keyboard, keyIds: string[], pause: number) => {
+  const { phone } = keyboard;
+  phone.runUntilIdle();
   for (const keyId of keyIds) {
-    if (keyId in SWIPED_KEYS) {
-      activateKey(SWIPED_KEYS[keyId], 0);
-    } else {
-      if (driver.findKey(keyId) === undefined) activateKey("tools");
-      activateKey(keyId);
-    }
+    activateEditKey(keyboard, keyId);
     phone.advanceTime(pause);
   }
-  phone.advanceTime(SETTLE_MS);
+  phone.runUntilIdle();
   return phone.field.getText();
 };
 
@@ -87,10 +95,11 @@ describe.each(HOST_NAMES)("on the %s host", (host) => {
         text,
         createKeyList(ORACLE_KEYS),
         pauseMs,
-        (before, after, keyIds, pause) => {
+        editorOptions,
+        (before, after, keyIds, pause, options) => {
           const oracle = new DocumentOracle(before, after);
           for (const keyId of keyIds) oracle.pressKey(keyId);
-          const editor = startEditor(host, `${before}‸${after}`);
+          const editor = startEditor(host, `${before}‸${after}`, options);
           expect(pressKeys(editor, keyIds, pause)).toBe(oracle.getText());
         },
       ),
@@ -106,8 +115,9 @@ describe.each(HOST_NAMES)("on the %s host", (host) => {
         notations,
         createKeyList(EDIT_KEYS),
         pauseMs,
-        (notation, keyIds, pause) => {
-          const editor = startEditor(host, notation);
+        editorOptions,
+        (notation, keyIds, pause, options) => {
+          const editor = startEditor(host, notation, options);
           const edited = pressKeys(editor, keyIds, pause);
           const undone = pressKeys(
             editor,
@@ -141,15 +151,16 @@ test.each([
         createNotation(selection),
         keyLists,
         pauseMs,
-        (notation, keyIds, pause) => {
+        editorOptions,
+        (notation, keyIds, pause, options) => {
           const expected = pressKeys(
-            startEditor("exact", notation),
+            startEditor("exact", notation, options),
             keyIds,
             pause,
           );
-          expect(pressKeys(startEditor(host, notation), keyIds, pause)).toBe(
-            expected,
-          );
+          expect(
+            pressKeys(startEditor(host, notation, options), keyIds, pause),
+          ).toBe(expected);
         },
       ),
       PARAMETERS,

@@ -1,9 +1,10 @@
+import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
 import { EDITING } from "@/keyboard/config/parameters/editing";
-import type { Macro } from "@/records/macros";
 import type { KeyEvent } from "@/schema/editCommands";
-import type { EngineEvent, Host } from "@/schema/events";
+import type { ClipboardPurpose, EngineEvent, Host } from "@/schema/events";
+import type { Macro } from "@/schema/records";
 
-import { createAction, createPreviousEdit } from "./commands/action";
+import type { EditAction } from "./commands/action";
 import {
   handleClipboardMetadata,
   recordClip,
@@ -11,19 +12,19 @@ import {
   requestPaste,
 } from "./commands/clipboard";
 import { buildMacroIndex } from "./commands/macros";
-import { drainQueue, enqueueAction } from "./commands/queue";
-import type { Environment } from "./environment";
-import { type Editor, resetEditing } from "./field/editor";
-import { createField } from "./field/field";
-import { createHistory } from "./field/history";
 import {
-  expectAcknowledgement,
-  expireAcknowledgements,
-  handleReport,
-} from "./field/reports";
+  type CommandQueue,
+  createCommandQueue,
+  drainQueue,
+  enqueueAction,
+} from "./commands/queue";
+import type { Environment } from "./environment";
+import { finishBatch } from "./field/batches";
+import { createEditor, invalidateEdits } from "./field/editor";
+import { expireDeadlines, handleReport } from "./field/reports";
 import type { InputTarget, KeyInput } from "./inputTarget";
 import type { Output } from "./output";
-import { isTerminal } from "./policy";
+import { isPassword, isTerminal } from "./policy";
 
 const getCharacterKeyEvent = (character: string): KeyEvent | null => {
   const isPrintableAscii =
@@ -37,9 +38,8 @@ const getCharacterKeyEvent = (character: string): KeyEvent | null => {
 };
 
 /** Returns the key event that replaces the key's own command, if any. */
-const getKeyEvent = (editor: Editor, input: KeyInput): KeyEvent | null => {
+const getKeyEvent = (host: Host, input: KeyInput): KeyEvent | null => {
   const { command, keyEvent, ctrl, alt } = input;
-  const { host } = editor.environment;
   if (!host.acceptsKeyEvents) return null;
   if (ctrl || alt) {
     const event =
@@ -48,119 +48,155 @@ const getKeyEvent = (editor: Editor, input: KeyInput): KeyEvent | null => {
       ? null
       : { key: event.key, ctrl: ctrl || event.ctrl, alt: alt || event.alt };
   }
-  const isBackspace = keyEvent?.key === "delete";
-  // `deleteBackward` sends the terminal's delete key unless it reverts a macro.
-  if (isTerminal(host)) return isBackspace ? null : keyEvent;
-  const needsCursorEvent =
-    command.type === "text" &&
-    !isBackspace &&
-    keyEvent?.ctrl === false &&
-    !keyEvent.alt &&
-    !editor.field.isReadable;
-  return command.type === "sendKey" || needsCursorEvent ? keyEvent : null;
+  if (command.type === "sendKey") return keyEvent;
+  // Delete may revert a macro, and the line-break swipe must not run a command.
+  const keepsCommand =
+    keyEvent?.key === "delete" || command.type === "continueLine";
+  return isTerminal(host) && !keepsCommand ? keyEvent : null;
 };
+
+/** Such keys mean the same in the next field, as in a row of one-time-code boxes. */
+const isPlainInput = ({ command, keyEvent }: EditAction): boolean =>
+  command.type === "type" ||
+  command.type === "return" ||
+  keyEvent?.key === "delete";
 
 /** The focused field as an input target: the only entry to `field/` and `commands/`. */
 export class FieldTarget implements InputTarget {
-  private readonly editor: Editor;
+  private queue: CommandQueue;
+  /** Null unless the last touch typed a space. */
+  private lastSpaceTime: number | null = null;
 
-  constructor(environment: Environment, output: Output, macros: Macro[]) {
-    this.editor = {
-      environment,
-      output,
-      macros: buildMacroIndex(macros),
-      field: createField(environment.time + EDITING.acknowledgementTimeoutMs),
-      history: createHistory(),
-      previousEdit: createPreviousEdit(),
-      queue: [],
-      hasAutomaticCapital: false,
-    };
-    requestCapture(this.editor);
+  constructor(
+    private readonly environment: Environment,
+    private readonly output: Output,
+    macros: Macro[],
+  ) {
+    this.queue = createCommandQueue(
+      createEditor(environment, output),
+      buildMacroIndex(macros),
+    );
+    requestCapture(environment, output);
   }
 
   setMacros(macros: Macro[]): void {
-    this.editor.macros = buildMacroIndex(macros);
+    this.queue.macros = buildMacroIndex(macros);
   }
 
   /** Receives every event, before any input that the event causes. */
   beginEvent(event: EngineEvent): void {
-    const { editor } = this;
-    expireAcknowledgements(editor);
-    switch (event.type) {
-      case "fieldReport":
-        return handleReport(editor, event.report);
-      case "clipboardText":
-        if (event.purpose === "capture") recordClip(editor, event.text);
-        else
-          enqueueAction(
-            editor,
-            createAction({ type: "insertText" }, event.time, event.text),
-          );
-        return;
-      case "clipboardMetadata":
-        return handleClipboardMetadata(
-          editor,
-          event.purpose,
-          event.changeToken,
-          event.isSensitive,
-        );
+    const { environment, output } = this;
+    if (event.type === "fieldRestart") this.restartField();
+    expireDeadlines(this.queue.editor.field, environment.time);
+    if (event.type === "fieldReport")
+      handleReport(this.queue.editor, event.report);
+    drainQueue(this.queue);
+    if (event.type === "clipboardText")
+      this.handleClipboardText(event.purpose, event.text);
+    if (event.type === "clipboardMetadata") {
+      const { purpose, changeToken, isSensitive } = event;
+      handleClipboardMetadata(
+        environment,
+        output,
+        purpose,
+        changeToken,
+        isSensitive,
+      );
     }
   }
 
   handleInput(input: KeyInput): void {
-    const { command, text, time, isRepeat } = input;
-    if (command.type === "paste") return requestPaste(this.editor);
-    const keyEvent = getKeyEvent(this.editor, input);
-    if (keyEvent === null) {
-      enqueueAction(this.editor, {
-        ...createAction(command, time, text),
-        isRepeat,
+    const { command, text, time } = input;
+    const isSpace = command.type === "type" && text === " ";
+    const isQuickSpace =
+      isSpace &&
+      this.lastSpaceTime !== null &&
+      time - this.lastSpaceTime <= EDITING.doubleSpaceMs;
+    this.lastSpaceTime = isSpace ? time : null;
+    if (command.type === "paste")
+      return requestPaste(this.environment, this.output);
+
+    const keyEvent = getKeyEvent(this.environment.host, input);
+    if (keyEvent !== null) {
+      enqueueAction(this.queue, {
+        ...input,
+        command: { type: "sendKey" },
+        keyEvent,
+        isQuickSpace,
       });
-    } else {
-      const { key, ctrl, alt } = keyEvent;
-      enqueueAction(this.editor, {
-        ...createAction({ type: "sendKey" }, time, key),
-        ctrl,
-        alt,
-      });
+    } else if (command.type !== "sendKey") {
+      enqueueAction(this.queue, { ...input, isQuickSpace });
     }
   }
 
   /** Call it after `Environment.host` has changed. */
   handleHostChange(previous: Host): void {
-    if (previous.fieldKind === this.editor.environment.host.fieldKind) return;
-    resetEditing(this.editor);
-    this.editor.queue = [];
-    this.editor.hasAutomaticCapital = false;
+    if (previous.fieldKind === this.environment.host.fieldKind) return;
+    const { editor } = this.queue;
+    invalidateEdits(editor);
+    editor.recoverableText = null;
+    editor.field.continuation = null;
+    this.queue.actions = [];
   }
 
   finishEvent(): void {
-    drainQueue(this.editor);
-    expectAcknowledgement(this.editor);
+    drainQueue(this.queue);
+    finishBatch(this.queue.editor.field, this.environment.time);
   }
 
   getWakeTime(): number | null {
-    const { environment, field } = this.editor;
-    if (field.continuation === null) return null;
-    return Math.max(environment.time, field.acknowledgementDeadline);
+    const { actions, editor } = this.queue;
+    const { continuation, reportDeadline } = editor.field;
+    if (continuation === null && actions.length === 0) return null;
+    return Math.max(this.environment.time, reportDeadline);
   }
 
   getTextBeforeCursor(): string {
-    return this.editor.field.context.before;
+    return this.queue.editor.field.context.before;
   }
 
   /** Keeps the next space from counting as the second of a pair. */
   cancelDoubleSpace(): void {
-    this.editor.previousEdit.lastSpaceTime = null;
+    this.lastSpaceTime = null;
   }
 
   /** While it is true, Shift shows as shifted and letters are capitals. */
   hasAutomaticCapital(): boolean {
-    return this.editor.hasAutomaticCapital;
+    return this.queue.hasAutomaticCapital;
   }
 
   /** Shift clears the capital, and restores it if that touch is cancelled. */
   setAutomaticCapital(isSet: boolean): void {
-    this.editor.hasAutomaticCapital = isSet;
+    this.queue.hasAutomaticCapital = isSet;
+  }
+
+  /** Forgets the field's text, since the focus may have moved to another field. */
+  private restartField(): void {
+    const { environment, output } = this;
+    const { actions, macros } = this.queue;
+    this.queue = createCommandQueue(createEditor(environment, output), macros);
+    this.queue.actions = actions.filter(isPlainInput);
+    if (isPassword(environment.host)) requestCapture(environment, output);
+  }
+
+  private handleClipboardText(
+    purpose: ClipboardPurpose,
+    text: string | null,
+  ): void {
+    if (purpose === "capture") {
+      if (text !== null) recordClip(this.environment, text);
+    } else if (text === null) {
+      this.output.notice = EDIT_NOTICES.pasteTooLarge;
+    } else {
+      this.handleInput({
+        command: { type: "insertText" },
+        text,
+        keyEvent: null,
+        ctrl: false,
+        alt: false,
+        time: this.environment.time,
+        isRepeat: false,
+      });
+    }
   }
 }

@@ -1,7 +1,7 @@
-import type { Settings } from "@/records/settings";
+import type { Host } from "@/schema/events";
+import type { Settings } from "@/schema/settings";
 import type { SharedStore } from "@/services/sharedStore";
 
-import type { Host } from "@/schema/events";
 import type { EngineDependencies } from "./environment";
 
 // What Full Access, the field's kind and the settings permit.
@@ -21,6 +21,10 @@ export const isPassword = (host: Host): boolean =>
 export const isTerminal = (host: Host): boolean =>
   host.fieldKind === "terminal" && host.acceptsKeyEvents;
 
+/** Returns whether a lone line break performs the field's action, such as Send. */
+export const sendsOnLineBreak = (host: Host): boolean =>
+  host.lineBreakHandling === "returnKey" && host.returnAction !== "newline";
+
 export const recordsHistory = (host: Host): boolean =>
   !isPassword(host) && !isTerminal(host);
 
@@ -34,10 +38,12 @@ export const recordsClips = (host: Host): boolean =>
   showsClips(host) && recordsUsage(host);
 
 export const expandsMacros = (host: Host, settings: Settings): boolean =>
-  !settings.raw && !isPassword(host);
+  !settings.raw && host.allowsRewrites && !host.isLocked && !isPassword(host);
 
 export const usesLetterPairs = (host: Host, settings: Settings): boolean =>
   !settings.raw && host.fieldKind === "text";
 
 export const usesDoubleSpace = (host: Host, settings: Settings): boolean =>
-  usesLetterPairs(host, settings) && settings.layout !== "coding";
+  host.allowsRewrites &&
+  usesLetterPairs(host, settings) &&
+  settings.layout !== "coding";

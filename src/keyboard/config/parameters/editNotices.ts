@@ -4,6 +4,16 @@ export const EDIT_NOTICES = {
   unreadableSelection: "This app didn't share the selection.",
   unrecordedStep: "Can't undo: part of that selection was hidden.",
   oversizedStep: "That change is too long to reverse on iOS.",
-  unreadableLine: "This app didn't share the line.",
+  unreadableText: "This app didn't share its text.",
+  failedCollapse: "Tap the text to place the cursor first.",
+  noLineBreak: "This field can't take a line break.",
+  /** The start of the text follows in quotes. */
+  recoveryOffer: "Undo again to restore",
+  multilinePaste: "Each line will run. Tap again to paste.",
+  pasteTooLarge: "Too long for the keyboard. Use the app's Paste.",
+  nothingToCopy: "Select some text to copy.",
+  copied: "Copied.",
+  clipStoreFull: "Copied, but not kept in clips: storage is full.",
+  clipNotSaved: "Copied, but couldn't keep it in your clips.",
   clipTooLong: "Copied, but too long to keep in your clips.",
 };

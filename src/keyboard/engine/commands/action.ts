@@ -1,22 +1,10 @@
-import type { EditCommand } from "@/schema/editCommands";
+import type { Replacement } from "../field/history";
+import type { KeyInput } from "../inputTarget";
 
-export interface EditAction {
-  command: EditCommand;
-  /** The text to type or insert, the delimiter to wrap in, or the key to send. */
-  argument: string;
-  /** The modifiers for `sendKey`. */
-  ctrl: boolean;
-  alt: boolean;
-  time: number;
-  /** A later repetition of a held key, which extends the same undo step. */
-  isRepeat: boolean;
-}
-
-export interface Expansion {
-  /** The trigger and its terminator. */
-  typed: string;
-  beforeCursor: string;
-  afterCursor: string;
+/** A key press in the command queue. */
+export interface EditAction extends KeyInput {
+  /** A space that follows another in time, with no other touch between them. */
+  isQuickSpace: boolean;
 }
 
 export interface CaseForm {
@@ -26,43 +14,47 @@ export interface CaseForm {
 }
 
 export interface CaseCycle {
+  /** The position of the text, and the known text before it. */
+  start: number;
+  preceding: string;
   forms: CaseForm[];
   index: number;
 }
 
+/** A paste that a terminal would run, and that awaits a second tap. */
+export interface HeldPaste {
+  text: string;
+  time: number;
+}
+
 /**
- * What one edit passes to the next. Each edit starts with an empty memory, so a
- * value survives only as long as consecutive edits set it.
+ * What one edit passes to the next. Each edit reads the previous one's and fills
+ * in a new one, so a value survives only as long as consecutive edits set it.
  */
 export interface PreviousEdit {
   /** The UTF-16 units before the cursor that were typed key by key. */
   typedUnits: number;
+  /** The typed character, if it directly precedes the cursor. */
   lastCharacter: string;
-  lastSpaceTime: number | null;
-  expansion: Expansion | null;
+  /** A double space has just become a full stop. */
+  hasAddedFullStop: boolean;
+  /** From the trigger and its terminator to the macro's text. */
+  expansion: Replacement | null;
   caseCycle: CaseCycle | null;
   /** The column, in graphemes, that up and down keep. */
   goalColumn: number | null;
+  /** Undo has just offered `Editor.recoverableText`. */
+  hasOfferedRecovery: boolean;
+  heldPaste: HeldPaste | null;
 }
 
 export const createPreviousEdit = (): PreviousEdit => ({
   typedUnits: 0,
   lastCharacter: "",
-  lastSpaceTime: null,
+  hasAddedFullStop: false,
   expansion: null,
   caseCycle: null,
   goalColumn: null,
-});
-
-export const createAction = (
-  command: EditCommand,
-  time: number,
-  argument = "",
-): EditAction => ({
-  command,
-  argument,
-  ctrl: false,
-  alt: false,
-  time,
-  isRepeat: false,
+  hasOfferedRecovery: false,
+  heldPaste: null,
 });

@@ -1,13 +1,28 @@
 import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
-import { isLetterOrDigit, isWordCharacter } from "@/records/characters";
+import {
+  isLetterOrDigit,
+  isLineBreak,
+  isWordCharacter,
+} from "@/records/characters";
+import type { Graphemes } from "@/services/graphemes";
 
-import { eraseText, insertText, moveCursor } from "../field/edits";
-import { hasSelection } from "../field/field";
-import { createRunScanner, createWordScanner } from "../field/scanners";
-import { requireCompleteSelection } from "../field/selection";
-import { moveAcross } from "../field/traversal";
+import { runAfterReport } from "../field/batches";
+import { runAfterRoundTrip } from "../field/cursor";
 import type { Editor } from "../field/editor";
-import type { CaseCycle, CaseForm } from "./action";
+import {
+  getPrecedingText,
+  insertText,
+  keepRecoverableText,
+} from "../field/edits";
+import { hasSelection } from "../field/field";
+import { applyReplacement, moveToPosition } from "../field/replacements";
+import { createRunScanner, type Scanner } from "../field/scanners";
+import {
+  requireCompleteSelection,
+  requireReadableText,
+} from "../field/selection";
+import { moveAcross } from "../field/traversal";
+import type { CaseCycle, CaseForm, PreviousEdit } from "./action";
 
 /** A mark belongs to the character before it, such as an emoji. */
 const startsWord = (character: string): boolean =>
@@ -46,7 +61,12 @@ const listCases = (text: string): string[] => [
 ];
 
 /** `cursorIndex` counts from the start of `original` and may lie past its end. */
-const createCycle = (original: string, cursorIndex: number): CaseCycle => {
+const createCycle = (
+  start: number,
+  preceding: string,
+  original: string,
+  cursorIndex: number,
+): CaseCycle => {
   const texts = listCases(original);
   const heads =
     cursorIndex < original.length
@@ -59,38 +79,96 @@ const createCycle = (original: string, cursorIndex: number): CaseCycle => {
       cursorOffset: heads[index].length - text.length + gapUnits,
     }))
     .filter((form, index) => texts.indexOf(form.text) === index);
-  return { forms, index: forms.findIndex((form) => form.text === original) };
+  const index = forms.findIndex((form) => form.text === original);
+  return { start, preceding: getPrecedingText(preceding), forms, index };
 };
 
-const advanceCycle = (editor: Editor, { forms, index }: CaseCycle): void => {
-  if (forms.length < 2) return;
-  const nextIndex = (index + 1) % forms.length;
-  if (!hasSelection(editor.field)) {
-    moveCursor(editor, -forms[index].cursorOffset);
-    eraseText(editor, forms[index].text);
+const advanceCycle = (
+  editor: Editor,
+  cycle: CaseCycle,
+  next: PreviousEdit,
+  onMismatch: () => void = () => {},
+): void => {
+  const { start, preceding, forms } = cycle;
+  const index = (cycle.index + 1) % forms.length;
+  const removed = forms[cycle.index].text;
+  const { text: inserted, cursorOffset } = forms[index];
+  const cursor = start + inserted.length + cursorOffset;
+  if (forms.length < 2) {
+    if (!hasSelection(editor.field)) moveToPosition(editor, cursor);
+    return;
   }
-  insertText(editor, forms[nextIndex].text);
-  moveCursor(editor, forms[nextIndex].cursorOffset);
-  editor.previousEdit.caseCycle = { forms, index: nextIndex };
+
+  const { recoverableText } = editor;
+  const finishStep = (): void => {
+    // The old form stays recoverable unless the host accepts the new one.
+    keepRecoverableText(editor, removed);
+    runAfterReport(editor, () => {
+      editor.recoverableText = recoverableText;
+      next.caseCycle = { ...cycle, index };
+      moveToPosition(editor, cursor);
+    });
+  };
+  if (hasSelection(editor.field))
+    return insertText(editor, inserted, finishStep);
+  applyReplacement(
+    editor,
+    { start, preceding, removed, inserted },
+    (isApplied) => {
+      if (isApplied) finishStep();
+      else onMismatch();
+    },
+  );
 };
 
-const cycleWordAtCursor = (editor: Editor): void => {
+/** Crosses separators within the line, then one word with its apostrophes. */
+const createPreviousWordScanner = (graphemes: Graphemes): Scanner => {
+  let isInsideWord = false;
+  return createRunScanner(graphemes, "backward", (grapheme) => {
+    isInsideWord ||= isWordCharacter(grapheme);
+    return isInsideWord ? continuesWord(grapheme) : !isLineBreak(grapheme);
+  });
+};
+
+const cycleWordAtCursor = (editor: Editor, next: PreviousEdit): void => {
+  const { field } = editor;
   const { graphemes } = editor.environment.dependencies;
-  const wordRun = createRunScanner(graphemes, "right", isWordCharacter);
-  moveAcross(editor, wordRun, (tail) =>
-    moveAcross(editor, createWordScanner(graphemes, "left"), (crossed) => {
-      const cursorIndex = crossed.length - tail.length;
-      const word = crossed.slice(0, wordRun.scan(crossed).length);
-      moveCursor(editor, cursorIndex);
-      advanceCycle(editor, createCycle(word, Math.max(0, cursorIndex)));
+  const origin = field.position;
+  const wordScanner = createRunScanner(graphemes, "forward", continuesWord);
+  moveAcross(editor, wordScanner, () =>
+    moveAcross(editor, createPreviousWordScanner(graphemes), (crossed) => {
+      // Quotes around the word have no case, so they can be part of it.
+      const word = crossed.slice(0, wordScanner.scan(crossed).length);
+      const { context, position } = field;
+      const cycle = createCycle(
+        position,
+        context.before,
+        word,
+        origin - position,
+      );
+      advanceCycle(editor, cycle, next);
     }),
   );
 };
 
-export const cycleCase = (editor: Editor, cycle: CaseCycle | null): void => {
+/** The round trip keeps it from retyping a word that the app has just sent. */
+export const cycleCase = (
+  editor: Editor,
+  cycle: CaseCycle | null,
+  next: PreviousEdit,
+): void => {
+  if (!requireReadableText(editor)) return;
   const selected = requireCompleteSelection(editor);
   if (selected === null) return;
-  if (cycle !== null) advanceCycle(editor, cycle);
-  else if (selected === "") cycleWordAtCursor(editor);
-  else advanceCycle(editor, createCycle(selected, selected.length));
+  const { context, position } = editor.field;
+  runAfterRoundTrip(editor, () => {
+    if (cycle === null && selected === "")
+      return cycleWordAtCursor(editor, next);
+    advanceCycle(
+      editor,
+      cycle ?? createCycle(position, context.before, selected, selected.length),
+      next,
+      () => cycleWordAtCursor(editor, next),
+    );
+  });
 };

@@ -1,85 +1,135 @@
 import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
-import {
-  addClip,
-  type AddClipResult,
-  updateChangeToken,
-} from "@/records/clips";
-
+import { EDITING } from "@/keyboard/config/parameters/editing";
+import { containsLineBreak, isLineBreak } from "@/records/characters";
+import { addClip, updateChangeToken } from "@/records/clips";
 import type { ClipboardPurpose } from "@/schema/events";
-import { requireCompleteSelection } from "../field/selection";
-import { getSharedStore, isPassword, recordsClips } from "../policy";
-import { getEpochMs } from "../environment";
+import type { AddClipResult } from "@/schema/records";
+
+import { type Environment, getEpochMs } from "../environment";
 import type { Editor } from "../field/editor";
+import { insertText } from "../field/edits";
+import { requireCompleteSelection } from "../field/selection";
+import type { Output } from "../output";
+import { getSharedStore, isPassword, recordsClips } from "../policy";
+import type { HeldPaste } from "./action";
 
 /** Returns null if the field or the device permits no clip history. */
 export const recordClip = (
-  editor: Editor,
+  environment: Environment,
   text: string,
 ): AddClipResult | null => {
-  const store = getSharedStore(
-    editor.environment.dependencies,
-    editor.environment.host,
-  );
-  if (store === null || !recordsClips(editor.environment.host)) return null;
-  return addClip(
-    store,
-    editor.environment.dependencies.graphemes,
-    text,
-    getEpochMs(editor.environment),
-  );
+  const { dependencies, host } = environment;
+  const store = getSharedStore(dependencies, host);
+  if (store === null || !recordsClips(host)) return null;
+  return addClip(store, dependencies.graphemes, text, getEpochMs(environment));
 };
 
 /** Keeps the clipboard's current content from being captured later. */
-const ignoreClipboardContent = (editor: Editor): void => {
-  if (editor.environment.settings.captureClipboard) {
-    editor.output.effects.push({
-      type: "readClipboardMetadata",
-      purpose: "ignore",
-    });
+const ignoreClipboardContent = (
+  environment: Environment,
+  output: Output,
+): void => {
+  if (environment.settings.captureClipboard)
+    output.effects.push({ type: "readClipboardMetadata", purpose: "ignore" });
+};
+
+const getCopyNotice = (result: AddClipResult | null): string => {
+  switch (result) {
+    case "tooLong":
+      return EDIT_NOTICES.clipTooLong;
+    case "full":
+      return EDIT_NOTICES.clipStoreFull;
+    case "failed":
+      return EDIT_NOTICES.clipNotSaved;
+    default:
+      return EDIT_NOTICES.copied;
   }
 };
 
 export const copySelection = (editor: Editor): void => {
+  const { environment, field, output } = editor;
   const text = requireCompleteSelection(editor);
-  if (text === null || text === "") return;
-  editor.output.effects.push({ type: "copy", text });
-  ignoreClipboardContent(editor);
-  if (recordClip(editor, text) === "tooLong")
-    editor.output.notice = EDIT_NOTICES.clipTooLong;
+  if (text === null) return;
+  if (text === "") {
+    output.notice = field.isReadable
+      ? EDIT_NOTICES.nothingToCopy
+      : EDIT_NOTICES.unreadableSelection;
+    return;
+  }
+  output.effects.push({ type: "copy", text });
+  ignoreClipboardContent(environment, output);
+  output.notice = getCopyNotice(recordClip(environment, text));
 };
 
-export const requestPaste = (editor: Editor): void => {
-  editor.output.effects.push({ type: "readClipboardText", purpose: "paste" });
+export const requestPaste = (
+  environment: Environment,
+  output: Output,
+): void => {
+  output.effects.push({ type: "readClipboardText", purpose: "paste" });
   // The text may be a password, which the next field must not capture.
-  ignoreClipboardContent(editor);
+  ignoreClipboardContent(environment, output);
 };
 
-export const requestCapture = (editor: Editor): void => {
-  const { host, settings } = editor.environment;
+const trimTrailingLineBreaks = (text: string): string => {
+  let end = text.length;
+  while (end > 0 && isLineBreak(text[end - 1])) end -= 1;
+  return text.slice(0, end);
+};
+
+/** The second tap of a double tap comes before anyone has read the notice. */
+const confirmsPaste = (held: HeldPaste | null, paste: HeldPaste): boolean =>
+  held !== null &&
+  held.text === paste.text &&
+  paste.time - held.time >= EDITING.minPasteConfirmationMs &&
+  paste.time - held.time <= EDITING.maxPasteConfirmationMs;
+
+/**
+ * Inserts the clipboard or a clip. In a terminal each line break would run a
+ * command, so such a paste is returned instead, until it is passed back as `held`.
+ */
+export const pasteText = (
+  editor: Editor,
+  held: HeldPaste | null,
+  text: string,
+  time: number,
+): HeldPaste | null => {
+  const runsLines = editor.environment.host.fieldKind === "terminal";
+  const paste = { text: runsLines ? trimTrailingLineBreaks(text) : text, time };
+  if (
+    runsLines &&
+    containsLineBreak(paste.text) &&
+    !confirmsPaste(held, paste)
+  ) {
+    editor.output.notice = EDIT_NOTICES.multilinePaste;
+    return paste;
+  }
+  insertText(editor, paste.text);
+  return null;
+};
+
+export const requestCapture = (
+  environment: Environment,
+  output: Output,
+): void => {
+  const { host, settings } = environment;
   if (isPassword(host) && host.hasFullAccess) {
     // The system's menu can paste a password without the Paste key.
-    ignoreClipboardContent(editor);
+    ignoreClipboardContent(environment, output);
   } else if (settings.captureClipboard && recordsClips(host)) {
-    editor.output.effects.push({
-      type: "readClipboardMetadata",
-      purpose: "capture",
-    });
+    output.effects.push({ type: "readClipboardMetadata", purpose: "capture" });
   }
 };
 
 export const handleClipboardMetadata = (
-  editor: Editor,
+  { dependencies, host }: Environment,
+  output: Output,
   purpose: ClipboardPurpose,
   changeToken: string,
   isSensitive: boolean,
 ): void => {
-  const store = getSharedStore(
-    editor.environment.dependencies,
-    editor.environment.host,
-  );
-  if (store === null || !editor.environment.host.hasFullAccess) return;
+  const store = getSharedStore(dependencies, host);
+  if (store === null || !host.hasFullAccess) return;
   const hasChanged = updateChangeToken(store, changeToken);
-  if (hasChanged && purpose === "capture" && !isSensitive) {
-    editor.output.effects.push({ type: "readClipboardText", purpose });
-  }
+  if (hasChanged && purpose === "capture" && !isSensitive)
+    output.effects.push({ type: "readClipboardText", purpose });
 };

@@ -1,14 +1,16 @@
-import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
 import { MARKDOWN } from "@/keyboard/config/parameters/markdown";
 import { isWhitespace } from "@/records/characters";
 
-import { isAtLineStart } from "../field/context";
-import { eraseText, insertText, moveCursor } from "../field/edits";
-import { runAfterReport } from "../field/field";
-import { requireCompleteSelection } from "../field/selection";
+import { collapseSelection } from "../field/collapse";
 import type { Editor } from "../field/editor";
+import { applyMarkerEdits, type MarkerEdit } from "../field/replacements";
+import { createLineScanner } from "../field/scanners";
+import {
+  requireCompleteSelection,
+  requireReadableText,
+} from "../field/selection";
+import { moveAcross } from "../field/traversal";
 import { countLeading, isBlank, splitLines } from "./lines";
-import { moveToLineEdge } from "./movement";
 
 /** A change at the start of a line. */
 interface PrefixEdit {
@@ -58,50 +60,39 @@ export const removeIndent: PrefixRule = (line) => {
 };
 
 /**
- * Rewrites `text`, which runs from the cursor at a line start to the former
- * cursor or selection end; `following` is the text known to come after it. The
- * last line is retyped only as far as its prefix.
+ * `text` runs from a line start to the cursor or the selection's end, and
+ * `following` is the text known to come after it.
  */
-const rewriteLines = (
-  editor: Editor,
+const listPrefixEdits = (
   text: string,
   following: string,
   getEdit: (line: string) => PrefixEdit,
-): void => {
-  const lines = splitLines(text);
-  const lastLine = lines.pop() ?? "";
-  const wholeLastLine = splitLines(lastLine + following)[0];
-  const lastEdit = getEdit(wholeLastLine);
-  const applyEdit = (line: string): string => {
-    const edit = getEdit(line);
-    return edit.inserted + line.slice(edit.removedUnits);
-  };
-  const removed =
-    lines.join("") + wholeLastLine.slice(0, lastEdit.removedUnits);
-  const inserted = lines.map(applyEdit).join("") + lastEdit.inserted;
-
-  moveCursor(editor, removed.length);
-  if (inserted !== removed) {
-    eraseText(editor, removed);
-    insertText(editor, inserted);
+): MarkerEdit[] => {
+  const lineCount = splitLines(text).length;
+  const edits: MarkerEdit[] = [];
+  let index = 0;
+  for (const line of splitLines(text + following).slice(0, lineCount)) {
+    const { removedUnits, inserted } = getEdit(line);
+    if (removedUnits > 0 || inserted !== "")
+      edits.push({ index, removed: line.slice(0, removedUnits), inserted });
+    index += line.length;
   }
-  moveCursor(editor, Math.max(0, lastLine.length - lastEdit.removedUnits));
+  return edits;
 };
 
 /** Applies `rule` to the cursor's line, or to each selected line. */
-export const editLinePrefixes = (editor: Editor, rule: PrefixRule): void =>
-  runAfterReport(editor.field, () => {
-    const selected = requireCompleteSelection(editor);
-    if (selected === null) return;
-    const following = editor.field.context.after;
-    moveToLineEdge(editor, "left", (head) => {
-      if (isAtLineStart(editor.field.context)) {
-        rewriteLines(editor, head + selected, following, (line) =>
-          rule(line, selected !== ""),
-        );
-      } else {
-        moveCursor(editor, head.length + selected.length);
-        editor.output.notice = EDIT_NOTICES.unreadableLine;
-      }
-    });
-  });
+export const editLinePrefixes = (editor: Editor, rule: PrefixRule): void => {
+  if (!requireReadableText(editor)) return;
+  const selected = requireCompleteSelection(editor);
+  if (selected === null) return;
+  const following = editor.field.context.after;
+  collapseSelection(editor, false, () =>
+    moveAcross(editor, createLineScanner("backward"), (head) => {
+      const text = head + selected;
+      const edits = listPrefixEdits(text, following, (line) =>
+        rule(line, selected !== ""),
+      );
+      applyMarkerEdits(editor, edits, text.length);
+    }),
+  );
+};

@@ -27,3 +27,6 @@ export const countLeading = (
 
 export const isBlank = (text: string): boolean =>
   countLeading(text, isWhitespace) === text.length;
+
+export const countIndent = (line: string): number =>
+  countLeading(line, (unit) => unit === " " || unit === "\t");

@@ -1,23 +1,23 @@
 import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import {
-  containsLineBreak,
   getLastCodePoint,
   isPunctuation,
   isWhitespace,
   isWordCharacter,
 } from "@/records/characters";
-import { CURSOR_MARK, type Macro, splitAtCursorMark } from "@/records/macros";
+import { CURSOR_MARK, splitAtCursorMark } from "@/records/macros";
+import type { Macro } from "@/schema/records";
+import type { Graphemes } from "@/services/graphemes";
 
+import type { Editor } from "../field/editor";
 import {
   eraseText,
+  getPrecedingText,
   insertAroundCursor,
-  insertText,
-  moveCursor,
 } from "../field/edits";
-import { expandsMacros, isTerminal } from "../policy";
-import type { Editor } from "../field/editor";
-import type { Expansion } from "./action";
-import { sendKeyEvent } from "./keyEvents";
+import { invertReplacement, type Replacement } from "../field/history";
+import { applyReplacement } from "../field/replacements";
+import { isTerminal } from "../policy";
 
 /** Hash lookups keep a keystroke's cost independent of the macro count. */
 export interface MacroIndex {
@@ -28,7 +28,8 @@ export interface MacroIndex {
 }
 
 const isTerminator = (character: string): boolean =>
-  character === " " || (isPunctuation(character) && character !== "_");
+  character === " " ||
+  (isPunctuation(character) && !PUNCTUATION.nonTerminators.includes(character));
 
 const addTrigger = (
   index: MacroIndex,
@@ -60,21 +61,22 @@ export const buildMacroIndex = (macros: Macro[]): MacroIndex => {
   return index;
 };
 
-const endsAtBoundary = (editor: Editor, text: string): boolean => {
-  const last = editor.environment.dependencies.graphemes.getLast(text);
+const endsAtBoundary = (graphemes: Graphemes, text: string): boolean => {
+  const last = graphemes.getLast(text);
   if (!PUNCTUATION.joiners.includes(last)) return !isWordCharacter(last);
   const beforeJoiner = getLastCodePoint(text.slice(0, -last.length));
   return beforeJoiner === "" || isWhitespace(beforeJoiner);
 };
 
 /** Returns the longest trigger that was just typed, unless a longer may follow. */
-const findTrigger = (
-  editor: Editor,
+export const findTrigger = (
+  graphemes: Graphemes,
+  { expansions, prefixes, maxTriggerUnits }: MacroIndex,
+  before: string,
   typedUnits: number,
   terminator: string,
 ): string | null => {
-  const { expansions, prefixes, maxTriggerUnits } = editor.macros;
-  const { before } = editor.field.context;
+  if (!isTerminator(terminator)) return null;
   const minStart =
     before.length - Math.min(before.length, typedUnits, maxTriggerUnits);
   let start = before.length;
@@ -85,61 +87,45 @@ const findTrigger = (
     const mayContinue =
       terminator !== " " && prefixes.has(candidate + terminator);
     if (!mayContinue && !expansions.has(candidate)) continue;
-    if (endsAtBoundary(editor, before.slice(0, start)))
+    if (endsAtBoundary(graphemes, before.slice(0, start)))
       return mayContinue ? null : candidate;
   }
   return null;
 };
 
-/** A terminal's cursor moves only by arrow keys, so delete cannot revert this. */
-const insertAroundTerminalCursor = (
-  editor: Editor,
-  beforeCursor: string,
-  afterCursor: string,
-): void => {
-  insertText(editor, beforeCursor + afterCursor);
-  const stepCount =
-    editor.environment.dependencies.graphemes.split(afterCursor).length;
-  for (let step = 0; step < stepCount; step += 1) {
-    sendKeyEvent(editor, { key: "left", ctrl: false, alt: false });
-  }
-};
+/** A terminal reports no text, so only there is typed text erased unconfirmed. */
+export const canRewriteText = ({ environment, field }: Editor): boolean =>
+  field.isReadable || isTerminal(environment.host);
 
-/** Returns false, having changed nothing, if `terminator` fires no macro. */
+/** `trigger` must precede the cursor. Returns what `revertExpansion` needs. */
 export const expandMacro = (
   editor: Editor,
-  typedUnits: number,
+  trigger: string,
+  expansion: string,
   terminator: string,
-): boolean => {
-  const { host, settings } = editor.environment;
-  if (!isTerminator(terminator) || !expandsMacros(host, settings)) return false;
-  const trigger = findTrigger(editor, typedUnits, terminator);
-  if (trigger === null) return false;
-  const expansion = editor.macros.expansions.get(trigger) ?? "";
-  // In a terminal, a line break would run the command.
-  if (host.fieldKind === "terminal" && containsLineBreak(expansion))
-    return false;
-
+): Replacement => {
+  const { context, position } = editor.field;
   let { beforeCursor, afterCursor } = splitAtCursorMark(expansion);
   if (expansion.includes(CURSOR_MARK)) afterCursor += terminator;
   else beforeCursor += terminator;
 
-  eraseText(editor, trigger);
-  if (isTerminal(host) && afterCursor !== "") {
-    insertAroundTerminalCursor(editor, beforeCursor, afterCursor);
-  } else {
-    insertAroundCursor(editor, beforeCursor, afterCursor);
-    editor.previousEdit.expansion = {
-      typed: trigger + terminator,
-      beforeCursor,
-      afterCursor,
-    };
-  }
-  return true;
+  eraseText(editor, trigger, () =>
+    insertAroundCursor(editor, beforeCursor, afterCursor),
+  );
+  return {
+    start: position - trigger.length,
+    preceding: getPrecedingText(context.before.slice(0, -trigger.length)),
+    removed: trigger + terminator,
+    inserted: beforeCursor + afterCursor,
+  };
 };
 
-export const revertExpansion = (editor: Editor, expansion: Expansion): void => {
-  moveCursor(editor, expansion.afterCursor.length);
-  eraseText(editor, expansion.beforeCursor + expansion.afterCursor);
-  insertText(editor, expansion.typed);
+export const revertExpansion = (
+  editor: Editor,
+  expansion: Replacement,
+  onComplete: (isReverted: boolean) => void,
+): void => {
+  if (canRewriteText(editor))
+    applyReplacement(editor, invertReplacement(expansion), onComplete);
+  else onComplete(false);
 };

@@ -5,57 +5,71 @@ import {
   isWhitespace,
 } from "@/records/characters";
 
-import {
-  collapseSelection,
-  insertAroundCursor,
-  insertText,
-} from "../field/edits";
-import { runAfterReport } from "../field/field";
-import { requireCompleteSelection } from "../field/selection";
+import { runAfterReport } from "../field/batches";
+import { collapseSelection } from "../field/collapse";
+import type { TextContext } from "../field/context";
 import type { Editor } from "../field/editor";
+import { insertAroundCursor, insertText } from "../field/edits";
+import { applyMarkerEdits, type MarkerEdit } from "../field/replacements";
+import { requireCompleteSelection } from "../field/selection";
 import { countLeading, isBlank, splitLines } from "./lines";
 
 const endsLine = (text: string): boolean => isLineBreak(getLastCodePoint(text));
 
 /** Returns the line break that an insertion needs to start a line, if any. */
-const getLeadingBreak = (editor: Editor): string => {
-  const { before } = editor.field.context;
-  return before === "" || endsLine(before) ? "" : "\n";
-};
+const getLeadingBreak = ({ before }: TextContext): string =>
+  before === "" || endsLine(before) ? "" : "\n";
 
-const getTrailingBreak = (editor: Editor): string => {
-  const { after } = editor.field.context;
-  return after === "" || isLineBreak(after) ? "" : "\n";
-};
+const getTrailingBreak = ({ after }: TextContext): string =>
+  after === "" || isLineBreak(after) ? "" : "\n";
 
 /** Markdown ignores a delimiter that has whitespace on its inner side. */
-const wrapLine = (line: string, delimiter: string): string => {
-  if (isBlank(line)) return line;
-  const start = countLeading(line, isWhitespace);
-  let end = line.length;
-  while (isWhitespace(line[end - 1])) end -= 1;
-  return (
-    line.slice(0, start) +
-    delimiter +
-    line.slice(start, end) +
-    delimiter +
-    line.slice(end)
+const listDelimiterEdits = (text: string, delimiter: string): MarkerEdit[] => {
+  const edits: MarkerEdit[] = [];
+  let lineStart = 0;
+  for (const line of splitLines(text)) {
+    if (!isBlank(line)) {
+      let end = line.length;
+      while (isWhitespace(line[end - 1])) end -= 1;
+      for (const index of [countLeading(line, isWhitespace), end])
+        edits.push({
+          index: lineStart + index,
+          removed: "",
+          inserted: delimiter,
+        });
+    }
+    lineStart += line.length;
+  }
+  return edits;
+};
+
+/** Puts `opening` before `selected`, and the cursor inside the text after it. */
+const surroundSelection = (
+  editor: Editor,
+  selected: string,
+  opening: string,
+  beforeCursor: string,
+  afterCursor: string,
+): void => {
+  const edits = [{ index: 0, removed: "", inserted: opening }];
+  collapseSelection(editor, false, () =>
+    applyMarkerEdits(editor, edits, selected.length, () =>
+      runAfterReport(editor, () =>
+        insertAroundCursor(editor, beforeCursor, afterCursor),
+      ),
+    ),
   );
 };
 
 export const wrapSelection = (editor: Editor, delimiter: string): void => {
   const selected = requireCompleteSelection(editor);
   if (selected === null) return;
-  if (selected === "") {
-    insertAroundCursor(editor, delimiter, delimiter);
-  } else if (!isBlank(selected)) {
-    insertText(
-      editor,
-      splitLines(selected)
-        .map((line) => wrapLine(line, delimiter))
-        .join(""),
-    );
-  }
+  if (selected === "") return insertAroundCursor(editor, delimiter, delimiter);
+  if (isBlank(selected)) return;
+  const edits = listDelimiterEdits(selected, delimiter);
+  collapseSelection(editor, false, () =>
+    applyMarkerEdits(editor, edits, selected.length),
+  );
 };
 
 export const insertLink = (editor: Editor): void => {
@@ -64,32 +78,27 @@ export const insertLink = (editor: Editor): void => {
   if (selected === null) return;
   if (selected === "")
     insertAroundCursor(editor, linkStart, linkTarget + linkEnd);
-  else insertAroundCursor(editor, linkStart + selected + linkTarget, linkEnd);
+  else surroundSelection(editor, selected, linkStart, linkTarget, linkEnd);
 };
 
-export const insertCodeBlock = (editor: Editor): void =>
-  runAfterReport(editor.field, () => {
-    const selected = requireCompleteSelection(editor);
-    if (selected === null) return;
-    const opening = `${getLeadingBreak(editor)}${MARKDOWN.fence}\n`;
-    const closing = `\n${MARKDOWN.fence}`;
-    if (selected === "") {
-      insertAroundCursor(editor, opening, closing + getTrailingBreak(editor));
-    } else if (endsLine(selected)) {
-      insertAroundCursor(editor, opening + selected + MARKDOWN.fence, "\n");
-    } else {
-      insertAroundCursor(
-        editor,
-        opening + selected + closing,
-        getTrailingBreak(editor),
-      );
-    }
-  });
+export const insertCodeBlock = (editor: Editor): void => {
+  const { fence } = MARKDOWN;
+  const selected = requireCompleteSelection(editor);
+  if (selected === null) return;
+  const opening = `${getLeadingBreak(editor.field.context)}${fence}\n`;
+  const trailingBreak = getTrailingBreak(editor.field.context);
+  if (selected === "")
+    insertAroundCursor(editor, opening, `\n${fence}${trailingBreak}`);
+  else if (endsLine(selected))
+    surroundSelection(editor, selected, opening, fence, "\n");
+  else
+    surroundSelection(editor, selected, opening, `\n${fence}`, trailingBreak);
+};
 
-export const insertRule = (editor: Editor): void => {
-  collapseSelection(editor, true);
-  // Without a blank line above it, a rule turns the text above into a heading.
-  runAfterReport(editor.field, () =>
-    insertText(editor, getLeadingBreak(editor) + MARKDOWN.rule),
+/** Without a blank line above it, a rule turns the text above into a heading. */
+export const insertRule = (editor: Editor): void =>
+  collapseSelection(editor, true, () =>
+    runAfterReport(editor, () =>
+      insertText(editor, getLeadingBreak(editor.field.context) + MARKDOWN.rule),
+    ),
   );
-};

@@ -1,11 +1,28 @@
-import { beginUndoStep, insertText } from "../field/edits";
-import { hasSelection, runAfterReport } from "../field/field";
+import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
+import { EDITING } from "@/keyboard/config/parameters/editing";
+import { isLetter, isLetterOrDigit } from "@/records/characters";
+
+import { forgetUnreportedText, runAfterRoundTrip } from "../field/cursor";
 import type { Editor } from "../field/editor";
-import { createPreviousEdit, type EditAction } from "./action";
+import {
+  beginUndoStep,
+  performReturnAction,
+  sendKeyEvent,
+} from "../field/edits";
+import {
+  expectsReport,
+  type Field,
+  hasSelection,
+  hasUnconfirmedText,
+} from "../field/field";
+import {
+  createPreviousEdit,
+  type EditAction,
+  type PreviousEdit,
+} from "./action";
 import { cycleCase } from "./caseCycle";
-import { copySelection, requestPaste } from "./clipboard";
+import { copySelection, pasteText, requestPaste } from "./clipboard";
 import { continueLine } from "./continueLine";
-import { sendKeyEvent } from "./keyEvents";
 import {
   addHeading,
   addIndent,
@@ -14,6 +31,7 @@ import {
   editLinePrefixes,
   removeIndent,
 } from "./linePrefixes";
+import { type MacroIndex, revertExpansion } from "./macros";
 import {
   insertCodeBlock,
   insertLink,
@@ -21,44 +39,163 @@ import {
   wrapSelection,
 } from "./markdown";
 import { runTextCommand } from "./textCommands";
-import { typeCharacter } from "./typing";
+import { findFalseExpansion, findRewrite, typeCharacter } from "./typing";
 import { redoStep, undoStep } from "./undo";
 
-const runAction = (editor: Editor, action: EditAction): void => {
-  const previous = editor.previousEdit;
-  editor.previousEdit = createPreviousEdit();
-  if (action.command.type !== "type" && !action.isRepeat) beginUndoStep(editor);
+/** Runs key presses in order, each as soon as the text that it needs is confirmed. */
+export interface CommandQueue {
+  readonly editor: Editor;
+  macros: MacroIndex;
+  actions: EditAction[];
+  previousEdit: PreviousEdit;
+  /** The next letter is a capital, although Shift was not pressed. */
+  hasAutomaticCapital: boolean;
+  /** The round trips that the first action has waited for. */
+  roundTripCount: number;
+}
 
-  switch (action.command.type) {
+/** What must be confirmed before an action starts. Each includes the previous. */
+type Precondition =
+  | "nothing"
+  /** Every text edit. */
+  | "text"
+  /** Every move. */
+  | "cursor"
+  /** By a local copy that nothing contradicts, to erase text that was just typed. */
+  | "localCopy"
+  /** By the host itself. */
+  | "host";
+
+export const createCommandQueue = (
+  editor: Editor,
+  macros: MacroIndex,
+): CommandQueue => ({
+  editor,
+  macros,
+  actions: [],
+  previousEdit: createPreviousEdit(),
+  hasAutomaticCapital: false,
+  roundTripCount: 0,
+});
+
+const getPrecondition = (
+  { editor, macros, previousEdit }: CommandQueue,
+  action: EditAction,
+): Precondition => {
+  const { command } = action;
+  switch (command.type) {
     case "type":
-      return typeCharacter(editor, previous, action.argument, action.time);
+      if (findFalseExpansion(previousEdit, action) !== null) return "host";
+      return findRewrite(editor, macros, previousEdit, action) === null
+        ? "nothing"
+        : "localCopy";
+    case "tab":
+      return hasSelection(editor.field) ? "host" : "nothing";
     case "insertText":
-      return insertText(editor, action.argument);
+    case "paste":
     case "return":
-      if (editor.environment.host.returnAction === "newline") {
-        return typeCharacter(editor, previous, "\n", action.time);
-      }
-      editor.output.effects.push({ type: "performReturnAction" });
+    case "sendKey":
+      return "nothing";
+    case "text":
+      if (command.unit !== "character") return "host";
+      if (command.operation === "move") return "text";
+      // iOS deletes one character, whichever it is.
+      return command.direction === "backward" && previousEdit.expansion === null
+        ? "cursor"
+        : "host";
+    case "copy":
+    case "cycleCase":
+      return "cursor";
+    default:
+      return "host";
+  }
+};
+
+const mustWait = (field: Field, precondition: Precondition): boolean => {
+  switch (precondition) {
+    case "nothing":
+      // A move that the previous action has just emitted keeps its own batch.
+      return field.isReadable && field.openBatch.moveOffset !== 0;
+    case "text":
+      return hasUnconfirmedText(field);
+    default:
+      return expectsReport(field);
+  }
+};
+
+const needsRoundTrip = (field: Field, precondition: Precondition): boolean =>
+  field.isReadable &&
+  ((precondition === "host" && field.confirmation !== "host") ||
+    (precondition === "localCopy" && field.confirmation === "none"));
+
+/** Opening quotes, brackets, line breaks and Markdown markers keep the capital. */
+const endsAutomaticCapital = ({ command, text }: EditAction): boolean => {
+  switch (command.type) {
+    case "type":
+      return isLetterOrDigit(text);
+    case "text":
+    case "undo":
+    case "redo":
+    case "insertText":
+    case "sendKey":
+      return true;
+    default:
+      return false;
+  }
+};
+
+/** A letter that waited behind the double space was pressed before Shift showed. */
+const applyAutomaticCapital = (action: EditAction): EditAction => {
+  const capital = action.text.toUpperCase();
+  const hasCapital =
+    action.command.type === "type" &&
+    isLetter(action.text) &&
+    capital.length === action.text.length;
+  return hasCapital ? { ...action, text: capital } : action;
+};
+
+const runAction = (queue: CommandQueue, action: EditAction): void => {
+  const { editor, previousEdit: previous } = queue;
+  const { command, text, keyEvent } = action;
+  const next = createPreviousEdit();
+  queue.previousEdit = next;
+  if (endsAutomaticCapital(action)) queue.hasAutomaticCapital = false;
+  if (command.type !== "type" && !action.isRepeat) beginUndoStep(editor);
+
+  switch (command.type) {
+    case "type": {
+      const rewrite = findRewrite(editor, queue.macros, previous, action);
+      if (rewrite !== null && rewrite.type !== "macro")
+        queue.hasAutomaticCapital = rewrite.type === "addFullStop";
+      return typeCharacter(editor, previous, next, text, rewrite);
+    }
+    case "insertText":
+      next.heldPaste = pasteText(editor, previous.heldPaste, text, action.time);
       return;
+    case "return":
+      if (editor.environment.host.returnAction !== "newline")
+        return performReturnAction(editor);
+      return typeCharacter(editor, previous, next, "\n", null);
     case "continueLine":
       return continueLine(editor);
     case "tab":
       if (hasSelection(editor.field)) return editLinePrefixes(editor, addTab);
-      return typeCharacter(editor, previous, "\t", action.time);
+      return typeCharacter(editor, previous, next, "\t", null);
     case "text":
-      return runTextCommand(editor, previous, action.command);
+      return runTextCommand(editor, previous, next, command, action.isRepeat);
     case "cycleCase":
-      return cycleCase(editor, previous.caseCycle);
+      return cycleCase(editor, previous.caseCycle, next);
     case "copy":
       return copySelection(editor);
     case "paste":
-      return requestPaste(editor);
+      return requestPaste(editor.environment, editor.output);
     case "undo":
-      return undoStep(editor);
+      next.hasOfferedRecovery = undoStep(editor, previous.hasOfferedRecovery);
+      return;
     case "redo":
       return redoStep(editor);
     case "wrap":
-      return wrapSelection(editor, action.argument);
+      return wrapSelection(editor, text);
     case "codeBlock":
       return insertCodeBlock(editor);
     case "link":
@@ -74,30 +211,72 @@ const runAction = (editor: Editor, action: EditAction): void => {
     case "outdent":
       return editLinePrefixes(editor, removeIndent);
     case "sendKey":
-      return sendKeyEvent(editor, {
-        key: action.argument,
-        ctrl: action.ctrl,
-        alt: action.alt,
-      });
+      if (keyEvent !== null) sendKeyEvent(editor, keyEvent);
+      return;
   }
 };
 
-/** Runs queued actions in order until one of them suspends. */
-export const drainQueue = (editor: Editor): void => {
-  const { field, queue } = editor;
-  while (field.continuation === null) {
-    const action = queue.shift();
-    if (action === undefined) return;
-    // Typing needs no context. Other commands must know about a selection.
-    if (action.command.type === "type" || field.lastReport !== null)
-      runAction(editor, action);
-    else runAfterReport(field, () => runAction(editor, action));
+const runFirstAction = (queue: CommandQueue): void => {
+  const action = queue.actions[0];
+  queue.roundTripCount = 0;
+  const falseExpansion = findFalseExpansion(queue.previousEdit, action);
+  if (falseExpansion !== null) {
+    // The action stays queued, so its character is typed even if this aborts.
+    queue.previousEdit = createPreviousEdit();
+    return revertExpansion(queue.editor, falseExpansion, () => {});
+  }
+  queue.actions.shift();
+  runAction(
+    queue,
+    queue.hasAutomaticCapital ? applyAutomaticCapital(action) : action,
+  );
+};
+
+/** Drops the first action instead if the host keeps contradicting the model. */
+const startRoundTrip = (queue: CommandQueue): void => {
+  const { editor } = queue;
+  queue.roundTripCount += 1;
+  if (queue.roundTripCount <= EDITING.maxRoundTrips)
+    return runAfterRoundTrip(editor, () => forgetUnreportedText(editor.field));
+  queue.roundTripCount = 0;
+  queue.actions.shift();
+  editor.output.notice = EDIT_NOTICES.unreadableText;
+};
+
+const handleInvalidation = (queue: CommandQueue): void => {
+  queue.editor.wasInvalidated = false;
+  queue.previousEdit = createPreviousEdit();
+  queue.hasAutomaticCapital = false;
+  // The queued keys were not meant to overwrite this selection.
+  if (hasSelection(queue.editor.field)) queue.actions = [];
+};
+
+/** Runs queued actions in order until one of them has to wait for a report. */
+export const drainQueue = (queue: CommandQueue): void => {
+  const { editor } = queue;
+  const { field } = editor;
+  for (;;) {
+    if (editor.wasInvalidated) handleInvalidation(queue);
+    if (field.continuation !== null || queue.actions.length === 0) return;
+
+    const precondition = getPrecondition(queue, queue.actions[0]);
+    if (mustWait(field, precondition)) return;
+    field.returnOffset = 0;
+    if (needsRoundTrip(field, precondition)) startRoundTrip(queue);
+    else runFirstAction(queue);
   }
 };
 
-export const enqueueAction = (editor: Editor, action: EditAction): void => {
-  // Repeats queued behind a suspended command would outlast the touch.
-  if (action.isRepeat && editor.field.continuation !== null) return;
-  editor.queue.push(action);
-  drainQueue(editor);
+export const enqueueAction = (
+  queue: CommandQueue,
+  action: EditAction,
+): void => {
+  const isBusy =
+    queue.actions.length > 0 || queue.editor.field.continuation !== null;
+  // Repeats that piled up behind a slow host would outlast the touch.
+  if (action.isRepeat && isBusy) return;
+  // The next touch reads the capital before a queued action has run.
+  if (endsAutomaticCapital(action)) queue.hasAutomaticCapital = false;
+  queue.actions.push(action);
+  drainQueue(queue);
 };

@@ -1,15 +1,33 @@
-import { EDITING } from "@/keyboard/config/parameters/editing";
+import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import {
+  containsLineBreak,
   isLetterOrDigit,
   isWhitespace,
   isWordCharacter,
 } from "@/records/characters";
+import { CURSOR_MARK } from "@/records/macros";
 
-import { beginUndoStep, eraseText, insertText } from "../field/edits";
-import { usesDoubleSpace } from "../policy";
+import type { Environment } from "../environment";
 import type { Editor } from "../field/editor";
-import type { PreviousEdit } from "./action";
-import { expandMacro } from "./macros";
+import { beginUndoStep, eraseText, insertTypedText } from "../field/edits";
+import type { Replacement } from "../field/history";
+import { expandsMacros, usesDoubleSpace } from "../policy";
+import type { EditAction, PreviousEdit } from "./action";
+import {
+  canRewriteText,
+  expandMacro,
+  findTrigger,
+  type MacroIndex,
+} from "./macros";
+import { endsInCodeOrTable } from "./markdownSyntax";
+
+/** A change to earlier text that a typed character causes. */
+type Rewrite =
+  | { type: "macro"; trigger: string; expansion: string }
+  | { type: "addFullStop" }
+  | { type: "removeFullStop" };
+
+const { fullStop } = PUNCTUATION;
 
 /** An undo step is a word with the punctuation and whitespace that follow it. */
 const startsUndoStep = (previous: string, character: string): boolean =>
@@ -17,44 +35,90 @@ const startsUndoStep = (previous: string, character: string): boolean =>
   (isWhitespace(previous) && !isWhitespace(character)) ||
   (!isWordCharacter(previous) && isWordCharacter(character));
 
-const isSecondSpace = (
+/** `before` ends with the first space of the pair. */
+const canEndSentence = (
+  { dependencies, host, settings }: Environment,
+  before: string,
+): boolean =>
+  usesDoubleSpace(host, settings) &&
+  isLetterOrDigit(dependencies.graphemes.getLast(before.slice(0, -1))) &&
+  !(settings.layout === "markdown" && endsInCodeOrTable(before));
+
+/** Returns null if `action` only inserts its character. */
+export const findRewrite = (
   editor: Editor,
+  macros: MacroIndex,
   previous: PreviousEdit,
-  time: number,
-): boolean => {
-  if (previous.lastSpaceTime === null) return false;
-  if (time - previous.lastSpaceTime > EDITING.doubleSpaceMs) return false;
-  if (!usesDoubleSpace(editor.environment.host, editor.environment.settings))
-    return false;
-  const beforeSpace = editor.field.context.before.slice(0, -1);
-  return isLetterOrDigit(
-    editor.environment.dependencies.graphemes.getLast(beforeSpace),
+  { text, isQuickSpace }: EditAction,
+): Rewrite | null => {
+  const { environment } = editor;
+  const { dependencies, host, settings } = environment;
+  const { before } = editor.field.context;
+  if (!canRewriteText(editor)) return null;
+  if (isQuickSpace && previous.lastCharacter === " ") {
+    if (previous.hasAddedFullStop) return { type: "removeFullStop" };
+    if (canEndSentence(environment, before)) return { type: "addFullStop" };
+  }
+
+  if (!expandsMacros(host, settings)) return null;
+  const { graphemes } = dependencies;
+  const trigger = findTrigger(
+    graphemes,
+    macros,
+    before,
+    previous.typedUnits,
+    text,
   );
+  if (trigger === null) return null;
+  const expansion = macros.expansions.get(trigger) ?? "";
+  // In a terminal, a line break would run the command.
+  if (host.fieldKind === "terminal" && containsLineBreak(expansion))
+    return null;
+  return { type: "macro", trigger, expansion };
 };
 
-const endSentence = (editor: Editor): void => {
-  eraseText(editor, " ");
-  insertText(editor, ". ");
-  editor.hasAutomaticCapital = true;
-};
+/** Returns the macro that a full stop fired, if `action` continues a name like `log.txt`. */
+export const findFalseExpansion = (
+  { expansion }: PreviousEdit,
+  { command, text }: EditAction,
+): Replacement | null =>
+  expansion?.removed.endsWith(fullStop) &&
+  command.type === "type" &&
+  isLetterOrDigit(text)
+    ? expansion
+    : null;
 
 export const typeCharacter = (
   editor: Editor,
   previous: PreviousEdit,
+  next: PreviousEdit,
   character: string,
-  time: number,
+  rewrite: Rewrite | null,
 ): void => {
   if (startsUndoStep(previous.lastCharacter, character)) beginUndoStep(editor);
-  const { previousEdit } = editor;
-  previousEdit.lastCharacter = character;
-  if (character === " " && isSecondSpace(editor, previous, time)) {
-    endSentence(editor);
-    return;
+  next.lastCharacter = character;
+  if (rewrite === null) {
+    next.typedUnits = previous.typedUnits + character.length;
+    return insertTypedText(editor, character);
   }
-  if (!expandMacro(editor, previous.typedUnits, character)) {
-    insertText(editor, character);
-    previousEdit.typedUnits = previous.typedUnits + character.length;
+  switch (rewrite.type) {
+    case "macro":
+      if (rewrite.expansion.includes(CURSOR_MARK)) next.lastCharacter = "";
+      next.expansion = expandMacro(
+        editor,
+        rewrite.trigger,
+        rewrite.expansion,
+        character,
+      );
+      return;
+    case "addFullStop":
+      next.hasAddedFullStop = true;
+      return eraseText(editor, " ", () =>
+        insertTypedText(editor, `${fullStop} `),
+      );
+    case "removeFullStop":
+      return eraseText(editor, `${fullStop} `, () =>
+        insertTypedText(editor, "   "),
+      );
   }
-  const precedesCursor = (previousEdit.expansion?.afterCursor ?? "") === "";
-  if (character === " " && precedesCursor) previousEdit.lastSpaceTime = time;
 };

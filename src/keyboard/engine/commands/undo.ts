@@ -1,103 +1,114 @@
 import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
 import { EDITING } from "@/keyboard/config/parameters/editing";
+import { isWhitespace } from "@/records/characters";
+import { takeGraphemes } from "@/records/graphemeCount";
+import type { Graphemes } from "@/services/graphemes";
 
-import { eraseText, insertText, moveCursor } from "../field/edits";
-import { runAfterReport } from "../field/field";
-import { createHistory, type Step } from "../field/history";
-import { createRunScanner } from "../field/scanners";
-import { moveAcross } from "../field/traversal";
+import { runAfterReport } from "../field/batches";
+import { collapseSelection } from "../field/collapse";
 import type { Editor } from "../field/editor";
+import { insertText, keepRecoverableText } from "../field/edits";
+import { createHistory, invertReplacement, type Step } from "../field/history";
+import { applyReplacement, moveToPosition } from "../field/replacements";
+import { requireReadableText } from "../field/selection";
 
 const invertStep = (step: Step): Step => ({
-  ...step,
-  removed: step.inserted,
-  inserted: step.removed,
+  replacements: step.replacements.map(invertReplacement).reverse(),
   cursorBefore: step.cursorAfter,
   cursorAfter: step.cursorBefore,
+  isReversible: step.isReversible,
 });
 
-/**
- * Checks that `text` precedes the cursor. iOS reports all empty lines alike, so
- * the host can move the cursor unnoticed; the cursor then visits the text first.
- */
-const verifyPrecedingText = (
-  editor: Editor,
-  text: string,
-  onComplete: (isPresent: boolean) => void,
-): void => {
-  const { field } = editor;
-  const compareText = (): void => {
-    const { before, reachesStart } = field.context;
-    onComplete(
-      before.endsWith(text) || (!reachesStart && text.endsWith(before)),
-    );
-  };
-  const minUnits = Math.min(text.length, EDITING.minWindowUnits);
-  if (field.context.before.length >= minUnits) {
-    compareText();
-    return;
-  }
-  const scanner = createRunScanner(
-    editor.environment.dependencies.graphemes,
-    "left",
-    () => true,
-    minUnits,
-  );
-  moveAcross(editor, scanner, (crossed) => {
-    moveCursor(editor, crossed.length);
-    compareText();
-  });
-};
-
-/** Applies `step` without recording it. A text mismatch clears the history. */
-const applyStep = (editor: Editor, step: Step): void => {
-  const { field, history } = editor;
-  const origin = field.position;
-  moveCursor(editor, step.start + step.removed.length - origin);
-  runAfterReport(field, () =>
-    verifyPrecedingText(editor, step.preceding + step.removed, (isPresent) => {
-      editor.history = createHistory();
-      if (!isPresent) {
-        moveCursor(editor, origin - field.position);
-        return;
-      }
-      eraseText(editor, step.removed);
-      insertText(editor, step.inserted);
-      moveCursor(editor, step.cursorAfter - field.position);
-      editor.history = history;
-    }),
-  );
-};
+const getRemovedText = (step: Step): string =>
+  step.replacements.map(({ removed }) => removed).join("");
 
 /** Returns false, with a notice, if `step` cannot be applied. */
 const checkStep = (editor: Editor, step: Step): boolean => {
+  const maxUnits = editor.environment.host.maxUndoUnits ?? Infinity;
   if (!step.isReversible) {
     editor.output.notice = EDIT_NOTICES.unrecordedStep;
     return false;
   }
-  if (
-    step.removed.length > (editor.environment.host.maxUndoUnits ?? Infinity)
-  ) {
+  if (getRemovedText(step).length > maxUnits) {
     editor.output.notice = EDIT_NOTICES.oversizedStep;
     return false;
   }
-  return true;
+  return requireReadableText(editor);
 };
 
-export const undoStep = (editor: Editor): void => {
-  const { undoSteps, redoSteps } = editor.history;
-  const step = undoSteps.at(-1);
-  if (step === undefined || !checkStep(editor, invertStep(step))) return;
-  undoSteps.pop();
-  redoSteps.push(step);
-  applyStep(editor, invertStep(step));
+/** Applies `step` without recording it. A mismatch leaves the history empty. */
+const applyStep = (editor: Editor, step: Step, onApplied: () => void): void => {
+  const { history } = editor;
+  editor.history = createHistory();
+  const applyFrom = (index: number): void => {
+    if (index === step.replacements.length) {
+      editor.history = history;
+      return runAfterReport(editor, () => {
+        onApplied();
+        moveToPosition(editor, step.cursorAfter);
+      });
+    }
+    applyReplacement(editor, step.replacements[index], (isApplied) => {
+      if (isApplied) applyFrom(index + 1);
+    });
+  };
+  applyFrom(0);
+};
+
+const formatRecoveryOffer = (graphemes: Graphemes, text: string): string => {
+  const { recoveryExcerptLength } = EDITING;
+  const head = takeGraphemes(graphemes, text, recoveryExcerptLength);
+  const ellipsis = head.join("").length < text.length ? "…" : "";
+  const excerpt = head
+    .map((grapheme) => (isWhitespace(grapheme) ? " " : grapheme))
+    .join("");
+  return `${EDIT_NOTICES.recoveryOffer} “${excerpt}${ellipsis}”`;
+};
+
+const restoreText = (editor: Editor, text: string): void =>
+  collapseSelection(editor, true, () =>
+    runAfterReport(editor, () =>
+      insertText(editor, text, () =>
+        runAfterReport(editor, () => {
+          editor.recoverableText = null;
+        }),
+      ),
+    ),
+  );
+
+/**
+ * Undoes the last step. Without one, it offers the recoverable text and returns
+ * true, or inserts that text if `wasOffered`.
+ */
+export const undoStep = (editor: Editor, wasOffered: boolean): boolean => {
+  const { history, recoverableText } = editor;
+  const step = history.undoSteps.at(-1);
+  if (step !== undefined) {
+    const inverse = invertStep(step);
+    if (!checkStep(editor, inverse)) return false;
+    history.undoSteps.pop();
+    history.redoSteps.push(step);
+    applyStep(editor, inverse, () => {
+      if (getRemovedText(step) === recoverableText)
+        editor.recoverableText = null;
+    });
+    return false;
+  }
+  if (recoverableText === null) return false;
+  const { graphemes } = editor.environment.dependencies;
+  if (wasOffered) restoreText(editor, recoverableText);
+  else editor.output.notice = formatRecoveryOffer(graphemes, recoverableText);
+  return !wasOffered;
 };
 
 export const redoStep = (editor: Editor): void => {
-  const { undoSteps, redoSteps } = editor.history;
-  const step = redoSteps.at(-1);
+  const { history } = editor;
+  const step = history.redoSteps.at(-1);
   if (step === undefined || !checkStep(editor, step)) return;
-  redoSteps.pop();
-  undoSteps.push(step);
-  applyStep(editor, step);
+  history.redoSteps.pop();
+  history.undoSteps.push(step);
+  applyStep(editor, step, () => {
+    const [{ removed, inserted }] = step.replacements;
+    if (inserted === "") keepRecoverableText(editor, removed);
+  });
 };

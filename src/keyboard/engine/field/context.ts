@@ -1,9 +1,10 @@
-import { EDITING } from "@/keyboard/config/parameters/editing";
+import { EDITING, PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import {
   alignToCodePoint,
   getLastCodePoint,
   isLineBreak,
-  isWordCharacter,
+  isPunctuation,
+  isWhitespace,
 } from "@/records/characters";
 
 /** The known text around the cursor. Anything beyond it is unknown. */
@@ -26,15 +27,11 @@ export const UNKNOWN_CONTEXT: TextContext = {
 
 const { contextUnits, minWindowUnits } = EDITING;
 
-export const isSameContext = (
-  first: TextContext,
-  second: TextContext,
-): boolean =>
-  first.before === second.before &&
-  first.selected === second.selected &&
-  first.after === second.after &&
-  first.reachesStart === second.reachesStart &&
-  first.reachesEnd === second.reachesEnd;
+/** Returns false if the known text contradicts `text` directly before the cursor. */
+export const mayPrecedeCursor = (
+  { before, reachesStart }: TextContext,
+  text: string,
+): boolean => before.endsWith(text) || (!reachesStart && text.endsWith(before));
 
 /** Returns false if the text before the cursor is unknown. */
 export const isAtLineStart = ({
@@ -43,9 +40,18 @@ export const isAtLineStart = ({
 }: TextContext): boolean =>
   before === "" ? reachesStart : isLineBreak(getLastCodePoint(before));
 
-const splitsWord = (text: string, index: number): boolean =>
-  isWordCharacter(getLastCodePoint(text.slice(0, index))) &&
-  isWordCharacter(text.slice(index));
+/** Returns whether `text` ends with a line break, or with a whole sentence. */
+const endsSentenceOrLine = (text: string): boolean => {
+  const { sentenceEnds, fullWidthSentenceEnds } = PUNCTUATION;
+  for (let index = text.length - 1; index >= 0; index -= 1) {
+    const unit = text[index];
+    if (isLineBreak(unit)) return index === text.length - 1;
+    if (sentenceEnds.includes(unit) || fullWidthSentenceEnds.includes(unit))
+      return true;
+    if (!isWhitespace(unit) && !isPunctuation(unit)) return false;
+  }
+  return false;
+};
 
 // A host may report less than the engine knows, but it cuts a short context
 // only between sentences or lines. Any other short report is a changed text.
@@ -60,7 +66,11 @@ const matchesBefore = (expected: TextContext, report: TextContext): boolean => {
     return false;
   }
   if (report.before.length >= minWindowUnits) return true;
-  return report.before !== "" && !splitsWord(expected.before, omittedUnits);
+  return (
+    report.before !== "" &&
+    (isLineBreak(report.before) ||
+      endsSentenceOrLine(expected.before.slice(0, omittedUnits)))
+  );
 };
 
 const matchesAfter = (expected: TextContext, report: TextContext): boolean => {
@@ -73,9 +83,10 @@ const matchesAfter = (expected: TextContext, report: TextContext): boolean => {
     return false;
   }
   if (report.after.length >= minWindowUnits) return true;
-  return report.after === ""
-    ? isLineBreak(expected.after)
-    : !splitsWord(expected.after, report.after.length);
+  return (
+    isLineBreak(expected.after[report.after.length]) ||
+    endsSentenceOrLine(report.after)
+  );
 };
 
 /** Returns whether `report` can describe the same text as `expected`. */

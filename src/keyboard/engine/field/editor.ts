@@ -1,38 +1,34 @@
-import {
-  createPreviousEdit,
-  type EditAction,
-  type PreviousEdit,
-} from "../commands/action";
-import type { MacroIndex } from "../commands/macros";
 import type { Environment } from "../environment";
 import type { Output } from "../output";
-import { UNKNOWN_CONTEXT } from "./context";
-import type { Field } from "./field";
+import { createField, type Field } from "./field";
 import { createHistory, type History } from "./history";
 
-/** The state of the commands that edit the focused field. */
+/** What the editing primitives read and change. */
 export interface Editor {
   readonly environment: Environment;
   readonly output: Output;
-  macros: MacroIndex;
-  field: Field;
+  readonly field: Field;
   history: History;
-  previousEdit: PreviousEdit;
-  /** Edits that arrived while a command was suspended. */
-  queue: EditAction[];
-  /** The next letter is a capital, although Shift was not pressed. */
-  hasAutomaticCapital: boolean;
+  /** The last deleted or overwritten text. It outlives the history. */
+  recoverableText: string | null;
+  /** Set by `invalidateEdits`, and cleared by the command queue. */
+  wasInvalidated: boolean;
 }
 
-/** Drops everything that assumes the text and the cursor are unchanged. */
-export const resetEditing = (editor: Editor): void => {
-  editor.previousEdit = createPreviousEdit();
-  editor.history = createHistory();
-  editor.field.continuation = null;
-};
+export const createEditor = (
+  environment: Environment,
+  output: Output,
+): Editor => ({
+  environment,
+  output,
+  field: createField(environment.time),
+  history: createHistory(),
+  recoverableText: null,
+  wasInvalidated: false,
+});
 
-/** Like `resetEditing`, for when no report describes the new text. */
-export const discardContext = (editor: Editor): void => {
-  resetEditing(editor);
-  editor.field.context = UNKNOWN_CONTEXT;
+/** Drops everything that assumes the text and the cursor are as expected. */
+export const invalidateEdits = (editor: Editor): void => {
+  editor.history = createHistory();
+  editor.wasInvalidated = true;
 };

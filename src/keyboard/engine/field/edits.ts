@@ -1,108 +1,193 @@
 import { EDITING } from "@/keyboard/config/parameters/editing";
 import { alignToCodePoint } from "@/records/characters";
+import { exceedsLength } from "@/records/graphemeCount";
+import type { KeyEvent } from "@/schema/editCommands";
 
-import { recordsHistory } from "../policy";
-import type { Editor } from "./editor";
-import { shiftContext, type TextContext } from "./context";
-import { beginStep, recordEdit } from "./history";
+import { isTerminal, recordsHistory, sendsOnLineBreak } from "../policy";
+import {
+  abortCommand,
+  discardContext,
+  emitEdit,
+  runAfterReport,
+} from "./batches";
+import { mayPrecedeCursor } from "./context";
+import { moveCursor } from "./cursor";
+import { type Editor, invalidateEdits } from "./editor";
+import { expectsReport, type Field } from "./field";
+import { beginStep, createHistory, recordReplacement } from "./history";
 import { getCompleteSelection } from "./selection";
 
-// Each primitive emits one effect and applies it to the model and the history.
+// Each primitive emits its effect and applies it to the model and the history.
 
-const setContext = (
-  editor: Editor,
-  context: TextContext,
-  offset: number,
-): void => {
-  editor.field.context = context;
-  editor.field.position += offset;
-  editor.field.isDirty = true;
+/** Returns the end of `before`, as `Replacement.preceding` needs it. */
+export const getPrecedingText = (before: string): string => {
+  const start = Math.max(0, before.length - EDITING.minWindowUnits);
+  return before.slice(alignToCodePoint(before, start));
 };
 
-/** Replaces `removed`, which starts at the cursor, with `inserted`. */
+const removeBeforeCursor = (field: Field, unitCount: number): void => {
+  const { context } = field;
+  const end = Math.max(0, context.before.length - unitCount);
+  field.context = { ...context, before: context.before.slice(0, end) };
+  field.position -= unitCount;
+};
+
+/** `removed` starts at the cursor, and is null if it is not fully known. */
 const replaceText = (
   editor: Editor,
   removed: string | null,
   inserted: string,
 ): void => {
-  const { context, position } = editor.field;
+  const { field } = editor;
+  const { context, position } = field;
   if (recordsHistory(editor.environment.host)) {
-    const start = Math.max(0, context.before.length - EDITING.minWindowUnits);
-    const preceding = context.before.slice(
-      alignToCodePoint(context.before, start),
+    const preceding = getPrecedingText(context.before);
+    recordReplacement(
+      editor.history,
+      { start: position, preceding, removed: removed ?? "", inserted },
+      removed !== null,
     );
-    recordEdit(editor.history, position, preceding, removed, inserted);
   }
-  setContext(
-    editor,
-    { ...context, before: context.before + inserted, selected: "" },
-    inserted.length,
-  );
+  field.context = {
+    ...context,
+    before: context.before + inserted,
+    selected: "",
+  };
+  field.position += inserted.length;
+  // The distance to an origin before the cursor now depends on the host.
+  field.returnOffset = Math.max(0, field.returnOffset);
 };
 
-export const beginUndoStep = (editor: Editor): void => {
-  const { context, position } = editor.field;
-  beginStep(editor.history, position + (context.selected ?? "").length);
+export const beginUndoStep = ({ field, history }: Editor): void =>
+  beginStep(history, field.position + (field.context.selected ?? "").length);
+
+/** Keeps `text` for Undo to offer, if it is longer than one character. */
+export const keepRecoverableText = (
+  editor: Editor,
+  text: string | null,
+): void => {
+  const { dependencies, host } = editor.environment;
+  if (text === null || !recordsHistory(host)) return;
+  if (exceedsLength(dependencies.graphemes, text, 1))
+    editor.recoverableText = text;
 };
 
-export const insertText = (editor: Editor, text: string): void => {
+/** It never waits. */
+export const insertTypedText = (editor: Editor, text: string): void => {
   if (text === "") return;
-  editor.output.effects.push({ type: "insert", text });
-  replaceText(editor, getCompleteSelection(editor), text);
+  const selected = getCompleteSelection(editor);
+  emitEdit(editor, { type: "insert", text });
+  keepRecoverableText(editor, selected);
+  replaceText(editor, selected, text);
 };
 
 export const eraseSelection = (editor: Editor): void => {
-  editor.output.effects.push({ type: "eraseSelection" });
-  replaceText(editor, getCompleteSelection(editor), "");
-};
-
-/** `text` may extend past the known context if the keyboard inserted it. */
-export const eraseText = (editor: Editor, text: string): void => {
-  if (text === "") return;
-  const { context } = editor.field;
-  editor.output.effects.push({ type: "erase", text });
-  const end = Math.max(0, context.before.length - text.length);
-  setContext(
-    editor,
-    { ...context, before: context.before.slice(0, end) },
-    -text.length,
-  );
-  replaceText(editor, text, "");
-};
-
-/** `offset` is in UTF-16 units. There must be no selection. */
-export const moveCursor = (editor: Editor, offset: number): void => {
-  if (offset === 0) return;
-  editor.output.effects.push({ type: "move", offset });
-  setContext(editor, shiftContext(editor.field.context, offset), offset);
-  const { openStep } = editor.history;
-  if (openStep !== null) openStep.cursorAfter = editor.field.position;
-};
-
-/** Returns false if there was no selection. */
-export const collapseSelection = (editor: Editor, toEnd: boolean): boolean => {
-  if (editor.field.context.selected === "") return false;
   const selected = getCompleteSelection(editor);
-  const context = { ...editor.field.context, selected: "" };
-  editor.output.effects.push({ type: "collapseSelection", toEnd });
-  if (selected !== null) {
-    const atStart = { ...context, after: selected + context.after };
-    const offset = toEnd ? selected.length : 0;
-    setContext(editor, shiftContext(atStart, offset), offset);
-  } else if (toEnd) {
-    setContext(editor, { ...context, before: "", reachesStart: false }, 0);
-  } else {
-    setContext(editor, { ...context, after: "", reachesEnd: false }, 0);
-  }
-  return true;
+  emitEdit(editor, { type: "eraseSelection" });
+  keepRecoverableText(editor, selected);
+  replaceText(editor, selected, "");
 };
+
+/**
+ * Erases `text` once a report has confirmed that it precedes the cursor. It may
+ * extend past the known context if the keyboard inserted it.
+ */
+export const eraseText = (
+  editor: Editor,
+  text: string,
+  onComplete: () => void = () => {},
+): void => {
+  if (text === "") return onComplete();
+  runAfterReport(editor, () => {
+    if (!mayPrecedeCursor(editor.field.context, text))
+      return abortCommand(editor, "mismatch");
+    emitEdit(editor, { type: "erase", text });
+    removeBeforeCursor(editor.field, text.length);
+    replaceText(editor, text, "");
+    onComplete();
+  });
+};
+
+/** Like `eraseText`, for a deletion that the user asked for. */
+export const deleteText = (editor: Editor, text: string): void => {
+  if (text === "") return;
+  eraseText(editor, text, () => {
+    // The open step holds all that a held key has deleted so far.
+    const deletion = editor.history.openStep?.replacements.at(-1);
+    keepRecoverableText(editor, deletion?.removed ?? null);
+  });
+};
+
+/** Inserts the text of a command. A lone line break is padded where it could send. */
+export const insertText = (
+  editor: Editor,
+  text: string,
+  onComplete: () => void = () => {},
+): void => {
+  const { host } = editor.environment;
+  const needsPadding =
+    text === "\n" &&
+    (host.lineBreakHandling === "literalInText" || sendsOnLineBreak(host));
+  const padding = needsPadding ? " " : "";
+  insertTypedText(editor, text + padding);
+  eraseText(editor, padding, onComplete);
+};
+
+/** The host's own backspace, for a character that no report has shown. */
+export const sendBackspace = (editor: Editor): void => {
+  const { dependencies, host } = editor.environment;
+  const { context } = editor.field;
+  const grapheme = dependencies.graphemes.getLast(context.before);
+  emitEdit(
+    editor,
+    isTerminal(host)
+      ? { type: "sendKey", key: "delete", ctrl: false, alt: false }
+      : { type: "backspace" },
+  );
+  removeBeforeCursor(editor.field, grapheme.length);
+  if (grapheme !== "" || !context.reachesStart)
+    editor.history = createHistory();
+};
+
+/** In a readable field, the next report shows whether the key changed anything. */
+export const sendKeyEvent = (editor: Editor, event: KeyEvent): void => {
+  emitEdit(editor, { type: "sendKey", ...event });
+  if (editor.field.isReadable && !isTerminal(editor.environment.host)) return;
+  discardContext(editor.field);
+  invalidateEdits(editor);
+};
+
+/** The host may clear the field in response, at once or later. */
+export const performReturnAction = (editor: Editor): void => {
+  emitEdit(editor, { type: "performReturnAction" });
+  discardContext(editor.field);
+  invalidateEdits(editor);
+  editor.field.confirmation = "none";
+};
+
+/** The cursor returns if the answer shows that the host altered the insertion. */
+const moveIntoInsertion = (editor: Editor, unitCount: number): void =>
+  moveCursor(editor, -unitCount, () => {
+    if (!expectsReport(editor.field)) return;
+    editor.field.continuation = (outcome) => {
+      // An unanswered move was either out of range, or will still arrive.
+      if (outcome === "timeout") editor.field.returnOffset = 0;
+      if (outcome !== "confirmed") abortCommand(editor, outcome);
+    };
+  });
 
 /** Inserts both parts and leaves the cursor between them. */
 export const insertAroundCursor = (
   editor: Editor,
   beforeCursor: string,
   afterCursor: string,
-): void => {
-  insertText(editor, beforeCursor + afterCursor);
-  moveCursor(editor, -afterCursor.length);
-};
+): void =>
+  insertText(editor, beforeCursor + afterCursor, () => {
+    const { dependencies, host } = editor.environment;
+    if (editor.field.isReadable)
+      return moveIntoInsertion(editor, afterCursor.length);
+    if (!host.acceptsKeyEvents) return;
+    const stepCount = dependencies.graphemes.split(afterCursor).length;
+    for (let step = 0; step < stepCount; step += 1)
+      sendKeyEvent(editor, { key: "left", ctrl: false, alt: false });
+  });

@@ -1,47 +1,128 @@
+import { EDITING } from "@/keyboard/config/parameters/editing";
+import { clamp } from "@/records/numbers";
+
 import { type TextContext, UNKNOWN_CONTEXT } from "./context";
+
+/** The field effects of one event, which the host may not have applied yet. */
+export interface Batch {
+  /** The expected result, or null if it is unpredictable. */
+  context: TextContext | null;
+  readonly hasMove: boolean;
+  /** An iOS host answers a move, and an erase that exhausts the local copy. */
+  readonly expectsAnswer: boolean;
+  readonly time: number;
+}
+
+/** What the event in progress has emitted so far. */
+interface OpenBatch {
+  hasEdit: boolean;
+  moveOffset: number;
+  isPredictable: boolean;
+  /** How long the host may take to report it. */
+  timeoutMs: number;
+}
+
+/** `mismatch`: the host's text differs from the expected context. */
+export type Outcome = "confirmed" | "mismatch" | "timeout";
+
+type AwaitedReport =
+  | "none"
+  | "any"
+  /** Not the local copy, which proves nothing about a move. */
+  | "fromHost"
+  /** The last of an unknown number: answers no longer pair up with batches. */
+  | "silence";
+
+/**
+ * What vouches for the text once no report is awaited. With `none`, the local
+ * copy has been contradicted or is overdue.
+ */
+type Confirmation = "host" | "localCopy" | "none";
+
+/** The remainder of a command that waits for a report. */
+export type Continuation = (outcome: Outcome) => void;
 
 /** The engine's model of the focused field. It runs ahead of the host. */
 export interface Field {
   context: TextContext;
   /** The cursor or selection start in UTF-16 units, from an arbitrary origin. */
   position: number;
+  /** False if the host exposes no text, or missed the last deadline. */
   isReadable: boolean;
-  /** The event in progress has changed the text or the cursor. */
-  isDirty: boolean;
-  /** The contexts that the host has yet to report back, oldest first. */
-  pendingAcknowledgements: TextContext[];
-  /** When the engine stops expecting a report. */
-  acknowledgementDeadline: number;
+  /** False while every report has been empty, as from an editor that hides its text. */
+  hasReportedText: boolean;
   lastReport: TextContext | null;
-  /** The remainder of a command that is suspended until the host reports. */
-  continuation: (() => void) | null;
+
+  openBatch: OpenBatch;
+  /** Oldest first. */
+  pendingBatches: Batch[];
+  awaitedReport: AwaitedReport;
+  /** True if only moves within the known text await a report. */
+  awaitsOnlyMoves: boolean;
+  /** The last edit erased text, which can exhaust the local copy. */
+  wasErasedLast: boolean;
+  confirmation: Confirmation;
+  lastBatchTime: number;
+
+  continuation: Continuation | null;
+  /** When the wait for `awaitedReport` times out. */
+  reportDeadline: number;
+  /** The `move` offset that returns the cursor if the running command aborts. */
+  returnOffset: number;
+
+  /** Learned from the first move that went too far. */
+  movesByGrapheme: boolean;
+  /** The host's slowest answer to a move, or null before the first. */
+  maxLatencyMs: number | null;
 }
 
-export const createField = (acknowledgementDeadline: number): Field => ({
+export const createOpenBatch = (): OpenBatch => ({
+  hasEdit: false,
+  moveOffset: 0,
+  isPredictable: true,
+  timeoutMs: EDITING.acknowledgementTimeoutMs,
+});
+
+/** Returns a field that awaits its first report from `time` on. */
+export const createField = (time: number): Field => ({
   context: UNKNOWN_CONTEXT,
   position: 0,
   isReadable: true,
-  isDirty: false,
-  pendingAcknowledgements: [],
-  acknowledgementDeadline,
+  hasReportedText: false,
   lastReport: null,
+  openBatch: createOpenBatch(),
+  pendingBatches: [],
+  awaitedReport: "any",
+  awaitsOnlyMoves: false,
+  wasErasedLast: false,
+  confirmation: "host",
+  lastBatchTime: time,
   continuation: null,
+  reportDeadline: time + EDITING.acknowledgementTimeoutMs,
+  returnOffset: 0,
+  movesByGrapheme: false,
+  maxLatencyMs: null,
 });
+
+/** Returns how long the host must be silent to show that no answer is coming. */
+export const getSilenceTimeoutMs = ({ maxLatencyMs }: Field): number =>
+  clamp(
+    (maxLatencyMs ?? 0) * EDITING.silenceLatencyFactor,
+    EDITING.minSilenceTimeoutMs,
+    EDITING.acknowledgementTimeoutMs,
+  );
 
 export const hasSelection = (field: Field): boolean =>
   field.context.selected !== "";
 
+/** Returns whether the text itself, and not only the cursor, awaits a report. */
+export const hasUnconfirmedText = (field: Field): boolean =>
+  field.isReadable &&
+  (field.openBatch.hasEdit ||
+    (field.awaitedReport !== "none" && !field.awaitsOnlyMoves));
+
 export const expectsReport = (field: Field): boolean =>
   field.isReadable &&
-  (field.isDirty ||
-    field.pendingAcknowledgements.length > 0 ||
-    field.lastReport === null);
-
-/** Runs `continuation` once the host has reported every edit made so far. */
-export const runAfterReport = (
-  field: Field,
-  continuation: () => void,
-): void => {
-  if (expectsReport(field)) field.continuation = continuation;
-  else continuation();
-};
+  (field.openBatch.hasEdit ||
+    field.openBatch.moveOffset !== 0 ||
+    field.awaitedReport !== "none");

@@ -1,22 +1,28 @@
 import { EDITING } from "@/keyboard/config/parameters/editing";
 
-/** One contiguous replacement. Positions are those of `Field.position`. */
-export interface Step {
-  start: number;
+/** One contiguous change. Positions are those of `Field.position`. */
+export interface Replacement {
+  readonly start: number;
   /** The end of the known text before `start`, which confirms the position. */
-  preceding: string;
-  removed: string;
-  inserted: string;
-  cursorBefore: number;
+  readonly preceding: string;
+  readonly removed: string;
+  readonly inserted: string;
+}
+
+/** What one undo takes back. */
+export interface Step {
+  /** In the order in which they were made. */
+  readonly replacements: Replacement[];
+  readonly cursorBefore: number;
   cursorAfter: number;
   /** False if the step replaced a selection that was not fully visible. */
   isReversible: boolean;
 }
 
 export interface History {
-  undoSteps: Step[];
+  readonly undoSteps: Step[];
   redoSteps: Step[];
-  /** The step that adjacent edits are merged into. */
+  /** The step that further replacements are added to. */
   openStep: Step | null;
   /** The cursor position when `beginStep` was last called. */
   initialCursor: number;
@@ -31,37 +37,45 @@ export const createHistory = (): History => ({
   initialCursor: 0,
 });
 
-/** Makes the next edit start a new step. */
+export const invertReplacement = (replacement: Replacement): Replacement => ({
+  ...replacement,
+  removed: replacement.inserted,
+  inserted: replacement.removed,
+});
+
+/** Makes the next replacement start a new step. */
 export const beginStep = (history: History, cursor: number): void => {
   history.openStep = null;
   history.initialCursor = cursor;
 };
 
-/** Returns false if the edit does not touch the end of `step`. */
-const mergeEdit = (
-  step: Step,
-  start: number,
-  removed: string,
-  inserted: string,
-): boolean => {
-  const stepEnd = step.start + step.inserted.length;
-  if (start === stepEnd) {
-    step.removed += removed;
-    step.inserted += inserted;
-  } else if (start + removed.length !== stepEnd) {
-    return false;
-  } else if (start >= step.start) {
-    step.inserted = step.inserted.slice(0, start - step.start) + inserted;
-  } else {
-    step.removed = removed.slice(0, step.start - start) + step.removed;
-    step.inserted = inserted;
-    step.start = start;
+/** Returns null if `next` does not touch the end of `previous`. */
+const mergeReplacements = (
+  previous: Replacement,
+  next: Replacement,
+): Replacement | null => {
+  const previousEnd = previous.start + previous.inserted.length;
+  if (next.start === previousEnd) {
+    return {
+      ...previous,
+      removed: previous.removed + next.removed,
+      inserted: previous.inserted + next.inserted,
+    };
   }
-  return true;
+  if (next.start + next.removed.length !== previousEnd) return null;
+  if (next.start >= previous.start) {
+    const kept = previous.inserted.slice(0, next.start - previous.start);
+    return { ...previous, inserted: kept + next.inserted };
+  }
+  const extension = next.removed.slice(0, previous.start - next.start);
+  return { ...next, removed: extension + previous.removed };
 };
 
 const countUnits = (step: Step): number =>
-  step.removed.length + step.inserted.length;
+  step.replacements.reduce(
+    (sum, { removed, inserted }) => sum + removed.length + inserted.length,
+    0,
+  );
 
 const dropOldestSteps = (steps: Step[]): void => {
   let totalUnits = steps.reduce((sum, step) => sum + countUnits(step), 0);
@@ -74,35 +88,30 @@ const dropOldestSteps = (steps: Step[]): void => {
   }
 };
 
-/** `removed` is null if the removed text is not fully known. */
-export const recordEdit = (
+export const recordReplacement = (
   history: History,
-  start: number,
-  preceding: string,
-  removed: string | null,
-  inserted: string,
+  replacement: Replacement,
+  isReversible: boolean,
 ): void => {
   const { openStep } = history;
-  const cursorAfter = start + inserted.length;
+  const cursorAfter = replacement.start + replacement.inserted.length;
   history.redoSteps = [];
-  if (
-    openStep !== null &&
-    removed !== null &&
-    mergeEdit(openStep, start, removed, inserted)
-  ) {
-    openStep.cursorAfter = cursorAfter;
-    if (openStep.start === start) openStep.preceding = preceding;
+  if (openStep === null) {
+    history.openStep = {
+      replacements: [replacement],
+      cursorBefore: history.initialCursor,
+      cursorAfter,
+      isReversible,
+    };
+    history.undoSteps.push(history.openStep);
+    dropOldestSteps(history.undoSteps);
     return;
   }
-  history.openStep = {
-    start,
-    preceding,
-    removed: removed ?? "",
-    inserted,
-    cursorBefore: history.initialCursor,
-    cursorAfter,
-    isReversible: removed !== null,
-  };
-  history.undoSteps.push(history.openStep);
-  dropOldestSteps(history.undoSteps);
+  const { replacements } = openStep;
+  const lastIndex = replacements.length - 1;
+  const merged = mergeReplacements(replacements[lastIndex], replacement);
+  if (merged === null) replacements.push(replacement);
+  else replacements[lastIndex] = merged;
+  openStep.cursorAfter = cursorAfter;
+  openStep.isReversible &&= isReversible;
 };

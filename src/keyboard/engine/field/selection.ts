@@ -10,6 +10,9 @@ import type { Editor } from "./editor";
 
 const { sentenceEnds, fullWidthSentenceEnds } = PUNCTUATION;
 
+/** Stands for an attachment, such as an image, which cannot be retyped. */
+const OBJECT_REPLACEMENT_CHARACTER = "\ufffc";
+
 const spansSentences = (text: string): boolean => {
   let followsTerminator = false;
   let followsSentence = false;
@@ -32,8 +35,9 @@ const spansSentences = (text: string): boolean => {
 /** Returns the selected text, or null if part of it may be missing. */
 export const getCompleteSelection = (editor: Editor): string | null => {
   const { selected } = editor.field.context;
-  if (selected === null || !editor.environment.host.truncatesSelection)
-    return selected;
+  if (selected === null || selected.includes(OBJECT_REPLACEMENT_CHARACTER))
+    return null;
+  if (!editor.environment.host.truncatesSelection) return selected;
   return containsLineBreak(selected) || spansSentences(selected)
     ? null
     : selected;
@@ -48,4 +52,10 @@ export const requireCompleteSelection = (editor: Editor): string | null => {
       : EDIT_NOTICES.unreadableSelection;
   }
   return selected;
+};
+
+/** Returns false, with a notice, if the host does not report its text. */
+export const requireReadableText = ({ field, output }: Editor): boolean => {
+  if (!field.isReadable) output.notice = EDIT_NOTICES.unreadableText;
+  return field.isReadable;
 };

@@ -1,160 +1,174 @@
 import { EDITING } from "@/keyboard/config/parameters/editing";
 import { isLineBreak } from "@/records/characters";
+import type { TextDirection } from "@/schema/editCommands";
+import type { Graphemes } from "@/services/graphemes";
 
-import { type Editor, resetEditing } from "./editor";
-import { matchesContext, mergeContexts, UNKNOWN_CONTEXT } from "./context";
-import { eraseText, moveCursor } from "./edits";
-import { expectsReport, runAfterReport } from "./field";
-import { createRunScanner, type Direction, type Scanner } from "./scanners";
+import {
+  abortCommand,
+  discardContext,
+  emitMove,
+  runAfterReport,
+} from "./batches";
+import { matchesContext, mergeContexts, type TextContext } from "./context";
+import { moveCursor, runAfterRoundTrip } from "./cursor";
+import type { Editor } from "./editor";
+import { deleteText } from "./edits";
+import { expectsReport, getSilenceTimeoutMs } from "./field";
+import { createRunScanner, type Scanner } from "./scanners";
 
 /** Receives the text that the cursor crossed, in reading order. */
 type Completion = (crossed: string) => void;
 
-const reachesEdge = (editor: Editor, direction: Direction): boolean =>
-  direction === "left"
-    ? editor.field.context.reachesStart
-    : editor.field.context.reachesEnd;
+const reachesEdge = (
+  context: TextContext,
+  direction: TextDirection,
+): boolean =>
+  direction === "backward" ? context.reachesStart : context.reachesEnd;
 
 /** Returns the known text on one side, less a grapheme that may be cut off. */
-const getScannableText = (editor: Editor, direction: Direction): string => {
-  const { graphemes } = editor.environment.dependencies;
-  const { before, after } = editor.field.context;
-  const text = direction === "left" ? before : after;
-  if (reachesEdge(editor, direction) || text.length < EDITING.minWindowUnits) {
+const getScannableText = (
+  graphemes: Graphemes,
+  context: TextContext,
+  direction: TextDirection,
+): string => {
+  const text = direction === "backward" ? context.before : context.after;
+  if (reachesEdge(context, direction) || text.length < EDITING.minWindowUnits)
     return text;
-  }
   const trimmed =
-    direction === "left"
+    direction === "backward"
       ? text.slice(graphemes.getFirst(text).length)
       : text.slice(0, text.length - graphemes.getLast(text).length);
   return trimmed === "" ? text : trimmed;
 };
 
-/**
- * Moves one character per entry of `offsets` through unknown text, then passes
- * on the grapheme before the cursor. Without a report, the command is abandoned.
- */
-const moveWithoutContext = (
+const getLastGrapheme = ({ environment, field }: Editor): string =>
+  environment.dependencies.graphemes.getLast(field.context.before);
+
+/** Moves by `step` through unknown text, `count` times, awaiting each answer. */
+const stepWithoutContext = (
   editor: Editor,
-  offsets: number[],
-  onComplete: (grapheme: string) => void,
+  step: number,
+  count: number,
+  onComplete: () => void,
 ): void => {
-  const { field } = editor;
-  for (const offset of offsets) {
-    editor.output.effects.push({ type: "move", offset });
-    field.context = UNKNOWN_CONTEXT;
-    field.isDirty = true;
-  }
-  runAfterReport(field, () => {
-    if (!field.isReadable) resetEditing(editor);
-    else
-      onComplete(
-        editor.environment.dependencies.graphemes.getLast(field.context.before),
-      );
-  });
+  if (count === 0) return onComplete();
+  emitMove(editor, step);
+  discardContext(editor.field);
+  editor.field.continuation = (outcome) => {
+    if (outcome === "timeout") abortCommand(editor, outcome);
+    else stepWithoutContext(editor, step, count - 1, onComplete);
+  };
 };
 
 /**
- * Crosses the line break after the cursor, if there is one. iOS reports the end
- * of a line and the end of the text alike, so the cursor steps right unverified.
- * Consecutive empty lines look alike too, so the cursor then goes back by the
- * line breaks that preceded it: it follows a line break only if the step worked.
+ * Steps forward from the end of a line, and passes on the line break that the
+ * cursor crossed, or "" at the end of the text. There the host may stay silent,
+ * or answer with unchanged text, which on an empty line looks like the next one.
+ * So the cursor then goes back by `lineBreakCount`, the line breaks that preceded
+ * it: it follows a line break only if the step worked.
  */
-const probeLineBreak = (editor: Editor, onComplete: Completion): void => {
-  const { field } = editor;
-  const { graphemes } = editor.environment.dependencies;
-  const scanner = createRunScanner(graphemes, "left", isLineBreak);
-  moveAcross(editor, scanner, (lineBreaks) => {
-    moveCursor(editor, lineBreaks.length);
-    const known = field.context;
-    const backward = graphemes.split(lineBreaks).map(() => -1);
-    const forward = backward.map(() => 1);
-    moveWithoutContext(editor, [1, ...backward], (firstLineBreak) =>
-      moveWithoutContext(editor, forward, (lastLineBreak) => {
-        const reachesEnd = !isLineBreak(firstLineBreak);
-        const crossed = reachesEnd ? "" : lastLineBreak;
-        const expected = {
-          ...known,
-          before: known.before + crossed,
-          reachesEnd,
-        };
-        if (!matchesContext(expected, field.context))
-          return resetEditing(editor);
-        field.context = mergeContexts(expected, field.context);
-        field.position += crossed.length;
-        onComplete(crossed);
-      }),
-    );
-  });
-};
-
-/**
- * Applies `cross` to the known text that `scanner` accepts, then suspends until
- * the host reports more, until the scanner completes or the text ends.
- */
-const traverseText = (
+const stepOverLineBreak = (
   editor: Editor,
-  scanner: Scanner,
-  cross: (span: string) => void,
+  lineBreakCount: number,
   onComplete: Completion,
-  crossedSoFar = "",
 ): void => {
   const { field } = editor;
-  const isLeft = scanner.direction === "left";
-  const text = getScannableText(editor, scanner.direction);
-  const { length, isComplete } = scanner.scan(text);
-  const span = isLeft
-    ? text.slice(text.length - length)
-    : text.slice(0, length);
-  const crossed = isLeft ? span + crossedSoFar : crossedSoFar + span;
-  cross(span);
+  const { context: known, returnOffset } = field;
+  const finishStep = (lineBreak: string): void => {
+    const reachesEnd = lineBreak === "";
+    const expected = { ...known, before: known.before + lineBreak, reachesEnd };
+    if (reachesEnd) field.returnOffset = returnOffset;
+    if (!matchesContext(expected, field.context))
+      return abortCommand(editor, "mismatch");
+    field.context = mergeContexts(expected, field.context);
+    field.position += lineBreak.length;
+    onComplete(lineBreak);
+  };
 
-  if (
-    isComplete ||
-    reachesEdge(editor, scanner.direction) ||
-    !field.isReadable
-  ) {
-    onComplete(crossed);
-    return;
-  }
-  if (expectsReport(field)) {
-    runAfterReport(field, () =>
-      traverseText(editor, scanner, cross, onComplete, crossed),
-    );
-    return;
-  }
-  const lineBreakScan = scanner.scan("\n");
-  if (isLeft || lineBreakScan.length === 0) {
-    onComplete(crossed);
-    return;
-  }
-  probeLineBreak(editor, (lineBreak) => {
-    if (lineBreak === "" || lineBreakScan.isComplete)
-      onComplete(crossed + lineBreak);
-    else traverseText(editor, scanner, cross, onComplete, crossed + lineBreak);
-  });
+  emitMove(editor, 1);
+  discardContext(field);
+  field.openBatch.timeoutMs = getSilenceTimeoutMs(field);
+  field.continuation = (outcome) => {
+    if (outcome === "timeout") {
+      field.context = known;
+      return finishStep("");
+    }
+    const count = field.context.after === "" ? lineBreakCount : 0;
+    stepWithoutContext(editor, -1, count, () => {
+      const hasMoved = isLineBreak(getLastGrapheme(editor));
+      stepWithoutContext(editor, 1, count, () =>
+        finishStep(hasMoved ? getLastGrapheme(editor) : ""),
+      );
+    });
+  };
 };
 
-/** There must be no selection. */
+/** iOS reports the end of a line and the end of the text alike. */
+const probeLineBreak = (editor: Editor, onComplete: Completion): void => {
+  const { graphemes } = editor.environment.dependencies;
+  const scanner = createRunScanner(graphemes, "backward", isLineBreak);
+  moveAcross(editor, scanner, (lineBreaks) =>
+    moveCursor(editor, lineBreaks.length, () =>
+      runAfterReport(editor, () => {
+        const { confirmation, maxLatencyMs } = editor.field;
+        const count = graphemes.split(lineBreaks).length;
+        const takeStep = (): void =>
+          stepOverLineBreak(editor, count, onComplete);
+        // The step needs the host's latency, and no other answer in transit.
+        if (maxLatencyMs !== null && confirmation === "host") takeStep();
+        else runAfterRoundTrip(editor, takeStep);
+      }),
+    ),
+  );
+};
+
+/**
+ * Crosses the known text that `scanner` accepts, then suspends until the host
+ * reports more, until the scanner completes or the text ends. The field must be
+ * readable and have no selection.
+ */
 export const moveAcross = (
   editor: Editor,
   scanner: Scanner,
   onComplete: Completion = () => {},
+  crossedSoFar = "",
 ): void => {
-  const sign = scanner.direction === "left" ? -1 : 1;
-  traverseText(
-    editor,
-    scanner,
-    (span) => moveCursor(editor, sign * span.length),
-    onComplete,
-  );
+  const { field } = editor;
+  const { direction } = scanner;
+  const { graphemes } = editor.environment.dependencies;
+  const isBackward = direction === "backward";
+  const text = getScannableText(graphemes, field.context, direction);
+  const { length, isComplete } = scanner.scan(text);
+  const offset = isBackward ? -length : length;
+  const crossed = isBackward
+    ? text.slice(text.length - length) + crossedSoFar
+    : crossedSoFar + text.slice(0, length);
+
+  if (isComplete || reachesEdge(field.context, direction))
+    return moveCursor(editor, offset, () => onComplete(crossed));
+  if (length > 0 || expectsReport(field)) {
+    return moveCursor(editor, offset, () =>
+      runAfterReport(editor, () =>
+        moveAcross(editor, scanner, onComplete, crossed),
+      ),
+    );
+  }
+  if (isBackward) return onComplete(crossed);
+  const lineBreakScan = scanner.scan("\n");
+  if (lineBreakScan.length === 0) return onComplete(crossed);
+  probeLineBreak(editor, (lineBreak) => {
+    if (lineBreak === "" || lineBreakScan.isComplete)
+      onComplete(crossed + lineBreak);
+    else moveAcross(editor, scanner, onComplete, crossed + lineBreak);
+  });
 };
 
-/** `scanner` must scan left, and there must be no selection. */
+/**
+ * Erases what `moveAcross` crosses, in one batch, so an abort erases nothing.
+ * Within the known text, the moves back and forth cancel out before they are sent.
+ */
 export const eraseAcross = (editor: Editor, scanner: Scanner): void =>
-  traverseText(
-    editor,
-    scanner,
-    (span) => eraseText(editor, span),
-    () => {},
-  );
+  moveAcross(editor, scanner, (crossed) => {
+    const offset = scanner.direction === "backward" ? crossed.length : 0;
+    moveCursor(editor, offset, () => deleteText(editor, crossed));
+  });

@@ -1,0 +1,3 @@
+import { describeTextSafety } from "./describeTextSafety";
+
+describeTextSafety("ts");
