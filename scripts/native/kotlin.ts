@@ -5,16 +5,27 @@ import { isOutdated, listSourceFiles, runTool } from "./tools";
 
 const GSON_JAR = process.env.GSON_JAR ?? "/usr/share/java/gson.jar";
 
-/** Each program's directories under native/android. */
-const SOURCE_DIRECTORIES = {
-  runner: ["engine", "runner"],
-  // The tests reuse the runner's JSON codec and in-memory store.
-  test: ["engine", "runner", "shell/core", "test"],
-};
+export const KOTLIN_BRIDGE_DIRECTORY =
+  "native/bridge/android/src/main/java/app/precisionkeyboard/bridge";
 
-/** Returns the arguments with which `java` starts `program`. */
+/** The compiler's JVM exits before its optimizing tier would pay off. */
+export const KOTLINC_JVM_OPTION = "-J-XX:TieredStopAtLevel=1";
+
+/** Everything that compiles without Android's SDK. */
+const SOURCE_DIRECTORIES = [
+  `${KOTLIN_BRIDGE_DIRECTORY}/shared`,
+  "native/android/controller",
+  "native/android/engine",
+  "native/android/runner",
+  "native/android/test",
+];
+
+/**
+ * Builds the one jar that holds both programs, and returns the arguments with
+ * which `java` starts `program`.
+ */
 export const buildKotlinProgram = (
-  program: keyof typeof SOURCE_DIRECTORIES,
+  program: "runner" | "test",
   buildDirectory: string,
 ): string[] => {
   if (!existsSync(GSON_JAR)) {
@@ -22,13 +33,13 @@ export const buildKotlinProgram = (
       `Gson is not at ${GSON_JAR}. Install it or set GSON_JAR; see docs/testing.md.`,
     );
   }
-  const jar = join(buildDirectory, `${program}.jar`);
-  const sources = SOURCE_DIRECTORIES[program].flatMap((directory) =>
-    listSourceFiles(`native/android/${directory}`, ".kt"),
+  const jar = join(buildDirectory, "keyboard.jar");
+  const sources = SOURCE_DIRECTORIES.flatMap((directory) =>
+    listSourceFiles(directory, ".kt"),
   );
   if (isOutdated(jar, sources)) {
     runTool("kotlinc", [
-      "-J-XX:TieredStopAtLevel=1",
+      KOTLINC_JVM_OPTION,
       "-Werror",
       "-include-runtime",
       ...["-classpath", GSON_JAR],

@@ -3,7 +3,8 @@ android {
     sourceSets {
         main {
             java.srcDir "../../native/android/engine"
-            java.srcDir "../../native/android/shell"
+            java.srcDir "../../native/android/controller"
+            java.srcDir "../../native/android/platform"
             res.srcDir "../../native/android/res"
         }
     }
