@@ -90,9 +90,15 @@ export class AndroidConnection extends PlatformEditor {
 
   sendKey(event: KeyEvent) {
     const { field, scheduler, getTraits } = this.environment;
+    const applyKey = () => applyKeyEvent(field, getTraits(), event);
+    // Chromium handles key events itself, in order with the other calls.
+    if (field.options.isChromium) {
+      this.sendCall(applyKey);
+      return;
+    }
     this.sendCall(() =>
       scheduler.scheduleTask(scheduler.time + field.options.keyDelayMs, () =>
-        this.applyInApp(() => applyKeyEvent(field, getTraits(), event)),
+        this.applyInApp(applyKey),
       ),
     );
   }

@@ -4,7 +4,7 @@ import { alignToCodePoint } from "@/records/characters";
 import { intlGraphemes } from "../standIns/graphemes";
 import { PlatformEditor } from "./editorModel";
 import { readIosContext } from "./iosContext";
-import { getLastGrapheme, isSameText } from "./simulatedField";
+import { isSameText } from "./simulatedField";
 
 type Operation =
   | { type: "insert"; text: string }
@@ -17,7 +17,7 @@ const applyToCopy = (copy: FieldText, operation: Operation): FieldText => {
   if (operation.type === "insert")
     return { before: before + operation.text, selected: "", after };
   if (operation.type === "delete") {
-    const removed = selected === "" ? getLastGrapheme(before) : "";
+    const removed = selected === "" ? intlGraphemes.getLast(before) : "";
     const end = before.length - removed.length;
     return { before: before.slice(0, end), selected: "", after };
   }
@@ -67,7 +67,7 @@ export class IosProxy extends PlatformEditor {
   /** `expectedText` is only for the field's record of removals. */
   deleteBackward(expectedText: string | null = null) {
     const { before } = this.copy;
-    const reachesWindowEdge = getLastGrapheme(before) === before;
+    const reachesWindowEdge = intlGraphemes.getLast(before) === before;
     this.addOperation({ type: "delete", expectedText, reachesWindowEdge });
   }
 

@@ -26,17 +26,6 @@ export const isSameText = (first: FieldText, second: FieldText) =>
   first.selected === second.selected &&
   first.after === second.after;
 
-/** A multiple of a flag's length, so that a run of flags keeps its pairs. */
-const SEGMENTED_UNITS = 256;
-
-/** Segments only the end of `text`, so that a long erase takes linear time. */
-export const getLastGrapheme = (text: string) => {
-  const grapheme = intlGraphemes.getLast(text.slice(-SEGMENTED_UNITS));
-  return grapheme.length < SEGMENTED_UNITS / 2
-    ? grapheme
-    : intlGraphemes.getLast(text);
-};
-
 const groupDigits = (text: string) =>
   text.replace(/\D/g, "").replace(/\d{4}(?=\d)/g, "$& ");
 
@@ -146,7 +135,11 @@ export class SimulatedField implements FieldText {
   /** Removes the selection, or else the grapheme before the cursor. */
   deleteBackward(expectedText: string | null = null) {
     if (this.selected !== "") this.removeSelection();
-    else this.removeBefore(getLastGrapheme(this.before).length, expectedText);
+    else
+      this.removeBefore(
+        intlGraphemes.getLast(this.before).length,
+        expectedText,
+      );
   }
 
   setSelection(start: number, end = start) {

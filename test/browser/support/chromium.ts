@@ -22,12 +22,32 @@ const findChromium = (): string => {
   return executablePath;
 };
 
+const DISABLED_FEATURES = [
+  // These load a hidden page for each test, which takes a second of CPU time.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // This list replaces Playwright's own, so it repeats the features there that
+  // use the network or change how pages load.
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 /** Launches the installed Chromium without its background network traffic. */
 export const createLaunchOptions = (): LaunchOptions => ({
   executablePath: findChromium(),
   args: [
     "--disable-background-networking",
     "--disable-component-update",
+    `--disable-features=${DISABLED_FEATURES.join(",")}`,
     "--disable-sync",
     "--disable-quic",
     "--no-first-run",

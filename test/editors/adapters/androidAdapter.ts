@@ -40,22 +40,14 @@ export class AndroidAdapter implements FieldAdapter {
 
     this.editor.beginBatchEdit();
     while (this.queuedEffects.length > 0) {
-      const becomesKeyEvent = this.becomesKeyEvent(this.queuedEffects[0]);
-      if (this.awaitsKeyEvent && !becomesKeyEvent) break;
-      this.awaitsKeyEvent = becomesKeyEvent;
+      const isKey = isKeyEvent(this.queuedEffects[0]);
+      if (this.awaitsKeyEvent && !isKey) break;
+      this.awaitsKeyEvent = isKey;
       this.applyEffect(this.queuedEffects.shift()!);
     }
     this.editor.endBatchEdit();
     if (this.awaitsKeyEvent) this.resumeAfterKeyEvents();
     else this.startRead("acknowledgement");
-  }
-
-  private becomesKeyEvent(effect: Effect) {
-    const isLineBreak = effect.type === "insert" && effect.text === "\n";
-    return (
-      isKeyEvent(effect) ||
-      (isLineBreak && this.editor.field.options.isChromium)
-    );
   }
 
   private applyEffect(effect: Effect) {
