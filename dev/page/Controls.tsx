@@ -5,6 +5,7 @@ import {
   loadSampleData,
   resetPhone,
   setPlatform,
+  setSystemLanguages,
 } from "../phone/actions";
 import {
   useAppearance,
@@ -13,6 +14,8 @@ import {
 } from "../phone/phoneState";
 import { services } from "../phone/services";
 import { ButtonGroup } from "./ButtonGroup";
+
+const MULTILINGUAL_TAGS = ["en-US", "de-DE", "uk-UA"];
 
 interface SwitchProps {
   label: string;
@@ -73,6 +76,13 @@ export const Controls = (): ReactElement => {
         isOn={appearance === "dark"}
         onChange={(isDark) =>
           useSystemSettings.setState({ appearance: isDark ? "dark" : "light" })
+        }
+      />
+      <Switch
+        label="Multilingual phone"
+        isOn={settings.systemLanguages.length > 1}
+        onChange={(isOn) =>
+          setSystemLanguages(isOn ? MULTILINGUAL_TAGS : ["en-US"])
         }
       />
       <div className="wide-only">

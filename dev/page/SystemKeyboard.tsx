@@ -30,7 +30,7 @@ export const SystemKeyboard = ({
   onDismiss,
   testID,
 }: SystemKeyboardProps): ReactElement => {
-  const { hasFullAccess, platform } = useSystemSettings();
+  const { hasFullAccess, platform, systemLanguages } = useSystemSettings();
   const appearance = useAppearance();
   const screen = use(ScreenSizeContext);
   const target = useMemo(
@@ -50,6 +50,7 @@ export const SystemKeyboard = ({
           returnAction,
           hasFullAccess,
           allowsRewrites,
+          systemLanguages,
         })}
         target={target}
         clipboard={services.clipboard}

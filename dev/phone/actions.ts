@@ -44,6 +44,13 @@ export const setPlatform = (platform: PhonePlatform): void => {
   forceQuit();
 };
 
+export const setSystemLanguages = (systemLanguages: string[]): void => {
+  services.locales.languageTags = systemLanguages;
+  useSystemSettings.setState({ systemLanguages });
+  services.keyboardSystem.notifyListeners();
+  incrementCounter("notesLaunchCount");
+};
+
 export const selectField = (fieldKind: FieldKind): void => {
   if (fieldKind === "terminal") setPlatform("android");
   usePageState.setState({ fieldKind });

@@ -17,6 +17,7 @@ interface SystemSettings extends KeyboardStatus {
   /** Null follows the browser's colour scheme. */
   appearance: Appearance | null;
   isLandscape: boolean;
+  systemLanguages: string[];
 }
 
 const settingsStorage: StateStorage = {
@@ -40,6 +41,7 @@ export const useSystemSettings = create<SystemSettings>()(
       platform: "ios",
       appearance: null,
       isLandscape: false,
+      systemLanguages: ["en-US"],
     }),
     {
       name: `${STORAGE_PREFIX}system`,

@@ -8,6 +8,17 @@ interface SettingLabel<Value> {
 }
 
 const THEME_NAMES = { auto: "Auto", light: "Light", dark: "Dark" };
+const POSITION_NAMES = {
+  full: "Full",
+  left: "Left",
+  right: "Right",
+  split: "Split",
+};
+const INDENT_NAMES = { tab: "Tab", "2": "2 spaces", "4": "4 spaces" };
+const COMMENT_STYLE_NAMES = { slashes: "//", hash: "#", dashes: "--" };
+const CLIP_EXPIRY_NAMES = { never: "Never", hour: "1 hour", day: "1 day" };
+
+const formatPercent = (percent: number): string => `${percent}%`;
 
 /** How a setting's control and a backup's preview name it and its values. */
 export const SETTING_LABELS: {
@@ -15,14 +26,45 @@ export const SETTING_LABELS: {
 } = {
   layout: { label: "Layout", formatValue: (layout) => LAYOUT_NAMES[layout] },
   rowMode: { label: "Rows", formatValue: (count) => `${count} rows` },
-  heightPct: { label: "Height", formatValue: (percent) => `${percent}%` },
+  heightPct: { label: "Height", formatValue: formatPercent },
+  landscapeHeightPct: {
+    label: "Height in landscape",
+    formatValue: formatPercent,
+  },
+  position: {
+    label: "Position",
+    formatValue: (position) => POSITION_NAMES[position],
+  },
   theme: { label: "Theme", formatValue: (theme) => THEME_NAMES[theme] },
   haptics: { label: "Haptics" },
   sound: { label: "Sound" },
   popups: { label: "Key popups" },
   longPressMs: { label: "Long-press time", formatValue: (ms) => `${ms} ms` },
+  languages: {
+    label: "Languages",
+    formatValue: (ids) => ids.join(", ") || "Automatic",
+  },
+  doubleSpace: { label: "Double-space period" },
+  letterPairs: { label: "Letter-pair weighting" },
+  autoCapitals: { label: "Automatic capitals" },
+  swipeDistance: {
+    label: "Swipe distance",
+    formatValue: (distance) => `${distance} pt`,
+  },
+  trackpadSpeedPct: { label: "Trackpad speed", formatValue: formatPercent },
+  spaceSlide: { label: "Slide on space" },
+  wideSpacebar: { label: "Wide spacebar" },
+  indent: { label: "Indent", formatValue: (indent) => INDENT_NAMES[indent] },
+  commentStyle: {
+    label: "Comment style",
+    formatValue: (style) => COMMENT_STYLE_NAMES[style],
+  },
   raw: { label: "Raw mode" },
   captureClipboard: { label: "Keep what I copy in other apps" },
+  clipExpiry: {
+    label: "Remove unpinned clips after",
+    formatValue: (expiry) => CLIP_EXPIRY_NAMES[expiry],
+  },
 };
 
 export const formatSetting = <Name extends SettingName>(

@@ -22,6 +22,9 @@ const LOADERS = {
     keys: listKeys(store, RECORD_KEYS.clipPrefix),
   }),
   keyboardStatus: ({ keyboardSystem }: Services) => keyboardSystem.getStatus(),
+  systemLanguages: ({ locales }: Services) => ({
+    tags: locales.getLanguageTags(),
+  }),
 };
 
 export type RecordName = keyof typeof LOADERS;

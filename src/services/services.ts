@@ -2,6 +2,7 @@ import type { Clipboard } from "./clipboard";
 import type { Graphemes } from "./graphemes";
 import type { Haptics } from "./haptics";
 import type { KeyboardSystem } from "./keyboardSystem";
+import type { Locales } from "./locales";
 import type { SharedStore } from "./sharedStore";
 import type { ShareSheet } from "./shareSheet";
 
@@ -12,5 +13,6 @@ export interface Services {
   haptics: Haptics;
   graphemes: Graphemes;
   keyboardSystem: KeyboardSystem;
+  locales: Locales;
   shareSheet: ShareSheet;
 }

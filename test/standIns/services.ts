@@ -5,6 +5,7 @@ import { MemoryClipboard } from "./clipboard";
 import { intlGraphemes } from "./graphemes";
 import { HapticsRecorder } from "./haptics";
 import { MemoryKeyboardSystem } from "./keyboardSystem";
+import { MemoryLocales } from "./locales";
 import { MemoryStore } from "./memoryStore";
 import { ShareSheetRecorder } from "./shareSheet";
 
@@ -13,11 +14,13 @@ export interface StandInServices extends Services {
   clipboard: MemoryClipboard;
   haptics: HapticsRecorder;
   keyboardSystem: MemoryKeyboardSystem;
+  locales: MemoryLocales;
   shareSheet: ShareSheetRecorder;
 }
 
 interface StandInOptions extends Partial<KeyboardStatus> {
   platform?: PhonePlatform;
+  systemLanguages?: string[];
   store?: MemoryStore;
 }
 
@@ -26,6 +29,7 @@ export const createStandInServices = ({
   platform = "ios",
   isEnabled = true,
   hasFullAccess = true,
+  systemLanguages = ["en-US"],
   store = new MemoryStore(),
 }: StandInOptions = {}): StandInServices => ({
   store,
@@ -36,5 +40,6 @@ export const createStandInServices = ({
     isEnabled,
     hasFullAccess,
   }),
+  locales: new MemoryLocales(systemLanguages),
   shareSheet: new ShareSheetRecorder(),
 });

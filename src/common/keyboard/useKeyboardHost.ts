@@ -5,6 +5,7 @@ import { useViewport } from "@/context/ViewportContext";
 import type { Host } from "@/schema/events";
 
 import { useKeyboardStatus } from "../hooks/useKeyboardStatus";
+import { useSystemLanguages } from "../hooks/useSystemLanguages";
 
 /**
  * The host of a keyboard inside the app. Full Access gates its clipboard and
@@ -14,6 +15,7 @@ export const useKeyboardHost = (): Host => {
   const { width, height } = useViewport();
   const appearance = useAppearance();
   const { hasFullAccess } = useKeyboardStatus();
+  const systemLanguages = useSystemLanguages();
   return useMemo(
     () => ({
       width,
@@ -25,6 +27,7 @@ export const useKeyboardHost = (): Host => {
       hasFullAccess,
       isLocked: false,
       allowsLearning: false,
+      systemLanguages,
       allowsRewrites: true,
       lineBreakHandling: "literal",
       globe: "none",
@@ -36,6 +39,6 @@ export const useKeyboardHost = (): Host => {
       allowsOverflow: true,
       maxUndoUnits: null,
     }),
-    [appearance, hasFullAccess, height, width],
+    [appearance, hasFullAccess, height, systemLanguages, width],
   );
 };

@@ -1,3 +1,4 @@
+import { getLocales } from "expo-localization";
 import { Share } from "react-native";
 
 import type { Services } from "../services";
@@ -21,6 +22,9 @@ export const deviceServices: Services = {
     getLast: (text) => keyboardBridge.getLastGrapheme(text),
   },
   keyboardSystem: deviceKeyboardSystem,
+  locales: {
+    getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+  },
   shareSheet: {
     shareText: async (text) => {
       await Share.share({ message: text });

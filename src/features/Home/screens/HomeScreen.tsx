@@ -31,6 +31,7 @@ export const HomeScreen = ({ menuItems }: HomeScreenProps): ReactElement => {
     calibration: useRecord("calibration"),
     clips: useRecord("clips"),
     keyboardStatus,
+    systemLanguages: useRecord("systemLanguages"),
   };
 
   return (
