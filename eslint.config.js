@@ -21,11 +21,14 @@ const FEATURES = [
   "Clipboard",
   "Feedback",
   "Home",
+  "Languages",
   "Layout",
   "Macros",
+  "Practice",
   "Privacy",
   "Remaps",
   "Setup",
+  "Typing",
 ];
 
 const zones = [

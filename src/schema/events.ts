@@ -28,6 +28,8 @@ export interface Host {
   isLocked: boolean;
   /** False if the field asks keyboards not to learn from it. */
   allowsLearning: boolean;
+  /** The phone's languages as BCP 47 tags, the preferred one first. */
+  systemLanguages: string[];
   /** False in the app's own trigger and remap fields: no macros or double space. */
   allowsRewrites: boolean;
   lineBreakHandling: LineBreakHandling;

@@ -15,6 +15,11 @@ const PLATFORMS: Partial<Host>[] = [
   { globe: "toolsPanel", fieldKind: "terminal" },
 ];
 
+const SIZES = [
+  { heightPct: 75, position: "split" },
+  { heightPct: 140, landscapeHeightPct: 140 },
+];
+
 interface ComputedLayout {
   name: string;
   host: Host;
@@ -30,23 +35,33 @@ const listPanels = (
     traits,
     stores: { shared: { "clip:1": { version: 1, text: "a", sequence: 1 } } },
   });
-  return ["symbols", "emoji", "letters", "tools", "clips", "numbers"].map(
-    (panel): ComputedLayout => {
-      if (panel === "numbers") phone.changeHost({ fieldKind: "number" });
-      else
-        phone.sendEvent({
-          type: "activateKey",
-          keyId: panel,
-          actionIndex: null,
-        });
-      expect(phone.drawing.panel).toBe(panel);
-      return {
-        name: JSON.stringify({ panel, ...settings, ...traits }),
-        host: phone.host,
-        drawing: phone.drawing,
-      };
-    },
-  );
+  return [
+    "symbols",
+    "emoji",
+    "search",
+    "letters",
+    "tools",
+    "settings",
+    "languages",
+    "letters",
+    "tools",
+    "clips",
+    "numbers",
+  ].map((panel): ComputedLayout => {
+    if (panel === "numbers") phone.changeHost({ fieldKind: "number" });
+    else
+      phone.sendEvent({
+        type: "activateKey",
+        keyId: panel,
+        actionIndex: null,
+      });
+    expect(phone.drawing.panel).toBe(panel);
+    return {
+      name: JSON.stringify({ panel, ...settings, ...traits }),
+      host: phone.host,
+      drawing: phone.drawing,
+    };
+  });
 };
 
 describe.each(
@@ -56,8 +71,8 @@ describe.each(
   beforeAll(() => {
     layouts = SCREENS.flatMap((screen) =>
       PLATFORMS.flatMap((platform) =>
-        [75, 140].flatMap((heightPct) =>
-          listPanels({ ...settings, heightPct }, { ...screen, ...platform }),
+        SIZES.flatMap((size) =>
+          listPanels({ ...settings, ...size }, { ...screen, ...platform }),
         ),
       ),
     );
@@ -106,6 +121,12 @@ describe.each(
   test("landscape takes at most 60% of the screen", () => {
     const isTooTall = ({ host, drawing }: ComputedLayout) =>
       host.isLandscape && drawing.height > 0.6 * host.screenHeight;
+    expect(findFaultyLayout(isTooTall)).toBeUndefined();
+  });
+
+  test("portrait takes at most 70% of the screen", () => {
+    const isTooTall = ({ host, drawing }: ComputedLayout) =>
+      drawing.height > 0.7 * host.screenHeight;
     expect(findFaultyLayout(isTooTall)).toBeUndefined();
   });
 

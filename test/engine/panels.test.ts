@@ -31,6 +31,7 @@ describe.each([
     (fraction) => {
       const { phone, driver } = startKeyboard({ settings: { heightPct } });
       driver.tapKey("tools");
+      driver.tapKey("settings");
       const { cell } = driver.findKey(keyId)!;
       const distanceFromBottom =
         phone.drawing.height - cell.y - fraction * cell.height;

@@ -28,6 +28,7 @@ const DEFAULT_TRAITS: Host = {
   hasFullAccess: true,
   isLocked: false,
   allowsLearning: true,
+  systemLanguages: [],
   allowsRewrites: true,
   lineBreakHandling: "literal",
   globe: "none",

@@ -1,5 +1,5 @@
 import { loadEmojiCategory } from "@/keyboard/config/emoji";
-import { EMOJI_GRID } from "@/keyboard/config/gridRows";
+import { EMOJI_GRID } from "@/keyboard/config/grids";
 import type { Point } from "@/schema/geometry";
 import { getCenter } from "@/keyboard/engine/geometry";
 import { clamp } from "@/records/numbers";

@@ -45,7 +45,7 @@ export const createIconVariant = (
   label: icon,
   spokenName,
   font: "icon",
-  size: 21,
+  size: 20,
   style: "function",
   ...overrides,
 });

@@ -45,7 +45,7 @@ const PANELS: Record<Panel, SourcePanel> = {
   numbers: { rows: [...UTILITY_ROWS, ...NUMBER_PAD_ROWS], isBase: true },
   symbols: { rows: [...TOOLBAR_ROWS, NUMBER_ROW, ...SYMBOL_ROWS, BOTTOM_ROW] },
   tools: { rows: [...TOOLBAR_ROWS, ...TOOL_ROWS] },
-  settings: { rows: SETTINGS_ROWS },
+  settings: { rows: [...TOOLBAR_ROWS, ...SETTINGS_ROWS] },
   languages: { rows: [LANGUAGE_HELP_ROW, ...GRID_ROWS], grid: LANGUAGE_GRID },
   emoji: { rows: [EMOJI_TAB_ROW, ...GRID_ROWS], grid: EMOJI_GRID },
   clips: {

@@ -15,6 +15,7 @@ import {
 } from "./builders";
 import { GLOBE, LETTERS, TOOLS } from "./functionKeys";
 import { POSITION_NAMES } from "./parameters/strings";
+import { LAYOUT_KEYS, RAW } from "./toolRows";
 import type { SourceRow } from "./types";
 
 const POSITION_KEYS = POSITIONS.map((position) =>
@@ -63,11 +64,9 @@ const TALLER = createIconKey(
  * that changes the height repeatedly.
  */
 export const SETTINGS_ROWS: SourceRow[] = [
-  createFlexRow([
-    createSlot(createLabelKey("title", "The app has more settings.")),
-  ]),
+  createFlexRow(createSlots([...LAYOUT_KEYS, RAW])),
+  createFlexRow(createSlots(POSITION_KEYS)),
   ...[
-    createSlots(POSITION_KEYS),
     [
       createSlot(ROWS),
       createSlot(SHORTER),
@@ -77,8 +76,8 @@ export const SETTINGS_ROWS: SourceRow[] = [
     [
       createSlot(LETTERS),
       createSlot(GLOBE, 1, { "globe:bottomRow": true }),
-      createSlot(LANGUAGES, 2),
-      createSlot(TOOLS),
+      createSlot(LANGUAGES, 3),
+      createSlot(TOOLS, 1, { "rows:5": true }),
     ],
   ].map((slots) => createRow(slots, { isScaled: false })),
 ];

@@ -30,7 +30,7 @@ import { CONTROL_KEYS, F_KEYS, TERMINAL_ROW_KEYS } from "./terminalKeys";
 import type { FlagCondition, FunctionKey, SourceRow } from "./types";
 import { CUT, PASTE, REDO, UTILITY_KEYS } from "./utilityKeys";
 
-const LAYOUT_KEYS = LAYOUTS.map((layout) =>
+export const LAYOUT_KEYS = LAYOUTS.map((layout) =>
   createKey(
     `layout:${layout}`,
     createAction({ type: "setLayout", layout }),
@@ -41,7 +41,7 @@ const LAYOUT_KEYS = LAYOUTS.map((layout) =>
   ),
 );
 
-const RAW = createKey(
+export const RAW = createKey(
   "raw",
   createAction({ type: "toggleRaw" }),
   createToggleVariants(createTextVariant("Raw", "Raw mode"), { raw: true }),

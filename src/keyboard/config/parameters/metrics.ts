@@ -28,6 +28,7 @@ export const METRICS = {
   /** A key this many times wider than high has its hints beside the label. */
   wideKeyAspect: 1.5,
   hintSize: 10,
+  iconHintSize: 8,
   smallMarkScale: 1.6,
   hintInset: 1,
   /** A label under a hint moves down by this fraction of the key's height. */
@@ -53,7 +54,7 @@ export const METRICS = {
   noticeLabelSize: 13,
   /** The status bar shows this many UTF-16 units from each end of its text. */
   statusEndUnits: 14 as Integer,
-  menuCellWidth: 72,
+  menuCellWidth: 80,
   menuLabelSize: 14,
 };
 
@@ -65,6 +66,6 @@ export const SMALL_MARK_OFFSETS: Record<string, number> = {
   "'": 0,
   "`": 0.05,
   '"': 0,
-  ",": -0.35,
-  ".": -0.35,
+  ",": -0.12,
+  ".": -0.12,
 };

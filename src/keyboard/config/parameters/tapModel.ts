@@ -46,7 +46,7 @@ export const TAP_KEY_IDS = {
     "deleteWord",
     "deleteLine",
     "cut",
-    "selectAll",
+    "expandSelection",
     "paste",
     "undo",
     "escape",

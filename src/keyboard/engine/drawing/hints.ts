@@ -73,7 +73,8 @@ export const createHintLabel = (
     ? METRICS.maxWideKeyHintSizePerHeight
     : METRICS.maxHintSizePerHeight;
   const size = Math.min(
-    METRICS.hintSize * layout.labelScale,
+    (hint.font === "icon" ? METRICS.iconHintSize : METRICS.hintSize) *
+      layout.labelScale,
     keyFrame.height * maxSizePerHeight,
   );
   const side = size + 2 * METRICS.hintInset;

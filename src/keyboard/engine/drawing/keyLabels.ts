@@ -71,8 +71,7 @@ export const createKeyLabels = (
         : METRICS.maxLabelSizePerHeight),
   );
   // A label moves away from a hint above it, unless there are hints below it too.
-  const movesDown =
-    hints.length > 0 && hints.every(({ isTop }) => isTop) && !isWideKey(frame);
+  const movesDown = isUnderHint && hints.every(({ isTop }) => isTop);
   const offset = movesDown ? frame.height * METRICS.hintedLabelOffset : 0;
   const label = createLabel(
     text,

@@ -93,8 +93,6 @@ export class Panels {
   refreshPanel(): void {
     const config = this.loadConfig(this.panel.config.name);
     this.setPanel({ ...this.panel, config });
-    if (config.restrictions.some((flag) => this.getLayout().flags.has(flag)))
-      this.closePanel();
   }
 
   showPanel(name: Panel): void {

@@ -11,7 +11,7 @@ import { findNearestIndex, getSquaredDistance } from "../geometry";
 import type { ComputedLayout, Key } from "../layout/types";
 import { usesLetterPairs } from "../policy";
 import { estimateOffset, getMeanOffset } from "./calibration";
-import { getSlipCost, isTextKey, isTypingKey } from "./keyRoles";
+import { getSlipCost, isShiftKey, isTextKey, isTypingKey } from "./keyRoles";
 import { findPairRow, getPairCost } from "./pairCosts";
 import { getSquaredTapDistance, isInSureZone } from "./tapGeometry";
 
@@ -60,9 +60,7 @@ export class TapResolver {
 
   private isAmbiguous(touched: Key, tap: Tap): boolean {
     // Function keys are often pressed in runs, but a letter follows Shift.
-    const isRepeat =
-      touched.id === this.previousKeyId &&
-      touched.definition.behavior !== "shift";
+    const isRepeat = touched.id === this.previousKeyId && !isShiftKey(touched);
     const keepsWholeCell =
       !isTextKey(touched) && (tap.time >= this.typingEndTime || isRepeat);
     return (
