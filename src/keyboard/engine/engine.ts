@@ -5,6 +5,7 @@ import type { EngineEvent } from "@/schema/events";
 import { DrawingCache } from "./drawing/drawingCache";
 import type { EngineDependencies } from "./environment";
 import { changeHost, type EngineState, openKeyboard } from "./lifecycle";
+import type { Touch } from "./touch/types";
 
 const POINTER_PHASES = {
   touchDown: "down",
@@ -85,6 +86,11 @@ export class Engine {
       keyboard.fieldTarget.getWakeTime(),
     ].filter((time) => time !== null);
     return times.length === 0 ? null : Math.min(...times);
+  }
+
+  /** Returns the touch in progress. Only the app's exercises use it. */
+  getTouch(): Readonly<Touch> | null {
+    return this.state?.touchHandler.touch ?? null;
   }
 
   /** Returns null while the keyboard is hidden. */

@@ -6,7 +6,7 @@ import { isPhoneInLandscape } from "./sizing";
 
 /** Returns the flags that affect the layout; modifiers affect only variants. */
 export const getLayoutFlags = (
-  { host, settings }: Environment,
+  { host, settings }: Pick<Environment, "host" | "settings">,
   stateFlags: string[],
 ): Set<string> => {
   const flags = new Set([
