@@ -1,5 +1,6 @@
 import {
   type ReactElement,
+  type ReactNode,
   useEffectEvent,
   useLayoutEffect,
   useState,
@@ -7,6 +8,7 @@ import {
 } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import type { Drawing } from "@/schema/drawing";
 import type { Host } from "@/schema/events";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
 
@@ -23,6 +25,8 @@ interface KeyboardViewProps extends KeyboardOutputs {
   /** A change reopens the keyboard on the same `target`. */
   openCount?: number;
   onTouchDown?: TouchDownListener;
+  /** Painted over the keys, in keyboard coordinates. */
+  renderOverlay?: (drawing: Drawing) => ReactNode;
   testID?: string;
 }
 
@@ -36,6 +40,7 @@ export const KeyboardView = ({
   target,
   openCount,
   onTouchDown,
+  renderOverlay,
   testID,
   ...outputs
 }: KeyboardViewProps): ReactElement => {
@@ -73,7 +78,10 @@ export const KeyboardView = ({
       testID={testID}
     >
       {drawing !== null && width !== null && (
-        <KeyboardSurface drawing={drawing} tracker={tracker} />
+        <>
+          <KeyboardSurface drawing={drawing} tracker={tracker} />
+          {renderOverlay?.(drawing)}
+        </>
       )}
     </View>
   );

@@ -4,11 +4,21 @@ import type { Effect } from "@/schema/effects";
 import { Engine } from "@/keyboard/engine/engine";
 import type { EngineEvent, EventPayload, Host } from "@/schema/events";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
+import type { Touch } from "@/keyboard/engine/touch/types";
 import type { Clipboard } from "@/services/clipboard";
 import type { Haptics } from "@/services/haptics";
 
 import { isFieldEffect } from "./fieldText";
 import type { TextTarget } from "./textTarget";
+
+/** A finished gesture on a key. */
+export interface KeyGesture {
+  keyId: string;
+  /** Null if a screen reader activated the key. */
+  mode: Touch["mode"] | null;
+  /** The keyboard after the gesture. */
+  drawing: Drawing;
+}
 
 /** The receivers of the effects that do not concern the field. */
 export interface KeyboardOutputs {
@@ -17,6 +27,8 @@ export interface KeyboardOutputs {
   onClick?: (sound: ClickSound) => void;
   onDismiss?: () => void;
   onNextKeyboard?: () => void;
+  /** Called after the effects of the gesture have been applied. */
+  onGesture?: (gesture: KeyGesture) => void;
 }
 
 /** The link to one field, from `open` to `close`. */
@@ -91,7 +103,16 @@ export class KeyboardController {
     if (payload.type === "touchDown" || payload.type === "activateKey") {
       this.connection?.target.prepareKeyPress?.();
     }
+    const touch = this.engine.getTouch();
     this.dispatchEvent(payload, time);
+    if (touch !== null && touch !== this.engine.getTouch())
+      this.reportGesture(touch.key.id, touch.mode);
+    if (payload.type === "activateKey") this.reportGesture(payload.keyId, null);
+  }
+
+  private reportGesture(keyId: string, mode: KeyGesture["mode"]): void {
+    const { drawing } = this;
+    if (drawing !== null) this.outputs.onGesture?.({ keyId, mode, drawing });
   }
 
   /** A loop, since one command can take thousands of synchronous reports. */
