@@ -1,6 +1,3 @@
-/** The swipe characters of the letter rows, which belong to a key's position. */
-export const ROW_SYMBOLS = ['`~€£°+=|\\"', "…—[]{};:'", "<>_-/,?"];
-
 /** Follows a letter's swipe character in its popup, or starts any other key's. */
 export const ALTERNATES: Record<string, string | undefined> = {
   "1": "!¡¹½⅓¼",
@@ -21,17 +18,20 @@ export const ALTERNATES: Record<string, string | undefined> = {
   u: "üúùûůűū",
   i: "íìîïıİī",
   o: "öóòôõøœőº",
-  p: "“”„«»",
   a: "äáàâãåæąăª",
-  s: "ßśšşș–",
+  s: "ßśšşș",
   d: "ďð",
   g: "ğ",
-  l: "łľ‘’",
+  l: "łľ",
   z: "žźż",
   x: "×",
   c: "çćč©",
   n: "ñńň",
-  m: "¿",
+  г: "ґ",
+  е: "ёѐ",
+  и: "ѝ",
+  і: "ї",
+  ь: "ъ",
   ".": ",?!:…",
   ",": ";",
   "[": "<",
@@ -43,4 +43,12 @@ export const ALTERNATES: Record<string, string | undefined> = {
   "{": "(",
   "}": ")",
   "-": "_",
+};
+
+/** Ends the popup of the letter whose swipe types that symbol. */
+export const SWIPE_SYMBOL_ALTERNATES: Record<string, string | undefined> = {
+  '"': "“”„«»",
+  "'": "‘’",
+  "—": "–",
+  "?": "¿",
 };
