@@ -42,6 +42,13 @@ export type KeyStyleName =
 
 export type TextAlignment = "center" | "left";
 
+/**
+ * - `centered`: one line
+ * - `startAndEnd`: two monospace lines, which omit the middle of a long label
+ * - `titled`: two monospace lines, the first word above the start of the rest
+ */
+export type LabelFormat = "centered" | "startAndEnd" | "titled";
+
 /** One appearance of a key. */
 export interface KeyVariant {
   condition: Condition;
@@ -53,7 +60,7 @@ export interface KeyVariant {
   size: number;
   /** The largest font size that fits, as a fraction of the key's width. */
   maxSizePerWidth: number;
-  align: TextAlignment;
+  labelFormat: LabelFormat;
   /** The icon at the top right, or "". */
   hintIcon: string;
   style: KeyStyleName;

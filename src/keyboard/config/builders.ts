@@ -30,7 +30,7 @@ export const OUTPUT_VARIANT: KeyVariant = {
   font: "regular",
   size: 22,
   maxSizePerWidth: 0.8,
-  align: "center",
+  labelFormat: "centered",
   hintIcon: "",
   style: "character",
   isSelected: false,

@@ -17,6 +17,7 @@ import {
   OUTPUT_VARIANT,
 } from "./builders";
 import { EMOJI_CATEGORIES } from "./gridRows";
+import { SEARCH } from "./parameters/search";
 import type { FlagCondition } from "./types";
 
 const createItemAction = (operation: ItemOperation): KeyAction =>
@@ -68,7 +69,7 @@ const EMOJI_KEY = createItemKey("emoji", "typeEmoji", {
 const TEXT_VARIANT: Partial<KeyVariant> = {
   font: "monospace",
   size: 13,
-  align: "left",
+  labelFormat: "startAndEnd",
 };
 const DELETE_CLIP = createMenuItem("deleteClip", "Delete");
 
@@ -83,7 +84,11 @@ const TEXT_KEYS = [
     { ...TEXT_VARIANT, style: "tinted", hintIcon: "pin" },
     [createMenuItem("unpinClip", "Unpin"), DELETE_CLIP],
   ),
-  createItemKey("macro", "insertMacro", { ...TEXT_VARIANT, hintIcon: "flash" }),
+  createItemKey("macro", "insertMacro", {
+    ...TEXT_VARIANT,
+    labelFormat: "titled",
+    hintIcon: "flash",
+  }),
 ];
 
 const LANGUAGE_VARIANT: Partial<KeyVariant> = { font: "medium", size: 14 };
@@ -131,7 +136,10 @@ export const SEARCH_GRID: Grid = {
   ],
   minCellWidth: 39,
   minCellHeight: 46,
-  itemKeys: [EMOJI_KEY, ...TEXT_KEYS.map((key) => ({ ...key, columnSpan: 4 }))],
+  itemKeys: [
+    EMOJI_KEY,
+    ...TEXT_KEYS.map((key) => ({ ...key, columnSpan: SEARCH.textColumnSpan })),
+  ],
 };
 
 export const LANGUAGE_GRID: Grid = {

@@ -39,8 +39,14 @@ export const createShiftColumn = (
   key: FunctionKey | null,
   condition: FlagCondition,
 ): SourceSlot[] => [
-  createFixedSlot(key, SHIFT_WIDTHS.prose, { ...condition, ...PROSE }),
-  createFixedSlot(key, SHIFT_WIDTHS.coding, { ...condition, ...CODING }),
+  createFixedSlot(key, SHIFT_WIDTHS.prose, {
+    ...condition,
+    narrowShift: false,
+  }),
+  createFixedSlot(key, SHIFT_WIDTHS.coding, {
+    ...condition,
+    narrowShift: true,
+  }),
 ];
 
 const createUtilityRow = (slots: SourceSlot[], terminal: boolean): SourceRow =>

@@ -22,6 +22,7 @@ type Flag =
   | "mergedToolbar"
   | "wideSpacebar"
   | "multilingual"
+  | "narrowShift"
   | "macros"
   | "emptyQuery"
   | "selecting"

@@ -5,6 +5,7 @@ import type { EngineEvent } from "@/schema/events";
 import { DrawingCache } from "./drawing/drawingCache";
 import type { EngineDependencies } from "./environment";
 import { changeHost, type EngineState, openKeyboard } from "./lifecycle";
+import { expireClips } from "./storage/clipActions";
 import type { Touch } from "./touch/types";
 
 const POINTER_PHASES = {
@@ -59,10 +60,8 @@ export class Engine {
         event.host,
         event.time,
         event.epochMs,
+        event.utcOffsetMinutes,
       );
-    } else if (event.type === "close") {
-      this.state = null;
-      this.drawingCache.clear();
     }
     const { state } = this;
     if (state === null) return [];
@@ -70,6 +69,12 @@ export class Engine {
     const { environment, fieldTarget, output, panels } = state.keyboard;
     // A touch carries its hardware timestamp, which can precede the last wake.
     environment.time = Math.max(environment.time, event.time);
+    if (event.type === "close") {
+      expireClips(environment);
+      this.state = null;
+      this.drawingCache.clear();
+      return [];
+    }
     fieldTarget.beginEvent(event);
     dispatchEvent(state, event);
     fieldTarget.finishEvent();

@@ -19,6 +19,8 @@ export interface Environment {
   readonly dependencies: EngineDependencies;
   /** Added to an event's time to get the wall-clock time. */
   readonly epochOffset: number;
+  /** Added to UTC to get the local time. */
+  readonly utcOffsetMinutes: number;
   /** The latest time of any event so far. */
   time: number;
   host: Host;

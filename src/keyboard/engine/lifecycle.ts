@@ -27,11 +27,13 @@ export const openKeyboard = (
   host: Host,
   time: number,
   epochMs: number,
+  utcOffsetMinutes: number,
 ): EngineState => {
   const records = loadUserRecords(dependencies, host, epochMs);
   const environment: Environment = {
     dependencies,
     epochOffset: epochMs - time,
+    utcOffsetMinutes,
     time,
     host,
     settings: records.settings,
@@ -42,6 +44,7 @@ export const openKeyboard = (
   const languages = new Languages(environment, output);
   const panels = new Panels(
     environment,
+    output,
     fieldTarget,
     languages,
     records.remaps,

@@ -2,46 +2,13 @@ import { METRICS } from "@/keyboard/config/parameters/metrics";
 import type { KeyStyle, Label } from "@/schema/drawing";
 import type { Rect } from "@/schema/geometry";
 import type { KeyVariant } from "@/schema/keyboardConfig";
-import type { Graphemes } from "@/services/graphemes";
 
-import { insetRect } from "../geometry";
 import type { Key } from "../layout/types";
 import { fillPlaceholders, getVisibleText } from "../layout/variants";
 import { createLabel } from "./boxes";
 import { createHintLabel, isWideKey, listHints } from "./hints";
 import type { DrawingContext } from "./types";
-
-/**
- * Fits a monospace label into two lines. If it is longer, they show its start
- * and its end, because links and paths tend to differ at the end.
- */
-const wrapLabel = (graphemes: Graphemes, label: Label): Label[] => {
-  const frame = insetRect(label.frame, METRICS.clipPadding, 0);
-  const columnCount = Math.floor(
-    frame.width / (label.size * METRICS.monospaceGlyphWidth),
-  );
-  const characters = graphemes.split(label.text);
-  const spaceIndex =
-    characters.length > columnCount
-      ? characters.lastIndexOf(" ", columnCount)
-      : -1;
-  const breaksAtSpace = spaceIndex > columnCount / 2;
-  const rest = characters.slice(breaksAtSpace ? spaceIndex + 1 : columnCount);
-  const lines = [
-    characters.slice(0, breaksAtSpace ? spaceIndex : columnCount),
-    rest.length > columnCount
-      ? ["…", ...rest.slice(rest.length + 1 - columnCount)]
-      : rest,
-  ].filter((line) => line.length > 0);
-  const height = Math.min(label.size * METRICS.lineSpacing, frame.height / 2);
-  const top = frame.y + (frame.height - lines.length * height) / 2;
-  return lines.map((line, index) => ({
-    ...label,
-    text: line.join(""),
-    frame: { ...frame, y: top + index * height, height },
-    align: "left",
-  }));
-};
+import { wrapLabel } from "./wrapLabel";
 
 export const createKeyLabels = (
   context: DrawingContext,
@@ -81,9 +48,12 @@ export const createKeyLabels = (
     style.text,
   );
   return [
-    ...(variant.align === "left"
-      ? wrapLabel(environment.dependencies.graphemes, label)
-      : [label]),
+    ...wrapLabel(
+      environment.dependencies.graphemes,
+      label,
+      variant.labelFormat,
+      style,
+    ),
     ...hints.map((hint) => createHintLabel(context, hint, frame, style.hint)),
   ];
 };

@@ -52,7 +52,7 @@ const listBehaviorChoices = (key: Key, outputs: string[]): Choice[] => {
   }
   if (key.definition.behavior === "delete")
     return [createGestureChoice(GESTURE_NAMES.deleteWord, HELD_DELETE_ACTION)];
-  return capital === outputs[0]
+  return outputs.includes(capital)
     ? []
     : [
         createGestureChoice(

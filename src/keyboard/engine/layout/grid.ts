@@ -9,6 +9,7 @@ export interface GridPage {
   /** `PanelState.page`, clamped to the pages that exist. */
   page: number;
   pageCount: number;
+  columnCount: number;
 }
 
 interface PlacedItem {
@@ -100,6 +101,7 @@ export const layOutGrid = (
       keys: [createItemKey(BACKGROUND_ITEM, emptyKey, frame)],
       page: 0,
       pageCount: 1,
+      columnCount,
     };
   }
 
@@ -120,5 +122,5 @@ export const layOutGrid = (
         height,
       }),
     );
-  return { keys, page, pageCount };
+  return { keys, page, pageCount, columnCount };
 };

@@ -1,19 +1,20 @@
 import type { Rect } from "@/schema/geometry";
 import type { KeyCharacters, KeyStyleName } from "@/schema/keyboardConfig";
-import type { Graphemes } from "@/services/graphemes";
 
+import type { Environment } from "../environment";
+import { capitalize } from "../languages/casing";
 import { matchesCondition } from "./flags";
 import type { Key, KeyPosition, LayoutInput } from "./types";
 
 /** Returns `character` unchanged if its capital is not one grapheme, as for ß. */
 const capitalizeCharacter = (
-  graphemes: Graphemes,
+  { dependencies, language }: Environment,
   character: string,
 ): string => {
-  const capital = character.toUpperCase();
+  const capital = capitalize(language, character);
   const isOneGrapheme =
     capital.length === character.length ||
-    graphemes.getFirst(capital) === capital;
+    dependencies.graphemes.getFirst(capital) === capital;
   return isOneGrapheme ? capital : character;
 };
 
@@ -35,7 +36,7 @@ const getRemappedCharacters = (
   if (remap === undefined) return defaults;
   const outputs = [remap.primary, ...remap.longPress];
   const capitals = outputs.map((output) =>
-    capitalizeCharacter(environment.dependencies.graphemes, output),
+    capitalizeCharacter(environment, output),
   );
   return {
     ...defaults,

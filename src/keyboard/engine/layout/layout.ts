@@ -74,6 +74,7 @@ export const computeLayout = (input: LayoutInput): ComputedLayout => {
   const letterRows =
     settings.layout === "coding" ? language.coding : language.prose;
   const flags = getLayoutFlags(environment, input.stateFlags);
+  if (letterRows.hasNarrowShift) flags.add("narrowShift");
   const rows = getRows(flags, panel.config);
   const sizingRows = rows.some((row) => row.flex > 0)
     ? getRows(flags, input.lettersPanel)
@@ -100,7 +101,7 @@ export const computeLayout = (input: LayoutInput): ComputedLayout => {
 
   const keys: Key[] = [];
   const inactiveAreas: Rect[] = [];
-  let gridPage: GridPage = { keys: [], page: 0, pageCount: 1 };
+  let gridPage: GridPage = { keys: [], page: 0, pageCount: 1, columnCount: 1 };
   for (const [index, { content, keyStyle }] of rows.entries()) {
     if (content.type !== "grid") {
       const slots =
@@ -150,5 +151,6 @@ export const computeLayout = (input: LayoutInput): ComputedLayout => {
     noticeTop: edges[rows.findIndex((row) => row.isUnderNotice)] ?? 0,
     page: gridPage.page,
     pageCount: gridPage.pageCount,
+    columnCount: gridPage.columnCount,
   };
 };

@@ -97,4 +97,6 @@ export interface ComputedLayout {
   noticeTop: number;
   page: number;
   pageCount: number;
+  /** Of the grid. */
+  columnCount: number;
 }

@@ -9,6 +9,7 @@ import type { InputTarget } from "../inputTarget";
 import type { Languages } from "../languages/languages";
 import { computeLayout } from "../layout/layout";
 import type { ComputedLayout, GridItem, PanelState } from "../layout/types";
+import type { Output } from "../output";
 import { Search } from "../search/search";
 import {
   listClipItems,
@@ -34,6 +35,7 @@ export class Panels {
 
   constructor(
     private readonly environment: Environment,
+    private readonly output: Output,
     private readonly fieldTarget: FieldTarget,
     private readonly languages: Languages,
     private remaps: KeyRemap[],
@@ -99,7 +101,7 @@ export class Panels {
     this.setPanel(this.createPanel(name));
     const { isBase, hasQuery, grid } = this.panel.config;
     this.search = hasQuery
-      ? new Search(this.environment, this.fieldTarget.listMacros())
+      ? new Search(this.environment, this.output, this.fieldTarget.listMacros())
       : null;
     if (isBase) this.basePanel = name;
     for (const category of (grid?.categories ?? []).keys()) {
@@ -173,7 +175,7 @@ export class Panels {
       case "languages":
         return this.languages.listItems();
       case "search":
-        return this.search?.listResults() ?? [];
+        return this.search?.listResults(this.getLayout().columnCount) ?? [];
     }
   }
 
