@@ -16,6 +16,7 @@ const SAMPLE_EXPANSIONS: Record<string, string> = {
   "@@": "ada@example.com",
   ";log": `console.log(${CURSOR_MARK});`,
   ";gc": `git commit -m "${CURSOR_MARK}"`,
+  ";date": "{{date}}",
   ";todo": "- [ ]",
   ";lgtm": "Looks good to me 👍",
 };
@@ -37,6 +38,11 @@ const addSampleMacros = ({ store }: Services, timestamp: string): void => {
       trigger,
       expansion,
       enabled: true,
+      immediate: false,
+      propagateCase: false,
+      variables: expansion.includes("{{"),
+      template: "",
+      checksum: 0,
       createdAt: timestamp,
       updatedAt: timestamp,
     }));

@@ -3,7 +3,7 @@ import { createStandInServices } from "@test/standIns/services";
 import { KEYBOARD_RESOURCES } from "@/keyboard/config/resources";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
 
-import { loadDrawableEmoji } from "./drawableEmoji";
+import { isEmojiDrawable, loadDrawableEmoji } from "./drawableEmoji";
 import { PersistentStore } from "./persistentStore";
 import {
   incrementCounter,
@@ -49,5 +49,9 @@ export const systemKeyboardDependencies: EngineDependencies = {
   },
   localStore: new PersistentStore("local"),
   graphemes,
-  resources: { ...KEYBOARD_RESOURCES, loadEmojiCategory: loadDrawableEmoji },
+  resources: {
+    ...KEYBOARD_RESOURCES,
+    isEmojiDrawable,
+    loadEmojiCategory: loadDrawableEmoji,
+  },
 };

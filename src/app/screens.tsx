@@ -1,34 +1,44 @@
 import type { ReactElement } from "react";
 
 import { BackupScreen } from "@/features/Backup/screens/BackupScreen";
+import { ImportSnippetsScreen } from "@/features/Backup/screens/ImportSnippetsScreen";
 import { CalibrationScreen } from "@/features/Calibration/screens/CalibrationScreen";
 import { ClipboardScreen } from "@/features/Clipboard/screens/ClipboardScreen";
 import { FeedbackScreen } from "@/features/Feedback/screens/FeedbackScreen";
-import type { MenuItem } from "@/features/Home/components/MenuRow";
+import type { MenuItem } from "@/features/Home/components/MenuSection";
 import { HomeScreen } from "@/features/Home/screens/HomeScreen";
 import {
   summarizeCalibration,
   summarizeClips,
   summarizeFeedback,
+  summarizeLanguages,
   summarizeLayout,
   summarizeMacros,
+  summarizePractice,
   summarizeRemaps,
   summarizeSetup,
+  summarizeTyping,
 } from "@/features/Home/services/summaries";
+import { AddLanguageScreen } from "@/features/Languages/screens/AddLanguageScreen";
+import { LanguagesScreen } from "@/features/Languages/screens/LanguagesScreen";
 import { LayoutScreen } from "@/features/Layout/screens/LayoutScreen";
 import { MacroEditorScreen } from "@/features/Macros/screens/MacroEditorScreen";
 import { MacrosScreen } from "@/features/Macros/screens/MacrosScreen";
+import { ExerciseScreen } from "@/features/Practice/screens/ExerciseScreen";
+import { PracticeScreen } from "@/features/Practice/screens/PracticeScreen";
+import { ReferenceScreen } from "@/features/Practice/screens/ReferenceScreen";
 import { PrivacyScreen } from "@/features/Privacy/screens/PrivacyScreen";
 import { RemapEditorScreen } from "@/features/Remaps/screens/RemapEditorScreen";
 import { RemapsScreen } from "@/features/Remaps/screens/RemapsScreen";
 import { SetupScreen } from "@/features/Setup/screens/SetupScreen";
+import { TypingScreen } from "@/features/Typing/screens/TypingScreen";
 
 interface ScreenConfig {
   /** Its `StaticScreenProps` declare the route's parameters. */
   screen: (props: never) => ReactElement;
   options: { title: string };
   /** Lists the screen on Home. */
-  menu?: Pick<MenuItem, "icon" | "getSummary">;
+  menu?: Pick<MenuItem, "section" | "icon" | "getSummary">;
 }
 
 const HomeScreenWithMenu = (): ReactElement => (
@@ -41,20 +51,54 @@ export const SCREENS = {
     screen: HomeScreenWithMenu,
     options: { title: "Precision Keyboard" },
   },
+  Languages: {
+    screen: LanguagesScreen,
+    options: { title: "Languages" },
+    menu: {
+      section: "Keyboard",
+      icon: "translate",
+      getSummary: summarizeLanguages,
+    },
+  },
+  AddLanguage: {
+    screen: AddLanguageScreen,
+    options: { title: "Add Language" },
+  },
   Layout: {
     screen: LayoutScreen,
     options: { title: "Layout & Size" },
-    menu: { icon: "keyboard-outline", getSummary: summarizeLayout },
+    menu: {
+      section: "Keyboard",
+      icon: "keyboard-outline",
+      getSummary: summarizeLayout,
+    },
+  },
+  Typing: {
+    screen: TypingScreen,
+    options: { title: "Typing" },
+    menu: {
+      section: "Keyboard",
+      icon: "form-textbox",
+      getSummary: summarizeTyping,
+    },
   },
   Feedback: {
     screen: FeedbackScreen,
     options: { title: "Feedback" },
-    menu: { icon: "vibrate", getSummary: summarizeFeedback },
+    menu: {
+      section: "Keyboard",
+      icon: "vibrate",
+      getSummary: summarizeFeedback,
+    },
   },
   Remaps: {
     screen: RemapsScreen,
     options: { title: "Key Remaps" },
-    menu: { icon: "swap-horizontal", getSummary: summarizeRemaps },
+    menu: {
+      section: "Make it yours",
+      icon: "swap-horizontal",
+      getSummary: summarizeRemaps,
+    },
   },
   RemapEditor: {
     screen: RemapEditorScreen,
@@ -63,26 +107,60 @@ export const SCREENS = {
   Macros: {
     screen: MacrosScreen,
     options: { title: "Macros" },
-    menu: { icon: "lightning-bolt-outline", getSummary: summarizeMacros },
+    menu: {
+      section: "Make it yours",
+      icon: "lightning-bolt-outline",
+      getSummary: summarizeMacros,
+    },
   },
   MacroEditor: {
     screen: MacroEditorScreen,
     options: { title: "Macro Editor" },
   },
+  ImportSnippets: {
+    screen: ImportSnippetsScreen,
+    options: { title: "Import Snippets" },
+  },
   Clipboard: {
     screen: ClipboardScreen,
     options: { title: "Clipboard History" },
-    menu: { icon: "clipboard-text-clock-outline", getSummary: summarizeClips },
+    menu: {
+      section: "Make it yours",
+      icon: "clipboard-text-clock-outline",
+      getSummary: summarizeClips,
+    },
   },
   Calibration: {
     screen: CalibrationScreen,
     options: { title: "Calibration" },
-    menu: { icon: "crosshairs-gps", getSummary: summarizeCalibration },
+    menu: {
+      section: "Make it yours",
+      icon: "crosshairs-gps",
+      getSummary: summarizeCalibration,
+    },
+  },
+  Practice: {
+    screen: PracticeScreen,
+    options: { title: "Practice" },
+    menu: {
+      section: "Help and data",
+      icon: "school-outline",
+      getSummary: summarizePractice,
+    },
+  },
+  Exercise: {
+    screen: ExerciseScreen,
+    options: { title: "Exercise" },
+  },
+  Reference: {
+    screen: ReferenceScreen,
+    options: { title: "Keys & Gestures" },
   },
   Backup: {
     screen: BackupScreen,
     options: { title: "Backup" },
     menu: {
+      section: "Help and data",
       icon: "archive-arrow-up-outline",
       getSummary: () => ({ text: "Export or import" }),
     },
@@ -90,12 +168,17 @@ export const SCREENS = {
   Setup: {
     screen: SetupScreen,
     options: { title: "Setup Guide" },
-    menu: { icon: "help-circle-outline", getSummary: summarizeSetup },
+    menu: {
+      section: "Help and data",
+      icon: "help-circle-outline",
+      getSummary: summarizeSetup,
+    },
   },
   Privacy: {
     screen: PrivacyScreen,
     options: { title: "Privacy" },
     menu: {
+      section: "Help and data",
       icon: "shield-lock-outline",
       getSummary: () => ({ text: "Nothing is collected" }),
     },

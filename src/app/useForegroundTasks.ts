@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useReloadRecords } from "@/context/RecordsContext";
 import { useServices } from "@/context/ServicesContext";
 import { captureClipboard } from "@/features/Clipboard/services/clipboardCapture";
+import { removeExpiredClips } from "@/records/clipExpiry";
 import { repairLists } from "@/records/recovery";
 
 /** Catches up with outside changes at launch and on each return to the app. */
@@ -12,6 +13,7 @@ export const useForegroundTasks = (): void => {
   useEffect(() => {
     const runTasks = (): void => {
       repairLists(services.store, services.graphemes);
+      removeExpiredClips(services.store, Date.now());
       reloadRecords();
       void captureClipboard(services);
     };

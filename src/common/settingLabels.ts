@@ -1,4 +1,11 @@
-import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
+import {
+  COMMENT_MARKERS,
+  LAYOUT_NAMES,
+} from "@/keyboard/config/parameters/strings";
+import {
+  type LanguageChoice,
+  parseLanguageIds,
+} from "@/keyboard/engine/languages/languageIds";
 import type { SettingName, Settings } from "@/schema/settings";
 
 interface SettingLabel<Value> {
@@ -15,10 +22,13 @@ const POSITION_NAMES = {
   split: "Split",
 };
 const INDENT_NAMES = { tab: "Tab", "2": "2 spaces", "4": "4 spaces" };
-const COMMENT_STYLE_NAMES = { slashes: "//", hash: "#", dashes: "--" };
 const CLIP_EXPIRY_NAMES = { never: "Never", hour: "1 hour", day: "1 day" };
 
 const formatPercent = (percent: number): string => `${percent}%`;
+
+/** The left-to-right mark keeps adjacent right-to-left names in order. */
+export const formatLanguages = (languages: LanguageChoice[]): string =>
+  languages.map(({ name }) => name).join("\u200e, ");
 
 /** How a setting's control and a backup's preview name it and its values. */
 export const SETTING_LABELS: {
@@ -42,7 +52,8 @@ export const SETTING_LABELS: {
   longPressMs: { label: "Long-press time", formatValue: (ms) => `${ms} ms` },
   languages: {
     label: "Languages",
-    formatValue: (ids) => ids.join(", ") || "Automatic",
+    formatValue: (ids) =>
+      formatLanguages(parseLanguageIds(ids)) || "Same as the phone",
   },
   doubleSpace: { label: "Double-space period" },
   letterPairs: { label: "Letter-pair weighting" },
@@ -57,7 +68,7 @@ export const SETTING_LABELS: {
   indent: { label: "Indent", formatValue: (indent) => INDENT_NAMES[indent] },
   commentStyle: {
     label: "Comment style",
-    formatValue: (style) => COMMENT_STYLE_NAMES[style],
+    formatValue: (style) => COMMENT_MARKERS[style],
   },
   raw: { label: "Raw mode" },
   captureClipboard: { label: "Keep what I copy in other apps" },

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand";
 
+import { readPracticeProgress } from "@/records/practice";
 import { listKeys, type StoredRecord } from "@/records/record";
 import { loadMacros, loadRemaps } from "@/records/recovery";
 import { readSettings } from "@/records/settings";
@@ -21,6 +22,7 @@ const LOADERS = {
   clips: ({ store }: Services) => ({
     keys: listKeys(store, RECORD_KEYS.clipPrefix),
   }),
+  practice: ({ store }: Services) => readPracticeProgress(store),
   keyboardStatus: ({ keyboardSystem }: Services) => keyboardSystem.getStatus(),
   systemLanguages: ({ locales }: Services) => ({
     tags: locales.getLanguageTags(),

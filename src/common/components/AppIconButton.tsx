@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 
 type AppIconButtonProps = Pick<
   IconButtonProps,
-  "containerColor" | "iconColor" | "size" | "style"
+  "containerColor" | "disabled" | "iconColor" | "size" | "style"
 > & {
   icon: IconName;
   accessibilityLabel: string;

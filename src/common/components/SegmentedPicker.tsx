@@ -27,7 +27,7 @@ const useStyles = createStyleHook((palette) => ({
   selectedLabel: { color: palette.onPrimary },
 }));
 
-type SegmentedPickerProps<Value> = {
+export type PickerProps<Value> = {
   label: string;
   options: readonly Value[];
   value: Value;
@@ -35,9 +35,14 @@ type SegmentedPickerProps<Value> = {
   onValueChange: (value: Value) => void;
 };
 
+type SegmentedPickerProps<Value> = PickerProps<Value> & {
+  description?: string;
+};
+
 /** A radio group. Paper's SegmentedButtons is below the minimum touch size. */
 export const SegmentedPicker = <Value extends string | number>({
   label,
+  description,
   options,
   value,
   formatOption,
@@ -46,7 +51,12 @@ export const SegmentedPicker = <Value extends string | number>({
   const styles = useStyles();
   return (
     <View style={styles.picker}>
-      <AppText variant="heading">{label}</AppText>
+      <View>
+        <AppText variant="heading">{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="secondary">{description}</AppText>
+        )}
+      </View>
       <View role="radiogroup" aria-label={label} style={styles.group}>
         {options.map((option, index) => (
           <TouchableRipple

@@ -9,7 +9,7 @@ import {
 import { useSettings } from "../hooks/useSettings";
 import { formatSetting, SETTING_LABELS } from "../settingLabels";
 import { SegmentedPicker } from "./SegmentedPicker";
-import { SliderField } from "./SliderField";
+import { SliderField, type SliderFieldProps } from "./SliderField";
 import { SwitchRow, type SwitchRowProps } from "./SwitchRow";
 
 /** `name` is a setting whose values have the type `Value`. */
@@ -34,7 +34,10 @@ export const SettingSwitch = ({
   );
 };
 
-export const SettingSlider = ({ name }: SettingProps<number>): ReactElement => {
+export const SettingSlider = ({
+  name,
+  ...props
+}: SettingProps<number> & Partial<SliderFieldProps>): ReactElement => {
   const { settings, updateSettings } = useSettings();
   return (
     <SliderField
@@ -43,15 +46,14 @@ export const SettingSlider = ({ name }: SettingProps<number>): ReactElement => {
       value={settings[name]}
       valueText={formatSetting(name, settings[name])}
       onValueChange={(value) => updateSettings({ [name]: value })}
+      {...props}
     />
   );
 };
 
-type SettingPickerProps = SettingProps<string | number>;
+type PickerSettingName = SettingProps<string | number>["name"];
 
-const listOptions = (
-  name: SettingPickerProps["name"],
-): readonly Settings[typeof name][] => {
+const listOptions = (name: PickerSettingName): readonly (string | number)[] => {
   const definition = SETTING_DEFINITIONS[name];
   if (definition.type === "choice") return definition.values;
   const { min, max, step } = definition;
@@ -59,15 +61,26 @@ const listOptions = (
   return Array.from({ length }, (_, index) => min + index * step);
 };
 
-export const SettingPicker = ({ name }: SettingPickerProps): ReactElement => {
+type SettingPickerProps<Name extends PickerSettingName> = {
+  name: Name;
+  description?: string;
+  /** Replaces the save. */
+  onValueChange?: (value: Settings[Name]) => void;
+};
+
+export const SettingPicker = <Name extends PickerSettingName>({
+  name,
+  ...props
+}: SettingPickerProps<Name>): ReactElement => {
   const { settings, updateSettings } = useSettings();
   return (
     <SegmentedPicker
       label={SETTING_LABELS[name].label}
-      options={listOptions(name)}
+      options={listOptions(name) as readonly Settings[Name][]}
       value={settings[name]}
       formatOption={(value) => formatSetting(name, value)}
       onValueChange={(value) => updateSettings({ [name]: value })}
+      {...props}
     />
   );
 };

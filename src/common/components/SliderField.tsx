@@ -25,8 +25,9 @@ const styles = StyleSheet.create({
   slider: { height: MIN_TOUCH_SIZE },
 });
 
-type SliderFieldProps = {
+export type SliderFieldProps = {
   label: string;
+  description?: string;
   range: RangeSetting;
   value: number;
   valueText: string;
@@ -36,6 +37,7 @@ type SliderFieldProps = {
 
 export const SliderField = ({
   label,
+  description,
   range: { min, max, step },
   value,
   valueText,
@@ -62,6 +64,9 @@ export const SliderField = ({
         <AppText variant="heading">{label}</AppText>
         <AppText variant="value">{valueText}</AppText>
       </View>
+      {description !== undefined && (
+        <AppText variant="secondary">{description}</AppText>
+      )}
       <Slider
         role="slider"
         accessibilityLabel={label}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { StaticKeyboard } from "@/keyboard/view/StaticKeyboard";
@@ -37,7 +37,11 @@ export const KeyboardDiagram = ({
 }: KeyboardDiagramProps): ReactElement => {
   const styles = useStyles();
   const [width, setWidth] = useState<number>();
-  const drawing = useStaticDrawing(settings, width, remaps);
+  const fullWidthSettings = useMemo(
+    (): Settings => ({ ...settings, position: "full" }),
+    [settings],
+  );
+  const drawing = useStaticDrawing(fullWidthSettings, width, remaps);
   return (
     <View
       style={styles.frame}

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -14,26 +14,17 @@ import { KeyboardView } from "@/keyboard/view/KeyboardView";
 import { AppButton } from "../components/AppButton";
 import { AppText } from "../components/AppText";
 import { createStyleHook } from "../styles/createStyleHook";
-import { MIN_TOUCH_SIZE, SPACING } from "../styles/theme";
 import { KeyboardDock } from "./KeyboardDock";
+import { KeyboardToolbar, TOOLBAR_HEIGHT } from "./KeyboardToolbar";
 import { PreviewText } from "./PreviewText";
 import { useKeyboardHost } from "./useKeyboardHost";
-import { usePreviewSession } from "./usePreviewSession";
+import { type PreviewOptions, usePreviewSession } from "./usePreviewSession";
 import { useStaticDrawing } from "./useStaticDrawing";
 
-const TOOLBAR_HEIGHT = MIN_TOUCH_SIZE;
 const MIN_SCALE = 0.3;
 const TIMING = { duration: 200 };
 
 const useStyles = createStyleHook((palette) => ({
-  toolbar: {
-    alignItems: "center",
-    borderBottomColor: palette.functionKey,
-    borderBottomWidth: 1,
-    flexDirection: "row",
-    minHeight: TOOLBAR_HEIGHT,
-    paddingLeft: SPACING,
-  },
   caption: { flex: 1 },
   keyboard: {
     bottom: 0,
@@ -44,12 +35,12 @@ const useStyles = createStyleHook((palette) => ({
   pressed: { backgroundColor: `${palette.primary}22` },
 }));
 
-type KeyboardPreviewProps = {
+export type KeyboardPreviewProps = PreviewOptions & {
   placeholder: string;
   /** The height available to the toolbar and the keyboard. */
   maxHeight: number;
-  /** The height setting at which the keyboard must still fit `maxHeight`. */
-  fittedHeightPct: number;
+  /** The height setting that must fit `maxHeight`. Defaults to the current one. */
+  fittedHeightPct?: number;
 };
 
 /**
@@ -60,17 +51,29 @@ export const KeyboardPreview = ({
   placeholder,
   maxHeight,
   fittedHeightPct,
+  ...options
 }: KeyboardPreviewProps): ReactElement => {
+  const { overrides, languageId } = options;
   const styles = useStyles();
   const { clipboard, haptics } = useServices();
-  const { settings } = useRecord("settings");
+  const savedSettings = useRecord("settings").settings;
+  const settings = useMemo(
+    () => ({ ...savedSettings, ...overrides }),
+    [overrides, savedSettings],
+  );
   const host = useKeyboardHost();
-  const { dependencies, target } = usePreviewSession();
+  const { dependencies, target } = usePreviewSession(options);
+  const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
-  const { height } = useStaticDrawing(settings);
+  const drawing = useStaticDrawing(settings);
+  const height = measuredHeight ?? drawing.height;
   const fittedSettings = useMemo(
-    () => ({ ...settings, heightPct: fittedHeightPct }),
+    () => ({
+      ...settings,
+      heightPct: fittedHeightPct ?? settings.heightPct,
+      landscapeHeightPct: fittedHeightPct ?? settings.landscapeHeightPct,
+    }),
     [fittedHeightPct, settings],
   );
   const fitted = useStaticDrawing(fittedSettings);
@@ -95,7 +98,7 @@ export const KeyboardPreview = ({
 
   return (
     <KeyboardDock>
-      <View style={styles.toolbar}>
+      <KeyboardToolbar>
         {isScaled ? (
           <AppText variant="secondary" numberOfLines={1} style={styles.caption}>
             Preview, scaled to fit
@@ -110,16 +113,20 @@ export const KeyboardPreview = ({
             onPress={() => setIsExpanded(!isExpanded)}
           />
         )}
-      </View>
+      </KeyboardToolbar>
       <Animated.View aria-hidden={isScaled} style={frameStyle}>
         <Animated.View
           style={[styles.keyboard, keyboardStyle]}
           onLayout={({ nativeEvent: { layout } }) => {
             // A hidden screen measures 0.
-            if (layout.height > 0) layoutHeight.set(layout.height);
+            if (layout.height === 0) return;
+            layoutHeight.set(layout.height);
+            setMeasuredHeight(layout.height);
           }}
         >
           <KeyboardView
+            // A keyboard reads its dependencies only on mount.
+            key={JSON.stringify([overrides, languageId])}
             dependencies={dependencies}
             host={host}
             target={target}

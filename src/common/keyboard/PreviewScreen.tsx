@@ -8,7 +8,7 @@ import { Screen } from "../components/Screen";
 import { SettingsNotice } from "../components/SettingsNotice";
 import { SyncNotice } from "../components/SyncNotice";
 import { isContentKnown } from "../storedRecords";
-import { KeyboardPreview } from "./KeyboardPreview";
+import { KeyboardPreview, type KeyboardPreviewProps } from "./KeyboardPreview";
 
 /** The controls keep the smaller of this height and this fraction of the screen. */
 const CONTROLS_HEIGHT = 200;
@@ -16,18 +16,14 @@ const CONTROLS_FRACTION = 0.45;
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
-type PreviewScreenProps = {
-  placeholder: string;
-  /** The largest height setting that the controls can select. */
-  maxHeightPct: number;
+type PreviewScreenProps = Omit<KeyboardPreviewProps, "maxHeight"> & {
   children: ReactNode;
 };
 
 /** A screen of settings controls above a live keyboard. */
 export const PreviewScreen = ({
-  placeholder,
-  maxHeightPct,
   children,
+  ...previewProps
 }: PreviewScreenProps): ReactElement => {
   const { record } = useRecord("settings");
   const { bottom } = useSafeAreaInsets();
@@ -48,9 +44,8 @@ export const PreviewScreen = ({
       </Screen>
       {hasSettings && height > 0 && (
         <KeyboardPreview
-          placeholder={placeholder}
           maxHeight={height - controlsHeight - bottom}
-          fittedHeightPct={maxHeightPct}
+          {...previewProps}
         />
       )}
     </View>

@@ -16,6 +16,7 @@ const useStyles = createStyleHook((palette) => ({
   line: { alignItems: "center", flex: 1, flexDirection: "row" },
   text: { flexShrink: 1, fontFamily: MONOSPACE_FONT },
   placeholder: { flexShrink: 1, paddingLeft: 4 },
+  selection: { backgroundColor: palette.pressedKey },
   cursor: { backgroundColor: palette.primary, height: 20, width: 2 },
 }));
 
@@ -34,7 +35,7 @@ export const PreviewText = ({
   placeholder,
 }: PreviewTextProps): ReactElement => {
   const styles = useStyles();
-  const { before, after } = useSyncExternalStore(
+  const { before, selected, after } = useSyncExternalStore(
     target.addChangeListener,
     target.getText,
   );
@@ -45,8 +46,18 @@ export const PreviewText = ({
       <AppText numberOfLines={1} ellipsizeMode="head" style={styles.text}>
         {formatWhitespace(before.slice(alignToCodePoint(before, startIndex)))}
       </AppText>
-      <View style={styles.cursor} />
-      {before === "" && after === "" ? (
+      {selected === "" ? (
+        <View style={styles.cursor} />
+      ) : (
+        <AppText
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={[styles.text, styles.selection]}
+        >
+          {formatWhitespace(selected)}
+        </AppText>
+      )}
+      {before + selected + after === "" ? (
         <AppText
           variant="secondary"
           numberOfLines={1}

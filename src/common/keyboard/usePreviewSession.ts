@@ -1,11 +1,21 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { useRecord } from "@/context/RecordsContext";
 import { useServices } from "@/context/ServicesContext";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
 import { MemoryTextTarget } from "@/keyboard/view/textTarget";
+import type { Settings } from "@/schema/settings";
 
-import { createConnectedDependencies } from "./dependencies";
+import {
+  type ActiveLanguageProps,
+  createConnectedDependencies,
+  createOverriddenDependencies,
+} from "./dependencies";
+
+export interface PreviewOptions extends ActiveLanguageProps {
+  /** Settings for this keyboard alone. With them, it saves nothing. */
+  overrides?: Partial<Settings>;
+}
 
 interface PreviewSession {
   dependencies: EngineDependencies;
@@ -17,15 +27,26 @@ interface PreviewSession {
  * records when its target changes, so a change made in the app replaces
  * `target`. A change made on the keyboard does not: that would close its panel.
  */
-export const usePreviewSession = (): PreviewSession => {
+export const usePreviewSession = ({
+  overrides,
+  languageId,
+  onLanguageChange,
+}: PreviewOptions): PreviewSession => {
   const services = useServices();
   const { record } = useRecord("settings");
   const [target, setTarget] = useState(
     () => new MemoryTextTarget(services.graphemes),
   );
   const [keyboardRecordText, setKeyboardRecordText] = useState(record.text);
-  const [dependencies] = useState(() =>
-    createConnectedDependencies(services, setKeyboardRecordText),
+  const dependencies = useMemo(
+    () =>
+      overrides
+        ? createOverriddenDependencies(services, overrides)
+        : createConnectedDependencies(services, setKeyboardRecordText, {
+            languageId,
+            onLanguageChange,
+          }),
+    [languageId, onLanguageChange, overrides, services],
   );
 
   if (record.text !== keyboardRecordText) {

@@ -22,10 +22,7 @@ export const FeedbackScreen = (): ReactElement => {
   };
 
   return (
-    <PreviewScreen
-      placeholder="Hold a letter to try it"
-      maxHeightPct={settings.heightPct}
-    >
+    <PreviewScreen placeholder="Hold a letter to try it">
       <Card hasPadding={false}>
         <SettingSwitch
           name="haptics"

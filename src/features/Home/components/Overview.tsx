@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { useKeyboardStatus } from "@/common/hooks/useKeyboardStatus";
+import { useHeightInEffect } from "@/common/keyboard/useHeightInEffect";
+import { useKeyboardHost } from "@/common/keyboard/useKeyboardHost";
 import { formatSetting } from "@/common/settingLabels";
 import { useRecord } from "@/context/RecordsContext";
 
@@ -13,10 +15,11 @@ export const Overview = (): ReactElement => {
   const styles = useHomeStyles();
   const { settings } = useRecord("settings");
   const { hasFullAccess, isSyncBlocked } = useKeyboardStatus();
+  const heightPct = useHeightInEffect(useKeyboardHost());
   const items = [
     { label: "Layout", value: formatSetting("layout", settings.layout) },
     { label: "Rows", value: `${settings.rowMode}` },
-    { label: "Height", value: formatSetting("heightPct", settings.heightPct) },
+    { label: "Height", value: formatSetting("heightPct", heightPct) },
     { label: "Full Access", value: hasFullAccess ? "On" : "Off" },
   ];
   return (

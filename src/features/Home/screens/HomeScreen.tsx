@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Card } from "@/common/components/Card";
 import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
 import { SettingsNotice } from "@/common/components/SettingsNotice";
@@ -11,25 +10,28 @@ import { isContentKnown } from "@/common/storedRecords";
 import { useRecord } from "@/context/RecordsContext";
 import type { Records } from "@/context/recordStores";
 
-import { type MenuItem, MenuRow } from "../components/MenuRow";
+import {
+  MENU_SECTIONS,
+  type MenuItem,
+  MenuSection,
+} from "../components/MenuSection";
 import { Overview } from "../components/Overview";
+import { PracticeOffer } from "../components/PracticeOffer";
 import { TrialField } from "../components/TrialField";
-import { formatSummary } from "../services/summaries";
-import { useHomeStyles } from "../styles/useHomeStyles";
 
 type HomeScreenProps = { menuItems: MenuItem[] };
 
 export const HomeScreen = ({ menuItems }: HomeScreenProps): ReactElement => {
-  const styles = useHomeStyles();
   const navigation = useNavigation();
   const keyboardStatus = useKeyboardStatus();
-  const { isEnabled, isSyncBlocked } = keyboardStatus;
+  const { isEnabled } = keyboardStatus;
   const records: Records = {
     settings: useRecord("settings"),
     macros: useRecord("macros"),
     remaps: useRecord("remaps"),
     calibration: useRecord("calibration"),
     clips: useRecord("clips"),
+    practice: useRecord("practice"),
     keyboardStatus,
     systemLanguages: useRecord("systemLanguages"),
   };
@@ -50,15 +52,15 @@ export const HomeScreen = ({ menuItems }: HomeScreenProps): ReactElement => {
       <SettingsNotice />
       {isContentKnown(records.settings) && <Overview />}
       <TrialField />
-      <Card hasPadding={false} style={styles.menu}>
-        {menuItems.map((item) => (
-          <MenuRow
-            key={item.name}
-            item={item}
-            summary={formatSummary(item.getSummary(records), isSyncBlocked)}
-          />
-        ))}
-      </Card>
+      {isEnabled && <PracticeOffer />}
+      {MENU_SECTIONS.map((title) => (
+        <MenuSection
+          key={title}
+          title={title}
+          items={menuItems.filter(({ section }) => section === title)}
+          records={records}
+        />
+      ))}
     </Screen>
   );
 };

@@ -1,6 +1,9 @@
 import { formatCount } from "@/common/format";
-import { formatSetting } from "@/common/settingLabels";
+import { formatLanguages, formatSetting } from "@/common/settingLabels";
 import type { Records } from "@/context/recordStores";
+import { POSITION_NAMES } from "@/keyboard/config/parameters/strings";
+import { listEnabledLanguages } from "@/keyboard/engine/languages/languageIds";
+import { EXERCISE_IDS } from "@/records/practice";
 import type { RecordStatus } from "@/schema/records";
 
 /** The second line of a row in Home's menu. */
@@ -11,6 +14,8 @@ export interface Summary {
   /** True if `text` describes saved data that the keyboard has to read. */
   needsSync?: boolean;
 }
+
+const MAX_NAMED_LANGUAGES = 3;
 
 const ERROR_TEXTS: Partial<Record<RecordStatus, string>> = {
   unreadable: "Couldn't be read",
@@ -25,6 +30,26 @@ export const formatSummary = (
   ERROR_TEXTS[status] ??
   (needsSync && isSyncBlocked ? `${text} (not applied)` : text);
 
+/** Joins the `names` that are not false, with a capital first letter. */
+const formatNames = (names: (string | false)[], emptyText: string): string => {
+  const list = names.filter(Boolean).join(", ") || emptyText;
+  return list[0].toUpperCase() + list.slice(1);
+};
+
+export const summarizeLanguages = ({
+  settings: { settings, status },
+  systemLanguages,
+}: Records): Summary => {
+  const languages = listEnabledLanguages(
+    settings.languages,
+    systemLanguages.tags,
+  );
+  const names = formatLanguages(languages.slice(0, MAX_NAMED_LANGUAGES));
+  const otherCount = languages.length - MAX_NAMED_LANGUAGES;
+  const text = otherCount > 0 ? `${names} and ${otherCount} more` : names;
+  return { text, status, needsSync: settings.languages.length > 0 };
+};
+
 export const summarizeLayout = ({
   settings: { settings, status },
 }: Records): Summary => {
@@ -32,8 +57,21 @@ export const summarizeLayout = ({
     formatSetting("layout", settings.layout),
     formatSetting("rowMode", settings.rowMode),
   ];
-  if (settings.raw) parts.push("raw mode");
+  if (settings.position !== "full")
+    parts.push(POSITION_NAMES[settings.position].toLowerCase());
   return { text: parts.join(", "), status, needsSync: status === "valid" };
+};
+
+export const summarizeTyping = ({
+  settings: { settings, status },
+}: Records): Summary => {
+  const names = [
+    settings.doubleSpace && "double space",
+    settings.autoCapitals && "capitals",
+    settings.letterPairs && "letter pairs",
+  ];
+  const text = settings.raw ? "Raw mode" : formatNames(names, "No typing aids");
+  return { text, status, needsSync: status === "valid" };
 };
 
 export const summarizeFeedback = ({
@@ -45,8 +83,7 @@ export const summarizeFeedback = ({
     settings.sound && "sound",
     settings.popups && "popups",
   ];
-  const list = names.filter(Boolean).join(", ") || "all off";
-  const text = list[0].toUpperCase() + list.slice(1);
+  const text = formatNames(names, "All off");
   return { text, status, needsSync: status === "valid" };
 };
 
@@ -75,6 +112,17 @@ export const summarizeCalibration = ({ calibration }: Records): Summary => {
   const count = calibration.sampleCount;
   const text = count > 0 ? formatCount(count, "sample") : "Not calibrated";
   return { text, status: calibration.status, needsSync: count > 0 };
+};
+
+export const summarizePractice = ({ practice }: Records): Summary => {
+  const count = practice.completedIds.length;
+  const total = formatCount(EXERCISE_IDS.length, "exercise");
+  return {
+    text:
+      count > 0
+        ? `${count} of ${total} done`
+        : `${total} and a guide to every key`,
+  };
 };
 
 export const summarizeSetup = ({ keyboardStatus }: Records): Summary => {

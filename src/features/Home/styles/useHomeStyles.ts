@@ -13,13 +13,12 @@ export const useHomeStyles = createStyleHook((palette) => ({
   activeValue: { color: palette.primaryText },
   inactiveValue: { color: palette.secondaryText },
   overviewCaption: { textAlign: "center", width: "100%" },
-  menu: { paddingVertical: 4 },
-  menuRow: {
-    alignItems: "center",
+  offerHeader: { alignItems: "center", flexDirection: "row", gap: SPACING },
+  offerText: { flex: 1, gap: 1 },
+  offerActions: {
     flexDirection: "row",
-    gap: 14,
-    paddingHorizontal: SPACING + 2,
-    paddingVertical: 10,
+    flexWrap: "wrap",
+    gap: 8,
+    justifyContent: "flex-end",
   },
-  menuText: { flex: 1, gap: 1 },
 }));

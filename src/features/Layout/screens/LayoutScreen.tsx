@@ -1,35 +1,51 @@
 import type { ReactElement } from "react";
 
 import { Card } from "@/common/components/Card";
-import {
-  SettingPicker,
-  SettingSlider,
-  SettingSwitch,
-} from "@/common/components/SettingControls";
+import { SettingPicker } from "@/common/components/SettingControls";
 import { PreviewScreen } from "@/common/keyboard/PreviewScreen";
+import { useKeyboardHost } from "@/common/keyboard/useKeyboardHost";
+import { METRICS } from "@/keyboard/config/parameters/metrics";
+import type { Host } from "@/schema/events";
 import { SETTING_DEFINITIONS } from "@/schema/settings";
 
-export const LayoutScreen = (): ReactElement => (
-  <PreviewScreen
-    placeholder="Type to try it"
-    maxHeightPct={SETTING_DEFINITIONS.heightPct.max}
-  >
-    {/* The slider is first so that the growing preview never covers it. */}
-    <Card>
-      <SettingSlider name="heightPct" />
-    </Card>
-    <Card>
-      <SettingPicker name="layout" />
-      <SettingPicker name="rowMode" />
-    </Card>
-    <Card>
-      <SettingPicker name="theme" />
-    </Card>
-    <Card hasPadding={false}>
-      <SettingSwitch
-        name="raw"
-        description="Turns off macros, the double-space period and letter-pair weighting of taps near a key's edge."
-      />
-    </Card>
-  </PreviewScreen>
-);
+import { HeightSlider } from "../components/HeightSlider";
+
+const rotateHost = (host: Host): Host => ({
+  ...host,
+  width: host.screenHeight,
+  screenHeight: host.width,
+  isLandscape: !host.isLandscape,
+});
+
+export const LayoutScreen = (): ReactElement => {
+  const host = useKeyboardHost();
+  const isPhone =
+    Math.min(host.width, host.screenHeight) < METRICS.minTabletSide;
+  return (
+    <PreviewScreen
+      placeholder="Type to try it"
+      fittedHeightPct={isPhone ? SETTING_DEFINITIONS.heightPct.max : undefined}
+    >
+      {/* The slider is first so that the growing preview never covers it. */}
+      <Card>
+        <HeightSlider host={host} />
+      </Card>
+      <Card>
+        <SettingPicker name="layout" />
+        <SettingPicker name="rowMode" />
+        <SettingPicker
+          name="position"
+          description="Left and Right are for one hand, Split for two thumbs."
+        />
+      </Card>
+      <Card>
+        <SettingPicker name="theme" />
+      </Card>
+      {isPhone && (
+        <Card>
+          <HeightSlider host={rotateHost(host)} />
+        </Card>
+      )}
+    </PreviewScreen>
+  );
+};
