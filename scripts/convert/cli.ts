@@ -4,10 +4,10 @@ import { parseArgs } from "node:util";
 import { normalizeEncoding } from "@exodus/bytes/encoding.js";
 
 import { convertText } from "./convertText";
+import { FileError } from "./errors";
 import { formatOutput } from "./formatOutput";
 import { type Format, FORMATS } from "./formats";
 import { readInput } from "./readInput";
-import { FileError } from "./snippetFile";
 
 const USAGE = `Usage: npm run -s convert -- FILE [OPTION...]
 

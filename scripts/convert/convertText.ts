@@ -9,13 +9,14 @@ import {
 import { CURSOR_MARK } from "@/records/macros";
 import { formatTemplate } from "@/records/macroTemplate";
 import { TemplateError } from "@/records/templateError";
-import type { TemplatePart } from "@/records/templateParts";
+import type { TemplatePart } from "@/schema/template";
 import { LIMITS } from "@/schema/limits";
 
+import { SnippetError } from "./errors";
 import { ExpansionBuilder } from "./expansionBuilder";
 import { type Format, readSnippetFile } from "./formats";
 import { quoteText } from "./quoteText";
-import { type Snippet, SnippetError } from "./snippetFile";
+import type { Snippet } from "./snippetFile";
 
 /** An option is present only if it differs from its default. */
 export interface ConvertedMacro {

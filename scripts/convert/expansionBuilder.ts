@@ -4,14 +4,10 @@ import { NO_OFFSET } from "@/records/dateOffset";
 import { formatDatePattern, parseDatePattern } from "@/records/datePattern";
 import { MACRO_FIELDS } from "@/records/macroRules";
 import { CURSOR_MARK } from "@/records/macros";
-import type {
-  DateOffset,
-  DateToken,
-  TemplatePart,
-} from "@/records/templateParts";
+import type { DateOffset, DateToken, TemplatePart } from "@/schema/template";
 
+import { SnippetError } from "./errors";
 import { quoteText } from "./quoteText";
-import { SnippetError } from "./snippetFile";
 
 /** Bounds the work on snippets that include each other many times over. */
 const MAX_INCLUDE_COUNT = 500;

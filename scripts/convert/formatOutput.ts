@@ -9,7 +9,7 @@ import {
 } from "@/features/Backup/services/backupFormat";
 
 import type { ConvertedMacro } from "./convertText";
-import { FileError } from "./snippetFile";
+import { FileError } from "./errors";
 
 /** Returns a backup that the app imports, as JSON or as a mail-safe block. */
 export const formatOutput = (

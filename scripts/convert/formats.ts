@@ -1,4 +1,5 @@
-import { FileError, type SnippetFile } from "./snippetFile";
+import { FileError } from "./errors";
+import type { SnippetFile } from "./snippetFile";
 import { isPropertyList, readApple } from "./sources/apple";
 import { isEspanso, readEspanso } from "./sources/espanso";
 import { isGboard, readGboard } from "./sources/gboard";

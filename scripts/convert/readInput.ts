@@ -4,7 +4,7 @@ import { buffer } from "node:stream/consumers";
 import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import { unzipSync } from "fflate";
 
-import { FileError } from "./snippetFile";
+import { FileError } from "./errors";
 
 const MAX_FILE_BYTES = 5_000_000;
 const ZIP_SIGNATURE = Buffer.from("PK\x03\x04", "latin1");

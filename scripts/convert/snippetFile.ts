@@ -1,11 +1,5 @@
 import type { ExpansionBuilder } from "./expansionBuilder";
 
-/** The whole file cannot be converted. `message` is written for the user. */
-export class FileError extends Error {}
-
-/** One snippet cannot be converted. `message` is written for the user. */
-export class SnippetError extends Error {}
-
 export interface Snippet {
   /** Where the user can find it, such as "line 12" or "row 3". */
   location: string;

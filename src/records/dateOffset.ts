@@ -1,5 +1,6 @@
+import type { DateOffset } from "@/schema/template";
+
 import { TemplateError } from "./templateError";
-import type { DateOffset } from "./templateParts";
 
 export const NO_OFFSET: DateOffset = { months: 0, days: 0, seconds: 0 };
 

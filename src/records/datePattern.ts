@@ -1,9 +1,10 @@
-import { TemplateError } from "./templateError";
 import type {
   DateNameField,
   DateNumberField,
   DateToken,
-} from "./templateParts";
+} from "@/schema/template";
+
+import { TemplateError } from "./templateError";
 
 // A subset of the date patterns of Unicode Technical Standard #35.
 

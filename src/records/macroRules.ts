@@ -1,4 +1,5 @@
 import { LIMITS } from "@/schema/limits";
+import type { Macro } from "@/schema/records";
 import type { Graphemes } from "@/services/graphemes";
 
 import { containsFiller, startsWithBlank } from "./blankCharacters";
@@ -12,6 +13,45 @@ import {
 // The rules that the Macro Editor and a backup import both apply.
 
 export type MacroField = "trigger" | "expansion";
+
+export const MACRO_OPTIONS = [
+  "immediate",
+  "propagateCase",
+  "variables",
+] as const;
+
+export type MacroOption = (typeof MACRO_OPTIONS)[number];
+
+export const MACRO_OPTION_LABELS: Record<MacroOption, string> = {
+  immediate: "Expand at once",
+  propagateCase: "Match capitals",
+  variables: "Variables",
+};
+
+/** With the trigger, these are all that the user chooses. */
+export const MACRO_CONTENT_FIELDS = [
+  "expansion",
+  "enabled",
+  ...MACRO_OPTIONS,
+] as const;
+
+/** Returns the labels of the options that are on, or "" if none is. */
+export const formatMacroOptions = (macro: Macro): string =>
+  MACRO_OPTIONS.filter((option) => macro[option])
+    .map((option) => MACRO_OPTION_LABELS[option])
+    .join(" · ");
+
+/** For JSON, in which a macro without options then has no field for them. */
+export const omitMacroDefaults = (
+  macro: Macro,
+): Partial<Macro> & Pick<Macro, "id"> => ({
+  ...macro,
+  immediate: macro.immediate || undefined,
+  propagateCase: macro.propagateCase || undefined,
+  variables: macro.variables || undefined,
+  template: macro.template || undefined,
+  checksum: macro.checksum || undefined,
+});
 
 /** The longest emoji has 15 units. Only stacked combining marks need more. */
 const UNITS_PER_GRAPHEME = 16;

@@ -1,10 +1,19 @@
+import { LIMITS } from "@/schema/limits";
+import type { Macro } from "@/schema/records";
+import type {
+  DateOffset,
+  DateToken,
+  StoredTemplate,
+  TemplateMarkup,
+  TemplatePart,
+} from "@/schema/template";
+
 import { formatDateOffset, parseDateOffset } from "./dateOffset";
 import { formatDatePattern, parseDatePattern } from "./datePattern";
-import { CURSOR_MARK } from "./macros";
+import { applyMarkup, computeChecksum, CURSOR_MARK } from "./macros";
 import { TemplateError } from "./templateError";
-import type { DateOffset, DateToken, TemplatePart } from "./templateParts";
 
-// The syntax of an expansion whose macro has `variables` set. docs/converting.md
+// The syntax of an expansion whose macro has `variables` set. docs/macros.md
 // describes it. A backslash has no meaning, so paths and code need no escaping.
 
 const DEFAULT_PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
@@ -91,17 +100,53 @@ const mergeTextParts = (parts: TemplatePart[]): TemplatePart[] => {
   return merged;
 };
 
+const findMarkup = (expansion: string): TemplateMarkup[] =>
+  [...expansion.matchAll(MARKUP_PATTERN)].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+    part: parseMarkup(match),
+  }));
+
 /** Throws a TemplateError that names the first mistake in `expansion`. */
-export const parseTemplate = (expansion: string): TemplatePart[] => {
-  const parts: TemplatePart[] = [];
-  let textStart = 0;
-  for (const match of expansion.matchAll(MARKUP_PATTERN)) {
-    const text = expansion.slice(textStart, match.index);
-    parts.push({ type: "text", text }, parseMarkup(match));
-    textStart = match.index + match[0].length;
+export const parseTemplate = (expansion: string): TemplatePart[] =>
+  mergeTextParts(applyMarkup(expansion, findMarkup(expansion)));
+
+/** Returns the value for `Macro.template`, or the first mistake in `expansion`. */
+const compileTemplate = (expansion: string): string | TemplateError => {
+  try {
+    const template: StoredTemplate = { markup: findMarkup(expansion) };
+    const json = JSON.stringify(template);
+    return json.length > LIMITS.templateUnits
+      ? new TemplateError(
+          "That's too many variables for one macro. Remove some.",
+        )
+      : json;
+  } catch (error) {
+    if (error instanceof TemplateError) return error;
+    throw error;
   }
-  parts.push({ type: "text", text: expansion.slice(textStart) });
-  return mergeTextParts(parts);
+};
+
+/** Returns the message for the user, or null if there is no mistake. */
+export const findTemplateError = ({
+  expansion,
+  variables,
+}: Pick<Macro, "expansion" | "variables">): string | null => {
+  const result = variables ? compileTemplate(expansion) : null;
+  return result instanceof TemplateError ? result.message : null;
+};
+
+/** Derives `template` and `checksum`. An expansion with a mistake gets none. */
+export const compileMacro = <
+  Source extends Pick<Macro, "expansion" | "variables">,
+>(
+  source: Source,
+): Source & Pick<Macro, "template" | "checksum"> => {
+  const { expansion, variables } = source;
+  const template = variables ? compileTemplate(expansion) : null;
+  return typeof template === "string"
+    ? { ...source, template, checksum: computeChecksum(expansion + template) }
+    : { ...source, template: "", checksum: 0 };
 };
 
 /**

@@ -11,7 +11,9 @@ import type { SharedStore } from "@/services/sharedStore";
 import { CALIBRATION_FORMAT } from "./calibration";
 import { type JsonObject, parseJson } from "./json";
 import { findClosedObjects } from "./jsonObjects";
-import { MACRO_FORMAT } from "./macros";
+import { omitMacroDefaults } from "./macroRules";
+import { MACRO_FORMAT, readMacroParts } from "./macros";
+import { compileMacro, findTemplateError } from "./macroTemplate";
 import {
   type ListFormat,
   listKeys,
@@ -131,11 +133,29 @@ export const saveList = <Item extends object>(
 export const loadMacros = (store: SharedStore): LoadedList<Macro> =>
   loadList(store, MACRO_FORMAT);
 
+/** Derives each item's `template` and `checksum` from its expansion. */
 export const saveMacros = (
   store: SharedStore,
   previous: StoredList<Macro>,
   items: Macro[],
-): WriteResult => saveList(store, previous, { items }, ({ id }) => id);
+): WriteResult =>
+  saveList(
+    store,
+    previous,
+    { items: items.map(compileMacro).map(omitMacroDefaults) },
+    ({ id }) => id,
+  );
+
+/** An older release that edits an expansion leaves its template stale. */
+const repairTemplates = (
+  store: SharedStore,
+  macros: LoadedList<Macro>,
+): void => {
+  const isRepairable = (macro: Macro): boolean =>
+    readMacroParts(macro) === null && findTemplateError(macro) === null;
+  if (macros.status === "valid" && macros.items.some(isRepairable))
+    saveMacros(store, macros, macros.items);
+};
 
 export const loadRemaps = (
   store: SharedStore,
@@ -149,12 +169,15 @@ export const saveRemaps = (
 ): WriteResult => saveList(store, previous, { items }, getRemapId);
 
 /**
- * Makes the complete items of every truncated list visible to the keyboard, and
- * removes each corrupt copy whose record has been saved since it was made.
+ * Makes the complete items of every truncated list visible to the keyboard,
+ * rebuilds stale templates, and removes each corrupt copy whose record has been
+ * saved since it was made.
  */
 export const repairLists = (store: SharedStore, graphemes: Graphemes): void => {
+  const macros = loadMacros(store);
+  repairTemplates(store, macros);
   const retainedKeys = [
-    loadMacros(store),
+    macros,
     loadRemaps(store, graphemes),
     loadList(store, CALIBRATION_FORMAT),
   ]

@@ -91,7 +91,7 @@ export type ClipboardPurpose = "paste" | "capture" | "ignore";
 /** Coordinates are in pt from the keyboard's top left corner. */
 export type EventPayload =
   /** The keyboard appears, or another field gains focus. */
-  | { type: "open"; host: Host; epochMs: number }
+  | { type: "open"; host: Host; epochMs: number; utcOffsetMinutes: Integer }
   | { type: "hostChange"; host: Host }
   /** Android restarted input: the app replaced the text, or the field changed. */
   | { type: "fieldRestart" }

@@ -5,6 +5,8 @@ export const LIMITS = {
   macroCount: 200,
   triggerLength: 16,
   expansionLength: 2_000,
+  /** Of `Macro.template`. It fits over 40 dates or 300 stops. */
+  templateUnits: 16_000,
   longPressCount: 8,
   keyOutputUnits: 32,
   clipCount: 30,

@@ -7,8 +7,10 @@ export const RECORD_KEYS = {
   calibration: "calibration",
   clipboardState: "clipboardState",
   setup: "setup",
+  practice: "practice",
   quickSettings: "quickSettings",
   recentEmoji: "recentEmoji",
+  activeLanguage: "activeLanguage",
   clipPrefix: "clip:",
   corruptCopyPrefix: "damaged:",
 };
@@ -26,7 +28,7 @@ export type WriteResult = "saved" | "full" | "failed";
 
 export type AddClipResult = WriteResult | "empty" | "tooLong";
 
-/** The first occurrence in an expansion sets the cursor position. */
+/** The first in an expansion sets the cursor. With `variables`, each is a stop. */
 export const CURSOR_MARK = "$|$";
 
 export interface Macro {
@@ -34,6 +36,16 @@ export interface Macro {
   trigger: string;
   expansion: string;
   enabled: boolean;
+  /** It fires on the trigger's last character. */
+  immediate: boolean;
+  /** The capitalised and upper-case triggers fire too, and shape the text. */
+  propagateCase: boolean;
+  /** `expansion` is a template. */
+  variables: boolean;
+  /** A `StoredTemplate` as JSON, which is decoded only when the macro fires, or "". */
+  template: string;
+  /** Of `expansion` and `template`, which are out of step if it differs. */
+  checksum: number;
   createdAt: string;
   updatedAt: string;
 }

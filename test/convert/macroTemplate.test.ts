@@ -6,7 +6,7 @@ import {
   formatTemplate,
   parseTemplate,
 } from "@/records/macroTemplate";
-import type { TemplatePart } from "@/records/templateParts";
+import type { TemplatePart } from "@/schema/template";
 
 test("text, stops and the clipboard become parts", () => {
   expect(parseTemplate("[$|$]({{clipboard}})$|$")).toEqual([

@@ -51,13 +51,14 @@ export type ControllerPayload =
   /** Runs every timer that is due. */
   | { type: "wake" }
   // iOS
-  | { type: "open"; host: Host; epochMs: number }
+  | { type: "open"; host: Host; epochMs: number; utcOffsetMinutes: number }
   | { type: "textDidChange" }
   // Android
   | {
       type: "open";
       host: Host;
       epochMs: number;
+      utcOffsetMinutes: number;
       isRestart: boolean;
       editorInfo: EditorInfo;
     }

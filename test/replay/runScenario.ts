@@ -5,6 +5,7 @@ import { seedStores } from "./seedStores";
 import { SETTLE_MS, SimulatedPhone } from "./simulatedPhone";
 import { TouchDriver } from "./touchDriver";
 import { validateScenario } from "./validateScenario";
+import { parseWallClock } from "./wallClock";
 
 const FINAL_WAIT_MS = 1_000;
 
@@ -58,6 +59,7 @@ export const startScenario = (
     traits: { fieldKind: field, hasFullAccess: fullAccess, ...scenario.traits },
     editor: scenario.editor,
   });
+  phone.startClock = parseWallClock(scenario.now ?? "") ?? phone.startClock;
   seedStores(phone, scenario);
   phone.field.setText(scenario.text ?? "‸");
   phone.setClipboard(scenario.clipboard ?? "");

@@ -1,4 +1,5 @@
 import type { FieldKind, Host } from "@/schema/events";
+import type { Macro } from "@/schema/records";
 
 import type { EditorOptions } from "../editors/editorOptions";
 import type { HostName } from "./hosts";
@@ -16,7 +17,7 @@ export interface Scenario {
   traits?: Partial<Host>;
   editor?: Partial<EditorOptions>;
   settings?: Record<string, unknown>;
-  macros?: { trigger: string; expansion: string; enabled?: boolean }[];
+  macros?: (Pick<Macro, "trigger" | "expansion"> & Partial<Macro>)[];
   remaps?: {
     layout: string;
     keyId: string;
@@ -27,6 +28,8 @@ export interface Scenario {
   stores?: Partial<Record<StoreName, Record<string, unknown>>>;
   fullAccess?: boolean;
   clipboard?: string;
+  /** An ISO 8601 time with its UTC offset. */
+  now?: string;
   expect?: Partial<ScenarioResult>;
 }
 

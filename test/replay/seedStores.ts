@@ -1,3 +1,4 @@
+import { compileMacro } from "@/records/macroTemplate";
 import { RECORD_KEYS } from "@/schema/records";
 
 import type { Scenario } from "./scenario";
@@ -20,6 +21,7 @@ export const seedStores = (
     const items = macros.map((macro, index) => ({
       id: `macro-${index}`,
       ...defaults,
+      ...(macro.variables && compileMacro({ ...macro, variables: true })),
       ...macro,
     }));
     setRecord(RECORD_KEYS.macros, { items });

@@ -19,8 +19,12 @@ import type {
   StoreName,
   StoreWrite,
 } from "./protocol";
+import type { WallClock } from "./wallClock";
 
-const START_EPOCH_MS = Date.UTC(2027, 0, 1);
+const DEFAULT_START_CLOCK: WallClock = {
+  epochMs: Date.UTC(2027, 0, 1),
+  utcOffsetMinutes: 0,
+};
 /** The time that the keyboard takes to appear, and that a host change takes. */
 export const SETTLE_MS = 100;
 const IDLE_TIMEOUT_MS = 3_600_000;
@@ -57,6 +61,8 @@ export class SimulatedPhone implements Scheduler {
   host: Host;
   /** Adding to it directly stalls the keyboard's process and the app alike. */
   time = 0;
+  /** The wall clock when `time` is 0. */
+  startClock = DEFAULT_START_CLOCK;
   /** Added to the wall clock; a negative value sets the clock back. */
   clockOffsetMs = 0;
   wakeTime: number | null = null;
@@ -194,7 +200,10 @@ export class SimulatedPhone implements Scheduler {
       field: this.field,
       scheduler: this,
       getTraits: () => this.host,
-      getEpochMs: () => START_EPOCH_MS + this.time + this.clockOffsetMs,
+      getWallClock: () => ({
+        ...this.startClock,
+        epochMs: this.startClock.epochMs + this.time + this.clockOffsetMs,
+      }),
       isKeyboardVisible: () => this.isVisible,
       readClipboard: () => {
         const { changeCount, ...content } = this.clipboard;

@@ -121,8 +121,14 @@ export class TouchDriver {
         continue;
       }
       const swipeKeyId = this.findSwipeKeyId(character);
+      const sideKey = this.phone.drawing.keys.find(({ sideOutputs }) =>
+        sideOutputs.includes(character),
+      );
       if (swipeKeyId !== undefined) {
         this.swipeKey(swipeKeyId);
+      } else if (sideKey !== undefined) {
+        const isRightward = sideKey.sideOutputs[0] === character;
+        this.swipeKey(sideKey.id, [isRightward ? 24 : -24, 0]);
       } else if (this.findKey(character.toLowerCase()) !== undefined) {
         this.tapKey("shift");
         this.tapKey(character.toLowerCase());

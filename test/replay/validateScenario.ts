@@ -3,6 +3,7 @@ import type { FieldKind } from "@/schema/events";
 import type { EditorOptions } from "../editors/editorOptions";
 import { HOST_NAMES, HOSTS } from "./hosts";
 import type { Scenario } from "./scenario";
+import { parseWallClock } from "./wallClock";
 
 /** Throws unless `value` suits the field called `name`. */
 type Validator = (value: unknown, name: string) => void;
@@ -139,6 +140,22 @@ const checkStep: Validator = (value, name) => {
   if ("hold" in step) checkDuration(step.ms, "ms");
 };
 
+const checkMacro = createObjectValidator("macro field", {
+  trigger: checkString,
+  expansion: checkString,
+  enabled: checkBoolean,
+  immediate: checkBoolean,
+  propagateCase: checkBoolean,
+  variables: checkBoolean,
+  template: checkString,
+  checksum: checkInteger,
+});
+
+const checkTime = createValidator(
+  "an ISO 8601 time with a UTC offset",
+  (value) => typeof value === "string" && parseWallClock(value) !== null,
+);
+
 const FIELD_KINDS: FieldKind[] = [
   "text",
   "password",
@@ -159,7 +176,7 @@ const checkScenario = createObjectValidator("scenario field", {
   editor: checkEditor,
   // Scenarios store unknown and ill-typed settings on purpose.
   settings: checkObject,
-  macros: createListValidator(checkObject),
+  macros: createListValidator(checkMacro),
   remaps: createListValidator(checkObject),
   calibration: checkObject,
   stores: createObjectValidator("store", {
@@ -168,6 +185,7 @@ const checkScenario = createObjectValidator("scenario field", {
   }),
   fullAccess: checkBoolean,
   clipboard: checkString,
+  now: checkTime,
   expect: checkObject,
 } satisfies Record<keyof Scenario, Validator>);
 

@@ -1,6 +1,7 @@
 import { parseXml, XmlElement, XmlError } from "@rgrove/parse-xml";
 
-import { FileError, type SnippetFile } from "../snippetFile";
+import { FileError } from "../errors";
+import type { SnippetFile } from "../snippetFile";
 
 export const isPropertyList = (text: string): boolean =>
   /^(?:bplist\d|\s*<(?:\?xml|!DOCTYPE plist|plist[\s>]))/.test(text);

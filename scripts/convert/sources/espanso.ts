@@ -2,16 +2,12 @@ import { type Document, isNode, isSeq, LineCounter, parseDocument } from "yaml";
 
 import { parseDateOffset } from "@/records/dateOffset";
 import { type JsonObject, toJsonObject, toText } from "@/records/json";
-import type { DateOffset } from "@/records/templateParts";
+import type { DateOffset } from "@/schema/template";
 
+import { FileError, SnippetError } from "../errors";
 import type { ExpansionBuilder } from "../expansionBuilder";
 import { quoteText } from "../quoteText";
-import {
-  FileError,
-  SnippetError,
-  type SnippetFile,
-  toArray,
-} from "../snippetFile";
+import { type SnippetFile, toArray } from "../snippetFile";
 import { STRFTIME_PATTERNS } from "../strftime";
 
 const SECONDS_PER_DAY = 86_400;

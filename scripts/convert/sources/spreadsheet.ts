@@ -1,12 +1,8 @@
 import { parseTemplate } from "@/records/macroTemplate";
 
+import { FileError, SnippetError } from "../errors";
 import type { ExpansionBuilder } from "../expansionBuilder";
-import {
-  FileError,
-  type Snippet,
-  SnippetError,
-  type SnippetFile,
-} from "../snippetFile";
+import type { Snippet, SnippetFile } from "../snippetFile";
 import { parseTable, type Row, type Table } from "./table";
 import {
   addTextExpanderContent,

@@ -1,6 +1,6 @@
 import { parse, type ParseConfig } from "papaparse";
 
-import { FileError } from "../snippetFile";
+import { FileError } from "../errors";
 
 /** Besides the tab. */
 const DELIMITERS = [",", ";", "|"];

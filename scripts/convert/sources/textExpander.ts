@@ -1,8 +1,8 @@
 import { parseDateOffset } from "@/records/dateOffset";
 
+import { SnippetError } from "../errors";
 import type { ExpansionBuilder } from "../expansionBuilder";
 import { quoteText } from "../quoteText";
-import { SnippetError } from "../snippetFile";
 import { STRFTIME_PATTERNS } from "../strftime";
 
 /** A "%" that starts none of these macros is a percent sign. */

@@ -8,14 +8,10 @@ import {
 
 import { toJsonObject, toText } from "@/records/json";
 
+import { FileError, SnippetError } from "../errors";
 import type { ExpansionBuilder } from "../expansionBuilder";
 import { quoteText } from "../quoteText";
-import {
-  FileError,
-  SnippetError,
-  type SnippetFile,
-  toArray,
-} from "../snippetFile";
+import { type SnippetFile, toArray } from "../snippetFile";
 import { type BodyNode, parseBody, type Placeholder } from "./vscodeBody";
 
 const DATE_PATTERNS = new Map([

@@ -1,4 +1,4 @@
-import { SnippetError } from "../snippetFile";
+import { SnippetError } from "../errors";
 
 const MAX_DEPTH = 50;
 

@@ -1,5 +1,6 @@
 import {
   type ReactElement,
+  type ReactNode,
   type Ref,
   use,
   useImperativeHandle,
@@ -20,7 +21,7 @@ import {
   FocusedFieldContext,
   VisibleHeightContext,
 } from "../hooks/useFieldScrolling";
-import { MONOSPACE_FONT } from "../styles/theme";
+import { MIN_TOUCH_SIZE, MONOSPACE_FONT } from "../styles/theme";
 import { FieldFooter, type FieldFooterProps } from "./FieldFooter";
 
 /**
@@ -68,6 +69,8 @@ export type TextFieldProps = Omit<
     maxUnits: number;
     /** States the field's limit after a rejected edit. */
     limitMessage: string;
+    /** Controls below the input, which are scrolled into view with it. */
+    toolbar?: ReactNode;
     onChangeText: (text: string) => void;
   };
 
@@ -89,6 +92,7 @@ export const TextField = ({
   counter,
   maxUnits,
   limitMessage,
+  toolbar,
   onChangeText,
   onFocus,
   onBlur,
@@ -97,7 +101,9 @@ export const TextField = ({
   const appearance = useAppearance();
   const palette = usePalette();
   const maxHeight = clamp(
-    use(VisibleHeightContext) - FIELD_FRAME_HEIGHT,
+    use(VisibleHeightContext) -
+      FIELD_FRAME_HEIGHT -
+      (toolbar ? MIN_TOUCH_SIZE : 0),
     TEXT_AREA_HEIGHTS.min,
     TEXT_AREA_HEIGHTS.max,
   );
@@ -163,6 +169,7 @@ export const TextField = ({
         {...props}
       />
       <FieldFooter hint={hint} error={errorText} counter={counter} />
+      {toolbar}
     </View>
   );
 };

@@ -10,6 +10,7 @@ import type { Haptics } from "@/services/haptics";
 
 import { isFieldEffect } from "./fieldText";
 import type { TextTarget } from "./textTarget";
+import { readWallClock } from "./wallClock";
 
 /** A finished gesture on a key. */
 export interface KeyGesture {
@@ -78,7 +79,7 @@ export class KeyboardController {
   open(target: TextTarget, host: Host): void {
     const connection: Connection = { target, host };
     this.connection = connection;
-    this.dispatchEvent({ type: "open", host, epochMs: Date.now() });
+    this.dispatchEvent({ type: "open", host, ...readWallClock() });
     connection.unsubscribe = target.connect((payload) =>
       // A synchronous report takes the time of the event that caused it.
       this.dispatchEvent(payload, this.eventQueue[0]?.time),

@@ -2,6 +2,7 @@ import type { Drawing } from "@/schema/drawing";
 import { Engine } from "@/keyboard/engine/engine";
 import type { Host } from "@/schema/events";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
+import { readWallClock } from "./wallClock";
 
 /** Describes the keyboard as it would appear now in `host`. */
 export const createStaticDrawing = (
@@ -9,7 +10,7 @@ export const createStaticDrawing = (
   host: Host,
 ): Drawing => {
   const engine = new Engine(dependencies);
-  engine.handleEvent({ type: "open", host, epochMs: Date.now(), time: 0 });
+  engine.handleEvent({ type: "open", host, ...readWallClock(), time: 0 });
   const drawing = engine.getDrawing();
   if (drawing === null) throw new Error("Engine has no drawing after `open`");
   return drawing;

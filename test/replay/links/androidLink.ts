@@ -78,7 +78,7 @@ export class AndroidLink extends ControllerLink {
   }
 
   private startInput(isRestart: boolean) {
-    const { getTraits, getEpochMs, field } = this.environment;
+    const { getTraits, getWallClock, field } = this.environment;
     const { start, end } = this.editor.getSelection();
     this.editor.connectKeyboard();
     this.fieldDescription = this.describeField();
@@ -89,7 +89,7 @@ export class AndroidLink extends ControllerLink {
     this.runTurn({
       type: "open",
       host: getTraits(),
-      epochMs: getEpochMs(),
+      ...getWallClock(),
       isRestart,
       editorInfo: {
         ...this.fieldDescription,

@@ -42,12 +42,12 @@ export class EngineLink implements KeyboardLink {
   }
 
   private openEngine() {
-    const { getTraits, getEpochMs } = this.environment;
+    const { getTraits, getWallClock } = this.environment;
     this.openCount += 1;
     this.deliverEvent({
       type: "open",
       host: getTraits(),
-      epochMs: getEpochMs(),
+      ...getWallClock(),
     });
   }
 

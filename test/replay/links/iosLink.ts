@@ -12,9 +12,9 @@ export class IosLink extends ControllerLink {
   });
 
   openKeyboard() {
-    const { getTraits, getEpochMs } = this.environment;
+    const { getTraits, getWallClock } = this.environment;
     this.editor.connectKeyboard();
-    this.runTurn({ type: "open", host: getTraits(), epochMs: getEpochMs() });
+    this.runTurn({ type: "open", host: getTraits(), ...getWallClock() });
   }
 
   protected override runTurn(payload: ControllerPayload) {

@@ -2,11 +2,12 @@ import type { EventPayload, Host } from "@/schema/events";
 
 import type { EditorEnvironment, EditorModel } from "../../editors/editorModel";
 import type { CallHandler, Request, Response } from "../protocol";
+import type { WallClock } from "../wallClock";
 
 /** What a link needs from the simulated phone. */
 export interface LinkEnvironment extends EditorEnvironment {
   getTraits(): Host;
-  getEpochMs(): number;
+  getWallClock(): WallClock;
   isKeyboardVisible(): boolean;
   readClipboard(): { text: string; changeToken: string; isSensitive: boolean };
   writeClipboard(text: string): void;

@@ -4,6 +4,7 @@ import { TouchableRipple } from "react-native-paper";
 
 import { AppIcon } from "@/common/components/AppIcon";
 import { AppText } from "@/common/components/AppText";
+import { MacroOptionsText } from "@/common/components/MacroOptionsText";
 import type { Macro } from "@/schema/records";
 
 import { formatDifference } from "../services/planDescriptions";
@@ -42,6 +43,7 @@ export const ConflictOption = ({
           <AppText variant="secondary" style={styles.expansion}>
             {formatDifference(macro.expansion, otherMacro.expansion)}
           </AppText>
+          <MacroOptionsText macro={macro} />
         </View>
       </View>
     </TouchableRipple>

@@ -20,9 +20,15 @@ const MAX_FIELD_UNITS = 500_000;
 
 const LIMIT_MESSAGE = `This field takes ${formatNumber(MAX_FIELD_UNITS)} characters. The Paste button, which needs Full Access, takes up to ${MAX_IMPORT_BYTES / 1e6} MB.`;
 
-type ImportCardProps = { backupImport: BackupImport };
+export type ImportCardTexts = { instruction: string; fieldLabel: string };
 
-export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
+type ImportCardProps = ImportCardTexts & { backupImport: BackupImport };
+
+export const ImportCard = ({
+  backupImport,
+  instruction,
+  fieldLabel,
+}: ImportCardProps): ReactElement => {
   const styles = useBackupStyles();
   const { hasFullAccess } = useKeyboardStatus();
   const { text, error, changeText, pasteText, openPreview } = backupImport;
@@ -33,11 +39,11 @@ export const ImportCard = ({ backupImport }: ImportCardProps): ReactElement => {
       <CardTitle
         icon="tray-arrow-down"
         title="Import"
-        description="Paste a backup. You see what would change before anything is saved."
+        description={`${instruction} You see what would change before anything is saved.`}
       />
       <TextField
         multiline
-        label="Backup text"
+        label={fieldLabel}
         value={truncateText(text, MAX_EDITABLE_UNITS)}
         maxUnits={MAX_FIELD_UNITS}
         limitMessage={LIMIT_MESSAGE}

@@ -4,6 +4,7 @@ import { TouchableRipple } from "react-native-paper";
 
 import { AppIcon } from "@/common/components/AppIcon";
 import { AppText } from "@/common/components/AppText";
+import { MacroOptionsText } from "@/common/components/MacroOptionsText";
 import { formatOneLine, truncateText } from "@/common/textPreview";
 import type { Macro } from "@/schema/records";
 
@@ -46,6 +47,7 @@ export const MacroCheckbox = ({
           <AppText variant="secondary" style={styles.expansion}>
             {formatOneLine(truncateText(macro.expansion, EXCERPT_UNITS))}
           </AppText>
+          <MacroOptionsText macro={macro} />
         </View>
       </View>
     </TouchableRipple>

@@ -1,3 +1,4 @@
+import { omitMacroDefaults } from "@/records/macroRules";
 import { formatTimestamp } from "@/records/record";
 
 import { encodeBlock, MAX_BLOCK_BYTES } from "./backupBlock";
@@ -40,7 +41,10 @@ const listEntries = (stored: StoredBackup): Entry[] => {
     entries.push({ section: "calibration", value: calibration });
   }
   for (const value of remaps) entries.push({ section: "remaps", value });
-  for (const value of macros) entries.push({ section: "macros", value });
+  for (const macro of macros) {
+    const value = omitMacroDefaults({ ...macro, template: "", checksum: 0 });
+    entries.push({ section: "macros", value });
+  }
   return entries;
 };
 

@@ -57,8 +57,14 @@ const mergeMacros = (
       ({ current }) => current === macro,
     );
     if (conflict === undefined) return macro;
-    const { expansion, enabled } = conflict.incoming;
-    return { ...macro, expansion, enabled, updatedAt: timestamp };
+    const { id, trigger, createdAt } = macro;
+    return {
+      ...conflict.incoming,
+      id,
+      trigger,
+      createdAt,
+      updatedAt: timestamp,
+    };
   });
   return [...updated, ...added];
 };

@@ -1,4 +1,4 @@
-import { getTriggerKey } from "@/records/macroRules";
+import { getTriggerKey, MACRO_CONTENT_FIELDS } from "@/records/macroRules";
 import { getRemapId } from "@/records/remapRules";
 import type { Calibration } from "@/records/storedCalibration";
 import { LIMITS } from "@/schema/limits";
@@ -39,7 +39,7 @@ export interface ImportPlan {
 const hasSameFields = <Item>(
   first: Item | null,
   second: Item,
-  names: (keyof Item)[],
+  names: readonly (keyof Item)[],
 ): boolean =>
   first !== null &&
   names.every((name) => isSameJson(first?.[name], second[name]));
@@ -60,7 +60,7 @@ const compareMacros = (
   for (const incoming of backupMacros) {
     const current = macrosByTrigger.get(getTriggerKey(incoming.trigger));
     if (current === undefined) newMacros.push(incoming);
-    else if (!hasSameFields(current, incoming, ["expansion", "enabled"])) {
+    else if (!hasSameFields(current, incoming, MACRO_CONTENT_FIELDS)) {
       macroConflicts.push({ current, incoming });
     }
   }

@@ -1,4 +1,4 @@
-import { listRemappableKeys } from "@/keyboard/config/remappableKeys";
+import { isRemappableKeyId } from "@/keyboard/config/remappableKeys";
 import { migrateKeyOffset, parseKeyOffset } from "@/records/calibration";
 import {
   isFiniteNumber,
@@ -6,7 +6,8 @@ import {
   toJsonObject,
   toText,
 } from "@/records/json";
-import { findMacroFieldError } from "@/records/macroRules";
+import { findMacroFieldError, MACRO_OPTIONS } from "@/records/macroRules";
+import { findTemplateError } from "@/records/macroTemplate";
 import {
   getRemapId,
   isStorableRemap,
@@ -18,15 +19,10 @@ import type { Calibration } from "@/records/storedCalibration";
 import type { KeyOffset } from "@/schema/calibration";
 import { LIMITS } from "@/schema/limits";
 import type { KeyRemap, Macro } from "@/schema/records";
-import { LAYOUTS } from "@/schema/settings";
 import type { Graphemes } from "@/services/graphemes";
 
 // Each parser applies the rules of the item's editor, and returns the item or
 // the reason for skipping it.
-
-const REMAPPABLE_KEY_IDS = new Set(
-  LAYOUTS.flatMap((layout) => listRemappableKeys(layout)).map(({ id }) => id),
-);
 
 const MAX_METADATA_UNITS = 64;
 /** Several times the number of key positions in all layouts. */
@@ -44,22 +40,35 @@ export const parseMacroItem = (
   graphemes: Graphemes,
   fields: JsonObject,
 ): Macro | string => {
-  const { trigger, expansion, enabled = true } = fields;
+  const { trigger, expansion } = fields;
   if (typeof trigger !== "string") return 'It needs a "trigger" in quotes.';
   if (typeof expansion !== "string") {
     return 'It needs an "expansion" in quotes.';
   }
-  if (typeof enabled !== "boolean") return '"enabled" must be true or false.';
+  const invalidFlag = ["enabled", ...MACRO_OPTIONS].find(
+    (name) => fields[name] !== undefined && typeof fields[name] !== "boolean",
+  );
+  if (invalidFlag !== undefined)
+    return `"${invalidFlag}" must be true or false.`;
+  const macro: Macro = {
+    id: parseMetadata(fields.id),
+    trigger,
+    expansion,
+    enabled: fields.enabled !== false,
+    immediate: fields.immediate === true,
+    propagateCase: fields.propagateCase === true,
+    variables: fields.variables === true,
+    // `saveMacros` derives these, so a backup types only what its preview shows.
+    template: "",
+    checksum: 0,
+    createdAt: parseMetadata(fields.createdAt),
+    updatedAt: parseMetadata(fields.updatedAt),
+  };
   return (
     findMacroFieldError(graphemes, "trigger", trigger) ??
-    findMacroFieldError(graphemes, "expansion", expansion) ?? {
-      id: parseMetadata(fields.id),
-      trigger,
-      expansion,
-      enabled,
-      createdAt: parseMetadata(fields.createdAt),
-      updatedAt: parseMetadata(fields.updatedAt),
-    }
+    findMacroFieldError(graphemes, "expansion", expansion) ??
+    findTemplateError(macro) ??
+    macro
   );
 };
 
@@ -68,7 +77,7 @@ export const parseRemapItem = (
   fields: JsonObject,
 ): KeyRemap | string => {
   const keyId = toText(fields.keyId);
-  if (!REMAPPABLE_KEY_IDS.has(keyId)) return "Its key can't be remapped.";
+  if (!isRemappableKeyId(keyId)) return "Its key can't be remapped.";
   const remap = parseRemap(graphemes, {
     longPress: [],
     ...fields,

@@ -1,58 +1,71 @@
-import type { ReactElement } from "react";
-import { Text, View } from "react-native";
+import { Fragment, type ReactElement } from "react";
+import { Text } from "react-native";
 import { useStore } from "zustand";
 
-import { AppButton } from "@/common/components/AppButton";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
-import { truncateStart, truncateText } from "@/common/textPreview";
-import { CURSOR_MARK, splitAtCursorMark } from "@/records/macros";
 
+import { useFirstLanguage } from "../hooks/useFirstLanguage";
+import { useWallClock } from "../hooks/useWallClock";
 import type { DraftStore } from "../services/draftStore";
+import { renderPreviewSegments } from "../services/previewSegments";
 import { useMacrosStyles } from "../styles/useMacrosStyles";
 
-/** The amount of text shown on each side of the cursor. */
-const CONTEXT_UNITS = 120;
+const VARIABLE_PATTERN = /\{\{\s*(?:date|time|clipboard)\b/;
 
-type ExpansionPreviewProps = {
-  draftStore: DraftStore;
-  onSetCursorMark: () => void;
+const describeStops = (stopCount: number): string => {
+  if (stopCount === 0) return "The cursor lands at the end.";
+  return stopCount === 1
+    ? "The cursor lands at the mark."
+    : "The cursor lands at 1. The Next key visits the other marks.";
 };
+
+type ExpansionPreviewProps = { draftStore: DraftStore };
 
 export const ExpansionPreview = ({
   draftStore,
-  onSetCursorMark,
 }: ExpansionPreviewProps): ReactElement => {
   const styles = useMacrosStyles();
+  const language = useFirstLanguage();
+  const clock = useWallClock();
   const expansion = useStore(draftStore, (state) => state.draft.expansion);
-  const { beforeCursor, afterCursor } = splitAtCursorMark(expansion);
-  const before = truncateStart(beforeCursor, CONTEXT_UNITS);
-  const after = truncateText(afterCursor, CONTEXT_UNITS);
+  const variables = useStore(draftStore, (state) => state.draft.variables);
+  const segments = renderPreviewSegments(
+    { expansion, variables },
+    language,
+    clock,
+  );
+
+  const renderResult = ([
+    firstSegment,
+    ...laterSegments
+  ]: string[]): ReactElement => (
+    <>
+      {firstSegment}
+      {laterSegments.length === 0 && <Text style={styles.cursor}>|</Text>}
+      {laterSegments.map((segment, index) => (
+        <Fragment key={index}>
+          <Text style={styles.cursor}>
+            {laterSegments.length === 1 ? "|" : index + 1}
+          </Text>
+          {segment}
+        </Fragment>
+      ))}
+    </>
+  );
+
   return (
     <Card>
-      <View style={styles.previewHeader}>
-        <AppText variant="heading">Preview</AppText>
-        <AppButton
-          mode="text"
-          icon="cursor-text"
-          label="Cursor mark"
-          onPress={onSetCursorMark}
-        />
-      </View>
-      <MonospaceBox
-        text={
-          <>
-            {before}
-            <Text style={styles.cursor}>|</Text>
-            {after}
-          </>
-        }
-      />
+      <AppText variant="heading">Preview</AppText>
+      {segments && <MonospaceBox text={renderResult(segments)} />}
       <AppText variant="secondary">
-        {expansion.includes(CURSOR_MARK)
-          ? `The cursor lands at the first ${CURSOR_MARK}.`
-          : `The cursor lands at the end, unless you add a cursor mark (${CURSOR_MARK}).`}
+        {segments
+          ? describeStops(segments.length - 1)
+          : "Fix the expansion to see the result."}
+        {!variables &&
+          VARIABLE_PATTERN.test(expansion) &&
+          " Variables is off, so the braces are typed as they are."}
       </AppText>
     </Card>
   );

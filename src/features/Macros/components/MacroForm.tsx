@@ -2,17 +2,17 @@ import { type ReactElement, useRef, useState } from "react";
 import { useStore } from "zustand";
 
 import type { AppButtonProps } from "@/common/components/AppButton";
-import { Card } from "@/common/components/Card";
+import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
-import { SwitchRow } from "@/common/components/SwitchRow";
 import { SyncNotice } from "@/common/components/SyncNotice";
 import type { TextFieldHandle } from "@/common/components/TextField";
+import { useAnnouncement } from "@/common/hooks/useAnnouncement";
 import { useUnsavedChangesGuard } from "@/common/hooks/useUnsavedChangesGuard";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 import type { Macro } from "@/schema/records";
 
-import { setCursorMark } from "../services/cursorMark";
+import { useTriggerWarning } from "../hooks/useTriggerWarning";
 import { createDraftStore } from "../services/draftStore";
 import {
   deleteMacro,
@@ -21,7 +21,9 @@ import {
   saveMacro,
 } from "../services/macroRecords";
 import { DraftField } from "./DraftField";
+import { ExpansionField } from "./ExpansionField";
 import { ExpansionPreview } from "./ExpansionPreview";
+import { MacroOptions } from "./MacroOptions";
 
 type MacroFormProps = {
   /** Undefined for a new macro. */
@@ -32,13 +34,14 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
   const { graphemes, store } = useServices();
   const { offerUndo, showSaveFailure, showSnackbar } = useOverlays();
   const [draftStore] = useState(() => createDraftStore(macro));
-  const { setText, setEnabled, setErrors } = draftStore.getState();
-  const isEnabled = useStore(draftStore, (state) => state.draft.enabled);
+  const { setErrors } = draftStore.getState();
+  const isImmediate = useStore(draftStore, (state) => state.draft.immediate);
+  const warning = useTriggerWarning(draftStore, macro?.id);
+  useAnnouncement(warning);
   const hasChanges = useStore(draftStore, (state) => state.hasChanges);
   const closeEditor = useUnsavedChangesGuard(hasChanges);
   const triggerRef = useRef<TextFieldHandle>(null);
   const expansionRef = useRef<TextFieldHandle>(null);
-  const cursorIndexRef = useRef(Infinity);
 
   const handleSave = (): void => {
     const { draft } = draftStore.getState();
@@ -65,11 +68,6 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
     closeEditor();
   };
 
-  const handleSetCursorMark = (): void => {
-    const { expansion } = draftStore.getState().draft;
-    setText("expansion", setCursorMark(expansion, cursorIndexRef.current));
-  };
-
   const actions: AppButtonProps[] = [{ label: "Save", onPress: handleSave }];
   if (macro) {
     actions.unshift({
@@ -87,31 +85,19 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
         ref={triggerRef}
         draftStore={draftStore}
         field="trigger"
-        hint="Expands on space or punctuation."
+        hint={
+          isImmediate
+            ? "Expands on its last character."
+            : "Expands on space or punctuation."
+        }
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => expansionRef.current?.focus()}
       />
-      <DraftField
-        ref={expansionRef}
-        draftStore={draftStore}
-        field="expansion"
-        multiline
-        onSelectionChange={({ nativeEvent }) => {
-          cursorIndexRef.current = nativeEvent.selection.end;
-        }}
-      />
-      <ExpansionPreview
-        draftStore={draftStore}
-        onSetCursorMark={handleSetCursorMark}
-      />
-      <Card hasPadding={false}>
-        <SwitchRow
-          label="Enabled"
-          value={isEnabled}
-          onValueChange={setEnabled}
-        />
-      </Card>
+      {warning !== null && <Notice message={warning} />}
+      <ExpansionField ref={expansionRef} draftStore={draftStore} />
+      <ExpansionPreview draftStore={draftStore} />
+      <MacroOptions draftStore={draftStore} warning={warning} />
     </Screen>
   );
 };

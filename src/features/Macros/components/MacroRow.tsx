@@ -5,10 +5,12 @@ import { Switch, TouchableRipple } from "react-native-paper";
 
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
+import { MacroOptionsText } from "@/common/components/MacroOptionsText";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
 import { formatOneLine, truncateText } from "@/common/textPreview";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
+import { findTemplateError } from "@/records/macroTemplate";
 import type { Macro } from "@/schema/records";
 
 import { setMacroEnabled } from "../services/macroRecords";
@@ -19,8 +21,9 @@ const PREVIEW_UNITS = 64;
 type MacroRowProps = { macro: Macro };
 
 export const MacroRow = memo(function MacroRow({
-  macro: { id, trigger, expansion, enabled },
+  macro,
 }: MacroRowProps): ReactElement {
+  const { id, trigger, expansion, enabled } = macro;
   const styles = useMacrosStyles();
   const navigation = useNavigation();
   const { store } = useServices();
@@ -51,6 +54,12 @@ export const MacroRow = memo(function MacroRow({
             <AppText variant="secondary">→ </AppText>
             {preview}
           </AppText>
+          <MacroOptionsText macro={macro} />
+          {findTemplateError(macro) !== null && (
+            <AppText variant="error" style={styles.rowError}>
+              Fix a mistake in it to make it expand.
+            </AppText>
+          )}
         </View>
       </TouchableRipple>
       <TouchableRipple

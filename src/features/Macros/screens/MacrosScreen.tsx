@@ -6,8 +6,9 @@ import {
   useRef,
   useState,
 } from "react";
-import type { FlatList } from "react-native";
+import { type FlatList, View } from "react-native";
 
+import { AppButton } from "@/common/components/AppButton";
 import { AppText } from "@/common/components/AppText";
 import { EmptyState } from "@/common/components/EmptyState";
 import { ListScreen } from "@/common/components/ListScreen";
@@ -98,7 +99,20 @@ export const MacrosScreen = (): ReactElement => {
           )}
         </>
       }
-      footer={renderFooter()}
+      footer={
+        <View style={styles.footer}>
+          {renderFooter()}
+          {canAdd && !isSearching && (
+            <AppButton
+              mode="outlined"
+              icon="tray-arrow-down"
+              label="Import snippets"
+              style={styles.importButton}
+              onPress={() => navigation.navigate("ImportSnippets")}
+            />
+          )}
+        </View>
+      }
     />
   );
 };

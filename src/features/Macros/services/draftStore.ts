@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from "zustand";
 
-import type { MacroField } from "@/records/macroRules";
+import {
+  MACRO_CONTENT_FIELDS,
+  type MacroField,
+  type MacroOption,
+} from "@/records/macroRules";
 
 import type { MacroDraft, MacroErrors } from "./macroRecords";
 
@@ -10,13 +14,20 @@ interface DraftState {
   hasChanges: boolean;
   /** Accepts text over the limit, so that the user can shorten it. */
   setText: (field: MacroField, text: string) => void;
-  setEnabled: (enabled: boolean) => void;
+  setFlag: (name: MacroOption | "enabled", value: boolean) => void;
   setErrors: (errors: MacroErrors) => void;
 }
 
 export type DraftStore = StoreApi<DraftState>;
 
-const EMPTY_DRAFT: MacroDraft = { trigger: "", expansion: "", enabled: true };
+export const EMPTY_DRAFT: MacroDraft = {
+  trigger: "",
+  expansion: "",
+  enabled: true,
+  immediate: false,
+  propagateCase: false,
+  variables: false,
+};
 
 export const createDraftStore = (
   initial: MacroDraft = EMPTY_DRAFT,
@@ -26,8 +37,7 @@ export const createDraftStore = (
       const draft = { ...get().draft, ...changes };
       const hasChanges =
         draft.trigger !== initial.trigger ||
-        draft.expansion !== initial.expansion ||
-        draft.enabled !== initial.enabled;
+        MACRO_CONTENT_FIELDS.some((name) => draft[name] !== initial[name]);
       set({ draft, hasChanges });
     };
     return {
@@ -38,7 +48,12 @@ export const createDraftStore = (
         set({ errors: { ...get().errors, [field]: null } });
         updateDraft({ [field]: text });
       },
-      setEnabled: (enabled) => updateDraft({ enabled }),
+      setFlag: (name, value) => {
+        // The option decides which expansions are valid.
+        if (name === "variables")
+          set({ errors: { ...get().errors, expansion: null } });
+        updateDraft({ [name]: value });
+      },
       setErrors: (errors) => set({ errors }),
     };
   });

@@ -5,8 +5,10 @@ import {
   createMacroId,
   findMacroFieldError,
   getTriggerKey,
+  type MACRO_CONTENT_FIELDS,
   type MacroField,
 } from "@/records/macroRules";
+import { compileMacro, findTemplateError } from "@/records/macroTemplate";
 import { formatTimestamp } from "@/records/record";
 import { loadMacros, saveMacros } from "@/records/recovery";
 import type { WriteFailure } from "@/records/saveFailure";
@@ -17,7 +19,10 @@ import type { SharedStore } from "@/services/sharedStore";
 
 // Each function reads the record just before it writes, never a screen's copy.
 
-export type MacroDraft = Pick<Macro, "trigger" | "expansion" | "enabled">;
+export type MacroDraft = Pick<
+  Macro,
+  "trigger" | (typeof MACRO_CONTENT_FIELDS)[number]
+>;
 
 export type MacroErrors = Record<MacroField, string | null>;
 
@@ -49,6 +54,14 @@ const hasTrigger = (macros: Macro[], trigger: string): boolean => {
   return macros.some((macro) => getTriggerKey(macro.trigger) === key);
 };
 
+/** Replaces the item with the id of `macro`, or else adds `macro` at the top. */
+export const upsertMacro = (items: Macro[], macro: Macro): Macro[] => {
+  const existing = items.find(({ id }) => id === macro.id);
+  return existing
+    ? items.map((item) => (item === existing ? macro : item))
+    : [macro, ...items];
+};
+
 /** Updates the macro `macroId`, or adds one at the top if there is none. */
 export const saveMacro = (
   store: SharedStore,
@@ -67,7 +80,9 @@ export const saveMacro = (
     trigger:
       findMacroFieldError(graphemes, "trigger", trigger) ??
       (hasTrigger(others, trigger) ? "Trigger already used." : null),
-    expansion: findMacroFieldError(graphemes, "expansion", draft.expansion),
+    expansion:
+      findMacroFieldError(graphemes, "expansion", draft.expansion) ??
+      findTemplateError(draft),
   };
   if (errors.trigger || errors.expansion) return { status: "invalid", errors };
   if (!existing && items.length >= LIMITS.macroCount) {
@@ -75,20 +90,16 @@ export const saveMacro = (
   }
 
   const epochMs = Date.now();
-  const saved: Macro = {
+  const saved: Macro = compileMacro({
+    ...draft,
     id:
       existing?.id ??
       createMacroId(new Set(items.map(({ id }) => id)), epochMs),
     trigger,
-    expansion: draft.expansion,
-    enabled: draft.enabled,
     createdAt: existing?.createdAt ?? formatTimestamp(epochMs),
     updatedAt: formatTimestamp(epochMs),
-  };
-  const newItems = existing
-    ? items.map((macro) => (macro === existing ? saved : macro))
-    : [saved, ...items];
-  return { status: saveMacros(store, list, newItems) };
+  });
+  return { status: saveMacros(store, list, upsertMacro(items, saved)) };
 };
 
 export const setMacroEnabled = (

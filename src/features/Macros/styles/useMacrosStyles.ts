@@ -1,5 +1,5 @@
 import { createStyleHook } from "@/common/styles/createStyleHook";
-import { SPACING } from "@/common/styles/theme";
+import { MIN_TOUCH_SIZE, MONOSPACE_FONT, SPACING } from "@/common/styles/theme";
 
 export const useMacrosStyles = createStyleHook((palette) => ({
   count: { textAlign: "center" },
@@ -18,13 +18,27 @@ export const useMacrosStyles = createStyleHook((palette) => ({
   switchTarget: { justifyContent: "center", paddingHorizontal: SPACING },
   switchIndicator: { pointerEvents: "none" },
   addButton: { marginHorizontal: 8 },
-  previewHeader: {
+  footer: { gap: SPACING },
+  importButton: { alignSelf: "center" },
+  rowError: { width: "100%" },
+  // The chips scroll through the screen's padding, which shows that there are more.
+  chipBar: { marginHorizontal: -SPACING, marginTop: 6 },
+  chips: { gap: 6, paddingHorizontal: SPACING },
+  chip: {
+    backgroundColor: palette.card,
+    borderColor: palette.cardBorder,
+    borderRadius: 12,
+    borderWidth: 1,
+  },
+  chipContent: {
     alignItems: "center",
     flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    marginVertical: -8,
+    gap: 4,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 10,
   },
+  optionWarning: { paddingHorizontal: SPACING },
+  markup: { color: palette.primaryText, fontFamily: MONOSPACE_FONT },
   cursor: {
     backgroundColor: palette.primaryTint,
     color: palette.onPrimaryTint,

@@ -1,4 +1,4 @@
-import type { Integer } from "@/schema/primitives";
+import type { Integer } from "./primitives";
 
 /** Added to the local time in this order. Adding months clamps the day. */
 export interface DateOffset {
@@ -39,3 +39,27 @@ export type TemplatePart =
   | { type: "stop" }
   | { type: "clipboard" }
   | { type: "date"; offset: DateOffset; tokens: DateToken[] };
+
+/** The UTF-16 range of an expansion that `part` replaces. */
+export interface TemplateMarkup {
+  start: Integer;
+  end: Integer;
+  part: TemplatePart;
+}
+
+/**
+ * The content of `Macro.template`. The text between the markup stays in the
+ * expansion, so it is stored only once.
+ * @resource
+ */
+export interface StoredTemplate {
+  markup: TemplateMarkup[];
+}
+
+/** No intermediate value exceeds 31 bits. */
+export const TEMPLATE_CHECKSUM = {
+  /** Increase it when `StoredTemplate` changes, so that templates are rebuilt. */
+  seed: 1,
+  multiplier: 31,
+  modulus: 67_108_859,
+} satisfies Record<string, Integer>;
