@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 
-import { createMacros } from "@test/fixtures/records";
+import { createMacro, createMacros } from "@test/fixtures/records";
 
 import {
   getAppButton,
@@ -11,7 +11,7 @@ import {
   openScreen,
   showNotesKeyboard,
 } from "./support/app";
-import { expectNotesText } from "./support/devPage";
+import { expectNotesText, getAppKeyboard } from "./support/devPage";
 import { typeText } from "./support/keyboard";
 
 test("the cursor lands where the editor's cursor mark was set", async ({
@@ -29,6 +29,15 @@ test("the cursor lands where the editor's cursor mark was set", async ({
 
   await typeText(await showNotesKeyboard(page), "lg ");
   await expectNotesText(page, "log(‸) ");
+});
+
+test("no macro fires in the Trigger field", async ({ page }) => {
+  await openHome(page, { macros: { items: [createMacro("sig")] } });
+  await openScreen(page, "Macros");
+  await getAppButton(page, "Add macro").tap();
+  await getAppField(page, "Trigger").tap();
+  await typeText(getAppKeyboard(page), "sig.");
+  await expect(getAppField(page, "Trigger")).toHaveValue("sig.");
 });
 
 test("leaving the editor with changes asks first", async ({ page }) => {

@@ -106,9 +106,9 @@ test.each([
   async (rowMode, expectedCount) => {
     const codingRemap = {
       ...REMAP,
-      id: "coding:<",
+      id: "coding:-",
       layout: "coding",
-      keyId: "<",
+      keyId: "-",
     };
     await renderApp({
       store: createSeededStore({

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setBackgroundColorAsync } from "expo-system-ui";
 
 import { PALETTES } from "@/keyboard/config/palette";
+import { readSettings } from "@/records/settings";
 
 import {
   createSeededStore,
@@ -100,7 +101,7 @@ describe("Feedback", () => {
     const { store } = await renderApp();
     await openScreen("Feedback");
     await pressControl(name, "switch");
-    expect(readStoredFields(store, "settings")).toMatchObject(expectedSettings);
+    expect(readSettings(store).settings).toMatchObject(expectedSettings);
   });
 
   test("turning haptics on plays one impact", async () => {

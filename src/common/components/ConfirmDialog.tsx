@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
+import { useBlockSecondTap } from "@/context/DoubleTapGuard";
 import { useOverlays, useOverlayState } from "@/context/OverlayContext";
 
 import { CARD_RADIUS } from "../styles/theme";
@@ -26,6 +27,9 @@ export const ConfirmDialog = (): ReactElement | null => {
   const confirmation = useOverlayState((state) => state.confirmation);
   const isVisible = useOverlayState((state) => state.isConfirmationVisible);
   const { hideConfirmation } = useOverlays();
+  const blockSecondTap = useBlockSecondTap();
+  // Opening and closing both replace what is under the finger.
+  useEffect(() => blockSecondTap(), [blockSecondTap, isVisible]);
   if (confirmation === null) return null;
 
   const handleConfirm = (): void => {

@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { useBlockSecondTap } from "@/context/DoubleTapGuard";
 import { usePalette } from "@/context/ThemeContext";
 
 import { createStyleHook } from "../styles/createStyleHook";
@@ -42,6 +43,9 @@ export const Notice = ({ message, action }: NoticeProps): ReactElement => {
   const styles = useStyles();
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
+  const blockSecondTap = useBlockSecondTap();
+  // On unmount, the controls below the notice move up under the finger.
+  useEffect(() => blockSecondTap, [blockSecondTap]);
   return (
     <View style={styles.notice}>
       <View style={[styles.body, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>

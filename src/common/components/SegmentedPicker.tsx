@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
+import { useBlockSecondTap } from "@/context/DoubleTapGuard";
+
 import { createStyleHook } from "../styles/createStyleHook";
 import { MIN_TOUCH_SIZE } from "../styles/theme";
 import { AppText } from "./AppText";
@@ -44,6 +46,12 @@ export const SegmentedPicker = <Value extends string | number>({
   onValueChange,
 }: SegmentedPickerProps<Value>): ReactElement => {
   const styles = useStyles();
+  const blockSecondTap = useBlockSecondTap();
+  const handlePress = (option: Value): void => {
+    // A choice can grow the keyboard preview over this control.
+    blockSecondTap();
+    onValueChange(option);
+  };
   return (
     <View style={styles.picker}>
       <AppText variant="heading">{label}</AppText>
@@ -58,7 +66,7 @@ export const SegmentedPicker = <Value extends string | number>({
               index > 0 && styles.divided,
               option === value && styles.selectedSegment,
             ]}
-            onPress={() => onValueChange(option)}
+            onPress={() => handlePress(option)}
           >
             <AppText
               adjustsFontSizeToFit

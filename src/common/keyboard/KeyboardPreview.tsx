@@ -65,7 +65,7 @@ export const KeyboardPreview = ({
   const { clipboard, haptics } = useServices();
   const { settings } = useRecord("settings");
   const host = useKeyboardHost();
-  const { dependencies, target } = usePreviewSession();
+  const session = usePreviewSession();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const { height } = useStaticDrawing(settings);
@@ -101,7 +101,7 @@ export const KeyboardPreview = ({
             Preview, scaled to fit
           </AppText>
         ) : (
-          <PreviewText target={target} placeholder={placeholder} />
+          <PreviewText target={session.target} placeholder={placeholder} />
         )}
         {isTooTall && (
           <AppButton
@@ -120,9 +120,8 @@ export const KeyboardPreview = ({
           }}
         >
           <KeyboardView
-            dependencies={dependencies}
+            {...session}
             host={host}
-            target={target}
             clipboard={clipboard}
             haptics={haptics}
             testID="preview-keyboard"

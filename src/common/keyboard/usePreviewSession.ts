@@ -10,19 +10,18 @@ import { createConnectedDependencies } from "./dependencies";
 interface PreviewSession {
   dependencies: EngineDependencies;
   target: MemoryTextTarget;
+  openCount: number;
 }
 
 /**
- * Synchronises a keyboard with the app's settings. A keyboard rereads its
- * records when its target changes, so a change made in the app replaces
- * `target`. A change made on the keyboard does not: that would close its panel.
+ * Reopens a keyboard, which rereads its records, when the app changes a setting.
+ * A change made on the keyboard does not reopen it: that would close its panel.
  */
 export const usePreviewSession = (): PreviewSession => {
   const services = useServices();
   const { record } = useRecord("settings");
-  const [target, setTarget] = useState(
-    () => new MemoryTextTarget(services.graphemes),
-  );
+  const [target] = useState(() => new MemoryTextTarget(services.graphemes));
+  const [openCount, setOpenCount] = useState(0);
   const [keyboardRecordText, setKeyboardRecordText] = useState(record.text);
   const [dependencies] = useState(() =>
     createConnectedDependencies(services, setKeyboardRecordText),
@@ -30,7 +29,7 @@ export const usePreviewSession = (): PreviewSession => {
 
   if (record.text !== keyboardRecordText) {
     setKeyboardRecordText(record.text);
-    setTarget(new MemoryTextTarget(services.graphemes, target.getText()));
+    setOpenCount(openCount + 1);
   }
-  return { dependencies, target };
+  return { dependencies, target, openCount };
 };

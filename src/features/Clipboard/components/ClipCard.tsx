@@ -36,6 +36,7 @@ export const ClipCard = ({ clip }: ClipCardProps): ReactElement => {
   const handlePin = (): void => {
     const result = setClipPinned(services.store, clip.id, !clip.pinned);
     if (result !== "saved") showSnackbar(CLIP_MESSAGES[result]);
+    else showSnackbar(clip.pinned ? "Moved to Recent." : "Moved to Pinned.");
   };
 
   const handleDelete = (): void => {

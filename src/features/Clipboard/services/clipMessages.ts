@@ -4,6 +4,7 @@ import {
   revealOuterWhitespace,
   truncateMiddle,
 } from "@/common/textPreview";
+import { formatItemLabel } from "@/keyboard/engine/layout/itemLabels";
 import { SAVE_FAILURE_MESSAGES } from "@/records/saveFailure";
 import { UNPAIRED_SURROGATE_MESSAGE } from "@/records/storableText";
 import { LIMITS } from "@/schema/limits";
@@ -26,15 +27,17 @@ export const CLIP_MESSAGES = {
   unreadable: "Couldn't read the clipboard. Allow pasting and try again.",
   noFullAccess: "Clipboard History needs Full Access.",
   pinLimit: `You can pin at most ${LIMITS.pinCount} clips. Unpin one first.`,
-  movedToTop:
-    "Unpinned and moved to the top, so your next copy won't remove it.",
+  movedToTop: "Moved to the top of Recent, so your next copy won't remove it.",
 };
 
 export const formatClipName = ({ text }: Clip): string =>
-  formatOneLine(truncateMiddle(text, NAME_UNITS));
+  text.trim() === ""
+    ? formatItemLabel(text)
+    : formatOneLine(truncateMiddle(text, NAME_UNITS));
 
 /** Shows both ends of the text, and whitespace that would be invisible there. */
 export const formatClipPreview = ({ text }: Clip): string => {
+  if (text.trim() === "") return formatItemLabel(text);
   const preview = revealOuterWhitespace(truncateMiddle(text, PREVIEW_UNITS));
   const lines = preview.split(/\r\n?|\n/);
   if (lines.length <= PREVIEW_LINE_COUNT) return preview;

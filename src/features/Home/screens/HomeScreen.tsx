@@ -36,7 +36,7 @@ export const HomeScreen = ({ menuItems }: HomeScreenProps): ReactElement => {
   return (
     <Screen>
       {isEnabled ? (
-        <SyncNotice subject="settings, remaps, macros and calibration" />
+        <SyncNotice subject="changes" />
       ) : (
         <Notice
           message="The keyboard isn't enabled yet."

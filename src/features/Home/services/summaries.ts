@@ -23,7 +23,7 @@ export const formatSummary = (
   isSyncBlocked: boolean,
 ): string =>
   ERROR_TEXTS[status] ??
-  (needsSync && isSyncBlocked ? `${text} (not applied)` : text);
+  (needsSync && isSyncBlocked ? `${text} (not\u00a0applied)` : text);
 
 export const summarizeLayout = ({
   settings: { settings, status },

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
-import { useStore } from "zustand";
 
 import { AppButton } from "@/common/components/AppButton";
 import { AppText } from "@/common/components/AppText";
@@ -9,23 +8,21 @@ import { MonospaceBox } from "@/common/components/MonospaceBox";
 import { truncateStart, truncateText } from "@/common/textPreview";
 import { CURSOR_MARK, splitAtCursorMark } from "@/records/macros";
 
-import type { DraftStore } from "../services/draftStore";
 import { useMacrosStyles } from "../styles/useMacrosStyles";
 
 /** The amount of text shown on each side of the cursor. */
 const CONTEXT_UNITS = 120;
 
 type ExpansionPreviewProps = {
-  draftStore: DraftStore;
+  expansion: string;
   onSetCursorMark: () => void;
 };
 
 export const ExpansionPreview = ({
-  draftStore,
+  expansion,
   onSetCursorMark,
 }: ExpansionPreviewProps): ReactElement => {
   const styles = useMacrosStyles();
-  const expansion = useStore(draftStore, (state) => state.draft.expansion);
   const { beforeCursor, afterCursor } = splitAtCursorMark(expansion);
   const before = truncateStart(beforeCursor, CONTEXT_UNITS);
   const after = truncateText(afterCursor, CONTEXT_UNITS);

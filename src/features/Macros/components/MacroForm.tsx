@@ -1,5 +1,6 @@
 import { type ReactElement, useRef, useState } from "react";
 import { useStore } from "zustand";
+import { shallow } from "zustand/shallow";
 
 import type { AppButtonProps } from "@/common/components/AppButton";
 import { Card } from "@/common/components/Card";
@@ -32,16 +33,15 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
   const { graphemes, store } = useServices();
   const { offerUndo, showSaveFailure, showSnackbar } = useOverlays();
   const [draftStore] = useState(() => createDraftStore(macro));
-  const { setText, setEnabled, setErrors } = draftStore.getState();
-  const isEnabled = useStore(draftStore, (state) => state.draft.enabled);
-  const hasChanges = useStore(draftStore, (state) => state.hasChanges);
+  const { draft, errors, setText, setEnabled, setErrors } =
+    useStore(draftStore);
+  const hasChanges = !shallow(draft, draftStore.getInitialState().draft);
   const closeEditor = useUnsavedChangesGuard(hasChanges);
   const triggerRef = useRef<TextFieldHandle>(null);
   const expansionRef = useRef<TextFieldHandle>(null);
   const cursorIndexRef = useRef(Infinity);
 
   const handleSave = (): void => {
-    const { draft } = draftStore.getState();
     const result = saveMacro(store, graphemes, draft, macro?.id);
     switch (result.status) {
       case "saved":
@@ -58,35 +58,37 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
     }
   };
 
-  const handleDelete = (macroId: string): void => {
-    const deleted = deleteMacro(store, macroId);
+  const handleDelete = (): void => {
+    if (macro === undefined) return;
+    const deleted = deleteMacro(store, macro.id);
     if (typeof deleted === "string") return showSaveFailure(deleted);
     offerUndo("Macro deleted.", () => restoreMacro(store, deleted));
     closeEditor();
   };
 
-  const handleSetCursorMark = (): void => {
-    const { expansion } = draftStore.getState().draft;
-    setText("expansion", setCursorMark(expansion, cursorIndexRef.current));
+  const handleSetCursorMark = (): void =>
+    setText(
+      "expansion",
+      setCursorMark(draft.expansion, cursorIndexRef.current),
+    );
+
+  const saveAction: AppButtonProps = { label: "Save", onPress: handleSave };
+  const deleteAction: AppButtonProps = {
+    label: "Delete",
+    mode: "outlined",
+    isDestructive: true,
+    onPress: handleDelete,
   };
 
-  const actions: AppButtonProps[] = [{ label: "Save", onPress: handleSave }];
-  if (macro) {
-    actions.unshift({
-      label: "Delete",
-      mode: "outlined",
-      isDestructive: true,
-      onPress: () => handleDelete(macro.id),
-    });
-  }
-
   return (
-    <Screen actions={actions}>
+    <Screen actions={macro ? [deleteAction, saveAction] : [saveAction]}>
       <SyncNotice subject="macros" />
       <DraftField
         ref={triggerRef}
-        draftStore={draftStore}
         field="trigger"
+        value={draft.trigger}
+        error={errors.trigger}
+        onChangeText={(text) => setText("trigger", text)}
         hint="Expands on space or punctuation."
         returnKeyType="next"
         submitBehavior="submit"
@@ -94,21 +96,23 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
       />
       <DraftField
         ref={expansionRef}
-        draftStore={draftStore}
         field="expansion"
+        value={draft.expansion}
+        error={errors.expansion}
+        onChangeText={(text) => setText("expansion", text)}
         multiline
         onSelectionChange={({ nativeEvent }) => {
           cursorIndexRef.current = nativeEvent.selection.end;
         }}
       />
       <ExpansionPreview
-        draftStore={draftStore}
+        expansion={draft.expansion}
         onSetCursorMark={handleSetCursorMark}
       />
       <Card hasPadding={false}>
         <SwitchRow
           label="Enabled"
-          value={isEnabled}
+          value={draft.enabled}
           onValueChange={setEnabled}
         />
       </Card>
