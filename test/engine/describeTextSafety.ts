@@ -215,6 +215,7 @@ export const describeTextSafety = (engine: string, level: Level = "engine") =>
         });
 
         test("without a delete key, the original text survives", () => {
+          // See `isExemptOnIos`.
           const rewrites = host === "ios" ? [] : REWRITES;
           const sessions = createSession(kind, [
             ...TYPING,

@@ -180,3 +180,24 @@ test("Copy says so if the clip cannot be stored", () => {
     "Copied, but couldn't keep it in your clips.",
   ]);
 });
+
+test("List marks 1,000 lines", () => {
+  const text = `«${"a\n".repeat(1_000)}»`;
+  const { phone, driver } = startKeyboard({
+    text,
+    settings: { layout: "markdown" },
+  });
+  driver.tapKey("list");
+  expect(phone.field.value).toBe("- a\n".repeat(1_000));
+});
+
+test.each(["list", "bold"])("%s refuses 1,001 lines", (keyId) => {
+  const text = `«${"a\n".repeat(1_001)}»`;
+  const { phone, driver } = startKeyboard({
+    text,
+    settings: { layout: "markdown" },
+  });
+  driver.tapKey(keyId);
+  expect(phone.field.getText()).toBe(text);
+  expect(phone.notices).toEqual(["Select at most 1,000 lines."]);
+});

@@ -5,6 +5,7 @@ export const EDIT_NOTICES = {
   unrecordedStep: "Can't undo: part of that selection was hidden.",
   oversizedStep: "That change is too long to reverse on iOS.",
   unreadableText: "This app didn't share its text.",
+  tooManyLines: "Select at most 1,000 lines.",
   failedCollapse: "Tap the text to place the cursor first.",
   noLineBreak: "This field can't take a line break.",
   /** The start of the text follows in quotes. */

@@ -21,6 +21,8 @@ export const EDITING = {
   /** The attempts to have the text confirmed for one key press. */
   maxRoundTrips: 3 as Integer,
   maxPendingAcknowledgements: 64 as Integer,
+  /** Each marker takes two reports, so a command on more lines is refused. */
+  maxMarkedLines: 1_000 as Integer,
   undoStepCount: 100 as Integer,
   /** Older steps are dropped past this total; the newest is always kept. */
   undoUnits: 2_000_000 as Integer,

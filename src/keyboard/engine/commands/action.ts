@@ -38,6 +38,8 @@ export interface PreviousEdit {
   lastCharacter: string;
   /** A double space has just become a full stop. */
   hasAddedFullStop: boolean;
+  /** In a block that the Code block key opened, whose fence iOS no longer shows. */
+  isInCodeBlock: boolean;
   /** From the trigger and its terminator to the macro's text. */
   expansion: Replacement | null;
   caseCycle: CaseCycle | null;
@@ -52,6 +54,7 @@ export const createPreviousEdit = (): PreviousEdit => ({
   typedUnits: 0,
   lastCharacter: "",
   hasAddedFullStop: false,
+  isInCodeBlock: false,
   expansion: null,
   caseCycle: null,
   goalColumn: null,

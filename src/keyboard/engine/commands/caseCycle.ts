@@ -15,13 +15,13 @@ import {
   keepRecoverableText,
 } from "../field/edits";
 import { hasSelection } from "../field/field";
-import { applyReplacement, moveToPosition } from "../field/replacements";
+import { applyReplacement } from "../field/replacements";
 import { createRunScanner, type Scanner } from "../field/scanners";
 import {
   requireCompleteSelection,
   requireReadableText,
 } from "../field/selection";
-import { moveAcross } from "../field/traversal";
+import { moveAcross, moveToPosition } from "../field/traversal";
 import type { CaseCycle, CaseForm, PreviousEdit } from "./action";
 
 /** A mark belongs to the character before it, such as an emoji. */

@@ -10,7 +10,7 @@ import {
   requireReadableText,
 } from "../field/selection";
 import { moveAcross } from "../field/traversal";
-import { countLeading, isBlank, splitLines } from "./lines";
+import { checkLineCount, countLeading, isBlank, splitLines } from "./lines";
 
 /** A change at the start of a line. */
 interface PrefixEdit {
@@ -84,7 +84,7 @@ const listPrefixEdits = (
 export const editLinePrefixes = (editor: Editor, rule: PrefixRule): void => {
   if (!requireReadableText(editor)) return;
   const selected = requireCompleteSelection(editor);
-  if (selected === null) return;
+  if (selected === null || !checkLineCount(editor.output, selected)) return;
   const following = editor.field.context.after;
   collapseSelection(editor, false, () =>
     moveAcross(editor, createLineScanner("backward"), (head) => {

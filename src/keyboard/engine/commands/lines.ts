@@ -1,4 +1,8 @@
+import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
+import { EDITING } from "@/keyboard/config/parameters/editing";
 import { isLineBreak, isWhitespace } from "@/records/characters";
+
+import type { Output } from "../output";
 
 /** Splits after each CR and LF, so the LF of a CRLF joins the line before it. */
 export const splitLines = (text: string): string[] => {
@@ -30,3 +34,10 @@ export const isBlank = (text: string): boolean =>
 
 export const countIndent = (line: string): number =>
   countLeading(line, (unit) => unit === " " || unit === "\t");
+
+/** Returns false, with a notice, if `text` has too many lines to mark one by one. */
+export const checkLineCount = (output: Output, text: string): boolean => {
+  const isWithinLimit = splitLines(text).length <= EDITING.maxMarkedLines;
+  if (!isWithinLimit) output.notice = EDIT_NOTICES.tooManyLines;
+  return isWithinLimit;
+};

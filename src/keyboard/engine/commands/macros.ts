@@ -10,13 +10,9 @@ import type { Macro } from "@/schema/records";
 import type { Graphemes } from "@/services/graphemes";
 
 import type { Editor } from "../field/editor";
-import {
-  eraseText,
-  getPrecedingText,
-  insertAroundCursor,
-} from "../field/edits";
+import { eraseText, getPrecedingText } from "../field/edits";
 import { invertReplacement, type Replacement } from "../field/history";
-import { applyReplacement } from "../field/replacements";
+import { applyReplacement, insertAroundCursor } from "../field/replacements";
 import { isTerminal } from "../policy";
 
 /** Hash lookups keep a keystroke's cost independent of the macro count. */

@@ -9,10 +9,14 @@ import { runAfterReport } from "../field/batches";
 import { collapseSelection } from "../field/collapse";
 import type { TextContext } from "../field/context";
 import type { Editor } from "../field/editor";
-import { insertAroundCursor, insertText } from "../field/edits";
-import { applyMarkerEdits, type MarkerEdit } from "../field/replacements";
+import { insertText } from "../field/edits";
+import {
+  applyMarkerEdits,
+  insertAroundCursor,
+  type MarkerEdit,
+} from "../field/replacements";
 import { requireCompleteSelection } from "../field/selection";
-import { countLeading, isBlank, splitLines } from "./lines";
+import { checkLineCount, countLeading, isBlank, splitLines } from "./lines";
 
 const endsLine = (text: string): boolean => isLineBreak(getLastCodePoint(text));
 
@@ -65,7 +69,7 @@ export const wrapSelection = (editor: Editor, delimiter: string): void => {
   const selected = requireCompleteSelection(editor);
   if (selected === null) return;
   if (selected === "") return insertAroundCursor(editor, delimiter, delimiter);
-  if (isBlank(selected)) return;
+  if (isBlank(selected) || !checkLineCount(editor.output, selected)) return;
   const edits = listDelimiterEdits(selected, delimiter);
   collapseSelection(editor, false, () =>
     applyMarkerEdits(editor, edits, selected.length),

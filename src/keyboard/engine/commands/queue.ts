@@ -1,8 +1,9 @@
 import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
 import { EDITING } from "@/keyboard/config/parameters/editing";
 import { isLetter, isLetterOrDigit } from "@/records/characters";
+import type { EditCommand } from "@/schema/editCommands";
 
-import { forgetUnreportedText, runAfterRoundTrip } from "../field/cursor";
+import { runAfterRoundTrip } from "../field/cursor";
 import type { Editor } from "../field/editor";
 import {
   beginUndoStep,
@@ -144,6 +145,11 @@ const endsAutomaticCapital = ({ command, text }: EditAction): boolean => {
   }
 };
 
+const mayLeaveCodeBlock = (command: EditCommand): boolean =>
+  command.type === "undo" ||
+  (command.type === "text" &&
+    (command.unit === "line" || command.direction === "forward"));
+
 /** A letter that waited behind the double space was pressed before Shift showed. */
 const applyAutomaticCapital = (action: EditAction): EditAction => {
   const capital = action.text.toUpperCase();
@@ -158,6 +164,10 @@ const runAction = (queue: CommandQueue, action: EditAction): void => {
   const { editor, previousEdit: previous } = queue;
   const { command, text, keyEvent } = action;
   const next = createPreviousEdit();
+  next.isInCodeBlock =
+    command.type === "codeBlock"
+      ? !hasSelection(editor.field)
+      : previous.isInCodeBlock && !mayLeaveCodeBlock(command);
   queue.previousEdit = next;
   if (endsAutomaticCapital(action)) queue.hasAutomaticCapital = false;
   if (command.type !== "type" && !action.isRepeat) beginUndoStep(editor);
@@ -237,7 +247,7 @@ const startRoundTrip = (queue: CommandQueue): void => {
   const { editor } = queue;
   queue.roundTripCount += 1;
   if (queue.roundTripCount <= EDITING.maxRoundTrips)
-    return runAfterRoundTrip(editor, () => forgetUnreportedText(editor.field));
+    return runAfterRoundTrip(editor, () => {});
   queue.roundTripCount = 0;
   queue.actions.shift();
   editor.output.notice = EDIT_NOTICES.unreadableText;
@@ -249,6 +259,7 @@ const handleInvalidation = (queue: CommandQueue): void => {
   queue.hasAutomaticCapital = false;
   // The queued keys were not meant to overwrite this selection.
   if (hasSelection(queue.editor.field)) queue.actions = [];
+  if (queue.actions.length === 0) queue.roundTripCount = 0;
 };
 
 /** Runs queued actions in order until one of them has to wait for a report. */

@@ -57,7 +57,8 @@ export const findRewrite = (
   if (!canRewriteText(editor)) return null;
   if (isQuickSpace && previous.lastCharacter === " ") {
     if (previous.hasAddedFullStop) return { type: "removeFullStop" };
-    if (canEndSentence(environment, before)) return { type: "addFullStop" };
+    if (!previous.isInCodeBlock && canEndSentence(environment, before))
+      return { type: "addFullStop" };
   }
 
   if (!expandsMacros(host, settings)) return null;

@@ -9,8 +9,9 @@ import { collapseSelection } from "../field/collapse";
 import type { Editor } from "../field/editor";
 import { insertText, keepRecoverableText } from "../field/edits";
 import { createHistory, invertReplacement, type Step } from "../field/history";
-import { applyReplacement, moveToPosition } from "../field/replacements";
+import { applyReplacement } from "../field/replacements";
 import { requireReadableText } from "../field/selection";
+import { moveToPosition } from "../field/traversal";
 
 const invertStep = (step: Step): Step => ({
   replacements: step.replacements.map(invertReplacement).reverse(),

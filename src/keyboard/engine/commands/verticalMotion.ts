@@ -3,13 +3,12 @@ import { takeGraphemes } from "@/records/graphemeCount";
 import type { TextDirection } from "@/schema/editCommands";
 
 import type { Editor } from "../field/editor";
-import { moveToPosition } from "../field/replacements";
 import {
   createCharacterScanner,
   createLineScanner,
   createRunScanner,
 } from "../field/scanners";
-import { moveAcross } from "../field/traversal";
+import { moveAcross, moveToPosition } from "../field/traversal";
 import type { PreviousEdit } from "./action";
 
 const isInsideLine = (grapheme: string): boolean => !isLineBreak(grapheme);

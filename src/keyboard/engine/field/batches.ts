@@ -19,6 +19,12 @@ export const emitEdit = ({ field, output }: Editor, effect: Effect): void => {
   field.openBatch.hasEdit = true;
   field.wasErasedLast =
     effect.type === "erase" || effect.type === "eraseSelection";
+  const erasedUnits = effect.type === "erase" ? effect.text.length : 0;
+  if (
+    field.wasErasedLast &&
+    erasedUnits >= (field.lastReport?.before.length ?? 0)
+  )
+    field.openBatch.exhaustsCopy = true;
   if (field.confirmation === "host") field.confirmation = "localCopy";
 };
 
@@ -43,7 +49,8 @@ export const discardContext = (field: Field): void => {
 
 /** Ends an event. If it changed the field, a report is awaited from `time` on. */
 export const finishBatch = (field: Field, time: number): void => {
-  const { hasEdit, moveOffset, isPredictable, timeoutMs } = field.openBatch;
+  const { hasEdit, exhaustsCopy, moveOffset, isPredictable, timeoutMs } =
+    field.openBatch;
   const hasMove = moveOffset !== 0;
   if (!hasEdit && !hasMove) return;
   field.openBatch = createOpenBatch();
@@ -52,8 +59,7 @@ export const finishBatch = (field: Field, time: number): void => {
   field.pendingBatches.push({
     context: isPredictable ? field.context : null,
     hasMove,
-    expectsAnswer:
-      hasMove || (field.wasErasedLast && field.context.before === ""),
+    expectsAnswer: hasMove || exhaustsCopy,
     time,
   });
   if (field.pendingBatches.length > EDITING.maxPendingAcknowledgements)
@@ -79,6 +85,8 @@ export const abortCommand = (editor: Editor, outcome: Outcome): void => {
   }
   const { context, returnOffset } = field;
   if (returnOffset === 0 || hasSelection(field)) return;
+  // An emptied field has ignored the forward moves.
+  if (returnOffset < 0 && context.before + context.after === "") return;
   // A step back over a rejected character may have crossed a surrogate pair.
   const splitsPair =
     alignToCodePoint(context.after, returnOffset) !== returnOffset;

@@ -14,10 +14,10 @@ import {
   shiftContext,
   type TextContext,
 } from "./context";
-import { moveCursor } from "./cursor";
 import type { Editor } from "./editor";
 import { hasSelection } from "./field";
 import { getCompleteSelection } from "./selection";
+import { moveToPosition } from "./traversal";
 
 /** `selected` is null if the selected text is not fully known. */
 const getCollapsedContext = (
@@ -100,7 +100,7 @@ export const collapseSelection = (
   const moveToTarget = (offset: number): void => {
     field.position = start + targetIndex + offset;
     field.returnOffset = endOffset - offset;
-    moveCursor(editor, -offset, onComplete);
+    moveToPosition(editor, start + targetIndex, onComplete);
   };
   const retypeSelection = (text: string): void => {
     emitEdit(editor, { type: "insert", text });

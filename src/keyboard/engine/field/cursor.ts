@@ -49,7 +49,7 @@ const moveAndDetectUnit = (
     const { before, after } = field.context;
     const isAtTarget =
       getLastCodePoint(before) === getLastCodePoint(expected.before) &&
-      after.startsWith(expected.after);
+      (after.startsWith(expected.after) || expected.after.startsWith(after));
     // The mismatch then comes from earlier text that the host has rejected.
     if (outcome === "mismatch" && confirmation !== "host" && isAtTarget)
       return abortCommand(editor, outcome);
@@ -79,6 +79,13 @@ const sendMove = (
   onComplete();
 };
 
+/** Drops the text before the cursor that the last report did not show. */
+const forgetUnreportedText = (field: Field): void => {
+  const reported = field.lastReport?.before ?? "";
+  if (reported.length < field.context.before.length)
+    field.context = { ...field.context, before: reported, reachesStart: false };
+};
+
 /**
  * Makes the host confirm its text: iOS answers no insertion, but it answers a
  * step over one character and back. A step forward is sure to be in range.
@@ -100,9 +107,27 @@ export const runAfterRoundTrip = (
       : graphemes.getFirst(after).length;
   sendMove(editor, step, () =>
     runAfterReport(editor, () =>
-      sendMove(editor, -step, () => runAfterReport(editor, onConfirmed)),
+      sendMove(editor, -step, () =>
+        runAfterReport(editor, () => {
+          forgetUnreportedText(field);
+          onConfirmed();
+        }),
+      ),
     ),
   );
+};
+
+/** Runs `onConfirmed` once the host itself has confirmed every text edit. */
+export const runAfterHostConfirmation = (
+  editor: Editor,
+  onConfirmed: () => void,
+): void => {
+  const { field } = editor;
+  if (hasUnconfirmedText(field))
+    runAfterReport(editor, () => runAfterHostConfirmation(editor, onConfirmed));
+  else if (field.isReadable && field.confirmation !== "host")
+    runAfterRoundTrip(editor, onConfirmed);
+  else onConfirmed();
 };
 
 /**
@@ -114,18 +139,9 @@ export const moveCursor = (
   offset: number,
   onComplete: () => void = () => {},
 ): void => {
-  const { field } = editor;
   if (offset === 0) onComplete();
-  else if (hasUnconfirmedText(field))
-    runAfterReport(editor, () => moveCursor(editor, offset, onComplete));
-  else if (offset < 0 && field.confirmation !== "host")
-    runAfterRoundTrip(editor, () => sendMove(editor, offset, onComplete));
-  else sendMove(editor, offset, onComplete);
-};
-
-/** Drops the text before the cursor that the last report did not show. */
-export const forgetUnreportedText = (field: Field): void => {
-  const reported = field.lastReport?.before ?? "";
-  if (reported.length < field.context.before.length)
-    field.context = { ...field.context, before: reported, reachesStart: false };
+  else
+    runAfterHostConfirmation(editor, () =>
+      sendMove(editor, offset, onComplete),
+    );
 };

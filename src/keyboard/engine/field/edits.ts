@@ -11,9 +11,8 @@ import {
   runAfterReport,
 } from "./batches";
 import { mayPrecedeCursor } from "./context";
-import { moveCursor } from "./cursor";
 import { type Editor, invalidateEdits } from "./editor";
-import { expectsReport, type Field } from "./field";
+import type { Field } from "./field";
 import { beginStep, createHistory, recordReplacement } from "./history";
 import { getCompleteSelection } from "./selection";
 
@@ -164,30 +163,3 @@ export const performReturnAction = (editor: Editor): void => {
   invalidateEdits(editor);
   editor.field.confirmation = "none";
 };
-
-/** The cursor returns if the answer shows that the host altered the insertion. */
-const moveIntoInsertion = (editor: Editor, unitCount: number): void =>
-  moveCursor(editor, -unitCount, () => {
-    if (!expectsReport(editor.field)) return;
-    editor.field.continuation = (outcome) => {
-      // An unanswered move was either out of range, or will still arrive.
-      if (outcome === "timeout") editor.field.returnOffset = 0;
-      if (outcome !== "confirmed") abortCommand(editor, outcome);
-    };
-  });
-
-/** Inserts both parts and leaves the cursor between them. */
-export const insertAroundCursor = (
-  editor: Editor,
-  beforeCursor: string,
-  afterCursor: string,
-): void =>
-  insertText(editor, beforeCursor + afterCursor, () => {
-    const { dependencies, host } = editor.environment;
-    if (editor.field.isReadable)
-      return moveIntoInsertion(editor, afterCursor.length);
-    if (!host.acceptsKeyEvents) return;
-    const stepCount = dependencies.graphemes.split(afterCursor).length;
-    for (let step = 0; step < stepCount; step += 1)
-      sendKeyEvent(editor, { key: "left", ctrl: false, alt: false });
-  });

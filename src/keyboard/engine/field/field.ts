@@ -16,6 +16,8 @@ export interface Batch {
 /** What the event in progress has emitted so far. */
 interface OpenBatch {
   hasEdit: boolean;
+  /** An erase has used up the text of the local copy. */
+  exhaustsCopy: boolean;
   moveOffset: number;
   isPredictable: boolean;
   /** How long the host may take to report it. */
@@ -78,6 +80,7 @@ export interface Field {
 
 export const createOpenBatch = (): OpenBatch => ({
   hasEdit: false,
+  exhaustsCopy: false,
   moveOffset: 0,
   isPredictable: true,
   timeoutMs: EDITING.acknowledgementTimeoutMs,

@@ -1,13 +1,13 @@
 import { EDITING } from "@/keyboard/config/parameters/editing";
 
-import { runAfterReport } from "./batches";
+import { abortCommand, runAfterReport } from "./batches";
 import { mayPrecedeCursor } from "./context";
 import { moveCursor } from "./cursor";
 import { type Editor, invalidateEdits } from "./editor";
-import { eraseText, insertText } from "./edits";
+import { eraseText, insertText, sendKeyEvent } from "./edits";
 import type { Replacement } from "./history";
-import { createRunScanner, type Scanner } from "./scanners";
-import { moveAcross } from "./traversal";
+import { createRunScanner } from "./scanners";
+import { moveAcross, moveToPosition } from "./traversal";
 
 /** A change to the text after the cursor. */
 export interface MarkerEdit {
@@ -17,25 +17,25 @@ export interface MarkerEdit {
   inserted: string;
 }
 
-/** Moves to a value of `Field.position`, crossing only text that a report has shown. */
-export const moveToPosition = (
+/** Inserts both parts and leaves the cursor between them. */
+export const insertAroundCursor = (
   editor: Editor,
-  position: number,
-  onComplete: () => void = () => {},
-): void => {
-  const { field } = editor;
-  const scanner: Scanner = {
-    direction: position < field.position ? "backward" : "forward",
-    scan: (text) => {
-      const distance = Math.abs(position - field.position);
-      return {
-        length: Math.min(distance, text.length),
-        isComplete: distance <= text.length,
-      };
-    },
-  };
-  moveAcross(editor, scanner, () => onComplete());
-};
+  beforeCursor: string,
+  afterCursor: string,
+): void =>
+  insertText(editor, beforeCursor + afterCursor, () => {
+    const { field } = editor;
+    const { dependencies, host } = editor.environment;
+    if (field.isReadable) {
+      moveToPosition(editor, field.position - afterCursor.length, (crossed) => {
+        if (crossed !== afterCursor) abortCommand(editor, "mismatch");
+      });
+    } else if (host.acceptsKeyEvents) {
+      const stepCount = dependencies.graphemes.split(afterCursor).length;
+      for (let step = 0; step < stepCount; step += 1)
+        sendKeyEvent(editor, { key: "left", ctrl: false, alt: false });
+    }
+  });
 
 /** Replaces `removed`, which ends `offset` units from the cursor. */
 const replaceAtOffset = (

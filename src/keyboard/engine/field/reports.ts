@@ -103,7 +103,9 @@ const reconcileLocalCopy = (
 
 /** Returns the index of the batch that `report` answers as expected, or -1. */
 const findAnsweredBatch = (batches: Batch[], report: TextContext): number => {
-  const firstExpected = batches.findIndex(({ expectsAnswer }) => expectsAnswer);
+  const firstExpected = batches.findIndex(
+    ({ context, expectsAnswer }) => expectsAnswer && context !== null,
+  );
   const index = findBatch(batches, report, firstExpected);
   if (index >= 0) return index;
   // Some hosts answer other edits too, which reveal no text after the cursor.
@@ -157,7 +159,7 @@ const reconcileNotification = (
   }
   if (containsMove(remaining)) return true;
   if (isCurrent) {
-    // An earlier one may be such a position too, so only what it shows is kept.
+    // A prompt notification may be a look-alike too, so only its text is kept.
     if (isUnsolicited) field.context = UNKNOWN_CONTEXT;
     mergeReport(field, report);
   }

@@ -10,7 +10,11 @@ import {
   runAfterReport,
 } from "./batches";
 import { matchesContext, mergeContexts, type TextContext } from "./context";
-import { moveCursor, runAfterRoundTrip } from "./cursor";
+import {
+  moveCursor,
+  runAfterHostConfirmation,
+  runAfterRoundTrip,
+} from "./cursor";
 import type { Editor } from "./editor";
 import { deleteText } from "./edits";
 import { expectsReport, getSilenceTimeoutMs } from "./field";
@@ -124,14 +128,13 @@ const probeLineBreak = (editor: Editor, onComplete: Completion): void => {
 
 /**
  * Crosses the known text that `scanner` accepts, then suspends until the host
- * reports more, until the scanner completes or the text ends. The field must be
- * readable and have no selection.
+ * reports more, until the scanner completes or the text ends.
  */
-export const moveAcross = (
+const traverseText = (
   editor: Editor,
   scanner: Scanner,
-  onComplete: Completion = () => {},
-  crossedSoFar = "",
+  onComplete: Completion,
+  crossedSoFar: string,
 ): void => {
   const { field } = editor;
   const { direction } = scanner;
@@ -149,7 +152,7 @@ export const moveAcross = (
   if (length > 0 || expectsReport(field)) {
     return moveCursor(editor, offset, () =>
       runAfterReport(editor, () =>
-        moveAcross(editor, scanner, onComplete, crossed),
+        traverseText(editor, scanner, onComplete, crossed),
       ),
     );
   }
@@ -159,8 +162,39 @@ export const moveAcross = (
   probeLineBreak(editor, (lineBreak) => {
     if (lineBreak === "" || lineBreakScan.isComplete)
       onComplete(crossed + lineBreak);
-    else moveAcross(editor, scanner, onComplete, crossed + lineBreak);
+    else traverseText(editor, scanner, onComplete, crossed + lineBreak);
   });
+};
+
+/** The field must be readable and have no selection. */
+export const moveAcross = (
+  editor: Editor,
+  scanner: Scanner,
+  onComplete: Completion = () => {},
+): void =>
+  runAfterHostConfirmation(editor, () =>
+    traverseText(editor, scanner, onComplete, ""),
+  );
+
+/** Moves to a value of `Field.position`, crossing only text that a report has shown. */
+export const moveToPosition = (
+  editor: Editor,
+  position: number,
+  onComplete: Completion = () => {},
+): void => {
+  const { field } = editor;
+  if (position === field.position) return onComplete("");
+  const scanner: Scanner = {
+    direction: position < field.position ? "backward" : "forward",
+    scan: ({ length }) => {
+      const distance = Math.abs(position - field.position);
+      return {
+        length: Math.min(distance, length),
+        isComplete: distance <= length,
+      };
+    },
+  };
+  moveAcross(editor, scanner, onComplete);
 };
 
 /**
