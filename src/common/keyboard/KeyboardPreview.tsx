@@ -62,8 +62,12 @@ export const KeyboardPreview = ({
     [overrides, savedSettings],
   );
   const host = useKeyboardHost();
+<<<<<<< HEAD
   const { dependencies, target } = usePreviewSession(options);
   const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
+=======
+  const session = usePreviewSession();
+>>>>>>> integration
   const [isExpanded, setIsExpanded] = useState(false);
 
   const drawing = useStaticDrawing(settings);
@@ -104,7 +108,7 @@ export const KeyboardPreview = ({
             Preview, scaled to fit
           </AppText>
         ) : (
-          <PreviewText target={target} placeholder={placeholder} />
+          <PreviewText target={session.target} placeholder={placeholder} />
         )}
         {isTooTall && (
           <AppButton
@@ -125,11 +129,14 @@ export const KeyboardPreview = ({
           }}
         >
           <KeyboardView
+<<<<<<< HEAD
             // A keyboard reads its dependencies only on mount.
             key={JSON.stringify([overrides, languageId])}
             dependencies={dependencies}
+=======
+            {...session}
+>>>>>>> integration
             host={host}
-            target={target}
             clipboard={clipboard}
             haptics={haptics}
             testID="preview-keyboard"

@@ -28,7 +28,7 @@ export const formatSummary = (
   isSyncBlocked: boolean,
 ): string =>
   ERROR_TEXTS[status] ??
-  (needsSync && isSyncBlocked ? `${text} (not applied)` : text);
+  (needsSync && isSyncBlocked ? `${text} (not\u00a0applied)` : text);
 
 /** Joins the `names` that are not false, with a capital first letter. */
 const formatNames = (names: (string | false)[], emptyText: string): string => {

@@ -1,5 +1,6 @@
 import { type ReactElement, useRef, useState } from "react";
 import { useStore } from "zustand";
+import { shallow } from "zustand/shallow";
 
 import type { AppButtonProps } from "@/common/components/AppButton";
 import { Notice } from "@/common/components/Notice";
@@ -34,17 +35,22 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
   const { graphemes, store } = useServices();
   const { offerUndo, showSaveFailure, showSnackbar } = useOverlays();
   const [draftStore] = useState(() => createDraftStore(macro));
+<<<<<<< HEAD
   const { setErrors } = draftStore.getState();
   const isImmediate = useStore(draftStore, (state) => state.draft.immediate);
   const warning = useTriggerWarning(draftStore, macro?.id);
   useAnnouncement(warning);
   const hasChanges = useStore(draftStore, (state) => state.hasChanges);
+=======
+  const { draft, errors, setText, setEnabled, setErrors } =
+    useStore(draftStore);
+  const hasChanges = !shallow(draft, draftStore.getInitialState().draft);
+>>>>>>> integration
   const closeEditor = useUnsavedChangesGuard(hasChanges);
   const triggerRef = useRef<TextFieldHandle>(null);
   const expansionRef = useRef<TextFieldHandle>(null);
 
   const handleSave = (): void => {
-    const { draft } = draftStore.getState();
     const result = saveMacro(store, graphemes, draft, macro?.id);
     switch (result.status) {
       case "saved":
@@ -61,13 +67,15 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
     }
   };
 
-  const handleDelete = (macroId: string): void => {
-    const deleted = deleteMacro(store, macroId);
+  const handleDelete = (): void => {
+    if (macro === undefined) return;
+    const deleted = deleteMacro(store, macro.id);
     if (typeof deleted === "string") return showSaveFailure(deleted);
     offerUndo("Macro deleted.", () => restoreMacro(store, deleted));
     closeEditor();
   };
 
+<<<<<<< HEAD
   const actions: AppButtonProps[] = [{ label: "Save", onPress: handleSave }];
   if (macro) {
     actions.unshift({
@@ -77,27 +85,73 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
       onPress: () => handleDelete(macro.id),
     });
   }
+=======
+  const handleSetCursorMark = (): void =>
+    setText(
+      "expansion",
+      setCursorMark(draft.expansion, cursorIndexRef.current),
+    );
+
+  const saveAction: AppButtonProps = { label: "Save", onPress: handleSave };
+  const deleteAction: AppButtonProps = {
+    label: "Delete",
+    mode: "outlined",
+    isDestructive: true,
+    onPress: handleDelete,
+  };
+>>>>>>> integration
 
   return (
-    <Screen actions={actions}>
+    <Screen actions={macro ? [deleteAction, saveAction] : [saveAction]}>
       <SyncNotice subject="macros" />
       <DraftField
         ref={triggerRef}
-        draftStore={draftStore}
         field="trigger"
+<<<<<<< HEAD
         hint={
           isImmediate
             ? "Expands on its last character."
             : "Expands on space or punctuation."
         }
+=======
+        value={draft.trigger}
+        error={errors.trigger}
+        onChangeText={(text) => setText("trigger", text)}
+        hint="Expands on space or punctuation."
+>>>>>>> integration
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => expansionRef.current?.focus()}
       />
+<<<<<<< HEAD
       {warning !== null && <Notice message={warning} />}
       <ExpansionField ref={expansionRef} draftStore={draftStore} />
       <ExpansionPreview draftStore={draftStore} />
       <MacroOptions draftStore={draftStore} warning={warning} />
+=======
+      <DraftField
+        ref={expansionRef}
+        field="expansion"
+        value={draft.expansion}
+        error={errors.expansion}
+        onChangeText={(text) => setText("expansion", text)}
+        multiline
+        onSelectionChange={({ nativeEvent }) => {
+          cursorIndexRef.current = nativeEvent.selection.end;
+        }}
+      />
+      <ExpansionPreview
+        expansion={draft.expansion}
+        onSetCursorMark={handleSetCursorMark}
+      />
+      <Card hasPadding={false}>
+        <SwitchRow
+          label="Enabled"
+          value={draft.enabled}
+          onValueChange={setEnabled}
+        />
+      </Card>
+>>>>>>> integration
     </Screen>
   );
 };

@@ -11,13 +11,13 @@ import type { MacroDraft, MacroErrors } from "./macroRecords";
 interface DraftState {
   draft: MacroDraft;
   errors: MacroErrors;
-  hasChanges: boolean;
   /** Accepts text over the limit, so that the user can shorten it. */
   setText: (field: MacroField, text: string) => void;
   setFlag: (name: MacroOption | "enabled", value: boolean) => void;
   setErrors: (errors: MacroErrors) => void;
 }
 
+<<<<<<< HEAD
 export type DraftStore = StoreApi<DraftState>;
 
 export const EMPTY_DRAFT: MacroDraft = {
@@ -57,3 +57,22 @@ export const createDraftStore = (
       setErrors: (errors) => set({ errors }),
     };
   });
+=======
+const EMPTY_DRAFT: MacroDraft = { trigger: "", expansion: "", enabled: true };
+
+export const createDraftStore = (
+  initial: MacroDraft = EMPTY_DRAFT,
+): StoreApi<DraftState> =>
+  createStore<DraftState>((set) => ({
+    draft: initial,
+    errors: { trigger: null, expansion: null },
+    setText: (field, text) =>
+      set(({ draft, errors }) => ({
+        draft: { ...draft, [field]: text },
+        errors: { ...errors, [field]: null },
+      })),
+    setEnabled: (enabled) =>
+      set(({ draft }) => ({ draft: { ...draft, enabled } })),
+    setErrors: (errors) => set({ errors }),
+  }));
+>>>>>>> integration
