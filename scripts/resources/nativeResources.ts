@@ -4,6 +4,7 @@ import { join } from "node:path";
 import glyphMap from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
 
 import { compilePanel, PANEL_NAMES } from "@/keyboard/config/compilePanel";
+import { loadEmojiKeywords, loadSkinTones } from "@/keyboard/config/emoji";
 import emojiCatalog from "@/keyboard/config/emojiCatalog.json";
 import {
   compileLanguage,
@@ -20,9 +21,14 @@ const ICON_FONT =
 const buildIconTable = (panels: PanelConfig[]): Record<string, string> => {
   const codePoints: Record<string, number | undefined> = glyphMap;
   const names = panels
-    .flatMap((panel) => [...Object.values(panel.functionKeys), ...(panel.grid?.itemKeys ?? []).map(({ definition }) => definition)])
+    .flatMap((panel) => [
+      ...Object.values(panel.functionKeys),
+      ...(panel.grid?.itemKeys ?? []).map(({ definition }) => definition),
+    ])
     .flatMap(({ variants, swipes }) => [
-      ...variants.filter(({ font }) => font === "icon").map(({ label }) => label),
+      ...variants
+        .filter(({ font }) => font === "icon")
+        .map(({ label }) => label),
       ...[...variants, ...swipes].map(({ hintIcon }) => hintIcon),
     ])
     .filter((name) => name !== "");
@@ -54,6 +60,8 @@ export const writeNativeResources = (outputDirectory: string): void => {
     writeJson(`language-${id}`, compileLanguage(id));
   for (const id of TAP_MODEL_IDS) writeJson(`taps-${id}`, compileTapModel(id));
   writeJson("emoji", emojiCatalog);
+  writeJson("emoji-keywords", loadEmojiKeywords());
+  writeJson("skin-tones", loadSkinTones());
   writeJson("icons", buildIconTable(panels));
   copyFileSync(require.resolve(ICON_FONT), join(outputDirectory, "icons.ttf"));
 };

@@ -1,9 +1,15 @@
 import { writeFileSync } from "node:fs";
 
-import { buildEmojiCatalog } from "./emojiCatalog";
+import { buildEmojiCatalog, buildKeywordRows } from "./emojiCatalog";
 
-const lines = buildEmojiCatalog().map((category) => JSON.stringify(category));
-writeFileSync(
-  "src/keyboard/config/emojiCatalog.json",
-  `[\n${lines.join(",\n")}\n]\n`,
-);
+/** Writes a JSON array with one element per line. */
+const writeArray = (fileName: string, elements: unknown[]): void => {
+  const lines = elements.map((element) => JSON.stringify(element));
+  writeFileSync(
+    `src/keyboard/config/${fileName}`,
+    `[\n${lines.join(",\n")}\n]\n`,
+  );
+};
+
+writeArray("emojiCatalog.json", buildEmojiCatalog());
+writeArray("emojiKeywords.json", buildKeywordRows());

@@ -1,11 +1,12 @@
 import type { Panel } from "@/schema/commands";
 import type { EmojiCategory, PanelConfig } from "@/schema/keyboardConfig";
 import type { LanguageConfig } from "@/schema/language";
+import type { EmojiKeywords, SkinTones } from "@/schema/search";
 import type { Layout } from "@/schema/settings";
 import type { TapModel } from "@/schema/tapModel";
 
 import { compilePanel } from "./compilePanel";
-import { loadEmojiCategory } from "./emoji";
+import { loadEmojiCategory, loadEmojiKeywords, loadSkinTones } from "./emoji";
 import { compileLanguage } from "./languages/compileLanguage";
 import { compileTapModel } from "./tapModels";
 
@@ -19,6 +20,11 @@ export interface KeyboardResources {
   loadTapModel: (id: string) => TapModel;
   /** Returns one category, without the emoji that the system cannot draw. */
   loadEmojiCategory: (index: number) => EmojiCategory;
+  /** Never cached, so that it is released with the search that loaded it. */
+  loadEmojiKeywords: () => EmojiKeywords;
+  loadSkinTones: () => SkinTones;
+  /** The keywords and skin tones include emoji that the system cannot draw. */
+  isEmojiDrawable: (emoji: string) => boolean;
 }
 
 const cacheResults = <Names extends string[], Resource>(
@@ -37,4 +43,8 @@ export const KEYBOARD_RESOURCES: KeyboardResources = {
   loadLanguage: cacheResults(compileLanguage),
   loadTapModel: cacheResults(compileTapModel),
   loadEmojiCategory,
+  loadEmojiKeywords,
+  loadSkinTones,
+  // React Native has no API that tests a font for a glyph.
+  isEmojiDrawable: () => true,
 };

@@ -1,18 +1,22 @@
+import { createExcerpt } from "@/records/clipExcerpt";
 import { readClipSummaries } from "@/records/clips";
 import type { Macro } from "@/schema/records";
 
 import type { Environment } from "../environment";
 import type { GridItem } from "../layout/types";
-import { getSharedStore, isPassword } from "../policy";
+import { isPassword } from "../policy";
+import { expireClips, getClipStore } from "../storage/clipActions";
 import { readRecentEmoji } from "../storage/recentEmoji";
 
-/** Lists pinned clips first. An item's output is the id of its clip. */
-export const listClipItems = ({
-  dependencies,
-  host,
-}: Environment): GridItem[] => {
-  const store = getSharedStore(dependencies, host);
-  const clips = (store === null ? null : readClipSummaries(store)) ?? [];
+/**
+ * Removes expired clips, then lists the rest with pinned ones first. An item's
+ * output is the id of its clip.
+ */
+export const listClipItems = (environment: Environment): GridItem[] => {
+  const store = getClipStore(environment);
+  if (store === null) return [];
+  expireClips(environment);
+  const clips = readClipSummaries(store) ?? [];
   return [
     ...clips.filter((clip) => clip.pinned),
     ...clips.filter((clip) => !clip.pinned),
@@ -24,35 +28,58 @@ export const listClipItems = ({
   }));
 };
 
-const createEmojiItem = (variants: string[]): GridItem => ({
-  id: variants[0],
+/** `variants` has every skin tone of `emoji`, starting with the default. */
+export const createEmojiItem = (
+  emoji: string,
+  variants: string[],
+): GridItem => ({
+  id: emoji,
   label: null,
-  // The popup starts with the default tone, so a slow tap still types it.
-  outputs: variants.length > 1 ? [variants[0], ...variants] : variants,
+  // The popup starts with `emoji`, so a slow tap still types it.
+  outputs:
+    variants.length > 1
+      ? [emoji, emoji, ...variants.filter((variant) => variant !== emoji)]
+      : [emoji],
   kind: "emoji",
 });
 
+/** Lists the newest first. */
 export const listRecentEmojiItems = ({
   dependencies,
   host,
-}: Environment): GridItem[] =>
-  isPassword(host)
-    ? []
-    : readRecentEmoji(dependencies).items.map(({ emoji }) =>
-        createEmojiItem([emoji]),
-      );
+}: Environment): GridItem[] => {
+  if (isPassword(host)) return [];
+  const { resources } = dependencies;
+  const recents = readRecentEmoji(dependencies).items.map(({ emoji }) => emoji);
+  const variantsByEmoji = new Map(recents.map((emoji) => [emoji, [emoji]]));
+  for (const entry of resources.loadSkinTones().entries) {
+    const variants = entry.split(" ");
+    for (const variant of variants) {
+      if (variantsByEmoji.has(variant))
+        variantsByEmoji.set(
+          variant,
+          variants.filter(resources.isEmojiDrawable),
+        );
+    }
+  }
+  return recents.map((emoji) =>
+    createEmojiItem(emoji, variantsByEmoji.get(emoji) ?? []),
+  );
+};
 
 export const listEmojiItems = (
   { dependencies }: Environment,
   index: number,
 ): GridItem[] =>
-  dependencies.resources.loadEmojiCategory(index).map(createEmojiItem);
+  dependencies.resources
+    .loadEmojiCategory(index)
+    .map((variants) => createEmojiItem(variants[0], variants));
 
-/** An item's output is its trigger. */
+/** An item's output is its trigger. Its label is the trigger, a space and a preview. */
 export const listMacroItems = (macros: Macro[]): GridItem[] =>
   macros.map(({ trigger, expansion }) => ({
     id: `macro:${trigger}`,
     kind: "macro",
-    label: `${trigger} ${expansion}`,
+    label: `${trigger} ${createExcerpt(expansion)}`,
     outputs: [trigger],
   }));

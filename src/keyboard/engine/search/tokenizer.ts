@@ -1,0 +1,46 @@
+import {
+  isCombiningMark,
+  isInvisible,
+  isLetterOrDigit,
+} from "@/records/characters";
+
+/** Drops case and diacritics, and puts spaces around anything but a letter or digit. */
+const foldCodePoint = (codePoint: string): string => {
+  if (isInvisible(codePoint)) return " ";
+  if (isCombiningMark(codePoint)) return "";
+  if (!isLetterOrDigit(codePoint)) return ` ${codePoint} `;
+  // The round trip through upper case equates ß with ss, ς with σ and ı with i.
+  const caseless = codePoint.toLowerCase().toUpperCase().toLowerCase();
+  return [...caseless.normalize("NFD")]
+    .filter((part) => !isCombiningMark(part))
+    .join("");
+};
+
+/** Returns the format of the fields of `SearchTerms`. */
+export const joinWords = (words: string[]): string =>
+  ["", ...words, ""].join(" ");
+
+/** Splits queries and searched text alike into words that compare exactly. */
+export class Tokenizer {
+  /** Looking up Unicode properties for each code point would dominate indexing. */
+  private readonly foldedCodePoints = new Map<string, string>();
+
+  /** Returns the distinct folded words. Each symbol is a word of its own. */
+  listWords(text: string): string[] {
+    let foldedText = "";
+    for (const codePoint of text) {
+      let folded = this.foldedCodePoints.get(codePoint);
+      if (folded === undefined) {
+        folded = foldCodePoint(codePoint);
+        this.foldedCodePoints.set(codePoint, folded);
+      }
+      foldedText += folded;
+    }
+    return [...new Set(foldedText.split(" "))].filter((word) => word !== "");
+  }
+
+  /** Returns a field of `SearchTerms`. */
+  indexText(text: string): string {
+    return joinWords(this.listWords(text));
+  }
+}
