@@ -4,7 +4,6 @@ import { MemoryStore } from "@test/standIns/memoryStore";
 
 import {
   clearClipHistory,
-  deleteClip,
   loadClipHistory,
   restoreClip,
   setClipPinned,
@@ -13,6 +12,7 @@ import {
   describeClipCounts,
   formatClipPreview,
 } from "@/features/Clipboard/services/clipMessages";
+import { removeClip } from "@/records/clipEdits";
 import { addClip } from "@/records/clips";
 
 let store: MemoryStore;
@@ -56,14 +56,14 @@ test("unpinning into a full history evicts nothing and announces the next evicti
 
 test("a restore returns a clip with its pin and position", () => {
   const clips = seedClips(store, "pin", 3, true);
-  deleteClip(store, "pin1");
+  removeClip(store, "pin1");
   restoreClip(store, clips[1]);
   expect(loadClipHistory(store).clips).toEqual(clips.reverse());
 });
 
 test("a restore adds no duplicate of text that was copied again", () => {
   const [clip] = seedClips(store, "pin", 1, true);
-  deleteClip(store, clip.id);
+  removeClip(store, clip.id);
   addClip(store, intlGraphemes, clip.text, 0);
   restoreClip(store, clip);
   expect(loadClipHistory(store).clips).toMatchObject([
@@ -73,7 +73,7 @@ test("a restore adds no duplicate of text that was copied again", () => {
 
 test("a restore at the pin limit says that the pin is gone", () => {
   const [clip] = seedClips(store, "deleted", 1, true);
-  deleteClip(store, clip.id);
+  removeClip(store, clip.id);
   seedClips(store, "pin", 100, true);
   expect(restoreClip(store, clip)).toEqual({
     message: expect.stringContaining("Restored without its pin"),

@@ -9,13 +9,10 @@ import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 import { usePalette } from "@/context/ThemeContext";
 import { copyText } from "@/records/clipboardState";
+import { removeClip } from "@/records/clipEdits";
 import type { Clip } from "@/schema/records";
 
-import {
-  deleteClip,
-  restoreClip,
-  setClipPinned,
-} from "../services/clipHistory";
+import { restoreClip, setClipPinned } from "../services/clipHistory";
 import {
   CLIP_MESSAGES,
   formatClipName,
@@ -40,8 +37,8 @@ export const ClipCard = ({ clip }: ClipCardProps): ReactElement => {
   };
 
   const handleDelete = (): void => {
-    if (!deleteClip(services.store, clip.id)) return showSaveFailure("failed");
-    offerUndo("Clip deleted.", () => restoreClip(services.store, clip));
+    if (!removeClip(services.store, clip.id)) return showSaveFailure("failed");
+    offerUndo(CLIP_MESSAGES.deleted, () => restoreClip(services.store, clip));
   };
 
   const handleCopy = async (): Promise<void> => {

@@ -15,7 +15,9 @@ import { useServices } from "@/context/ServicesContext";
 
 import { CaptureSwitch } from "../components/CaptureSwitch";
 import { ClipCard } from "../components/ClipCard";
+import { ExpiryPicker } from "../components/ExpiryPicker";
 import { GrantInstructions } from "../components/GrantInstructions";
+import { useClipExpiry } from "../hooks/useClipExpiry";
 import { saveClipboard } from "../services/clipboardCapture";
 import { clearClipHistory, loadClipHistory } from "../services/clipHistory";
 import {
@@ -30,6 +32,7 @@ export const ClipboardScreen = (): ReactElement => {
   const services = useServices();
   const { showConfirmation, showSaveFailure, showSnackbar } = useOverlays();
   const { hasFullAccess } = useKeyboardStatus();
+  useClipExpiry();
   // `keys` is a new array after every change to a clip.
   const { keys } = useRecord("clips");
   const history = useMemo(
@@ -71,6 +74,7 @@ export const ClipboardScreen = (): ReactElement => {
             <>
               <SettingsNotice />
               <CaptureSwitch />
+              <ExpiryPicker />
               <AppButton
                 mode="outlined"
                 icon="clipboard-plus-outline"

@@ -1,5 +1,6 @@
 import type { RestoreResult } from "@/context/OverlayContext";
-import { getClipKey, parseClip, writeClip } from "@/records/clips";
+import { writeClipPin } from "@/records/clipEdits";
+import { parseClip, writeClip } from "@/records/clips";
 import {
   listKeys,
   readEntry,
@@ -7,13 +8,9 @@ import {
   removeRecords,
   type StoredRecord,
 } from "@/records/record";
+import type { PinClipResult } from "@/schema/clips";
 import { LIMITS } from "@/schema/limits";
-import {
-  type Clip,
-  RECORD_KEYS,
-  type RecordStatus,
-  type WriteResult,
-} from "@/schema/records";
+import { type Clip, RECORD_KEYS, type RecordStatus } from "@/schema/records";
 import type { SharedStore } from "@/services/sharedStore";
 
 export interface ClipHistory {
@@ -53,30 +50,11 @@ export const countPins = (clips: Clip[]): number =>
 export const countNextEvictions = (clips: Clip[]): number =>
   Math.max(0, clips.length - countPins(clips) + 1 - LIMITS.clipCount);
 
-/**
- * Unpinning a clip that the next copy would evict makes it the newest, so that
- * it stays as long as a fresh copy does. Unpinning itself evicts nothing.
- */
 export const setClipPinned = (
   store: SharedStore,
   clipId: string,
   pinned: boolean,
-): WriteResult | "movedToTop" | "pinLimit" => {
-  const { clips } = loadClipHistory(store);
-  const index = clips.findIndex((clip) => clip.id === clipId);
-  if (index < 0) return "failed";
-  if (pinned && countPins(clips) >= LIMITS.pinCount) return "pinLimit";
-
-  const clip = { ...clips[index], pinned };
-  const movesToTop =
-    !pinned && countNextEvictions([...clips.slice(0, index), clip]) > 0;
-  if (movesToTop) clip.sequence = clips[0].sequence + 1;
-  const result = writeClip(store, clip);
-  return result === "saved" && movesToTop ? "movedToTop" : result;
-};
-
-export const deleteClip = (store: SharedStore, clipId: string): boolean =>
-  removeRecords(store, [getClipKey(clipId)]);
+): PinClipResult => writeClipPin(store, clipId, pinned, Date.now());
 
 /** If the text was copied again after the delete, that clip takes the pin. */
 export const restoreClip = (

@@ -4,7 +4,11 @@ import {
   revealOuterWhitespace,
   truncateMiddle,
 } from "@/common/textPreview";
+<<<<<<< src/features/Clipboard/services/clipMessages.ts
+import { CLIP_NOTICES } from "@/keyboard/config/parameters/clipNotices";
+=======
 import { formatItemLabel } from "@/keyboard/engine/layout/itemLabels";
+>>>>>>> /tmp/m.new
 import { SAVE_FAILURE_MESSAGES } from "@/records/saveFailure";
 import { UNPAIRED_SURROGATE_MESSAGE } from "@/records/storableText";
 import { LIMITS } from "@/schema/limits";
@@ -19,6 +23,7 @@ const PREVIEW_LINE_COUNT = 5;
 
 export const CLIP_MESSAGES = {
   ...SAVE_FAILURE_MESSAGES,
+  ...CLIP_NOTICES,
   saved: "Saved to history.",
   empty: "The clipboard has no text. Copy something first.",
   tooLong: `Not saved: history keeps clips of up to ${formatNumber(LIMITS.clipLength)} characters.`,
@@ -26,8 +31,11 @@ export const CLIP_MESSAGES = {
   malformed: `Not saved: the text ${UNPAIRED_SURROGATE_MESSAGE}.`,
   unreadable: "Couldn't read the clipboard. Allow pasting and try again.",
   noFullAccess: "Clipboard History needs Full Access.",
+<<<<<<< src/features/Clipboard/services/clipMessages.ts
+=======
   pinLimit: `You can pin at most ${LIMITS.pinCount} clips. Unpin one first.`,
   movedToTop: "Moved to the top of Recent, so your next copy won't remove it.",
+>>>>>>> /tmp/m.new
 };
 
 export const formatClipName = ({ text }: Clip): string =>

@@ -7,13 +7,14 @@ export const PRIVACY_POLICY = {
       heading: "What you type",
       paragraphs: [
         "What you type goes only to the app that you are typing in. To make editing and Undo work, the keyboard holds the text near the cursor and your recent edits in memory. It forgets them when it hides, and it learns no words.",
+        "What you type into the keyboard's search is never stored, and the app that you are typing in gets only the result that you tap.",
       ],
     },
     {
       heading: "What is stored on your phone",
       paragraphs: [
         "Your settings, macros, remaps, recent emoji, calibration and clips. Calibration is measured on the Calibration screen and nowhere else.",
-        "Nothing is recorded in password fields, or in Android fields that ask for no learning, such as incognito tabs. On a locked phone, Paste, clips and macros are off.",
+        "Nothing is recorded in password fields, or in Android fields that ask for no learning, such as incognito tabs. Password fields show no clips, macros or recent emoji. On a locked phone, Paste, clips and macros are off. Search follows the same rules.",
       ],
     },
     {
@@ -21,6 +22,7 @@ export const PRIVACY_POLICY = {
       paragraphs: [
         "A clip is saved when you use the keyboard's Copy key, or save the clipboard on the Clipboard History screen. Paste saves nothing, because the clipboard may hold a password.",
         "For the same reason, “Keep what I copy in other apps” is off at first. When it is on, the app and the keyboard save your latest copy as they open, unless the app that you copied from marked it as sensitive. Some password managers don't set that mark. What is on the clipboard when the keyboard opens in a password field is not saved later either.",
+        "You can have unpinned clips expire after an hour or a day, by your phone's clock. Nothing runs in the background, so an expired clip is erased the next time you open the app, look at your clips or close the keyboard.",
       ],
     },
     {
@@ -42,7 +44,7 @@ export const PRIVACY_POLICY = {
     {
       heading: "Deleting your data",
       paragraphs: [
-        "Delete macros, remaps, calibration and clips on their screens. “Clear all” removes your clips even without Full Access. Uninstalling the app removes everything that it and the keyboard have stored.",
+        "Delete macros, remaps, calibration and clips on their screens, or hold a clip on the keyboard. “Clear all” removes your clips even without Full Access. Uninstalling the app removes everything that it and the keyboard have stored.",
       ],
     },
   ],
