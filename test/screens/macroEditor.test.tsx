@@ -9,6 +9,8 @@ import {
 } from "@test/fixtures/records";
 import type { StandInServices } from "@test/standIns/services";
 
+import { readMacros } from "@/records/macros";
+
 import {
   createSeededStore,
   NO_MACRO_PROPS,
@@ -135,4 +137,74 @@ test("VoiceOver announces a failed save", async () => {
   expect(
     AccessibilityInfo.announceForAccessibilityWithOptions,
   ).toHaveBeenLastCalledWith(SAVE_FAILURE, { queue: true });
+});
+
+test("the switches are saved with the macro", async () => {
+  for (const label of ["Expand at once", "Match capitals", "Variables"])
+    await pressControl(label, "switch");
+  await pressControl("Save");
+  expect(readMacros(services.store).items[0]).toMatchObject({
+    immediate: true,
+    propagateCase: true,
+    variables: true,
+  });
+});
+
+test("a chip turns Variables on", async () => {
+  await pressControl("Date");
+  expect(screen.getByRole("switch", { name: "Variables" })).toBeChecked();
+});
+
+test("consecutive chips insert in order at the cursor", async () => {
+  fireEvent(screen.getByLabelText("Expansion"), "selectionChange", {
+    nativeEvent: { selection: { start: 1, end: 1 } },
+  });
+  await pressControl("Date");
+  await pressControl("Time");
+  expect(screen.getByLabelText("Expansion")).toHaveDisplayValue(
+    "d{{date}}{{time}}raft",
+  );
+});
+
+test("the preview renders variables and numbers the marks", async () => {
+  await pressControl("Variables", "switch");
+  fillField("Expansion", "{{date:yyyy}} ($|$, $|$)");
+  expect(
+    screen.getByText(`${new Date().getFullYear()} (1, 2)`),
+  ).toBeOnTheScreen();
+});
+
+test("the preview explains a variable while the option is off", () => {
+  fillField("Expansion", "{{date}}");
+  expect(screen.getByText(/Variables is off/)).toBeOnTheScreen();
+});
+
+describe("with a mistake in a pattern", () => {
+  beforeEach(async () => {
+    await pressControl("Variables", "switch");
+    fillField("Expansion", "{{date:YYYY}}");
+  });
+
+  test("the field names it", () => {
+    expect(screen.getByRole("alert")).toHaveTextContent(/Use yyyy/);
+  });
+
+  test("Save is blocked", async () => {
+    await pressControl("Save");
+    expect(listTriggers(services.store)).toEqual(["m0"]);
+  });
+
+  test("turning Variables off clears the error of a blocked Save", async () => {
+    await pressControl("Save");
+    await pressControl("Variables", "switch");
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
+});
+
+test("a hidden trigger is reported at the trigger and at the switch", async () => {
+  fillField("Trigger", "m");
+  await pressControl("Expand at once", "switch");
+  expect(screen.getAllByText(/before you can finish typing “m0”/)).toHaveLength(
+    2,
+  );
 });

@@ -114,8 +114,13 @@ describe("Full Access is granted, revoked and granted again", () => {
 
   test("settings changed on both sides without access are merged", () => {
     const { appStore, runSteps } = startPhoneWithApp({ host: "ios" });
-    runSteps({ tap: "tools" }, { tap: "taller" });
-    runSteps(...setAccess(false), { tap: "tools" }, { tap: "layout:coding" });
+    runSteps({ tap: "tools" }, { tap: "settings" }, { tap: "taller" });
+    runSteps(
+      ...setAccess(false),
+      { tap: "tools" },
+      { tap: "settings" },
+      { tap: "layout:coding" },
+    );
     writeSettings(
       appStore,
       readRecord(appStore, "settings"),

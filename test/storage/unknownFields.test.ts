@@ -65,7 +65,7 @@ describe("the keyboard", () => {
   test("Taller keeps an unknown setting and an unknown value", () => {
     const settings = { theme: "sepia", ...UNKNOWN };
     const { phone, runSteps } = startPhoneWithApp({ settings });
-    runSteps({ tap: "tools" }, { tap: "taller" });
+    runSteps({ tap: "tools" }, { tap: "settings" }, { tap: "taller" });
     expect(readEntry(phone, "shared", "settings")).toMatchObject({
       ...settings,
       heightPct: 105,

@@ -21,12 +21,7 @@ beforeEach(() => {
 });
 
 const saveDraft = (trigger: string, expansion = "text", macroId?: string) =>
-  saveMacro(
-    store,
-    intlGraphemes,
-    { trigger, expansion, enabled: true },
-    macroId,
-  );
+  saveMacro(store, intlGraphemes, createMacro(trigger, expansion), macroId);
 
 describe("triggers", () => {
   test.each([

@@ -1,56 +1,35 @@
-<<<<<<< HEAD
 import { Fragment, type ReactElement } from "react";
 import { Text } from "react-native";
-import { useStore } from "zustand";
-=======
-import type { ReactElement } from "react";
-import { Text, View } from "react-native";
->>>>>>> integration
 
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
 
-<<<<<<< HEAD
 import { useFirstLanguage } from "../hooks/useFirstLanguage";
 import { useWallClock } from "../hooks/useWallClock";
-import type { DraftStore } from "../services/draftStore";
+import type { MacroDraft } from "../services/macroRecords";
 import { renderPreviewSegments } from "../services/previewSegments";
-=======
->>>>>>> integration
 import { useMacrosStyles } from "../styles/useMacrosStyles";
 
 const VARIABLE_PATTERN = /\{\{\s*(?:date|time|clipboard)\b/;
 
-<<<<<<< HEAD
 const describeStops = (stopCount: number): string => {
   if (stopCount === 0) return "The cursor lands at the end.";
   return stopCount === 1
     ? "The cursor lands at the mark."
     : "The cursor lands at 1. The Next key visits the other marks.";
-=======
-type ExpansionPreviewProps = {
-  expansion: string;
-  onSetCursorMark: () => void;
->>>>>>> integration
 };
 
-type ExpansionPreviewProps = { draftStore: DraftStore };
+type ExpansionPreviewProps = { draft: MacroDraft };
 
 export const ExpansionPreview = ({
-<<<<<<< HEAD
-  draftStore,
+  draft,
 }: ExpansionPreviewProps): ReactElement => {
   const styles = useMacrosStyles();
   const language = useFirstLanguage();
   const clock = useWallClock();
-  const expansion = useStore(draftStore, (state) => state.draft.expansion);
-  const variables = useStore(draftStore, (state) => state.draft.variables);
-  const segments = renderPreviewSegments(
-    { expansion, variables },
-    language,
-    clock,
-  );
+  const { expansion, variables } = draft;
+  const segments = renderPreviewSegments(draft, language, clock);
 
   const renderResult = ([
     firstSegment,
@@ -70,15 +49,6 @@ export const ExpansionPreview = ({
     </>
   );
 
-=======
-  expansion,
-  onSetCursorMark,
-}: ExpansionPreviewProps): ReactElement => {
-  const styles = useMacrosStyles();
-  const { beforeCursor, afterCursor } = splitAtCursorMark(expansion);
-  const before = truncateStart(beforeCursor, CONTEXT_UNITS);
-  const after = truncateText(afterCursor, CONTEXT_UNITS);
->>>>>>> integration
   return (
     <Card>
       <AppText variant="heading">Preview</AppText>

@@ -35,17 +35,10 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
   const { graphemes, store } = useServices();
   const { offerUndo, showSaveFailure, showSnackbar } = useOverlays();
   const [draftStore] = useState(() => createDraftStore(macro));
-<<<<<<< HEAD
-  const { setErrors } = draftStore.getState();
-  const isImmediate = useStore(draftStore, (state) => state.draft.immediate);
-  const warning = useTriggerWarning(draftStore, macro?.id);
-  useAnnouncement(warning);
-  const hasChanges = useStore(draftStore, (state) => state.hasChanges);
-=======
-  const { draft, errors, setText, setEnabled, setErrors } =
-    useStore(draftStore);
+  const { draft, errors, setText, setFlag, setErrors } = useStore(draftStore);
   const hasChanges = !shallow(draft, draftStore.getInitialState().draft);
->>>>>>> integration
+  const warning = useTriggerWarning(draft, macro?.id);
+  useAnnouncement(warning);
   const closeEditor = useUnsavedChangesGuard(hasChanges);
   const triggerRef = useRef<TextFieldHandle>(null);
   const expansionRef = useRef<TextFieldHandle>(null);
@@ -75,23 +68,6 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
     closeEditor();
   };
 
-<<<<<<< HEAD
-  const actions: AppButtonProps[] = [{ label: "Save", onPress: handleSave }];
-  if (macro) {
-    actions.unshift({
-      label: "Delete",
-      mode: "outlined",
-      isDestructive: true,
-      onPress: () => handleDelete(macro.id),
-    });
-  }
-=======
-  const handleSetCursorMark = (): void =>
-    setText(
-      "expansion",
-      setCursorMark(draft.expansion, cursorIndexRef.current),
-    );
-
   const saveAction: AppButtonProps = { label: "Save", onPress: handleSave };
   const deleteAction: AppButtonProps = {
     label: "Delete",
@@ -99,7 +75,6 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
     isDestructive: true,
     onPress: handleDelete,
   };
->>>>>>> integration
 
   return (
     <Screen actions={macro ? [deleteAction, saveAction] : [saveAction]}>
@@ -107,51 +82,28 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
       <DraftField
         ref={triggerRef}
         field="trigger"
-<<<<<<< HEAD
-        hint={
-          isImmediate
-            ? "Expands on its last character."
-            : "Expands on space or punctuation."
-        }
-=======
         value={draft.trigger}
         error={errors.trigger}
         onChangeText={(text) => setText("trigger", text)}
-        hint="Expands on space or punctuation."
->>>>>>> integration
+        hint={
+          draft.immediate
+            ? "Expands on its last character."
+            : "Expands on space or punctuation."
+        }
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => expansionRef.current?.focus()}
       />
-<<<<<<< HEAD
       {warning !== null && <Notice message={warning} />}
-      <ExpansionField ref={expansionRef} draftStore={draftStore} />
-      <ExpansionPreview draftStore={draftStore} />
-      <MacroOptions draftStore={draftStore} warning={warning} />
-=======
-      <DraftField
+      <ExpansionField
         ref={expansionRef}
-        field="expansion"
-        value={draft.expansion}
+        draft={draft}
         error={errors.expansion}
         onChangeText={(text) => setText("expansion", text)}
-        multiline
-        onSelectionChange={({ nativeEvent }) => {
-          cursorIndexRef.current = nativeEvent.selection.end;
-        }}
+        onEnableVariables={() => setFlag("variables", true)}
       />
-      <ExpansionPreview
-        expansion={draft.expansion}
-        onSetCursorMark={handleSetCursorMark}
-      />
-      <Card hasPadding={false}>
-        <SwitchRow
-          label="Enabled"
-          value={draft.enabled}
-          onValueChange={setEnabled}
-        />
-      </Card>
->>>>>>> integration
+      <ExpansionPreview draft={draft} />
+      <MacroOptions draft={draft} warning={warning} onChange={setFlag} />
     </Screen>
   );
 };

@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 
 import { Card } from "@/common/components/Card";
 import { Notice } from "@/common/components/Notice";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { MACRO_OPTION_LABELS, type MacroOption } from "@/records/macroRules";
 
-import type { DraftStore } from "../services/draftStore";
+import type { MacroDraft } from "../services/macroRecords";
 import { useMacrosStyles } from "../styles/useMacrosStyles";
 import { TemplateHelp } from "./TemplateHelp";
 
@@ -20,34 +18,24 @@ const DESCRIPTIONS: Record<MacroOption, string> = {
 };
 
 type MacroOptionsProps = {
-  draftStore: DraftStore;
+  draft: MacroDraft;
   /** Shown below the switch that can resolve it. */
   warning: string | null;
+  onChange: (name: MacroOption | "enabled", value: boolean) => void;
 };
 
 export const MacroOptions = ({
-  draftStore,
+  draft,
   warning,
+  onChange,
 }: MacroOptionsProps): ReactElement => {
   const styles = useMacrosStyles();
-  const { setFlag } = draftStore.getState();
-  const flags = useStore(
-    draftStore,
-    useShallow(
-      ({ draft: { enabled, immediate, propagateCase, variables } }) => ({
-        enabled,
-        immediate,
-        propagateCase,
-        variables,
-      }),
-    ),
-  );
   const renderSwitch = (option: MacroOption): ReactElement => (
     <SwitchRow
       label={MACRO_OPTION_LABELS[option]}
       description={DESCRIPTIONS[option]}
-      value={flags[option]}
-      onValueChange={(value) => setFlag(option, value)}
+      value={draft[option]}
+      onValueChange={(value) => onChange(option, value)}
     />
   );
   const notice = warning !== null && (
@@ -59,17 +47,17 @@ export const MacroOptions = ({
     <>
       <Card hasPadding={false}>
         {renderSwitch("immediate")}
-        {flags.immediate && notice}
+        {draft.immediate && notice}
         {renderSwitch("propagateCase")}
-        {!flags.immediate && flags.propagateCase && notice}
+        {!draft.immediate && draft.propagateCase && notice}
         {renderSwitch("variables")}
         <SwitchRow
           label="Enabled"
-          value={flags.enabled}
-          onValueChange={(value) => setFlag("enabled", value)}
+          value={draft.enabled}
+          onValueChange={(value) => onChange("enabled", value)}
         />
       </Card>
-      {flags.variables && <TemplateHelp />}
+      {draft.variables && <TemplateHelp />}
     </>
   );
 };

@@ -1,10 +1,6 @@
 import { createStore, type StoreApi } from "zustand";
 
-import {
-  MACRO_CONTENT_FIELDS,
-  type MacroField,
-  type MacroOption,
-} from "@/records/macroRules";
+import type { MacroField, MacroOption } from "@/records/macroRules";
 
 import type { MacroDraft, MacroErrors } from "./macroRecords";
 
@@ -17,10 +13,7 @@ interface DraftState {
   setErrors: (errors: MacroErrors) => void;
 }
 
-<<<<<<< HEAD
-export type DraftStore = StoreApi<DraftState>;
-
-export const EMPTY_DRAFT: MacroDraft = {
+const EMPTY_DRAFT: MacroDraft = {
   trigger: "",
   expansion: "",
   enabled: true,
@@ -28,37 +21,6 @@ export const EMPTY_DRAFT: MacroDraft = {
   propagateCase: false,
   variables: false,
 };
-
-export const createDraftStore = (
-  initial: MacroDraft = EMPTY_DRAFT,
-): DraftStore =>
-  createStore<DraftState>((set, get) => {
-    const updateDraft = (changes: Partial<MacroDraft>): void => {
-      const draft = { ...get().draft, ...changes };
-      const hasChanges =
-        draft.trigger !== initial.trigger ||
-        MACRO_CONTENT_FIELDS.some((name) => draft[name] !== initial[name]);
-      set({ draft, hasChanges });
-    };
-    return {
-      draft: initial,
-      errors: { trigger: null, expansion: null },
-      hasChanges: false,
-      setText: (field, text) => {
-        set({ errors: { ...get().errors, [field]: null } });
-        updateDraft({ [field]: text });
-      },
-      setFlag: (name, value) => {
-        // The option decides which expansions are valid.
-        if (name === "variables")
-          set({ errors: { ...get().errors, expansion: null } });
-        updateDraft({ [name]: value });
-      },
-      setErrors: (errors) => set({ errors }),
-    };
-  });
-=======
-const EMPTY_DRAFT: MacroDraft = { trigger: "", expansion: "", enabled: true };
 
 export const createDraftStore = (
   initial: MacroDraft = EMPTY_DRAFT,
@@ -71,8 +33,11 @@ export const createDraftStore = (
         draft: { ...draft, [field]: text },
         errors: { ...errors, [field]: null },
       })),
-    setEnabled: (enabled) =>
-      set(({ draft }) => ({ draft: { ...draft, enabled } })),
+    setFlag: (name, value) =>
+      set(({ draft, errors }) => ({
+        draft: { ...draft, [name]: value },
+        // `variables` decides which expansions are valid.
+        errors: name === "variables" ? { ...errors, expansion: null } : errors,
+      })),
     setErrors: (errors) => set({ errors }),
   }));
->>>>>>> integration
