@@ -4,11 +4,8 @@ import {
   revealOuterWhitespace,
   truncateMiddle,
 } from "@/common/textPreview";
-<<<<<<< src/features/Clipboard/services/clipMessages.ts
 import { CLIP_NOTICES } from "@/keyboard/config/parameters/clipNotices";
-=======
 import { formatItemLabel } from "@/keyboard/engine/layout/itemLabels";
->>>>>>> /tmp/m.new
 import { SAVE_FAILURE_MESSAGES } from "@/records/saveFailure";
 import { UNPAIRED_SURROGATE_MESSAGE } from "@/records/storableText";
 import { LIMITS } from "@/schema/limits";
@@ -31,11 +28,6 @@ export const CLIP_MESSAGES = {
   malformed: `Not saved: the text ${UNPAIRED_SURROGATE_MESSAGE}.`,
   unreadable: "Couldn't read the clipboard. Allow pasting and try again.",
   noFullAccess: "Clipboard History needs Full Access.",
-<<<<<<< src/features/Clipboard/services/clipMessages.ts
-=======
-  pinLimit: `You can pin at most ${LIMITS.pinCount} clips. Unpin one first.`,
-  movedToTop: "Moved to the top of Recent, so your next copy won't remove it.",
->>>>>>> /tmp/m.new
 };
 
 export const formatClipName = ({ text }: Clip): string =>
