@@ -88,18 +88,3 @@ export const readMacroParts = ({
   const stored = parseJson(template) as StoredTemplate | undefined;
   return stored === undefined ? null : applyMarkup(expansion, stored.markup);
 };
-
-export interface ExpansionParts {
-  beforeCursor: string;
-  afterCursor: string;
-}
-
-/** Splits `text` at its first cursor mark, or at its end if it has none. */
-export const splitAtCursorMark = (text: string): ExpansionParts => {
-  const index = text.indexOf(CURSOR_MARK);
-  if (index < 0) return { beforeCursor: text, afterCursor: "" };
-  return {
-    beforeCursor: text.slice(0, index),
-    afterCursor: text.slice(index + CURSOR_MARK.length),
-  };
-};

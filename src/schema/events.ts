@@ -86,7 +86,7 @@ export interface FieldReport {
 }
 
 /** Why the engine asked for the clipboard; the controller returns it unchanged. */
-export type ClipboardPurpose = "paste" | "capture" | "ignore";
+export type ClipboardPurpose = "paste" | "macro" | "capture" | "ignore";
 
 /** Coordinates are in pt from the keyboard's top left corner. */
 export type EventPayload =

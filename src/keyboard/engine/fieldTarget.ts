@@ -11,7 +11,7 @@ import {
   requestCapture,
   requestPaste,
 } from "./commands/clipboard";
-import { buildMacroIndex } from "./commands/macros";
+import { receiveClipboard } from "./commands/macroActions";
 import {
   type CommandQueue,
   createCommandQueue,
@@ -23,8 +23,9 @@ import { finishBatch } from "./field/batches";
 import { createEditor, invalidateEdits } from "./field/editor";
 import { expireDeadlines, handleReport } from "./field/reports";
 import type { InputTarget, KeyInput } from "./inputTarget";
+import { buildMacroIndex } from "./macros/triggers";
 import type { Output } from "./output";
-import { isPassword, isTerminal } from "./policy";
+import { expandsMacros, isPassword, isTerminal } from "./policy";
 
 const getCharacterKeyEvent = (character: string): KeyEvent | null => {
   const isPrintableAscii =
@@ -74,13 +75,13 @@ export class FieldTarget implements InputTarget {
   ) {
     this.queue = createCommandQueue(
       createEditor(environment, output),
-      buildMacroIndex(macros),
+      buildMacroIndex(macros, environment.language),
     );
     requestCapture(environment, output);
   }
 
   setMacros(macros: Macro[]): void {
-    this.queue.macros = buildMacroIndex(macros);
+    this.queue.macros = buildMacroIndex(macros, this.environment.language);
   }
 
   /** Receives every event, before any input that the event causes. */
@@ -145,10 +146,32 @@ export class FieldTarget implements InputTarget {
   }
 
   getWakeTime(): number | null {
-    const { actions, editor } = this.queue;
+    const { actions, editor, previousEdit } = this.queue;
     const { continuation, reportDeadline } = editor.field;
     if (continuation === null && actions.length === 0) return null;
-    return Math.max(this.environment.time, reportDeadline);
+    const clipboardDeadline =
+      previousEdit.clipboardRead?.deadline ?? reportDeadline;
+    return Math.max(this.environment.time, reportDeadline, clipboardDeadline);
+  }
+
+  // SKELETON
+  getLastWords(count: number): string {
+    return "";
+  }
+  /** Returns the selection that only the keyboard knows of, with its length in characters. */
+  getKeyboardSelection(): { text: string; length: number } | null {
+    return null;
+  }
+  isSelecting(): boolean {
+    return false;
+  }
+  hasNextStop(): boolean {
+    return false;
+  }
+  /** Returns the enabled macros if the field permits macros, without copying them. */
+  listMacros(): Macro[] {
+    const { host, settings } = this.environment;
+    return expandsMacros(host, settings) ? this.queue.macros.enabledMacros : [];
   }
 
   getTextBeforeCursor(): string {
@@ -185,6 +208,8 @@ export class FieldTarget implements InputTarget {
   ): void {
     if (purpose === "capture") {
       if (text !== null) recordClip(this.environment, text);
+    } else if (purpose === "macro") {
+      receiveClipboard(this.queue.previousEdit, text);
     } else if (text === null) {
       this.output.notice = EDIT_NOTICES.pasteTooLarge;
     } else {
@@ -194,6 +219,7 @@ export class FieldTarget implements InputTarget {
         keyEvent: null,
         ctrl: false,
         alt: false,
+        shift: false,
         time: this.environment.time,
         isRepeat: false,
       });

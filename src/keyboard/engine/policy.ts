@@ -43,7 +43,14 @@ export const expandsMacros = (host: Host, settings: Settings): boolean =>
 export const usesLetterPairs = (host: Host, settings: Settings): boolean =>
   !settings.raw && host.fieldKind === "text";
 
-export const usesDoubleSpace = (host: Host, settings: Settings): boolean =>
+const isProse = (host: Host, settings: Settings): boolean =>
+  !settings.raw &&
   host.allowsRewrites &&
-  usesLetterPairs(host, settings) &&
+  host.fieldKind === "text" &&
   settings.layout !== "coding";
+
+export const usesDoubleSpace = (host: Host, settings: Settings): boolean =>
+  settings.doubleSpace && isProse(host, settings);
+
+export const usesAutoCapitals = (host: Host, settings: Settings): boolean =>
+  settings.autoCapitals && isProse(host, settings);

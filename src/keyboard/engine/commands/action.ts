@@ -27,6 +27,14 @@ export interface HeldPaste {
   time: number;
 }
 
+/** The clipboard, as the first queued action's macro has asked for it. */
+export interface ClipboardRead {
+  /** Null once the read has been answered or has timed out. */
+  deadline: number | null;
+  /** Null unless the read has succeeded. */
+  text: string | null;
+}
+
 /**
  * What one edit passes to the next. Each edit reads the previous one's and fills
  * in a new one, so a value survives only as long as consecutive edits set it.
@@ -42,6 +50,10 @@ export interface PreviousEdit {
   isInCodeBlock: boolean;
   /** From the trigger and its terminator to the macro's text. */
   expansion: Replacement | null;
+  wasFiredByFullStop: boolean;
+  clipboardRead: ClipboardRead | null;
+  /** `decideCapital` has judged the text that this edit left. */
+  isCapitalDecided: boolean;
   caseCycle: CaseCycle | null;
   /** The column, in graphemes, that up and down keep. */
   goalColumn: number | null;
@@ -56,6 +68,9 @@ export const createPreviousEdit = (): PreviousEdit => ({
   hasAddedFullStop: false,
   isInCodeBlock: false,
   expansion: null,
+  wasFiredByFullStop: false,
+  clipboardRead: null,
+  isCapitalDecided: false,
   caseCycle: null,
   goalColumn: null,
   hasOfferedRecovery: false,

@@ -64,13 +64,14 @@ export const copySelection = (editor: Editor): void => {
 export const requestPaste = (
   environment: Environment,
   output: Output,
+  purpose: ClipboardPurpose = "paste",
 ): void => {
-  output.effects.push({ type: "readClipboardText", purpose: "paste" });
+  output.effects.push({ type: "readClipboardText", purpose });
   // The text may be a password, which the next field must not capture.
   ignoreClipboardContent(environment, output);
 };
 
-const trimTrailingLineBreaks = (text: string): string => {
+export const trimTrailingLineBreaks = (text: string): string => {
   let end = text.length;
   while (end > 0 && isLineBreak(text[end - 1])) end -= 1;
   return text.slice(0, end);

@@ -1,119 +1,161 @@
-import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
-import {
-  getLastCodePoint,
-  isPunctuation,
-  isWhitespace,
-  isWordCharacter,
-} from "@/records/characters";
-import { CURSOR_MARK, splitAtCursorMark } from "@/records/macros";
-import type { Macro } from "@/schema/records";
-import type { Graphemes } from "@/services/graphemes";
+import { MACRO_NOTICES } from "@/keyboard/config/parameters/macros";
+import { containsLineBreak, isLineBreak } from "@/records/characters";
+import { readMacroParts } from "@/records/macros";
+import type { TemplatePart } from "@/schema/template";
 
+import { type Environment, getEpochMs } from "../environment";
+import { runAfterReport } from "../field/batches";
+import type { TextContext } from "../field/context";
+import { moveCursor } from "../field/cursor";
 import type { Editor } from "../field/editor";
-import { eraseText, getPrecedingText } from "../field/edits";
+import {
+  eraseSelection,
+  eraseText,
+  getPrecedingText,
+  insertTypedText,
+} from "../field/edits";
+import { hasSelection } from "../field/field";
 import { invertReplacement, type Replacement } from "../field/history";
 import { applyReplacement, insertAroundCursor } from "../field/replacements";
+import { createLineScanner } from "../field/scanners";
+import { moveAcross } from "../field/traversal";
+import { type LineFormat, renderParts } from "../macros/rendering";
+import type { MacroMatch } from "../macros/triggers";
 import { isTerminal } from "../policy";
+import type { ClipboardRead } from "./action";
+import { trimTrailingLineBreaks } from "./clipboard";
+import { countIndent } from "./lines";
 
-/** Hash lookups keep a keystroke's cost independent of the macro count. */
-export interface MacroIndex {
-  expansions: Map<string, string>;
-  /** Every prefix of every trigger that ends in a terminator. */
-  prefixes: Set<string>;
-  maxTriggerUnits: number;
+/** A macro that nothing keeps from firing. */
+export interface PreparedMacro extends MacroMatch {
+  parts: TemplatePart[];
+  clipboardText: string;
 }
-
-const isTerminator = (character: string): boolean =>
-  character === " " ||
-  (isPunctuation(character) && !PUNCTUATION.nonTerminators.includes(character));
-
-const addTrigger = (
-  index: MacroIndex,
-  trigger: string,
-  expansion: string,
-): void => {
-  index.expansions.set(trigger, expansion);
-  index.maxTriggerUnits = Math.max(index.maxTriggerUnits, trigger.length);
-  let prefix = "";
-  for (const character of trigger) {
-    prefix += character;
-    if (isTerminator(character)) index.prefixes.add(prefix);
-  }
-};
-
-export const buildMacroIndex = (macros: Macro[]): MacroIndex => {
-  const index: MacroIndex = {
-    expansions: new Map(),
-    prefixes: new Set(),
-    maxTriggerUnits: 0,
-  };
-  for (const { trigger, expansion, enabled } of macros) {
-    if (!enabled) continue;
-    addTrigger(index, trigger, expansion);
-    // A pasted trigger can be decomposed, but the keys type composed accents.
-    const composed = trigger.normalize("NFC");
-    if (composed !== trigger) addTrigger(index, composed, expansion);
-  }
-  return index;
-};
-
-const endsAtBoundary = (graphemes: Graphemes, text: string): boolean => {
-  const last = graphemes.getLast(text);
-  if (!PUNCTUATION.joiners.includes(last)) return !isWordCharacter(last);
-  const beforeJoiner = getLastCodePoint(text.slice(0, -last.length));
-  return beforeJoiner === "" || isWhitespace(beforeJoiner);
-};
-
-/** Returns the longest trigger that was just typed, unless a longer may follow. */
-export const findTrigger = (
-  graphemes: Graphemes,
-  { expansions, prefixes, maxTriggerUnits }: MacroIndex,
-  before: string,
-  typedUnits: number,
-  terminator: string,
-): string | null => {
-  if (!isTerminator(terminator)) return null;
-  const minStart =
-    before.length - Math.min(before.length, typedUnits, maxTriggerUnits);
-  let start = before.length;
-  while (start > minStart && before[start - 1] !== " ") start -= 1;
-
-  for (; start < before.length; start += 1) {
-    const candidate = before.slice(start);
-    const mayContinue =
-      terminator !== " " && prefixes.has(candidate + terminator);
-    if (!mayContinue && !expansions.has(candidate)) continue;
-    if (endsAtBoundary(graphemes, before.slice(0, start)))
-      return mayContinue ? null : candidate;
-  }
-  return null;
-};
 
 /** A terminal reports no text, so only there is typed text erased unconfirmed. */
 export const canRewriteText = ({ environment, field }: Editor): boolean =>
   field.isReadable || isTerminal(environment.host);
 
-/** `trigger` must precede the cursor. Returns what `revertExpansion` needs. */
+export const usesClipboard = (parts: TemplatePart[]): boolean =>
+  parts.some((part) => part.type === "clipboard");
+
+const findClipboardNotice = (
+  { host }: Environment,
+  read: ClipboardRead | null,
+): string | null => {
+  if (!host.hasFullAccess) return MACRO_NOTICES.noFullAccess;
+  if (read === null || read.text === null)
+    return MACRO_NOTICES.unreadableClipboard;
+  return read.text === "" ? MACRO_NOTICES.emptyClipboard : null;
+};
+
+/** Returns null, with a notice, if the macro must not fire. */
+export const prepareMacro = (
+  { environment, output }: Editor,
+  match: MacroMatch,
+  clipboardRead: ClipboardRead | null,
+): PreparedMacro | null => {
+  const parts = readMacroParts(match.macro);
+  if (parts === null) {
+    output.notice = MACRO_NOTICES.staleTemplate;
+    return null;
+  }
+  let notice = usesClipboard(parts)
+    ? findClipboardNotice(environment, clipboardRead)
+    : null;
+  let clipboardText = clipboardRead?.text ?? "";
+  if (environment.host.fieldKind === "terminal") {
+    clipboardText = trimTrailingLineBreaks(clipboardText);
+    if (containsLineBreak(match.macro.expansion + clipboardText))
+      notice = MACRO_NOTICES.terminalLineBreak;
+  }
+  if (notice === null) return { ...match, parts, clipboardText };
+  output.notice = notice;
+  return null;
+};
+
+/** Returns the current line up to the cursor, or null if its start is unknown. */
+const findCurrentLine = ({
+  before,
+  reachesStart,
+}: TextContext): string | null => {
+  let start = before.length;
+  while (start > 0 && !isLineBreak(before[start - 1])) start -= 1;
+  return start > 0 || reachesStart ? before.slice(start) : null;
+};
+
+const getLineFormat = (context: TextContext): LineFormat => {
+  const line = findCurrentLine(context) ?? "";
+  return {
+    lineBreak: (context.before + context.after).includes("\r\n")
+      ? "\r\n"
+      : "\n",
+    indent: line.slice(0, countIndent(line)),
+  };
+};
+
+/** `trigger` must precede the cursor. Returns the inserted text. */
+const replaceTrigger = (
+  editor: Editor,
+  prepared: PreparedMacro,
+  trigger: string,
+): string => {
+  const { environment, field } = editor;
+  const { language, utcOffsetMinutes } = environment;
+  const { macro, parts, letterCase, clipboardText, terminator } = prepared;
+  const segments = renderParts(parts, {
+    language,
+    letterCase,
+    clock: { epochMs: getEpochMs(environment), utcOffsetMinutes },
+    clipboardText,
+    lineFormat: macro.variables ? getLineFormat(field.context) : null,
+  });
+  segments[segments.length - 1] += terminator;
+  eraseText(editor, trigger, () =>
+    insertAroundCursor(editor, segments[0], segments.slice(1).join("")),
+  );
+  return segments.join("");
+};
+
+/**
+ * `character` fired the macro and is not in the field yet; it is "" for a picked
+ * macro. `onExpanded` receives what `revertExpansion` needs.
+ */
 export const expandMacro = (
   editor: Editor,
-  trigger: string,
-  expansion: string,
-  terminator: string,
-): Replacement => {
-  const { context, position } = editor.field;
-  let { beforeCursor, afterCursor } = splitAtCursorMark(expansion);
-  if (expansion.includes(CURSOR_MARK)) afterCursor += terminator;
-  else beforeCursor += terminator;
-
-  eraseText(editor, trigger, () =>
-    insertAroundCursor(editor, beforeCursor, afterCursor),
+  prepared: PreparedMacro,
+  character: string,
+  onExpanded: (expansion: Replacement) => void = () => {},
+): void => {
+  const { field } = editor;
+  const { macro, typedText } = prepared;
+  const { before } = field.context;
+  const start = field.position - typedText.length;
+  const preceding = getPrecedingText(
+    before.slice(0, before.length - typedText.length),
   );
-  return {
-    start: position - trigger.length,
-    preceding: getPrecedingText(context.before.slice(0, -trigger.length)),
-    removed: trigger + terminator,
-    inserted: beforeCursor + afterCursor,
-  };
+  const removed = typedText + character;
+  const expandTrigger = (trigger: string): void =>
+    onExpanded({
+      start,
+      preceding,
+      removed,
+      inserted: replaceTrigger(editor, prepared, trigger),
+    });
+
+  const needsLineStart =
+    macro.variables &&
+    containsLineBreak(macro.expansion) &&
+    findCurrentLine(field.context) === null;
+  if (!needsLineStart || !field.isReadable) return expandTrigger(typedText);
+  // The character goes first, so that it stays if the traversal aborts.
+  insertTypedText(editor, character);
+  if (hasSelection(field)) eraseSelection(editor);
+  moveAcross(editor, createLineScanner("backward"), (line) =>
+    moveCursor(editor, line.length, () =>
+      runAfterReport(editor, () => expandTrigger(removed)),
+    ),
+  );
 };
 
 export const revertExpansion = (

@@ -16,6 +16,7 @@ import {
   hasSelection,
   hasUnconfirmedText,
 } from "../field/field";
+import type { MacroIndex } from "../macros/triggers";
 import {
   createPreviousEdit,
   type EditAction,
@@ -32,13 +33,15 @@ import {
   editLinePrefixes,
   removeIndent,
 } from "./linePrefixes";
-import { type MacroIndex, revertExpansion } from "./macros";
+import { insertMacro, waitForClipboard } from "./macroActions";
+import { revertExpansion } from "./macros";
 import {
   insertCodeBlock,
   insertLink,
   insertRule,
   wrapSelection,
 } from "./markdown";
+import { decideCapital } from "./sentenceCapitals";
 import { runTextCommand } from "./textCommands";
 import { findFalseExpansion, findRewrite, typeCharacter } from "./typing";
 import { redoStep, undoStep } from "./undo";
@@ -106,6 +109,7 @@ const getPrecondition = (
         : "host";
     case "copy":
     case "cycleCase":
+    case "insertMacro":
       return "cursor";
     default:
       return "host";
@@ -138,6 +142,7 @@ const endsAutomaticCapital = ({ command, text }: EditAction): boolean => {
     case "undo":
     case "redo":
     case "insertText":
+    case "insertMacro":
     case "sendKey":
       return true;
     default:
@@ -186,6 +191,8 @@ const runAction = (queue: CommandQueue, action: EditAction): void => {
       if (editor.environment.host.returnAction !== "newline")
         return performReturnAction(editor);
       return typeCharacter(editor, previous, next, "\n", null);
+    case "insertMacro":
+      return insertMacro(editor, queue.macros, previous, action);
     case "continueLine":
       return continueLine(editor);
     case "tab":
@@ -250,6 +257,7 @@ const startRoundTrip = (queue: CommandQueue): void => {
     return runAfterRoundTrip(editor, () => {});
   queue.roundTripCount = 0;
   queue.actions.shift();
+  queue.previousEdit.clipboardRead = null;
   editor.output.notice = EDIT_NOTICES.unreadableText;
 };
 
@@ -268,12 +276,17 @@ export const drainQueue = (queue: CommandQueue): void => {
   const { field } = editor;
   for (;;) {
     if (editor.wasInvalidated) handleInvalidation(queue);
-    if (field.continuation !== null || queue.actions.length === 0) return;
+    if (field.continuation !== null) return;
+    const { actions, macros, previousEdit } = queue;
+    queue.hasAutomaticCapital =
+      decideCapital(editor, previousEdit) ?? queue.hasAutomaticCapital;
+    if (actions.length === 0) return;
 
-    const precondition = getPrecondition(queue, queue.actions[0]);
+    const precondition = getPrecondition(queue, actions[0]);
     if (mustWait(field, precondition)) return;
     field.returnOffset = 0;
     if (needsRoundTrip(field, precondition)) startRoundTrip(queue);
+    else if (waitForClipboard(editor, macros, previousEdit, actions[0])) return;
     else runFirstAction(queue);
   }
 };
@@ -287,7 +300,10 @@ export const enqueueAction = (
   // Repeats that piled up behind a slow host would outlast the touch.
   if (action.isRepeat && isBusy) return;
   // The next touch reads the capital before a queued action has run.
-  if (endsAutomaticCapital(action)) queue.hasAutomaticCapital = false;
+  const reopensDecision =
+    queue.previousEdit.isCapitalDecided && action.command.type !== "type";
+  if (reopensDecision || endsAutomaticCapital(action))
+    queue.hasAutomaticCapital = false;
   queue.actions.push(action);
   drainQueue(queue);
 };

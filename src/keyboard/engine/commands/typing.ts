@@ -1,29 +1,24 @@
 import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import {
-  containsLineBreak,
   isLetterOrDigit,
   isWhitespace,
   isWordCharacter,
 } from "@/records/characters";
-import { CURSOR_MARK } from "@/records/macros";
 
 import type { Environment } from "../environment";
 import type { Editor } from "../field/editor";
 import { beginUndoStep, eraseText, insertTypedText } from "../field/edits";
 import type { Replacement } from "../field/history";
-import { expandsMacros, usesDoubleSpace } from "../policy";
+import type { MacroIndex, MacroMatch } from "../macros/triggers";
+import { usesDoubleSpace } from "../policy";
 import type { EditAction, PreviousEdit } from "./action";
-import {
-  canRewriteText,
-  expandMacro,
-  findTrigger,
-  type MacroIndex,
-} from "./macros";
+import { findActionMacro } from "./macroActions";
+import { canRewriteText, expandMacro, prepareMacro } from "./macros";
 import { endsInCodeOrTable } from "./markdownSyntax";
 
 /** A change to earlier text that a typed character causes. */
 type Rewrite =
-  | { type: "macro"; trigger: string; expansion: string }
+  | { type: "macro"; match: MacroMatch }
   | { type: "addFullStop" }
   | { type: "removeFullStop" };
 
@@ -49,45 +44,57 @@ export const findRewrite = (
   editor: Editor,
   macros: MacroIndex,
   previous: PreviousEdit,
-  { text, isQuickSpace }: EditAction,
+  action: EditAction,
 ): Rewrite | null => {
   const { environment } = editor;
-  const { dependencies, host, settings } = environment;
   const { before } = editor.field.context;
   if (!canRewriteText(editor)) return null;
-  if (isQuickSpace && previous.lastCharacter === " ") {
+  if (action.isQuickSpace && previous.lastCharacter === " ") {
     if (previous.hasAddedFullStop) return { type: "removeFullStop" };
     if (!previous.isInCodeBlock && canEndSentence(environment, before))
       return { type: "addFullStop" };
   }
 
-  if (!expandsMacros(host, settings)) return null;
-  const { graphemes } = dependencies;
-  const trigger = findTrigger(
-    graphemes,
-    macros,
-    before,
-    previous.typedUnits,
-    text,
-  );
-  if (trigger === null) return null;
-  const expansion = macros.expansions.get(trigger) ?? "";
-  // In a terminal, a line break would run the command.
-  if (host.fieldKind === "terminal" && containsLineBreak(expansion))
-    return null;
-  return { type: "macro", trigger, expansion };
+  const match = findActionMacro(editor, macros, previous, action);
+  return match === null ? null : { type: "macro", match };
 };
 
 /** Returns the macro that a full stop fired, if `action` continues a name like `log.txt`. */
 export const findFalseExpansion = (
-  { expansion }: PreviousEdit,
+  { expansion, wasFiredByFullStop }: PreviousEdit,
   { command, text }: EditAction,
 ): Replacement | null =>
-  expansion?.removed.endsWith(fullStop) &&
-  command.type === "type" &&
-  isLetterOrDigit(text)
+  wasFiredByFullStop && command.type === "type" && isLetterOrDigit(text)
     ? expansion
     : null;
+
+const insertCharacter = (
+  editor: Editor,
+  previous: PreviousEdit,
+  next: PreviousEdit,
+  character: string,
+): void => {
+  next.typedUnits = previous.typedUnits + character.length;
+  insertTypedText(editor, character);
+};
+
+const fireMacro = (
+  editor: Editor,
+  previous: PreviousEdit,
+  next: PreviousEdit,
+  character: string,
+  match: MacroMatch,
+): void => {
+  const prepared = prepareMacro(editor, match, previous.clipboardRead);
+  if (prepared === null)
+    return insertCharacter(editor, previous, next, character);
+  const hasStop = prepared.parts.some((part) => part.type === "stop");
+  next.lastCharacter = hasStop ? "" : match.terminator;
+  next.wasFiredByFullStop = match.terminator === fullStop;
+  expandMacro(editor, prepared, character, (expansion) => {
+    next.expansion = expansion;
+  });
+};
 
 export const typeCharacter = (
   editor: Editor,
@@ -98,20 +105,11 @@ export const typeCharacter = (
 ): void => {
   if (startsUndoStep(previous.lastCharacter, character)) beginUndoStep(editor);
   next.lastCharacter = character;
-  if (rewrite === null) {
-    next.typedUnits = previous.typedUnits + character.length;
-    return insertTypedText(editor, character);
-  }
+  if (rewrite === null)
+    return insertCharacter(editor, previous, next, character);
   switch (rewrite.type) {
     case "macro":
-      if (rewrite.expansion.includes(CURSOR_MARK)) next.lastCharacter = "";
-      next.expansion = expandMacro(
-        editor,
-        rewrite.trigger,
-        rewrite.expansion,
-        character,
-      );
-      return;
+      return fireMacro(editor, previous, next, character, rewrite.match);
     case "addFullStop":
       next.hasAddedFullStop = true;
       return eraseText(editor, " ", () =>
