@@ -16,6 +16,9 @@ const foldCodePoint = (codePoint: string): string => {
     .join("");
 };
 
+const listDistinctWords = (text: string): string[] =>
+  [...new Set(text.split(" "))].filter((word) => word !== "");
+
 /** Returns the format of the fields of `SearchTerms`. */
 export const joinWords = (words: string[]): string =>
   ["", ...words, ""].join(" ");
@@ -27,8 +30,10 @@ export class Tokenizer {
 
   /** Returns the distinct folded words. Each symbol is a word of its own. */
   listWords(text: string): string[] {
+    // Folding costs the most, so repetitions are also dropped before it.
+    const distinctText = listDistinctWords(text).join(" ");
     let foldedText = "";
-    for (const codePoint of text) {
+    for (const codePoint of distinctText) {
       let folded = this.foldedCodePoints.get(codePoint);
       if (folded === undefined) {
         folded = foldCodePoint(codePoint);
@@ -36,7 +41,7 @@ export class Tokenizer {
       }
       foldedText += folded;
     }
-    return [...new Set(foldedText.split(" "))].filter((word) => word !== "");
+    return listDistinctWords(foldedText);
   }
 
   /** Returns a field of `SearchTerms`. */
