@@ -18,6 +18,7 @@ import {
   drainQueue,
   enqueueAction,
 } from "./commands/queue";
+import { hasNextStop } from "./commands/structureState";
 import type { Environment } from "./environment";
 import { finishBatch } from "./field/batches";
 import { createEditor, invalidateEdits } from "./field/editor";
@@ -166,7 +167,7 @@ export class FieldTarget implements InputTarget {
     return false;
   }
   hasNextStop(): boolean {
-    return false;
+    return hasNextStop(this.queue.structure);
   }
   /** Returns the enabled macros if the field permits macros, without copying them. */
   listMacros(): Macro[] {

@@ -7,6 +7,18 @@ export interface EditAction extends KeyInput {
   isQuickSpace: boolean;
 }
 
+/** What must be confirmed before an action starts. Each includes the previous. */
+export type Precondition =
+  | "nothing"
+  /** Every text edit. */
+  | "text"
+  /** Every move. */
+  | "cursor"
+  /** By a local copy that nothing contradicts, to erase text that was just typed. */
+  | "localCopy"
+  /** By the host itself. */
+  | "host";
+
 export interface CaseForm {
   text: string;
   /** The cursor's offset from the end of `text`, in UTF-16 units. */

@@ -20,28 +20,20 @@ import type { MacroIndex } from "../macros/triggers";
 import {
   createPreviousEdit,
   type EditAction,
+  type Precondition,
   type PreviousEdit,
 } from "./action";
 import { cycleCase } from "./caseCycle";
 import { copySelection, pasteText, requestPaste } from "./clipboard";
-import { continueLine } from "./continueLine";
-import {
-  addHeading,
-  addIndent,
-  addListMarker,
-  addTab,
-  editLinePrefixes,
-  removeIndent,
-} from "./linePrefixes";
 import { insertMacro, waitForClipboard } from "./macroActions";
 import { revertExpansion } from "./macros";
-import {
-  insertCodeBlock,
-  insertLink,
-  insertRule,
-  wrapSelection,
-} from "./markdown";
 import { decideCapital } from "./sentenceCapitals";
+import {
+  getStructurePrecondition,
+  prepareAction,
+  runStructureCommand,
+} from "./structureCommands";
+import { createStructureState, type StructureState } from "./structureState";
 import { runTextCommand } from "./textCommands";
 import { findFalseExpansion, findRewrite, typeCharacter } from "./typing";
 import { redoStep, undoStep } from "./undo";
@@ -52,23 +44,12 @@ export interface CommandQueue {
   macros: MacroIndex;
   actions: EditAction[];
   previousEdit: PreviousEdit;
+  structure: StructureState;
   /** The next letter is a capital, although Shift was not pressed. */
   hasAutomaticCapital: boolean;
   /** The round trips that the first action has waited for. */
   roundTripCount: number;
 }
-
-/** What must be confirmed before an action starts. Each includes the previous. */
-type Precondition =
-  | "nothing"
-  /** Every text edit. */
-  | "text"
-  /** Every move. */
-  | "cursor"
-  /** By a local copy that nothing contradicts, to erase text that was just typed. */
-  | "localCopy"
-  /** By the host itself. */
-  | "host";
 
 export const createCommandQueue = (
   editor: Editor,
@@ -78,6 +59,7 @@ export const createCommandQueue = (
   macros,
   actions: [],
   previousEdit: createPreviousEdit(),
+  structure: createStructureState(),
   hasAutomaticCapital: false,
   roundTripCount: 0,
 });
@@ -93,8 +75,6 @@ const getPrecondition = (
       return findRewrite(editor, macros, previousEdit, action) === null
         ? "nothing"
         : "localCopy";
-    case "tab":
-      return hasSelection(editor.field) ? "host" : "nothing";
     case "insertText":
     case "paste":
     case "return":
@@ -169,10 +149,7 @@ const runAction = (queue: CommandQueue, action: EditAction): void => {
   const { editor, previousEdit: previous } = queue;
   const { command, text, keyEvent } = action;
   const next = createPreviousEdit();
-  next.isInCodeBlock =
-    command.type === "codeBlock"
-      ? !hasSelection(editor.field)
-      : previous.isInCodeBlock && !mayLeaveCodeBlock(command);
+  next.isInCodeBlock = previous.isInCodeBlock && !mayLeaveCodeBlock(command);
   queue.previousEdit = next;
   if (endsAutomaticCapital(action)) queue.hasAutomaticCapital = false;
   if (command.type !== "type" && !action.isRepeat) beginUndoStep(editor);
@@ -193,11 +170,6 @@ const runAction = (queue: CommandQueue, action: EditAction): void => {
       return typeCharacter(editor, previous, next, "\n", null);
     case "insertMacro":
       return insertMacro(editor, queue.macros, previous, action);
-    case "continueLine":
-      return continueLine(editor);
-    case "tab":
-      if (hasSelection(editor.field)) return editLinePrefixes(editor, addTab);
-      return typeCharacter(editor, previous, next, "\t", null);
     case "text":
       return runTextCommand(editor, previous, next, command, action.isRepeat);
     case "cycleCase":
@@ -211,25 +183,17 @@ const runAction = (queue: CommandQueue, action: EditAction): void => {
       return;
     case "redo":
       return redoStep(editor);
-    case "wrap":
-      return wrapSelection(editor, text);
-    case "codeBlock":
-      return insertCodeBlock(editor);
-    case "link":
-      return insertLink(editor);
-    case "rule":
-      return insertRule(editor);
-    case "heading":
-      return editLinePrefixes(editor, addHeading);
-    case "list":
-      return editLinePrefixes(editor, addListMarker);
-    case "indent":
-      return editLinePrefixes(editor, addIndent);
-    case "outdent":
-      return editLinePrefixes(editor, removeIndent);
     case "sendKey":
       if (keyEvent !== null) sendKeyEvent(editor, keyEvent);
       return;
+    default:
+      return runStructureCommand(
+        editor,
+        queue.structure,
+        previous,
+        next,
+        action,
+      );
   }
 };
 
@@ -243,6 +207,7 @@ const runFirstAction = (queue: CommandQueue): void => {
     return revertExpansion(queue.editor, falseExpansion, () => {});
   }
   queue.actions.shift();
+  prepareAction(queue.editor, queue.structure, action);
   runAction(
     queue,
     queue.hasAutomaticCapital ? applyAutomaticCapital(action) : action,
@@ -263,6 +228,7 @@ const startRoundTrip = (queue: CommandQueue): void => {
 
 const handleInvalidation = (queue: CommandQueue): void => {
   queue.editor.wasInvalidated = false;
+  queue.structure = createStructureState();
   queue.previousEdit = createPreviousEdit();
   queue.hasAutomaticCapital = false;
   // The queued keys were not meant to overwrite this selection.
@@ -282,7 +248,9 @@ export const drainQueue = (queue: CommandQueue): void => {
       decideCapital(editor, previousEdit) ?? queue.hasAutomaticCapital;
     if (actions.length === 0) return;
 
-    const precondition = getPrecondition(queue, actions[0]);
+    const precondition =
+      getStructurePrecondition(editor, queue.structure, actions[0]) ??
+      getPrecondition(queue, actions[0]);
     if (mustWait(field, precondition)) return;
     field.returnOffset = 0;
     if (needsRoundTrip(field, precondition)) startRoundTrip(queue);
