@@ -1,3 +1,5 @@
+import type { KeyVariant } from "@/schema/keyboardConfig";
+
 import {
   createAction,
   createFlexRow,
@@ -15,7 +17,7 @@ import {
 } from "./builders";
 import { DELETE, GLOBE, LETTERS, PLAIN_SPACE } from "./functionKeys";
 import { createShiftColumn, LETTER_ROWS, NUMBER_ROW } from "./mainRows";
-import type { FunctionKey, SourceRow } from "./types";
+import type { FlagCondition, FunctionKey, SourceRow } from "./types";
 
 /** Recents, then the catalogue's categories in order. */
 export const EMOJI_CATEGORIES = [
@@ -34,7 +36,7 @@ export const EMOJI_CATEGORIES = [
 const createCategoryKey = (
   id: string,
   category: number,
-  variant: FunctionKey["variants"][number],
+  variant: KeyVariant,
 ): FunctionKey =>
   createKey(id, createAction({ type: "showCategory", category }), [
     {
@@ -115,11 +117,20 @@ const QUERY = createKey("query", NO_ACTION, [
     size: 14,
     style: "space",
   }),
-  createTextVariant("{query}", "Search for {query}", {
+  createTextVariant("{query}|", "Search for {query}", {
     size: 15,
     style: "character",
   }),
 ]);
+
+/** Search shows a page key only while it leads to more results. */
+const highlightPageKey = (
+  key: FunctionKey,
+  condition: FlagCondition,
+): FunctionKey => ({
+  ...key,
+  variants: [{ ...key.variants[0], condition, style: "tinted" }],
+});
 
 const CLOSE_ACTION = createAction({ type: "closePanel" });
 
@@ -130,7 +141,8 @@ export const SEARCH_ROWS: SourceRow[] = [
         createIconKey("closeSearch", CLOSE_ACTION, "close", "Close search"),
       ),
       createSlot(QUERY, 7),
-      ...createSlots([PREVIOUS_PAGE, NEXT_PAGE]),
+      createSlot(highlightPageKey(PREVIOUS_PAGE, { previousPage: true })),
+      createSlot(highlightPageKey(NEXT_PAGE, { nextPage: true })),
     ],
     { height: ROW_HEIGHTS.utility, keyStyle: "flat" },
   ),

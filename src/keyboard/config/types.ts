@@ -23,6 +23,8 @@ type Flag =
   | "wideSpacebar"
   | "multilingual"
   | "narrowShift"
+  | "previousPage"
+  | "nextPage"
   | "macros"
   | "emptyQuery"
   | "selecting"

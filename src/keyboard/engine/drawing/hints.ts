@@ -73,8 +73,9 @@ export const createHintLabel = (
     ? METRICS.maxWideKeyHintSizePerHeight
     : METRICS.maxHintSizePerHeight;
   const size = Math.min(
-    (hint.font === "icon" ? METRICS.iconHintSize : METRICS.hintSize) *
-      layout.labelScale,
+    (hint.font === "icon" && !isWideKey(keyFrame)
+      ? METRICS.iconHintSize
+      : METRICS.hintSize) * layout.labelScale,
     keyFrame.height * maxSizePerHeight,
   );
   const side = size + 2 * METRICS.hintInset;

@@ -130,6 +130,8 @@ export const computeLayout = (input: LayoutInput): ComputedLayout => {
       inactiveAreas.push({ ...frame, width: host.width });
     }
   }
+  if (gridPage.page > 0) flags.add("previousPage");
+  if (gridPage.page < gridPage.pageCount - 1) flags.add("nextPage");
   for (const key of keys) key.cell = placeCell(placement, key);
   const gapArea = getGapArea(placement, height);
   if (gapArea !== null) inactiveAreas.push(gapArea);
