@@ -15,7 +15,8 @@ const DISTANCES = [
   GESTURES.returnDistance,
   GESTURES.popupSlop,
   GESTURES.trackpadStep,
-  GESTURES.swipeDistance,
+  GESTURES.maxCommandSwipeDistance,
+  GESTURES.slideDistance,
   GESTURES.dismissDistance,
   90,
 ];

@@ -10,9 +10,13 @@ const getLetterHeight = (layout: ComputedLayout): number =>
 
 /** Returns the vertical distance in pt that counts as one letter-key width. */
 const getVerticalUnit = (layout: ComputedLayout, hostWidth: number): number => {
-  const { maxPortraitWidth, referenceWidth } = TAP_RESOLUTION;
-  if (hostWidth <= maxPortraitWidth) return layout.letterWidth;
-  return (layout.letterWidth / hostWidth) * referenceWidth * layout.heightScale;
+  const { maxPortraitWidth, referenceWidth, referenceColumnCount } =
+    TAP_RESOLUTION;
+  const width =
+    hostWidth <= maxPortraitWidth
+      ? hostWidth
+      : referenceWidth * layout.heightScale;
+  return width / referenceColumnCount;
 };
 
 /**
