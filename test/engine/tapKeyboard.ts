@@ -29,6 +29,7 @@ export const createTapKeyboard = (
     host,
     0,
     0,
+    0,
   ).keyboard;
   if (panel !== null) panels.togglePanel(panel);
   return { environment, layout: panels.getLayout() };

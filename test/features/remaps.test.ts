@@ -72,10 +72,7 @@ describe("the long-press outputs", () => {
 
   test("precede the key's original characters in the popup", () => {
     expect(
-      listAlternates(
-        { layout: "standard", keyId: "q" },
-        { primary: "ä", longPress: ["ö"] },
-      ),
+      listAlternates("en", "q", { primary: "ä", longPress: ["ö"] }),
     ).toEqual(["ö", "q", "`"]);
   });
 });

@@ -52,3 +52,15 @@ test("a repaired record is reported as damaged", async () => {
   await openScreen("Calibration");
   expect(screen.getByText(/were damaged/)).toBeOnTheScreen();
 });
+
+test("choosing another enabled language shows its sentence and keys", async () => {
+  await renderApp({
+    store: createSeededStore({ settings: { languages: ["en", "ru"] } }),
+  });
+  await openScreen("Calibration");
+  await pressControl("Русский", "radio");
+  expect(screen.getByTestId("calibration-sentence")).toHaveTextContent(
+    /^съешь же/,
+  );
+  expect(screen.getAllByLabelText("ж")).not.toHaveLength(0);
+});

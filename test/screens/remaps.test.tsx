@@ -165,3 +165,48 @@ test("only one control's name starts with Save", async () => {
   await activateButton("Remap q");
   expect(screen.getAllByLabelText(/^Save/)).toHaveLength(1);
 });
+
+describe("with several languages", () => {
+  const openWithLanguages = async (
+    languages: string[],
+    items: object[] = [],
+  ) => {
+    const { store } = await renderApp({
+      store: createSeededStore({ settings: { languages }, remaps: { items } }),
+    });
+    await openScreen("Key Remaps");
+    return store;
+  };
+
+  test("a key of the second language can be remapped", async () => {
+    const store = await openWithLanguages(["en", "ru"]);
+    await pressControl("Русский", "radio");
+    await activateButton("Remap э");
+    fireEvent.changeText(screen.getByLabelText("Primary output"), "є");
+    await pressControl("Save");
+    expect(readStoredFields(store, "remaps").items).toMatchObject([
+      { keyId: "э", primary: "є" },
+    ]);
+  });
+
+  test("the editor shows the key's side swipes", async () => {
+    await openWithLanguages(["pl", "en"]);
+    await activateButton("Remap z");
+    expect(screen.getByText("Swipe left: ź")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [["en", "ru"], 0],
+    [["en", "de"], 1],
+  ])(
+    "with %j, %i remaps of a Russian key are marked as not in use",
+    async (languages, expectedCount) => {
+      await openWithLanguages(languages, [
+        { ...REMAP, id: "standard:э", keyId: "э" },
+      ]);
+      expect(screen.queryAllByText(/none of your languages/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+});

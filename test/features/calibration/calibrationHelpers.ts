@@ -1,11 +1,11 @@
-import { getKeyId } from "@/features/Calibration/services/drawnKeys";
+import { findCharacterKey } from "@/features/Calibration/services/drawnKeys";
 import type { KeyDrawing } from "@/schema/drawing";
 import { startKeyboard } from "@test/engine/keyboard";
 
 export const KEYS = startKeyboard().phone.drawing.keys;
 
 export const getKey = (keyId: string, keys: KeyDrawing[] = KEYS) =>
-  keys.find(({ id }) => id === getKeyId(keyId))!;
+  keys.find(({ id }) => id === keyId) ?? findCharacterKey(keys, keyId)!;
 
 /** `dx` and `dy` are fractions of the cell, from its centre. */
 export const getKeyPoint = (keyId: string, dx = 0, dy = 0) => {

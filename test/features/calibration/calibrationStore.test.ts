@@ -7,12 +7,12 @@ import { getKeyPoint, KEYS } from "./calibrationHelpers";
 const setUpCalibration = (entries: Record<string, string> = {}) => {
   const store = new MemoryStore(entries);
   const onSaveFailure = jest.fn();
-  const actions = createCalibrationStore(store, {
+  const actions = createCalibrationStore(store, "en", {
     onSaveFailure,
     onReset: jest.fn(),
   }).getState();
   const typeCharacters = (count: number) => {
-    for (const character of SENTENCES[0].slice(0, count)) {
+    for (const character of SENTENCES.en[0].slice(0, count)) {
       actions.recordTouch(KEYS, getKeyPoint(character));
     }
   };

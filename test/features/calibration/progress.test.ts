@@ -1,7 +1,7 @@
 import { describeProgress } from "@/features/Calibration/services/messages";
 import {
   applyTouch,
-  INITIAL_PROGRESS,
+  createProgress,
   type Progress,
 } from "@/features/Calibration/services/progress";
 import { SENTENCES } from "@/features/Calibration/services/sentences";
@@ -9,9 +9,11 @@ import { startKeyboard } from "@test/engine/keyboard";
 
 import { getKeyPoint, KEYS } from "./calibrationHelpers";
 
+const INITIAL_PROGRESS = createProgress("en");
+
 /** Runs into the next cycle, so that errors also cross every sentence boundary. */
-const TEXT = `${SENTENCES.join("")}the q`;
-const ERROR_INDEXES = [...SENTENCES.join("")].map((_, index) => index);
+const TEXT = `${SENTENCES.en.join("")}the q`;
+const ERROR_INDEXES = [...SENTENCES.en.join("")].map((_, index) => index);
 
 const TYPING_ERRORS: Record<string, (index: number) => string> = {
   swapped: (index) =>
@@ -36,7 +38,7 @@ const getMaxDeviation = ({ offsets }: Progress, dx: number, dy: number) =>
     ...offsets.map((offset) => Math.hypot(offset.dx - dx, offset.dy - dy)),
   );
 
-test.each(SENTENCES)("%s is a lower-case pangram", (sentence) => {
+test.each(SENTENCES.en)("%s is a lower-case pangram", (sentence) => {
   expect(sentence).toMatch(/^[a-z]+( [a-z]+)+$/);
   expect(new Set(sentence.replaceAll(" ", "")).size).toBe(26);
 });

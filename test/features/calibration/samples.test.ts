@@ -4,7 +4,7 @@ import {
   addSample,
   getMeanTouchPoints,
 } from "@/features/Calibration/services/samples";
-import { LAYOUTS } from "@/schema/settings";
+import { LAYOUTS, POSITIONS } from "@/schema/settings";
 import { startKeyboard } from "@test/engine/keyboard";
 import { createTapKeyboard } from "@test/engine/tapKeyboard";
 
@@ -12,10 +12,13 @@ import { getKey, getKeyPoint, KEYS } from "./calibrationHelpers";
 
 const POSITION = { row: 2, x: 0.1 };
 
-test.each(LAYOUTS)("drawn positions on %s are the engine's", (layout) => {
-  const { keys } = startKeyboard({ settings: { layout } }).phone.drawing;
-  const letterKeys = createTapKeyboard({ layout }).layout.keys.filter(
-    ({ id }) => /^[a-z]$/.test(id),
+test.each([
+  ...LAYOUTS.map((layout) => ({ layout })),
+  ...POSITIONS.map((position) => ({ position })),
+])("drawn positions with %j are the engine's", (settings) => {
+  const { keys } = startKeyboard({ settings }).phone.drawing;
+  const letterKeys = createTapKeyboard(settings).layout.keys.filter(({ id }) =>
+    /^[a-z]$/.test(id),
   );
   expect(letterKeys).toHaveLength(26);
   for (const { id, position } of letterKeys) {

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 
-import { useSettings } from "@/common/hooks/useSettings";
 import { createIsolatedDependencies } from "@/common/keyboard/dependencies";
 import { useKeyboardHost } from "@/common/keyboard/useKeyboardHost";
 import { useStaticDrawing } from "@/common/keyboard/useStaticDrawing";
 import { useServices } from "@/context/ServicesContext";
 import { KeyboardView } from "@/keyboard/view/KeyboardView";
 import { MemoryTextTarget } from "@/keyboard/view/textTarget";
+import type { Settings } from "@/schema/settings";
 
 import type { CalibrationState } from "../services/calibrationStore";
 import { findKeyAt, isFunctionKey } from "../services/drawnKeys";
@@ -16,15 +16,16 @@ import { removeToolRows } from "../services/keyboardSettings";
 const MAX_SCREEN_FRACTION = 0.5;
 
 type CalibrationKeyboardProps = {
+  settings: Settings;
   onTouch: CalibrationState["recordTouch"];
 };
 
 /** The user's keyboard without remaps or macros, so every letter is present. */
 export const CalibrationKeyboard = ({
+  settings,
   onTouch,
 }: CalibrationKeyboardProps): ReactElement => {
   const { clipboard, graphemes, haptics } = useServices();
-  const { settings } = useSettings();
   const host = useKeyboardHost();
   const [target] = useState(() => new MemoryTextTarget(graphemes));
   const [openCount, setOpenCount] = useState(0);

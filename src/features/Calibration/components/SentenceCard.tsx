@@ -6,24 +6,27 @@ import { Card } from "@/common/components/Card";
 import { formatCount } from "@/common/format";
 import { useViewport } from "@/context/ViewportContext";
 
+import type { Progress } from "../services/progress";
 import { locateCharacter } from "../services/sentences";
 import { useCalibrationStyles } from "../styles/useCalibrationStyles";
 
 /** On a shorter screen, the keyboard can cover all but the top of the card. */
 const MIN_HEIGHT_FOR_WHOLE_CARD = 600;
 
+/** The Hebrew and Arabic blocks. */
+const RIGHT_TO_LEFT_PATTERN = /^[\u0590-\u06ff]/;
+
 type SentenceCardProps = {
-  /** The index of the expected character, counted across sentences. */
-  textIndex: number;
+  progress: Progress;
   sampleCount: number;
 };
 
 export const SentenceCard = ({
-  textIndex,
+  progress: { sentences, textIndex },
   sampleCount,
 }: SentenceCardProps): ReactElement => {
   const styles = useCalibrationStyles();
-  const { sentence, characterIndex } = locateCharacter(textIndex);
+  const { sentence, characterIndex } = locateCharacter(sentences, textIndex);
   const typedPct = Math.round((100 * characterIndex) / sentence.length);
   const isSentenceFirst = useViewport().height < MIN_HEIGHT_FOR_WHOLE_CARD;
   const header = (
@@ -37,7 +40,13 @@ export const SentenceCard = ({
   return (
     <Card style={[styles.card, isSentenceFirst && styles.compactCard]}>
       {!isSentenceFirst && header}
-      <AppText style={styles.sentence} testID="calibration-sentence">
+      <AppText
+        style={[
+          styles.sentence,
+          RIGHT_TO_LEFT_PATTERN.test(sentence) && styles.rightToLeft,
+        ]}
+        testID="calibration-sentence"
+      >
         <Text style={styles.typedText}>
           {sentence.slice(0, characterIndex)}
         </Text>

@@ -4,11 +4,10 @@ import { View } from "react-native";
 import { AppButton } from "@/common/components/AppButton";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
-import { useSettings } from "@/common/hooks/useSettings";
 import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
 import type { KeyOffset } from "@/schema/calibration";
 import type { KeyDrawing } from "@/schema/drawing";
-import { SETTING_DEFINITIONS } from "@/schema/settings";
+import { SETTING_DEFINITIONS, type Settings } from "@/schema/settings";
 
 import { removeToolRows } from "../services/keyboardSettings";
 import { describeOffsets } from "../services/messages";
@@ -16,14 +15,18 @@ import { getMeanTouchPoints } from "../services/samples";
 import { useCalibrationStyles } from "../styles/useCalibrationStyles";
 
 type TapMapProps = {
+  settings: Settings;
   offsets: KeyOffset[];
   onReset: () => void;
 };
 
 /** Marks the mean touch position of each sampled key. */
-export const TapMap = ({ offsets, onReset }: TapMapProps): ReactElement => {
+export const TapMap = ({
+  settings,
+  offsets,
+  onReset,
+}: TapMapProps): ReactElement => {
   const styles = useCalibrationStyles();
-  const { settings } = useSettings();
   const mapSettings = useMemo(
     () => ({
       ...removeToolRows(settings),

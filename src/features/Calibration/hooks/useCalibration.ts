@@ -11,11 +11,11 @@ import {
 } from "../services/calibrationStore";
 
 /** Also saves the samples when the screen closes or the app is suspended. */
-export const useCalibration = (): CalibrationState => {
+export const useCalibration = (languageTag: string): CalibrationState => {
   const { store } = useServices();
   const { showSaveFailure, showSnackbar } = useOverlays();
   const [calibrationStore] = useState(() =>
-    createCalibrationStore(store, {
+    createCalibrationStore(store, languageTag, {
       onSaveFailure: showSaveFailure,
       // This replaces any Retry that would bring deleted samples back.
       onReset: () => showSnackbar("Calibration reset."),

@@ -10,7 +10,7 @@ import type { KeyDrawing } from "@/schema/drawing";
 import type { Point } from "@/schema/geometry";
 import type { SharedStore } from "@/services/sharedStore";
 
-import { applyTouch, INITIAL_PROGRESS, type Progress } from "./progress";
+import { applyTouch, createProgress, type Progress } from "./progress";
 import { addSample, type Sample } from "./samples";
 import { locateCharacter } from "./sentences";
 
@@ -26,7 +26,7 @@ export const applySamples = (
   sampleCount: sampleCount + samples.length,
 });
 
-/** The state of one visit to the Calibration screen. */
+/** The state of one visit to the Calibration screen, in one language. */
 export interface CalibrationState {
   /** Kept after a failed write, so that the next save includes them. */
   unsavedSamples: Sample[];
@@ -43,11 +43,12 @@ interface CalibrationListeners {
 
 export const createCalibrationStore = (
   store: SharedStore,
+  languageTag: string,
   { onSaveFailure, onReset }: CalibrationListeners,
 ): StoreApi<CalibrationState> =>
   createStore<CalibrationState>((set, get) => ({
     unsavedSamples: [],
-    progress: INITIAL_PROGRESS,
+    progress: createProgress(languageTag),
 
     recordTouch: (keys, point) => {
       const { progress, sample } = applyTouch(get().progress, keys, point);
@@ -58,7 +59,8 @@ export const createCalibrationStore = (
       const unsavedSamples = [...get().unsavedSamples, sample];
       set({ progress, unsavedSamples });
       const isSentenceComplete =
-        locateCharacter(progress.textIndex).characterIndex === 0;
+        locateCharacter(progress.sentences, progress.textIndex)
+          .characterIndex === 0;
       if (
         isSentenceComplete ||
         unsavedSamples.length % SAMPLES_PER_SAVE === 0
@@ -84,7 +86,7 @@ export const createCalibrationStore = (
         onSaveFailure(result, get().resetCalibration);
         return;
       }
-      set({ unsavedSamples: [], progress: INITIAL_PROGRESS });
+      set({ unsavedSamples: [], progress: createProgress(languageTag) });
       onReset();
     },
   }));

@@ -6,11 +6,20 @@ import type { Point } from "@/schema/geometry";
 
 const SPACE_KEY_ID = "space";
 
-export const getKeyId = (character: string): string =>
-  character === " " ? SPACE_KEY_ID : character;
-
 export const isFunctionKey = (key: KeyDrawing): boolean =>
   !key.isRemappable && key.id !== SPACE_KEY_ID;
+
+/** Returns the key on which the tap, side swipe or hold for `character` starts. */
+export const findCharacterKey = (
+  keys: KeyDrawing[],
+  character: string,
+): KeyDrawing | undefined => {
+  const textKeys = keys.filter((key) => !isFunctionKey(key));
+  return (
+    textKeys.find(({ outputs }) => outputs[0] === character) ??
+    textKeys.find(({ outputs }) => outputs.includes(character))
+  );
+};
 
 export const findKeyAt = (keys: KeyDrawing[], point: Point): KeyDrawing =>
   keys[
@@ -29,9 +38,17 @@ export const getKeyPosition = (
   const left = Math.min(...cells.map(({ x }) => x));
   const right = Math.max(...cells.map(({ x, width }) => x + width));
   const lowerRowTops = cells.map(({ y }) => y).filter((y) => y > cell.y);
+  // The top row is full, but for the gap of a split keyboard.
+  const rowWidth = cells
+    .filter(({ y }) => y === cells[0].y)
+    .reduce((sum, { width }) => sum + width, 0);
+  const centerX = getCenter(cell).x;
+  const isInLeftHalf = centerX < (left + right) / 2;
   return {
     row: new Set(lowerRowTops).size,
-    x: (getCenter(cell).x - left) / (right - left),
+    x: isInLeftHalf
+      ? (centerX - left) / rowWidth
+      : 1 - (right - centerX) / rowWidth,
   };
 };
 

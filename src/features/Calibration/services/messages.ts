@@ -15,16 +15,25 @@ const REJECTION_MESSAGES: Record<Rejection, string> = {
   tooFar: "Too far away to count.",
 };
 
+const INVISIBLE_CHARACTER_NAMES: Record<string, string | undefined> = {
+  " ": "space",
+  "\u200c": "half-space",
+};
+
 export const describeProgress = ({
+  sentences,
   textIndex,
   rejection,
 }: Progress): string => {
   if (rejection !== null) {
-    const character = getCharacterAt(textIndex);
-    const keyName = character === " " ? "space" : `“${character}”`;
+    const character = getCharacterAt(sentences, textIndex);
+    const keyName = INVISIBLE_CHARACTER_NAMES[character] ?? `“${character}”`;
     return `${REJECTION_MESSAGES[rejection]} Tap ${keyName}.`;
   }
-  const { characterIndex, completedSentenceCount } = locateCharacter(textIndex);
+  const { characterIndex, completedSentenceCount } = locateCharacter(
+    sentences,
+    textIndex,
+  );
   return completedSentenceCount > 0 && characterIndex === 0
     ? `${formatCount(completedSentenceCount, "sentence")} done. Stop any time.`
     : "Type as usual. Don't fix near misses.";

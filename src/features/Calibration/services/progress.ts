@@ -5,9 +5,9 @@ import { CALIBRATION, type KeyOffset } from "@/schema/calibration";
 import type { KeyDrawing } from "@/schema/drawing";
 import type { Point, Rect } from "@/schema/geometry";
 
-import { findKeyAt, getKeyId, isFunctionKey } from "./drawnKeys";
+import { findCharacterKey, findKeyAt, isFunctionKey } from "./drawnKeys";
 import { addSample, createSample, type Sample } from "./samples";
-import { getCharacterAt } from "./sentences";
+import { getCharacterAt, SENTENCES } from "./sentences";
 
 /** A near miss lands at most this fraction of a letter key outside its cell. */
 const NEAR_MISS_MARGIN = 0.2;
@@ -20,6 +20,7 @@ const NEAR_MISS_MARGIN = 0.2;
 export type Rejection = "skip" | "repeat" | "functionKey" | "tooFar";
 
 export interface Progress {
+  sentences: string[];
   /** The index of the expected character, counted across sentences. */
   textIndex: number;
   /** The samples of this visit only, since the user's grip may have changed. */
@@ -28,11 +29,12 @@ export interface Progress {
   rejection: Rejection | null;
 }
 
-export const INITIAL_PROGRESS: Progress = {
+export const createProgress = (languageTag: string): Progress => ({
+  sentences: SENTENCES[languageTag],
   textIndex: 0,
   offsets: [],
   rejection: null,
-};
+});
 
 /** Removes the user's steady offset from `point`, which leaves where they aimed. */
 const getAimPoint = (
@@ -49,12 +51,12 @@ const getAimPoint = (
 };
 
 const classifyTouch = (
-  { textIndex, offsets }: Progress,
+  { sentences, textIndex, offsets }: Progress,
   keys: KeyDrawing[],
   point: Point,
 ): Sample | Rejection => {
   const findKey = (index: number): KeyDrawing | undefined =>
-    keys.find(({ id }) => id === getKeyId(getCharacterAt(index)));
+    findCharacterKey(keys, getCharacterAt(sentences, index));
   const expectedKey = findKey(textIndex);
   const letterCell = findKey(0)?.cell;
   if (expectedKey === undefined || letterCell === undefined) return "tooFar";
@@ -93,6 +95,7 @@ export const applyTouch = (
   }
   return {
     progress: {
+      ...progress,
       textIndex: progress.textIndex + 1,
       offsets: addSample(progress.offsets, result),
       rejection: null,

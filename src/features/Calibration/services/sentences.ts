@@ -1,15 +1,19 @@
-/** Pangrams of lower-case letters and single spaces. They are typed in a cycle. */
-export const SENTENCES = [
-  "the quick brown fox jumps over the lazy dog",
-  "sphinx of black quartz judge my vow",
-  "the five boxing wizards jump quickly",
-];
+import sentencesByTag from "./sentences.json";
 
-const CYCLE = SENTENCES.join("");
+/**
+ * By language tag: sentences of lower-case letters and single spaces, which
+ * together use every common letter. They are typed in a cycle.
+ */
+export const SENTENCES: Record<string, string[]> = sentencesByTag;
 
-/** `textIndex` counts characters across sentences. Returns "" if it is negative. */
-export const getCharacterAt = (textIndex: number): string =>
-  CYCLE.charAt(textIndex % CYCLE.length);
+/** `textIndex` counts characters across `sentences`. Returns "" if it is negative. */
+export const getCharacterAt = (
+  sentences: string[],
+  textIndex: number,
+): string => {
+  const cycle = sentences.join("");
+  return cycle.charAt(textIndex % cycle.length);
+};
 
 export interface SentenceLocation {
   sentence: string;
@@ -17,10 +21,13 @@ export interface SentenceLocation {
   completedSentenceCount: number;
 }
 
-export const locateCharacter = (textIndex: number): SentenceLocation => {
+export const locateCharacter = (
+  sentences: string[],
+  textIndex: number,
+): SentenceLocation => {
   let characterIndex = textIndex;
   for (let count = 0; ; count += 1) {
-    const sentence = SENTENCES[count % SENTENCES.length];
+    const sentence = sentences[count % sentences.length];
     if (characterIndex < sentence.length) {
       return { sentence, characterIndex, completedSentenceCount: count };
     }

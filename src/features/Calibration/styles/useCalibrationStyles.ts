@@ -19,6 +19,7 @@ export const useCalibrationStyles = createStyleHook((palette) => ({
     fontSize: 18,
     lineHeight: 28,
   },
+  rightToLeft: { textAlign: "right", writingDirection: "rtl" },
   typedText: { color: palette.primaryText },
   nextCharacter: { backgroundColor: palette.primary, color: palette.onPrimary },
   progressTrack: {

@@ -2,7 +2,8 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { getSpokenName } from "../services/keyDescriptions";
+import { getCharacterName } from "@/keyboard/engine/layout/variants";
+
 import { useRemapStyles } from "../styles/useRemapStyles";
 
 /** Holding a key opens the editor too, and dragging scrolls the screen. */
@@ -38,7 +39,7 @@ export const DiagramKey = ({
         accessible
         collapsable={false}
         role="button"
-        aria-label={`Remap ${getSpokenName(keyId)}`}
+        aria-label={`Remap ${getCharacterName(keyId)}`}
         accessibilityHint={isRemapped ? "Already remapped" : undefined}
         accessibilityActions={[{ name: "activate" }]}
         style={styles.key}

@@ -4,22 +4,30 @@ import { View } from "react-native";
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
+import { getVisibleText } from "@/keyboard/engine/layout/variants";
 
-import { listAlternates } from "../services/keyDescriptions";
+import {
+  findDefaultCharacters,
+  listAlternates,
+} from "../services/keyDescriptions";
 import type { KeyAddress, KeyOutputs } from "../services/remapRecords";
 import { useRemapStyles } from "../styles/useRemapStyles";
 
-type KeySummaryProps = KeyAddress & KeyOutputs;
+const SIDE_SWIPE_DIRECTIONS = ["right", "left"];
+
+type KeySummaryProps = KeyAddress & KeyOutputs & { languageId: string };
 
 /** Shows what each gesture on the key types with the given outputs. */
 export const KeySummary = ({
+  languageId,
   layout,
   keyId,
   primary,
   longPress,
 }: KeySummaryProps): ReactElement => {
   const styles = useRemapStyles();
-  const alternates = listAlternates({ layout, keyId }, { primary, longPress });
+  const alternates = listAlternates(languageId, keyId, { primary, longPress });
+  const sideOutputs = findDefaultCharacters(languageId, keyId)?.sideOutputs;
   return (
     <Card style={styles.summary}>
       <View aria-hidden style={styles.keyCap}>
@@ -33,8 +41,17 @@ export const KeySummary = ({
         <AppText variant="secondary">
           Swipe down: <AppText style={styles.outputs}>{alternates[0]}</AppText>
         </AppText>
+        {sideOutputs?.map((output, index) => (
+          <AppText key={output} variant="secondary">
+            Swipe {SIDE_SWIPE_DIRECTIONS[index]}:{" "}
+            <AppText style={styles.outputs}>{getVisibleText(output)}</AppText>
+          </AppText>
+        ))}
         <AppText variant="secondary">
-          Hold: <AppText style={styles.outputs}>{alternates.join(" ")}</AppText>
+          Hold:{" "}
+          <AppText style={styles.outputs}>
+            {alternates.map(getVisibleText).join(" ")}
+          </AppText>
         </AppText>
       </View>
     </Card>

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
 import { KeyboardDiagram } from "@/common/keyboard/KeyboardDiagram";
+import { isInvisible } from "@/records/characters";
 import type { KeyDrawing } from "@/schema/drawing";
 import type { KeyRemap } from "@/schema/records";
 import type { Settings } from "@/schema/settings";
@@ -29,7 +30,8 @@ export const RemapDiagram = ({
 
   const renderKey = (key: KeyDrawing, variant: ReactElement): ReactElement => {
     const address = { layout: settings.layout, keyId: key.id };
-    return key.isRemappable ? (
+    // A remap cannot type an invisible character, such as the half-space.
+    return key.isRemappable && !isInvisible(key.id) ? (
       <DiagramKey
         keyId={key.id}
         isRemapped={findRemap(remaps, address) !== undefined}

@@ -19,11 +19,17 @@ const MAX_FIELD_UNITS = 1_000;
 
 type RemapFormProps = {
   address: KeyAddress;
+  /** The language whose characters the summary shows. */
+  languageId: string;
   /** Undefined while the key has its default outputs. */
   remap?: KeyRemap;
 };
 
-export const RemapForm = ({ address, remap }: RemapFormProps): ReactElement => {
+export const RemapForm = ({
+  address,
+  languageId,
+  remap,
+}: RemapFormProps): ReactElement => {
   const services = useServices();
   const { showSaveFailure } = useOverlays();
   const savedOutputs = remap ?? { primary: address.keyId, longPress: [] };
@@ -66,7 +72,11 @@ export const RemapForm = ({ address, remap }: RemapFormProps): ReactElement => {
       ]}
     >
       <SyncNotice subject="remaps" />
-      <KeySummary {...address} {...(outputs ?? savedOutputs)} />
+      <KeySummary
+        languageId={languageId}
+        {...address}
+        {...(outputs ?? savedOutputs)}
+      />
       <TextField
         ref={primaryRef}
         label="Primary output"

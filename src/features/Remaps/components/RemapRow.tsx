@@ -9,16 +9,17 @@ import { Card } from "@/common/components/Card";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
 import { useRecord } from "@/context/RecordsContext";
 import { usePalette } from "@/context/ThemeContext";
+import { COMMON_KEY_IDS } from "@/keyboard/config/languages/characters";
 import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
+import { getCharacterName } from "@/keyboard/engine/layout/variants";
 import type { KeyRemap } from "@/schema/records";
 
 import { useDeleteRemap } from "../hooks/useDeleteRemap";
-import { getSpokenName } from "../services/keyDescriptions";
 import { useRemapStyles } from "../styles/useRemapStyles";
 
 type RemapRowProps = {
   remap: KeyRemap;
-  /** False if the current rows lack the key, so the remap has no effect. */
+  /** False if the current rows and languages lack the key, so the remap has no effect. */
   isKeyVisible: boolean;
   onPress: () => void;
 };
@@ -32,13 +33,13 @@ export const RemapRow = ({
   const palette = usePalette();
   const deleteRemap = useDeleteRemap();
   const { rowMode } = useRecord("settings").settings;
-  const keyName = `${getSpokenName(remap.keyId)} on ${LAYOUT_NAMES[remap.layout]}`;
+  const keyName = `${getCharacterName(remap.keyId)} on ${LAYOUT_NAMES[remap.layout]}`;
   return (
     <Card hasPadding={false}>
       <View style={styles.row}>
         <TouchableRipple
           role="button"
-          aria-label={`${keyName} types ${getSpokenName(remap.primary)}`}
+          aria-label={`${keyName} types ${getCharacterName(remap.primary)}`}
           style={styles.rowButton}
           onPress={onPress}
         >
@@ -65,7 +66,9 @@ export const RemapRow = ({
       </View>
       {!isKeyVisible && (
         <AppText style={styles.rowWarning}>
-          Not in use: with {rowMode} rows, this layout has no such key.
+          {COMMON_KEY_IDS.includes(remap.keyId)
+            ? `Not in use: with ${rowMode} rows, this layout has no such key.`
+            : "Not in use: none of your languages has this key."}
         </AppText>
       )}
     </Card>

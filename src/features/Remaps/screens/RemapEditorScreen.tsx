@@ -10,11 +10,17 @@ import { RemapForm } from "../components/RemapForm";
 import { findRemap, type KeyAddress } from "../services/remapRecords";
 
 export const RemapEditorScreen = ({
-  route: { params: address },
-}: StaticScreenProps<KeyAddress>): ReactElement => {
+  route: {
+    params: { languageId, ...address },
+  },
+}: StaticScreenProps<KeyAddress & { languageId: string }>): ReactElement => {
   const { items, record, status } = useRecordSnapshot("remaps");
   return isContentKnown(record) ? (
-    <RemapForm address={address} remap={findRemap(items, address)} />
+    <RemapForm
+      address={address}
+      languageId={languageId}
+      remap={findRemap(items, address)}
+    />
   ) : (
     <Screen>
       <RecordNotice status={status} subject="remaps" />

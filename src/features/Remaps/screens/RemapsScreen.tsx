@@ -3,9 +3,11 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/common/components/AppText";
 import { EmptyState } from "@/common/components/EmptyState";
+import { LanguagePicker } from "@/common/components/LanguagePicker";
 import { ListScreen } from "@/common/components/ListScreen";
 import { RecordNotice } from "@/common/components/RecordNotice";
 import { SyncNotice } from "@/common/components/SyncNotice";
+import { useLanguageSelection } from "@/common/hooks/useLanguageSelection";
 import { isContentKnown, isIntact } from "@/common/storedRecords";
 import { useRecord } from "@/context/RecordsContext";
 import { LAYOUT_NAMES } from "@/keyboard/config/parameters/strings";
@@ -14,13 +16,15 @@ import { LAYOUTS } from "@/schema/settings";
 import { RemapDiagram } from "../components/RemapDiagram";
 import { RemapRow } from "../components/RemapRow";
 import { useVisibleKeys } from "../hooks/useVisibleKeys";
+import { findLanguageWithKey } from "../services/keyDescriptions";
 import { isSameKey, type KeyAddress } from "../services/remapRecords";
 import { useRemapStyles } from "../styles/useRemapStyles";
 
 export const RemapsScreen = (): ReactElement => {
   const styles = useRemapStyles();
   const navigation = useNavigation();
-  const { settings } = useRecord("settings");
+  const selection = useLanguageSelection();
+  const { enabledLanguages, selectedLanguage, settings } = selection;
   const { record, status, items: remaps } = useRecord("remaps");
   const visibleKeys = useVisibleKeys(settings);
   const listedLayouts = [...new Set([settings.layout, ...LAYOUTS])];
@@ -30,8 +34,16 @@ export const RemapsScreen = (): ReactElement => {
       .sort((first, second) => (first.keyId < second.keyId ? -1 : 1)),
   );
 
-  const openEditor = ({ layout, keyId }: KeyAddress): void =>
-    navigation.navigate("RemapEditor", { layout, keyId });
+  const openEditor = ({ layout, keyId }: KeyAddress): void => {
+    const { id: languageId } =
+      findLanguageWithKey([selectedLanguage, ...enabledLanguages], keyId) ??
+      selectedLanguage;
+    navigation.navigate("RemapEditor", { layout, keyId, languageId });
+  };
+
+  const isKeyVisible = (address: KeyAddress): boolean =>
+    visibleKeys.some((key) => isSameKey(key, address)) ||
+    findLanguageWithKey(enabledLanguages, address.keyId) !== undefined;
 
   return (
     <ListScreen
@@ -39,7 +51,7 @@ export const RemapsScreen = (): ReactElement => {
       renderItem={(remap) => (
         <RemapRow
           remap={remap}
-          isKeyVisible={visibleKeys.some((key) => isSameKey(key, remap))}
+          isKeyVisible={isKeyVisible(remap)}
           onPress={() => openEditor(remap)}
         />
       )}
@@ -53,7 +65,10 @@ export const RemapsScreen = (): ReactElement => {
               <AppText variant="secondary" style={styles.caption}>
                 Tap a key to change what it types on the{" "}
                 {LAYOUT_NAMES[settings.layout]} layout.
+                {enabledLanguages.length > 1 &&
+                  " A remap applies in every language that has the key."}
               </AppText>
+              <LanguagePicker selection={selection} />
               <RemapDiagram
                 settings={settings}
                 remaps={remaps}

@@ -32,6 +32,7 @@ export const ALTERNATES: Record<string, string | undefined> = {
   и: "ѝ",
   і: "ї",
   ь: "ъ",
+  ლ: "₾",
   ".": ",?!:…",
   ",": ";",
   "[": "<",

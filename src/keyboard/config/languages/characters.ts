@@ -55,11 +55,14 @@ export const compileCharacters = (
     const shifted = digit ?? shiftedCharacters[keyId];
     const sideCharacters =
       digit === undefined ? listSideLetters(language, rows, keyId) : [digit];
+    const generalAlternates = ALTERNATES[keyId] ?? "";
+    const swipeOutput =
+      output === keyId ? symbol || generalAlternates.charAt(0) : keyId;
     const alternates = [
-      ...(output === keyId ? symbol : keyId),
+      ...swipeOutput,
       ...sideCharacters,
       ...(shifted ?? ""),
-      ...(ALTERNATES[keyId] ?? ""),
+      ...generalAlternates,
       ...(SWIPE_SYMBOL_ALTERNATES[symbol] ?? ""),
       ...(keyId === "." ? punctuation : ""),
     ];

@@ -10,6 +10,8 @@ export const TAP_RESOLUTION = {
   /** Wider keyboards are scored in the proportions of `referenceWidth`. */
   maxPortraitWidth: 480,
   referenceWidth: 390,
+  /** Vertical distances are in widths of a key in a row of this many. */
+  referenceColumnCount: 10,
   /** The height of a letter row in pt, at a height scale of 1. */
   referenceRowHeight: 50,
   /** Typing ends this long after the last touch-down that was part of it. */

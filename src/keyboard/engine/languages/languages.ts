@@ -1,5 +1,4 @@
 import {
-  ACTIVE_LANGUAGE_KEY,
   DEFAULT_LANGUAGE_ID,
   LANGUAGE_NOTICES,
   LANGUAGE_SUMMARIES,
@@ -10,6 +9,7 @@ import { readRecord, writeRecord } from "@/records/record";
 import type { Host } from "@/schema/events";
 import type { ItemKind } from "@/schema/keyboardConfig";
 import type { LanguageConfig } from "@/schema/language";
+import { RECORD_KEYS } from "@/schema/records";
 import { SETTING_DEFINITIONS, type Settings } from "@/schema/settings";
 
 import type { EngineDependencies, Environment } from "../environment";
@@ -42,7 +42,7 @@ const findInitialLanguage = (
     settings.languages,
     host.systemLanguages,
   );
-  const { fields } = readRecord(localStore, ACTIVE_LANGUAGE_KEY);
+  const { fields } = readRecord(localStore, RECORD_KEYS.activeLanguage);
   const remembered =
     enabled.find(({ id }) => id === toText(fields.id)) ?? enabled[0];
   if (suitsField(host, remembered))
@@ -162,9 +162,13 @@ export class Languages {
     this.setActiveLanguage({ id, isTemporary });
     if (isTemporary) return;
     const { localStore } = this.environment.dependencies;
-    writeRecord(localStore, readRecord(localStore, ACTIVE_LANGUAGE_KEY), {
-      id,
-    });
+    writeRecord(
+      localStore,
+      readRecord(localStore, RECORD_KEYS.activeLanguage),
+      {
+        id,
+      },
+    );
   }
 
   private resetLanguage(): void {
