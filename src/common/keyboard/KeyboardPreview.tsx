@@ -62,12 +62,8 @@ export const KeyboardPreview = ({
     [overrides, savedSettings],
   );
   const host = useKeyboardHost();
-<<<<<<< HEAD
-  const { dependencies, target } = usePreviewSession(options);
+  const session = usePreviewSession(options);
   const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
-=======
-  const session = usePreviewSession();
->>>>>>> integration
   const [isExpanded, setIsExpanded] = useState(false);
 
   const drawing = useStaticDrawing(settings);
@@ -129,13 +125,9 @@ export const KeyboardPreview = ({
           }}
         >
           <KeyboardView
-<<<<<<< HEAD
             // A keyboard reads its dependencies only on mount.
             key={JSON.stringify([overrides, languageId])}
-            dependencies={dependencies}
-=======
             {...session}
->>>>>>> integration
             host={host}
             clipboard={clipboard}
             haptics={haptics}

@@ -1,4 +1,3 @@
-import { ACTIVE_LANGUAGE_KEY } from "@/keyboard/config/parameters/languages";
 import { KEYBOARD_RESOURCES } from "@/keyboard/config/resources";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
 import { parseJson, toJsonObject, toText } from "@/records/json";
@@ -76,9 +75,9 @@ export const createConnectedDependencies = (
   graphemes,
   resources: KEYBOARD_RESOURCES,
   localStore: {
-    ...createFixedStore({ [ACTIVE_LANGUAGE_KEY]: { id: languageId } }),
+    ...createFixedStore({ [RECORD_KEYS.activeLanguage]: { id: languageId } }),
     set: (key, value) => {
-      if (key === ACTIVE_LANGUAGE_KEY)
+      if (key === RECORD_KEYS.activeLanguage)
         onLanguageChange?.(toText(toJsonObject(parseJson(value)).id));
       // After a failed shared write, this makes the keyboard report the failure.
       if (key === RECORD_KEYS.quickSettings)

@@ -6,8 +6,6 @@ import { ARRANGEMENT_DEFINITIONS } from "../languages/definitions";
 
 export const DEFAULT_LANGUAGE_ID = "en";
 
-export const ACTIVE_LANGUAGE_KEY = "activeLanguage";
-
 export const LANGUAGE_SUMMARIES: LanguageSummary[] = LANGUAGE_CATALOG.map(
   ({ tag, nativeName, script, arrangements }) => ({
     tag,
