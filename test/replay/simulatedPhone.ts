@@ -65,6 +65,7 @@ export class SimulatedPhone implements Scheduler {
   startClock = DEFAULT_START_CLOCK;
   /** Added to the wall clock; a negative value sets the clock back. */
   clockOffsetMs = 0;
+  clipboardDelayMs = 0;
   wakeTime: number | null = null;
   isVisible = false;
   /** The last drawing, which remains after the keyboard hides. */
@@ -209,6 +210,7 @@ export class SimulatedPhone implements Scheduler {
         const { changeCount, ...content } = this.clipboard;
         return { ...content, changeToken: String(changeCount) };
       },
+      getClipboardDelayMs: () => this.clipboardDelayMs,
       writeClipboard: (text) => this.setClipboard(text),
       sendRequest: (request, answerCall) =>
         this.sendRequest(request, answerCall),

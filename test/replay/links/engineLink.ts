@@ -79,9 +79,9 @@ export class EngineLink implements KeyboardLink {
 
   /** Drops an answer that arrives after its field has lost the keyboard. */
   private sendAnswer(payload: EventPayload) {
-    const { scheduler } = this.environment;
+    const { scheduler, getClipboardDelayMs } = this.environment;
     const { openCount } = this;
-    scheduler.scheduleTask(scheduler.time, () => {
+    scheduler.scheduleTask(scheduler.time + getClipboardDelayMs(), () => {
       if (openCount === this.openCount) this.deliverEvent(payload);
     });
   }

@@ -10,6 +10,8 @@ export interface LinkEnvironment extends EditorEnvironment {
   getWallClock(): WallClock;
   isKeyboardVisible(): boolean;
   readClipboard(): { text: string; changeToken: string; isSensitive: boolean };
+  /** Until an engine gets the answer to a read. A controller does not use it. */
+  getClipboardDelayMs(): number;
   writeClipboard(text: string): void;
   sendRequest(request: Request, answerCall?: CallHandler): Response;
 }
