@@ -40,12 +40,20 @@ const applyReplacement = (
   }
 };
 
-export const writeFieldText = (field: FieldElement, text: FieldText): void => {
+export const writeFieldText = (
+  field: FieldElement,
+  text: FieldText,
+  isSelectionBackward = false,
+): void => {
   const { before, selected, after } = text;
   const value = before + selected + after;
   if (value !== field.value) {
     applyReplacement(field, findReplacement(field.value, value));
   }
-  field.setSelectionRange(before.length, before.length + selected.length);
+  field.setSelectionRange(
+    before.length,
+    before.length + selected.length,
+    isSelectionBackward ? "backward" : "forward",
+  );
   scrollToCursor(field);
 };

@@ -24,7 +24,7 @@ export const TEXT_MIRROR: FieldMirror = {
   },
   updateElement: (element, field) => {
     if (!isSameText(readFieldText(element), field)) {
-      writeFieldText(element, field);
+      writeFieldText(element, field, field.isSelectionBackward);
     }
     if (field.submittedValues.splice(0).length > 0) {
       element.dispatchEvent(

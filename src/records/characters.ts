@@ -31,6 +31,24 @@ export const isEmoji = (grapheme: string): boolean =>
     grapheme,
   );
 
+/** Hebrew, Arabic and the scripts between them, with their presentation forms. */
+export const isRightToLeftScript = (text: string): boolean =>
+  /^[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/.test(text);
+
+/**
+ * Tests a UTF-16 unit. Two such units never share a grapheme: the ranges are Latin
+ * without CR, and Greek, Cyrillic, Hebrew, Arabic, Georgian and Han letters.
+ */
+export const isStandaloneUnit = (unit: number): boolean =>
+  (unit < 0x300 && unit !== 0x0d) ||
+  (unit >= 0x370 && unit <= 0x482) ||
+  (unit >= 0x48a && unit <= 0x52f) ||
+  (unit >= 0x5d0 && unit <= 0x5ea) ||
+  (unit >= 0x620 && unit <= 0x64a) ||
+  (unit >= 0x671 && unit <= 0x6d3) ||
+  (unit >= 0x10a0 && unit <= 0x10ff) ||
+  (unit >= 0x4e00 && unit <= 0x9fff);
+
 /** Separators, controls, format characters and unpaired surrogates. */
 export const isInvisible = (text: string): boolean =>
   /^[\p{Z}\p{Cc}\p{Cf}\p{Cs}]/u.test(text);
@@ -41,3 +59,5 @@ export const alignToCodePoint = (text: string, index: number): number =>
 
 export const getLastCodePoint = (text: string): string =>
   text.slice(alignToCodePoint(text, text.length - 1));
+
+export const isCombiningMark = (text: string): boolean => /^\p{M}/u.test(text);

@@ -23,13 +23,26 @@ export type Effect =
   | { type: "move"; offset: Integer }
   /** Sent only if `Host.setsSelection` is true. */
   | { type: "collapseSelection"; toEnd: boolean }
+  /**
+   * Selects from the anchor, `anchorOffset` UTF-16 units from the cursor, to the
+   * cursor. Sent only if `Host.setsSelection` is true and nothing is selected. A
+   * controller that does not know the cursor's position ignores it.
+   */
+  | { type: "select"; anchorOffset: Integer }
   /** Performs the field's action, such as Send or Search. */
   | { type: "performReturnAction" }
   /**
    * `key` is one printable ASCII character, or one of: space, delete,
-   * deleteForward, enter, tab, escape, left, right, up, down, home, end.
+   * deleteForward, enter, tab, escape, left, right, up, down, home, end, pageUp,
+   * pageDown, f1 to f12.
    */
-  | { type: "sendKey"; key: string; ctrl: boolean; alt: boolean }
+  | {
+      type: "sendKey";
+      key: string;
+      ctrl: boolean;
+      alt: boolean;
+      shift: boolean;
+    }
   | { type: "copy"; text: string }
   /** The controller answers with a `clipboardText` event. */
   | { type: "readClipboardText"; purpose: ClipboardPurpose }

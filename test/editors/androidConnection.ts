@@ -81,10 +81,14 @@ export class AndroidConnection extends PlatformEditor {
   }
 
   /** A range outside the text is ignored. */
-  setSelection(start: number, end: number) {
+  setSelection(anchor: number, focus: number) {
+    const { field } = this;
+    const isInText = (index: number) =>
+      index >= 0 && index <= field.value.length;
+    if (anchor !== focus && !field.options.acceptsSelection) return;
     this.sendCall(() => {
-      if (start >= 0 && end <= this.field.value.length)
-        this.field.setSelection(start, end);
+      if (isInText(anchor) && isInText(focus))
+        field.setSelection(anchor, focus);
     });
   }
 

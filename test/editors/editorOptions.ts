@@ -33,6 +33,10 @@ export interface EditorOptions {
   restartsOnFocusMove: boolean;
   /** Android: turns a committed line break into the Enter key. */
   isChromium: boolean;
+  /** Android: the graphemes at which lines wrap, for the Up and Down key events. */
+  rowLength: number | null;
+  /** Android: false if the keyboard can place the cursor but select nothing. */
+  acceptsSelection: boolean;
 }
 
 export const DEFAULT_EDITOR_OPTIONS: EditorOptions = {
@@ -52,4 +56,6 @@ export const DEFAULT_EDITOR_OPTIONS: EditorOptions = {
   hasSurroundingText: true,
   restartsOnFocusMove: false,
   isChromium: false,
+  rowLength: null,
+  acceptsSelection: true,
 };

@@ -22,41 +22,65 @@ const findLineStart = (text: string, index: number) =>
 const findLineEnd = (text: string, index: number) =>
   index + text.slice(index).search(/\r?\n|$/);
 
-/** Returns where a cursor key puts the cursor, or null for any other key. */
-const findCursorTarget = (field: SimulatedField, key: string) => {
-  const { value, selected, selectionStart, selectionEnd } = field;
-  const lineStart = findLineStart(value, selectionStart);
-  const keepColumn = (otherLineStart: number) =>
-    Math.min(
-      otherLineStart + selectionStart - lineStart,
-      findLineEnd(value, otherLineStart),
-    );
-  switch (key) {
-    case "left":
-      if (selected !== "") return selectionStart;
-      return selectionStart - intlGraphemes.getLast(field.before).length;
-    case "right":
-      if (selected !== "") return selectionEnd;
-      return selectionEnd + intlGraphemes.getFirst(field.after).length;
-    case "up":
-      if (lineStart === 0) return 0;
-      return keepColumn(findLineStart(value, lineStart - 1));
-    case "down": {
-      const nextLineStart = value.indexOf("\n", selectionEnd) + 1;
-      return nextLineStart === 0 ? value.length : keepColumn(nextLineStart);
-    }
-    case "home":
-      return lineStart;
-    case "end":
-      return findLineEnd(value, selectionEnd);
-    default:
-      return null;
+/** Returns the cursor positions in each row. */
+const listRows = ({ value, options }: SimulatedField) => {
+  const rows = [[0]];
+  let index = 0;
+  for (const grapheme of intlGraphemes.split(value)) {
+    index += grapheme.length;
+    const row = rows.at(-1)!;
+    if (/[\r\n]/.test(grapheme) || row.length === options.rowLength)
+      rows.push([index]);
+    else row.push(index);
   }
+  return rows;
 };
 
-const applyUnmodifiedKey = (field: SimulatedField, key: string) => {
-  const cursorTarget = findCursorTarget(field, key);
-  if (cursorTarget !== null) field.setSelection(cursorTarget);
+const findAdjacentRowIndex = (
+  field: SimulatedField,
+  cursor: number,
+  step: number,
+) => {
+  const rows = listRows(field);
+  const rowIndex = rows.findLastIndex(([start]) => start <= cursor);
+  const column = rows[rowIndex].findLastIndex((index) => index <= cursor);
+  if (rowIndex + step < 0) return 0;
+  const row = rows.at(rowIndex + step) ?? [field.value.length];
+  return row[Math.min(column, row.length - 1)];
+};
+
+const CURSOR_KEYS: Record<
+  string,
+  (field: SimulatedField, cursor: number) => number
+> = {
+  left: ({ value }, cursor) =>
+    cursor - intlGraphemes.getLast(value.slice(0, cursor)).length,
+  right: ({ value }, cursor) =>
+    cursor + intlGraphemes.getFirst(value.slice(cursor)).length,
+  up: (field, cursor) => findAdjacentRowIndex(field, cursor, -1),
+  down: (field, cursor) => findAdjacentRowIndex(field, cursor, 1),
+  home: ({ value }, cursor) => findLineStart(value, cursor),
+  end: ({ value }, cursor) => findLineEnd(value, cursor),
+};
+
+const applyCursorKey = (field: SimulatedField, { key, shift }: KeyEvent) => {
+  const { selectionStart: start, selectionEnd: end } = field;
+  if (shift) {
+    const [anchor, focus] = field.isSelectionBackward
+      ? [end, start]
+      : [start, end];
+    if (field.options.acceptsSelection)
+      field.setSelection(anchor, CURSOR_KEYS[key](field, focus));
+    return;
+  }
+  const edge = ["left", "up", "home"].includes(key) ? start : end;
+  const onlyCollapses = start !== end && (key === "left" || key === "right");
+  field.setSelection(onlyCollapses ? edge : CURSOR_KEYS[key](field, edge));
+};
+
+const applyUnmodifiedKey = (field: SimulatedField, event: KeyEvent) => {
+  const { key } = event;
+  if (key in CURSOR_KEYS) applyCursorKey(field, event);
   else if (key === "deleteForward" && field.selected !== "")
     field.removeSelection();
   else if (key === "deleteForward")
@@ -80,5 +104,5 @@ export const applyKeyEvent = (
   else if (name === "ctrl+a") field.setSelection(0, field.value.length);
   else if (name === "enter" && returnAction !== "newline")
     field.performAction();
-  else if (!event.ctrl && !event.alt) applyUnmodifiedKey(field, event.key);
+  else if (!event.ctrl && !event.alt) applyUnmodifiedKey(field, event);
 };

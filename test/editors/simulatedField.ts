@@ -34,6 +34,8 @@ export class SimulatedField implements FieldText {
   before = "";
   selected = "";
   after = "";
+  /** The selection's anchor is at its end. */
+  isSelectionBackward = false;
   readonly options: EditorOptions;
   /** If true, a removal throws unless it removes the text that it names. */
   isStrict = true;
@@ -142,10 +144,11 @@ export class SimulatedField implements FieldText {
       );
   }
 
-  setSelection(start: number, end = start) {
+  setSelection(anchor: number, focus = anchor) {
     const { value } = this;
-    const startIndex = this.alignIndex(start);
-    const endIndex = this.alignIndex(end);
+    const startIndex = this.alignIndex(Math.min(anchor, focus));
+    const endIndex = this.alignIndex(Math.max(anchor, focus));
+    this.isSelectionBackward = focus < anchor;
     this.before = value.slice(0, startIndex);
     this.selected = value.slice(startIndex, endIndex);
     this.after = value.slice(endIndex);

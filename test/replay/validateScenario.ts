@@ -100,6 +100,8 @@ const checkEditor = createObjectValidator("editor option", {
   hasSurroundingText: checkBoolean,
   restartsOnFocusMove: checkBoolean,
   isChromium: checkBoolean,
+  rowLength: checkInteger,
+  acceptsSelection: checkBoolean,
 } satisfies Record<keyof EditorOptions, Validator>);
 
 /** The first field of each entry names the step. */

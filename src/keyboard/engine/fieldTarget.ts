@@ -12,13 +12,10 @@ import {
   requestPaste,
 } from "./commands/clipboard";
 import { receiveClipboard } from "./commands/macroActions";
-import {
-  type CommandQueue,
-  createCommandQueue,
-  drainQueue,
-  enqueueAction,
-} from "./commands/queue";
+import { drainQueue, enqueueAction } from "./commands/queue";
+import { type CommandQueue, createCommandQueue } from "./commands/queueState";
 import { hasNextStop } from "./commands/structureState";
+import { getLastWords } from "./commands/textCommands";
 import type { Environment } from "./environment";
 import { finishBatch } from "./field/batches";
 import { createEditor, invalidateEdits } from "./field/editor";
@@ -62,6 +59,9 @@ const isPlainInput = ({ command, keyEvent }: EditAction): boolean =>
   command.type === "type" ||
   command.type === "return" ||
   keyEvent?.key === "delete";
+
+const writesClipboard = ({ command }: EditAction): boolean =>
+  command.type === "copy" || command.type === "cut";
 
 /** The focused field as an input target: the only entry to `field/` and `commands/`. */
 export class FieldTarget implements InputTarget {
@@ -115,7 +115,7 @@ export class FieldTarget implements InputTarget {
       this.lastSpaceTime !== null &&
       time - this.lastSpaceTime <= EDITING.doubleSpaceMs;
     this.lastSpaceTime = isSpace ? time : null;
-    if (command.type === "paste")
+    if (command.type === "paste" && !this.queue.actions.some(writesClipboard))
       return requestPaste(this.environment, this.output);
 
     const keyEvent = getKeyEvent(this.environment.host, input);
@@ -155,20 +155,27 @@ export class FieldTarget implements InputTarget {
     return Math.max(this.environment.time, reportDeadline, clipboardDeadline);
   }
 
-  // SKELETON
   getLastWords(count: number): string {
-    return "";
+    return getLastWords(this.queue.editor, count);
   }
-  /** Returns the selection that only the keyboard knows of, with its length in characters. */
+
+  /** Returns the selection that only the keyboard knows of, with its length in graphemes. */
   getKeyboardSelection(): { text: string; length: number } | null {
-    return null;
+    const { host } = this.environment;
+    const kept = this.queue.editor.field.keptSelection;
+    if (kept === null || (host.setsSelection && !kept.wasSent)) return null;
+    const text = isPassword(host) ? EDIT_NOTICES.hiddenSelection : kept.text;
+    return { text, length: kept.graphemeCount };
   }
+
   isSelecting(): boolean {
-    return false;
+    return this.queue.isSelecting;
   }
+
   hasNextStop(): boolean {
     return hasNextStop(this.queue.structure);
   }
+
   /** Returns the enabled macros if the field permits macros, without copying them. */
   listMacros(): Macro[] {
     const { host, settings } = this.environment;
@@ -186,7 +193,9 @@ export class FieldTarget implements InputTarget {
 
   /** While it is true, Shift shows as shifted and letters are capitals. */
   hasAutomaticCapital(): boolean {
-    return this.queue.hasAutomaticCapital;
+    return (
+      this.queue.hasAutomaticCapital && this.environment.language.hasCapitals
+    );
   }
 
   /** Shift clears the capital, and restores it if that touch is cancelled. */

@@ -23,6 +23,7 @@ const FIELD_EFFECT_TYPES = new Set<Effect["type"]>([
   "backspace",
   "move",
   "collapseSelection",
+  "select",
   "performReturnAction",
   "sendKey",
 ]);
@@ -65,6 +66,16 @@ const applyTextEffect = (
       return effect.toEnd
         ? createCursorText(before + selected, after)
         : createCursorText(before, selected + after);
+    case "select": {
+      const value = before + after;
+      const start = before.length + Math.min(0, effect.anchorOffset);
+      const end = before.length + Math.max(0, effect.anchorOffset);
+      return {
+        before: value.slice(0, start),
+        selected: value.slice(start, end),
+        after: value.slice(end),
+      };
+    }
     default:
       return text;
   }

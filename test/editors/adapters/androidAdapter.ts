@@ -10,6 +10,29 @@ import { createHiddenReport } from "./hiddenReport";
 const isKeyEvent = ({ type }: Effect) =>
   type === "sendKey" || type === "backspace";
 
+interface Selection {
+  start: number;
+  end: number;
+}
+
+/** The engine awaits a report after the other effects before it needs a position. */
+const predictSelection = (selection: Selection, effect: Effect): Selection => {
+  const { start, end } = selection;
+  const createCursor = (index: number) => ({ start: index, end: index });
+  switch (effect.type) {
+    case "insert":
+      return createCursor(start + effect.text.length);
+    case "erase":
+      return createCursor(start - effect.text.length);
+    case "move":
+      return createCursor(start + effect.offset);
+    case "collapseSelection":
+      return createCursor(effect.toEnd ? end : start);
+    default:
+      return selection;
+  }
+};
+
 export class AndroidAdapter implements FieldAdapter {
   readonly editor: AndroidConnection;
   /** These wait for a key event that they would overtake. */
@@ -17,6 +40,7 @@ export class AndroidAdapter implements FieldAdapter {
   private awaitsKeyEvent = false;
   /** Only the latest read is reported, and an edit cancels it. */
   private pendingRead: { source: ReportSource } | null = null;
+  /** As last read, and then advanced by each effect since. */
   private selection = { start: 0, end: 0 };
 
   constructor(private readonly environment: AdapterEnvironment) {
@@ -43,7 +67,9 @@ export class AndroidAdapter implements FieldAdapter {
       const isKey = isKeyEvent(this.queuedEffects[0]);
       if (this.awaitsKeyEvent && !isKey) break;
       this.awaitsKeyEvent = isKey;
-      this.applyEffect(this.queuedEffects.shift()!);
+      const effect = this.queuedEffects.shift()!;
+      this.applyEffect(effect);
+      this.selection = predictSelection(this.selection, effect);
     }
     this.editor.endBatchEdit();
     if (this.awaitsKeyEvent) this.resumeAfterKeyEvents();
@@ -67,6 +93,11 @@ export class AndroidAdapter implements FieldAdapter {
         const cursor = effect.toEnd ? selection.end : selection.start;
         return editor.setSelection(cursor, cursor);
       }
+      case "select":
+        return editor.setSelection(
+          selection.start + effect.anchorOffset,
+          selection.start,
+        );
       case "performReturnAction":
         return editor.performEditorAction();
       case "sendKey":

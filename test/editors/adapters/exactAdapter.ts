@@ -45,7 +45,7 @@ export class ExactAdapter extends EditorModel implements FieldAdapter {
 
   private applyEffect(effect: Effect) {
     const { field } = this;
-    const needsCursor = effect.type === "erase" || effect.type === "move";
+    const needsCursor = ["erase", "move", "select"].includes(effect.type);
     if (needsCursor && field.isStrict && field.selected !== "")
       throw new Error(`Applied "${effect.type}" while text was selected`);
     switch (effect.type) {
@@ -62,6 +62,11 @@ export class ExactAdapter extends EditorModel implements FieldAdapter {
       case "collapseSelection":
         return field.setSelection(
           effect.toEnd ? field.selectionEnd : field.selectionStart,
+        );
+      case "select":
+        return field.setSelection(
+          field.selectionStart + effect.anchorOffset,
+          field.selectionStart,
         );
       case "performReturnAction":
         return field.performAction();

@@ -1,6 +1,9 @@
 /** Each fits on one line of a 320 pt keyboard. */
 export const EDIT_NOTICES = {
-  truncatedSelection: "iOS cuts long selections. Select one sentence.",
+  truncatedSelection: "iOS cuts long selections. Use Select in Tools.",
+  oversizedSelection: "Select at most 10,000 characters.",
+  /** Stands for the selected part of a password. */
+  hiddenSelection: "•••",
   unreadableSelection: "This app didn't share the selection.",
   unrecordedStep: "Can't undo: part of that selection was hidden.",
   oversizedStep: "That change is too long to reverse on iOS.",
@@ -13,6 +16,7 @@ export const EDIT_NOTICES = {
   multilinePaste: "Each line will run. Tap again to paste.",
   pasteTooLarge: "Too long for the keyboard. Use the app's Paste.",
   nothingToCopy: "Select some text to copy.",
+  nothingToCut: "Select some text to cut.",
   copied: "Copied.",
   clipStoreFull: "Copied, but not kept in clips: storage is full.",
   clipNotSaved: "Copied, but couldn't keep it in your clips.",

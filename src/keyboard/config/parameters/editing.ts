@@ -23,6 +23,10 @@ export const EDITING = {
   maxPendingAcknowledgements: 64 as Integer,
   /** Each marker takes two reports, so a command on more lines is refused. */
   maxMarkedLines: 1_000 as Integer,
+  /** The longest selection that the keyboard keeps for a host that sets none. */
+  maxKeptUnits: 10_000 as Integer,
+  /** A line up to this length is taken to fit in one row of the editor. */
+  minRowUnits: 32 as Integer,
   undoStepCount: 100 as Integer,
   /** Older steps are dropped past this total; the newest is always kept. */
   undoUnits: 2_000_000 as Integer,

@@ -1,3 +1,5 @@
+import type { TextDirection } from "@/schema/editCommands";
+
 import type { Replacement } from "../field/history";
 import type { KeyInput } from "../inputTarget";
 
@@ -31,6 +33,12 @@ export interface CaseCycle {
   preceding: string;
   forms: CaseForm[];
   index: number;
+}
+
+/** A move to the left or right, and what that meant in reading order. */
+interface SideMove {
+  side: TextDirection;
+  direction: TextDirection;
 }
 
 /** A paste that a terminal would run, and that awaits a second tap. */
@@ -69,6 +77,7 @@ export interface PreviousEdit {
   caseCycle: CaseCycle | null;
   /** The column, in graphemes, that up and down keep. */
   goalColumn: number | null;
+  sideMove: SideMove | null;
   /** Undo has just offered `Editor.recoverableText`. */
   hasOfferedRecovery: boolean;
   heldPaste: HeldPaste | null;
@@ -85,6 +94,7 @@ export const createPreviousEdit = (): PreviousEdit => ({
   isCapitalDecided: false,
   caseCycle: null,
   goalColumn: null,
+  sideMove: null,
   hasOfferedRecovery: false,
   heldPaste: null,
 });

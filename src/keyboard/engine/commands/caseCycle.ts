@@ -1,9 +1,9 @@
-import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import {
   isLetterOrDigit,
   isLineBreak,
   isWordCharacter,
 } from "@/records/characters";
+import type { LanguageConfig } from "@/schema/language";
 import type { Graphemes } from "@/services/graphemes";
 
 import { runAfterReport } from "../field/batches";
@@ -14,63 +14,63 @@ import {
   insertText,
   keepRecoverableText,
 } from "../field/edits";
-import { hasSelection } from "../field/field";
+import { getSelectionStart, hasSelection } from "../field/field";
+import { getSelectedContext } from "../field/keptSelection";
+import { prepareOverwrite } from "../field/removal";
 import { applyReplacement } from "../field/replacements";
-import { createRunScanner, type Scanner } from "../field/scanners";
+import {
+  continuesWord,
+  createRunScanner,
+  type Scanner,
+} from "../field/scanners";
 import {
   requireCompleteSelection,
   requireReadableText,
 } from "../field/selection";
 import { moveAcross, moveToPosition } from "../field/traversal";
+import { capitalize, toLowerCase, toUpperCase } from "../languages/casing";
 import type { CaseCycle, CaseForm, PreviousEdit } from "./action";
 
 /** A mark belongs to the character before it, such as an emoji. */
 const startsWord = (character: string): boolean =>
   isLetterOrDigit(character) || character === "_";
 
-const continuesWord = (character: string): boolean =>
-  isWordCharacter(character) || PUNCTUATION.apostrophes.includes(character);
-
-const capitalizeWord = (word: string): string => {
-  const [first = ""] = word;
-  // Lower-casing the whole word keeps the context that a final sigma needs.
-  return (
-    first.toUpperCase() + word.toLowerCase().slice(first.toLowerCase().length)
-  );
-};
-
-const toTitleCase = (text: string): string => {
+const toTitleCase = (language: LanguageConfig, lowerCase: string): string => {
   let result = "";
   let word = "";
-  for (const character of text) {
+  for (const character of lowerCase) {
     if (word === "" ? startsWord(character) : continuesWord(character)) {
       word += character;
     } else {
-      result += capitalizeWord(word) + character;
+      result += capitalize(language, word) + character;
       word = "";
     }
   }
-  return result + capitalizeWord(word);
+  return result + capitalize(language, word);
 };
 
-const listCases = (text: string): string[] => [
-  text.toLowerCase(),
-  toTitleCase(text),
-  text.toUpperCase(),
-  text,
-];
+const listCases = (language: LanguageConfig, text: string): string[] => {
+  const lowerCase = toLowerCase(language, text);
+  return [
+    lowerCase,
+    toTitleCase(language, lowerCase),
+    toUpperCase(language, text),
+    text,
+  ];
+};
 
 /** `cursorIndex` counts from the start of `original` and may lie past its end. */
-const createCycle = (
+export const createCycle = (
+  language: LanguageConfig,
   start: number,
   preceding: string,
   original: string,
   cursorIndex: number,
 ): CaseCycle => {
-  const texts = listCases(original);
+  const texts = listCases(language, original);
   const heads =
     cursorIndex < original.length
-      ? listCases(original.slice(0, cursorIndex))
+      ? listCases(language, original.slice(0, cursorIndex))
       : texts;
   const gapUnits = Math.max(0, cursorIndex - original.length);
   const forms: CaseForm[] = texts
@@ -141,6 +141,7 @@ const cycleWordAtCursor = (editor: Editor, next: PreviousEdit): void => {
       const word = crossed.slice(0, wordScanner.scan(crossed).length);
       const { context, position } = field;
       const cycle = createCycle(
+        editor.environment.language,
         position,
         context.before,
         word,
@@ -160,15 +161,26 @@ export const cycleCase = (
   if (!requireReadableText(editor)) return;
   const selected = requireCompleteSelection(editor);
   if (selected === null) return;
-  const { context, position } = editor.field;
-  runAfterRoundTrip(editor, () => {
-    if (cycle === null && selected === "")
-      return cycleWordAtCursor(editor, next);
-    advanceCycle(
-      editor,
-      cycle ?? createCycle(position, context.before, selected, selected.length),
-      next,
-      () => cycleWordAtCursor(editor, next),
-    );
-  });
+  const { environment, field } = editor;
+  const { before } = getSelectedContext(field);
+  const start = getSelectionStart(field);
+  prepareOverwrite(editor, () =>
+    runAfterRoundTrip(editor, () => {
+      if (cycle === null && selected === "")
+        return cycleWordAtCursor(editor, next);
+      advanceCycle(
+        editor,
+        cycle ??
+          createCycle(
+            environment.language,
+            start,
+            before,
+            selected,
+            selected.length,
+          ),
+        next,
+        () => cycleWordAtCursor(editor, next),
+      );
+    }),
+  );
 };

@@ -8,6 +8,7 @@ import type { AddClipResult } from "@/schema/records";
 import { type Environment, getEpochMs } from "../environment";
 import type { Editor } from "../field/editor";
 import { insertText } from "../field/edits";
+import { removeSelection } from "../field/removal";
 import { requireCompleteSelection } from "../field/selection";
 import type { Output } from "../output";
 import { getSharedStore, isPassword, recordsClips } from "../policy";
@@ -33,7 +34,7 @@ const ignoreClipboardContent = (
     output.effects.push({ type: "readClipboardMetadata", purpose: "ignore" });
 };
 
-const getCopyNotice = (result: AddClipResult | null): string => {
+const getClipFailureNotice = (result: AddClipResult | null): string | null => {
   switch (result) {
     case "tooLong":
       return EDIT_NOTICES.clipTooLong;
@@ -42,23 +43,30 @@ const getCopyNotice = (result: AddClipResult | null): string => {
     case "failed":
       return EDIT_NOTICES.clipNotSaved;
     default:
-      return EDIT_NOTICES.copied;
+      return null;
   }
 };
 
-export const copySelection = (editor: Editor): void => {
+/** With `removes`, it cuts. Returns the copied text, or null. */
+export const copySelection = (
+  editor: Editor,
+  removes: boolean,
+): string | null => {
   const { environment, field, output } = editor;
   const text = requireCompleteSelection(editor);
-  if (text === null) return;
+  if (text === null) return null;
   if (text === "") {
-    output.notice = field.isReadable
-      ? EDIT_NOTICES.nothingToCopy
-      : EDIT_NOTICES.unreadableSelection;
-    return;
+    if (!field.isReadable) output.notice = EDIT_NOTICES.unreadableSelection;
+    else if (removes) output.notice = EDIT_NOTICES.nothingToCut;
+    else output.notice = EDIT_NOTICES.nothingToCopy;
+    return null;
   }
   output.effects.push({ type: "copy", text });
   ignoreClipboardContent(environment, output);
-  output.notice = getCopyNotice(recordClip(environment, text));
+  output.notice = getClipFailureNotice(recordClip(environment, text));
+  if (removes) removeSelection(editor);
+  else output.notice ??= EDIT_NOTICES.copied;
+  return text;
 };
 
 export const requestPaste = (

@@ -4,6 +4,7 @@ import { isLineBreak, isWhitespace } from "@/records/characters";
 
 import type { TextContext } from "../field/context";
 import type { Editor } from "../field/editor";
+import { getSelectedContext } from "../field/keptSelection";
 import { usesAutoCapitals } from "../policy";
 import type { PreviousEdit } from "./action";
 import { endsInCodeOrTable } from "./markdownSyntax";
@@ -34,7 +35,7 @@ export const decideCapital = (
   previous: PreviousEdit,
 ): boolean | null => {
   const { host, language, settings } = environment;
-  const { context } = field;
+  const context = getSelectedContext(field);
   if (!usesAutoCapitals(host, settings) || !language.hasCapitals) {
     // A quick setting or another language withdraws an earlier decision.
     const wasDecided = previous.isCapitalDecided;

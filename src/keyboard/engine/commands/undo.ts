@@ -5,10 +5,10 @@ import { takeGraphemes } from "@/records/graphemeCount";
 import type { Graphemes } from "@/services/graphemes";
 
 import { runAfterReport } from "../field/batches";
-import { collapseSelection } from "../field/collapse";
 import type { Editor } from "../field/editor";
 import { insertText, keepRecoverableText } from "../field/edits";
 import { createHistory, invertReplacement, type Step } from "../field/history";
+import { clearSelection } from "../field/keptSelection";
 import { applyReplacement } from "../field/replacements";
 import { requireReadableText } from "../field/selection";
 import { moveToPosition } from "../field/traversal";
@@ -53,7 +53,7 @@ const applyStep = (editor: Editor, step: Step, onApplied: () => void): void => {
       if (isApplied) applyFrom(index + 1);
     });
   };
-  applyFrom(0);
+  clearSelection(editor, () => applyFrom(0));
 };
 
 const formatRecoveryOffer = (graphemes: Graphemes, text: string): string => {
@@ -67,7 +67,7 @@ const formatRecoveryOffer = (graphemes: Graphemes, text: string): string => {
 };
 
 const restoreText = (editor: Editor, text: string): void =>
-  collapseSelection(editor, true, () =>
+  clearSelection(editor, () =>
     runAfterReport(editor, () =>
       insertText(editor, text, () =>
         runAfterReport(editor, () => {

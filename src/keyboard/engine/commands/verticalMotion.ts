@@ -1,48 +1,103 @@
+import { EDITING } from "@/keyboard/config/parameters/editing";
 import { isLineBreak } from "@/records/characters";
-import { takeGraphemes } from "@/records/graphemeCount";
 import type { TextDirection } from "@/schema/editCommands";
 
 import type { Editor } from "../field/editor";
+import { moveToAdjacentRow, needsRowMove } from "../field/rows";
 import {
+  countGraphemes,
   createCharacterScanner,
   createLineScanner,
   createRunScanner,
+  getLastLine,
 } from "../field/scanners";
-import { moveAcross, moveToPosition } from "../field/traversal";
+import {
+  type Completion,
+  moveAcross,
+  moveToPosition,
+} from "../field/traversal";
 import type { PreviousEdit } from "./action";
 
 const isInsideLine = (grapheme: string): boolean => !isLineBreak(grapheme);
 
-/** Moves to `column` of the cursor's line, or to the end of a shorter line. */
-const moveToColumn = (editor: Editor, column: number): void => {
+/**
+ * Moves forward by `columnCount`, or to the end of a shorter line. `crossed` is the
+ * text that the cursor has crossed in `direction` so far.
+ */
+const advanceColumns = (
+  editor: Editor,
+  direction: TextDirection,
+  crossed: string,
+  columnCount: number,
+  onComplete: Completion,
+): void => {
   const { graphemes } = editor.environment.dependencies;
-  moveAcross(editor, createLineScanner("backward"), () =>
-    moveAcross(
-      editor,
-      createRunScanner(graphemes, "forward", isInsideLine, column),
-    ),
+  moveAcross(
+    editor,
+    createRunScanner(graphemes, "forward", isInsideLine, columnCount),
+    (columns) =>
+      onComplete(
+        direction === "backward"
+          ? crossed.slice(columns.length)
+          : crossed + columns,
+      ),
   );
 };
 
-/** The cursor stays if there is no such line. There must be no selection. */
-export const moveToAdjacentLine = (
+/** The cursor stays if there is no such line. */
+const moveToAdjacentLine = (
   editor: Editor,
   direction: TextDirection,
-  goalColumn: number | null,
   next: PreviousEdit,
+  onComplete: Completion,
 ): void => {
   const { graphemes } = editor.environment.dependencies;
   const origin = editor.field.position;
   const lineBreakScanner = createCharacterScanner(graphemes, direction);
   moveAcross(editor, createLineScanner("backward"), (head) => {
-    const column =
-      goalColumn ?? takeGraphemes(graphemes, head, head.length).length;
+    const column = next.goalColumn ?? countGraphemes(graphemes, head);
     next.goalColumn = column;
-    moveAcross(editor, createLineScanner(direction), () =>
+    moveAcross(editor, createLineScanner(direction), (line) =>
       moveAcross(editor, lineBreakScanner, (lineBreak) => {
-        if (lineBreak === "") moveToPosition(editor, origin);
-        else moveToColumn(editor, column);
+        if (lineBreak === "")
+          return moveToPosition(editor, origin, () => onComplete(""));
+        moveAcross(editor, createLineScanner("backward"), (lineAbove) => {
+          const crossed =
+            direction === "backward"
+              ? lineAbove + lineBreak + head
+              : line.slice(head.length) + lineBreak;
+          advanceColumns(editor, direction, crossed, column, onComplete);
+        });
       }),
     );
+  });
+};
+
+/**
+ * Moves by one wrapped row where the editor can, and otherwise by one line. The
+ * host must have no selection.
+ */
+export const moveVertically = (
+  editor: Editor,
+  direction: TextDirection,
+  goalColumn: number | null,
+  next: PreviousEdit,
+  onComplete: Completion,
+): void => {
+  const { graphemes } = editor.environment.dependencies;
+  const isBackward = direction === "backward";
+  next.goalColumn = goalColumn;
+  if (!needsRowMove(editor, isBackward))
+    return moveToAdjacentLine(editor, direction, next, onComplete);
+
+  const head = getLastLine(editor.field.context.before);
+  const column = countGraphemes(graphemes, head);
+  moveToAdjacentRow(editor, isBackward, (crossed) => {
+    if (crossed === "")
+      return moveToAdjacentLine(editor, direction, next, onComplete);
+    // Only in a line's first row is the column within the row known.
+    if (column <= EDITING.minRowUnits) next.goalColumn ??= column;
+    const missingColumns = Math.max(0, (goalColumn ?? 0) - column);
+    advanceColumns(editor, direction, crossed, missingColumns, onComplete);
   });
 };

@@ -54,8 +54,9 @@ export const finishBatch = (field: Field, time: number): void => {
   const hasMove = moveOffset !== 0;
   if (!hasEdit && !hasMove) return;
   field.openBatch = createOpenBatch();
-  // A running command may return across all the text that it has seen.
-  if (field.continuation === null) field.context = trimContext(field.context);
+  // The cursor may return across all that a running command or a selection covers.
+  if (field.continuation === null && field.keptSelection === null)
+    field.context = trimContext(field.context);
   field.pendingBatches.push({
     context: isPredictable ? field.context : null,
     hasMove,

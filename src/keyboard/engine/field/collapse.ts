@@ -15,12 +15,12 @@ import {
   type TextContext,
 } from "./context";
 import type { Editor } from "./editor";
-import { hasSelection } from "./field";
+import { hasSelection, type KeptSelection } from "./field";
 import { getCompleteSelection } from "./selection";
 import { moveToPosition } from "./traversal";
 
 /** `selected` is null if the selected text is not fully known. */
-const getCollapsedContext = (
+export const getCollapsedContext = (
   context: TextContext,
   selected: string | null,
   toEnd: boolean,
@@ -74,6 +74,28 @@ const locateCursor = (
   ) ?? null;
 
 /**
+ * Crosses the kept `text` to check that it is still there. Within the known text, the moves
+ * to the anchor and back cancel out before they are sent.
+ */
+const collapseKeptSelection = (
+  editor: Editor,
+  { text, isAfterCursor }: KeptSelection,
+  toEnd: boolean,
+  onComplete: () => void,
+): void => {
+  const cursor = editor.field.position;
+  const anchor = cursor + (isAfterCursor ? text.length : -text.length);
+  editor.field.keptSelection = null;
+  if (!editor.field.isReadable) return abortCommand(editor, "timeout");
+  moveToPosition(editor, anchor, (crossed) => {
+    if (crossed !== text) return abortCommand(editor, "mismatch");
+    moveToPosition(editor, toEnd === isAfterCursor ? anchor : cursor, () =>
+      runAfterReport(editor, onComplete),
+    );
+  });
+};
+
+/**
  * Puts the cursor at one edge of the selection, if there is one. Later keys wait
  * until the host confirms it, because they would overwrite the selection.
  *
@@ -89,6 +111,13 @@ export const collapseSelection = (
   const { field } = editor;
   const { dependencies, host } = editor.environment;
   if (!hasSelection(field)) return onComplete();
+  if (field.context.selected === "" && field.keptSelection !== null)
+    return collapseKeptSelection(
+      editor,
+      field.keptSelection,
+      toEnd,
+      onComplete,
+    );
   const { context: original, position: start } = field;
   const selected = getCompleteSelection(editor);
   const length = selected?.length ?? 0;

@@ -1,10 +1,10 @@
 import { getLastCodePoint } from "@/records/characters";
-import { takeGraphemes } from "@/records/graphemeCount";
 
 import { abortCommand, emitMove, runAfterReport } from "./batches";
 import { shiftContext } from "./context";
 import type { Editor } from "./editor";
 import { type Field, hasUnconfirmedText } from "./field";
+import { countGraphemes } from "./scanners";
 
 /** Returns the offset that a host counting graphemes needs for the same move. */
 const getGraphemeOffset = (editor: Editor, offset: number): number => {
@@ -13,8 +13,7 @@ const getGraphemeOffset = (editor: Editor, offset: number): number => {
   const { before, after } = editor.field.context;
   const crossed = offset < 0 ? before.slice(offset) : after.slice(0, offset);
   const surplus =
-    crossed.length -
-    takeGraphemes(dependencies.graphemes, crossed, crossed.length).length;
+    crossed.length - countGraphemes(dependencies.graphemes, crossed);
   return offset < 0 ? offset + surplus : offset - surplus;
 };
 
@@ -80,7 +79,7 @@ const sendMove = (
 };
 
 /** Drops the text before the cursor that the last report did not show. */
-const forgetUnreportedText = (field: Field): void => {
+export const forgetUnreportedText = (field: Field): void => {
   const reported = field.lastReport?.before ?? "";
   if (reported.length < field.context.before.length)
     field.context = { ...field.context, before: reported, reachesStart: false };

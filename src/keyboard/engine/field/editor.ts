@@ -2,6 +2,7 @@ import type { Environment } from "../environment";
 import type { Output } from "../output";
 import { createField, type Field } from "./field";
 import { createHistory, type History } from "./history";
+import type { Stop } from "./stops";
 
 /** What the editing primitives read and change. */
 export interface Editor {
@@ -9,6 +10,7 @@ export interface Editor {
   readonly output: Output;
   readonly field: Field;
   history: History;
+  stops: Stop[];
   /** The last deleted or overwritten text. It outlives the history. */
   recoverableText: string | null;
   /** Set by `invalidateEdits`, and cleared by the command queue. */
@@ -23,6 +25,7 @@ export const createEditor = (
   output,
   field: createField(environment.time),
   history: createHistory(),
+  stops: [],
   recoverableText: null,
   wasInvalidated: false,
 });
@@ -30,5 +33,8 @@ export const createEditor = (
 /** Drops everything that assumes the text and the cursor are as expected. */
 export const invalidateEdits = (editor: Editor): void => {
   editor.history = createHistory();
+  editor.stops = [];
+  editor.field.keptSelection = null;
+  editor.field.publishedSelection = null;
   editor.wasInvalidated = true;
 };

@@ -12,9 +12,10 @@ import {
 } from "./batches";
 import { mayPrecedeCursor } from "./context";
 import { type Editor, invalidateEdits } from "./editor";
-import type { Field } from "./field";
+import { type Field, getSelectionStart } from "./field";
 import { beginStep, createHistory, recordReplacement } from "./history";
 import { getCompleteSelection } from "./selection";
+import { shiftStops } from "./stops";
 
 // Each primitive emits its effect and applies it to the model and the history.
 
@@ -53,12 +54,20 @@ const replaceText = (
     selected: "",
   };
   field.position += inserted.length;
+  const removedUnits = removed?.length ?? 0;
+  editor.stops = shiftStops(
+    editor.stops,
+    position + removedUnits,
+    inserted.length - removedUnits,
+  );
   // The distance to an origin before the cursor now depends on the host.
   field.returnOffset = Math.max(0, field.returnOffset);
 };
 
-export const beginUndoStep = ({ field, history }: Editor): void =>
-  beginStep(history, field.position + (field.context.selected ?? "").length);
+export const beginUndoStep = ({ field, history }: Editor): void => {
+  const selected = field.keptSelection?.text ?? field.context.selected ?? "";
+  beginStep(history, getSelectionStart(field) + selected.length);
+};
 
 /** Keeps `text` for Undo to offer, if it is longer than one character. */
 export const keepRecoverableText = (
@@ -71,20 +80,31 @@ export const keepRecoverableText = (
     editor.recoverableText = text;
 };
 
+const emitErase = (editor: Editor, text: string): void => {
+  emitEdit(editor, { type: "erase", text });
+  removeBeforeCursor(editor.field, text.length);
+  replaceText(editor, text, "");
+};
+
+/** A kept selection needs `prepareOverwrite` first. */
+export const eraseSelection = (editor: Editor): void => {
+  const kept = editor.field.keptSelection;
+  const selected = getCompleteSelection(editor);
+  keepRecoverableText(editor, selected);
+  editor.field.keptSelection = null;
+  if (kept !== null) return emitErase(editor, kept.text);
+  emitEdit(editor, { type: "eraseSelection" });
+  replaceText(editor, selected, "");
+};
+
 /** It never waits. */
 export const insertTypedText = (editor: Editor, text: string): void => {
   if (text === "") return;
+  if (editor.field.keptSelection !== null) eraseSelection(editor);
   const selected = getCompleteSelection(editor);
   emitEdit(editor, { type: "insert", text });
   keepRecoverableText(editor, selected);
   replaceText(editor, selected, text);
-};
-
-export const eraseSelection = (editor: Editor): void => {
-  const selected = getCompleteSelection(editor);
-  emitEdit(editor, { type: "eraseSelection" });
-  keepRecoverableText(editor, selected);
-  replaceText(editor, selected, "");
 };
 
 /**
@@ -100,9 +120,7 @@ export const eraseText = (
   runAfterReport(editor, () => {
     if (!mayPrecedeCursor(editor.field.context, text))
       return abortCommand(editor, "mismatch");
-    emitEdit(editor, { type: "erase", text });
-    removeBeforeCursor(editor.field, text.length);
-    replaceText(editor, text, "");
+    emitErase(editor, text);
     onComplete();
   });
 };
@@ -140,17 +158,28 @@ export const sendBackspace = (editor: Editor): void => {
   emitEdit(
     editor,
     isTerminal(host)
-      ? { type: "sendKey", key: "delete", ctrl: false, alt: false }
+      ? {
+          type: "sendKey",
+          key: "delete",
+          ctrl: false,
+          alt: false,
+          shift: false,
+        }
       : { type: "backspace" },
   );
   removeBeforeCursor(editor.field, grapheme.length);
+  editor.stops = [];
   if (grapheme !== "" || !context.reachesStart)
     editor.history = createHistory();
 };
 
 /** In a readable field, the next report shows whether the key changed anything. */
-export const sendKeyEvent = (editor: Editor, event: KeyEvent): void => {
-  emitEdit(editor, { type: "sendKey", ...event });
+export const sendKeyEvent = (
+  editor: Editor,
+  event: KeyEvent,
+  shift = false,
+): void => {
+  emitEdit(editor, { type: "sendKey", ...event, shift });
   if (editor.field.isReadable && !isTerminal(editor.environment.host)) return;
   discardContext(editor.field);
   invalidateEdits(editor);

@@ -44,6 +44,15 @@ type Confirmation = "host" | "localCopy" | "none";
 /** The remainder of a command that waits for a report. */
 export type Continuation = (outcome: Outcome) => void;
 
+/** The text between an anchor and the cursor. The host sees only the cursor. */
+export interface KeptSelection {
+  readonly text: string;
+  readonly graphemeCount: number;
+  readonly isAfterCursor: boolean;
+  /** The host has been asked to select it, and has not. */
+  readonly wasSent: boolean;
+}
+
 /** The engine's model of the focused field. It runs ahead of the host. */
 export interface Field {
   context: TextContext;
@@ -54,6 +63,11 @@ export interface Field {
   /** False while every report has been empty, as from an editor that hides its text. */
   hasReportedText: boolean;
   lastReport: TextContext | null;
+
+  /** While a command also has the host select text, the host's selection counts. */
+  keptSelection: KeptSelection | null;
+  /** The last kept selection that became the host's. */
+  publishedSelection: KeptSelection | null;
 
   openBatch: OpenBatch;
   /** Oldest first. */
@@ -93,6 +107,8 @@ export const createField = (time: number): Field => ({
   isReadable: true,
   hasReportedText: false,
   lastReport: null,
+  keptSelection: null,
+  publishedSelection: null,
   openBatch: createOpenBatch(),
   pendingBatches: [],
   awaitedReport: "any",
@@ -116,7 +132,19 @@ export const getSilenceTimeoutMs = ({ maxLatencyMs }: Field): number =>
   );
 
 export const hasSelection = (field: Field): boolean =>
-  field.context.selected !== "";
+  field.context.selected !== "" || field.keptSelection !== null;
+
+export const getSelectionStart = ({
+  keptSelection,
+  position,
+}: Field): number =>
+  keptSelection === null || keptSelection.isAfterCursor
+    ? position
+    : position - keptSelection.text.length;
+
+/** It is also true in an empty field, which looks the same. */
+export const isTextHidden = (field: Field): boolean =>
+  !field.isReadable || !field.hasReportedText;
 
 /** Returns whether the text itself, and not only the cursor, awaits a report. */
 export const hasUnconfirmedText = (field: Field): boolean =>

@@ -1,4 +1,11 @@
-import { isEmoji, isLineBreak, isWordCharacter } from "@/records/characters";
+import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
+import {
+  isEmoji,
+  isLineBreak,
+  isStandaloneUnit,
+  isWordCharacter,
+} from "@/records/characters";
+import { takeGraphemes } from "@/records/graphemeCount";
 import type { TextDirection } from "@/schema/editCommands";
 import type { Graphemes } from "@/services/graphemes";
 
@@ -15,6 +22,39 @@ export interface Scanner {
   scan: (text: string) => ScanResult;
 }
 
+/**
+ * Returns the grapheme `offset` units from the cursor's side of `text`. The
+ * segmenter is slow, so it gets only the characters that can combine.
+ */
+const readGrapheme = (
+  graphemes: Graphemes,
+  text: string,
+  offset: number,
+  isBackward: boolean,
+): string => {
+  const index = isBackward ? text.length - 1 - offset : offset;
+  const isSingleUnit =
+    offset + 1 < text.length &&
+    isStandaloneUnit(text.charCodeAt(index)) &&
+    isStandaloneUnit(text.charCodeAt(isBackward ? index - 1 : index + 1));
+  if (isSingleUnit) return text[index];
+  return isBackward
+    ? graphemes.getLast(text.slice(0, index + 1))
+    : graphemes.getFirst(text.slice(index));
+};
+
+export const countGraphemes = (graphemes: Graphemes, text: string): number => {
+  for (let index = 0; index < text.length; index += 1) {
+    if (!isStandaloneUnit(text.charCodeAt(index)))
+      return takeGraphemes(graphemes, text, text.length).length;
+  }
+  return text.length;
+};
+
+/** Unlike the word keys, the case key and selection go past an apostrophe. */
+export const continuesWord = (character: string): boolean =>
+  isWordCharacter(character) || PUNCTUATION.apostrophes.includes(character);
+
 /** Crosses graphemes while `accepts` returns true. */
 export const createRunScanner = (
   graphemes: Graphemes,
@@ -22,14 +62,12 @@ export const createRunScanner = (
   accepts: (grapheme: string) => boolean,
   maxCount = Infinity,
 ): Scanner => {
+  const isBackward = direction === "backward";
   let count = 0;
   const scan = (text: string): ScanResult => {
     let length = 0;
     while (length < text.length && count < maxCount) {
-      const grapheme =
-        direction === "backward"
-          ? graphemes.getLast(text.slice(0, text.length - length))
-          : graphemes.getFirst(text.slice(length));
+      const grapheme = readGrapheme(graphemes, text, length, isBackward);
       if (!accepts(grapheme)) return { length, isComplete: true };
       length += grapheme.length;
       count += 1;
@@ -44,17 +82,11 @@ export const createCharacterScanner = (
   direction: TextDirection,
 ): Scanner => createRunScanner(graphemes, direction, () => true, 1);
 
-/**
- * Crosses whitespace and punctuation, then one word or one emoji. With
- * `staysOnLine` it stops at a line break, or crosses only that if it starts there.
- */
-export const createWordScanner = (
-  graphemes: Graphemes,
-  direction: TextDirection,
+const createWordMatcher = (
   staysOnLine: boolean,
-): Scanner => {
+): ((grapheme: string) => boolean) => {
   let phase: "start" | "separators" | "word" | "end" = "start";
-  return createRunScanner(graphemes, direction, (grapheme) => {
+  return (grapheme) => {
     if (phase === "end") return false;
     const isWholeWord = isEmoji(grapheme);
     const isWordPart = !isWholeWord && isWordCharacter(grapheme);
@@ -68,6 +100,27 @@ export const createWordScanner = (
       phase = isWordPart ? "word" : "separators";
     }
     return true;
+  };
+};
+
+/**
+ * Crosses whitespace and punctuation, then one word or one emoji, `wordCount` times.
+ * With `staysOnLine` it stops at a line break, or crosses only that if it starts there.
+ */
+export const createWordScanner = (
+  graphemes: Graphemes,
+  direction: TextDirection,
+  staysOnLine: boolean,
+  wordCount = 1,
+): Scanner => {
+  let accepts = createWordMatcher(staysOnLine);
+  let remainingCount = wordCount - 1;
+  return createRunScanner(graphemes, direction, (grapheme) => {
+    if (accepts(grapheme)) return true;
+    if (remainingCount <= 0) return false;
+    remainingCount -= 1;
+    accepts = createWordMatcher(staysOnLine);
+    return accepts(grapheme);
   });
 };
 
@@ -83,3 +136,9 @@ export const createLineScanner = (direction: TextDirection): Scanner => ({
     return { length: text.length, isComplete: false };
   },
 });
+
+export const getFirstLine = (text: string): string =>
+  text.slice(0, createLineScanner("forward").scan(text).length);
+
+export const getLastLine = (text: string): string =>
+  text.slice(text.length - createLineScanner("backward").scan(text).length);

@@ -21,7 +21,7 @@ import { expectsReport, getSilenceTimeoutMs } from "./field";
 import { createRunScanner, type Scanner } from "./scanners";
 
 /** Receives the text that the cursor crossed, in reading order. */
-type Completion = (crossed: string) => void;
+export type Completion = (crossed: string) => void;
 
 const reachesEdge = (
   context: TextContext,
