@@ -158,7 +158,7 @@ export class TypeReader {
   ): TypeReference {
     // The checker's order depends on unrelated files.
     const values = members.map(({ value }) => value).sort();
-    const invalid = values.find((value) => !/^[A-Za-z][\w:-]*$/.test(value));
+    const invalid = values.find((value) => !/^[A-Za-z\d][\w:-]*$/.test(value));
     if (invalid !== undefined) {
       throw createUnsupportedError(path, `"${invalid}" is not an identifier`);
     }

@@ -83,17 +83,9 @@ const createSpaceVariant = (
 
 const createLayoutVariants = (layout: Layout): KeyVariant[] => {
   const name = LAYOUT_NAMES[layout];
-  const withLanguage =
-    layout === "standard" ? "{language}" : `{language} · ${name}`;
   const condition = { [`layout:${layout}`]: true };
   return [
-    createSpaceVariant("{language} · Raw", {
-      ...condition,
-      multilingual: true,
-      raw: true,
-    }),
     createSpaceVariant(`${name} · Raw`, { ...condition, raw: true }),
-    createSpaceVariant(withLanguage, { ...condition, multilingual: true }),
     { ...createSpaceVariant(name, condition), spokenName: "Space" },
   ];
 };
@@ -114,6 +106,8 @@ export const SPACE = createKey(
     }),
     createModifierVariant("Ctrl", { "ctrl:off": false }),
     createModifierVariant("Alt", { "alt:off": false }),
+    createSpaceVariant("{language} · Raw", { multilingual: true, raw: true }),
+    createSpaceVariant("{language}", { multilingual: true }),
     ...LAYOUTS.flatMap(createLayoutVariants),
   ],
   {

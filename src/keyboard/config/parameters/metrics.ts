@@ -32,7 +32,7 @@ export const METRICS = {
   smallMarkScale: 1.6,
   hintInset: 1,
   /** A label under a hint moves down by this fraction of the key's height. */
-  hintedLabelOffset: 0.09,
+  hintedLabelOffset: 0.03,
   clipPadding: 12,
   /** As fractions of the font size. */
   monospaceGlyphWidth: 0.62,
@@ -68,4 +68,11 @@ export const SMALL_MARK_OFFSETS: Record<string, number> = {
   '"': 0,
   ",": -0.12,
   ".": -0.12,
+  "„": -0.12,
+  "·": 0,
+  "“": 0,
+  "”": 0,
+  "‘": 0,
+  "’": 0,
+  ʼ: 0,
 };

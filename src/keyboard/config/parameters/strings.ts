@@ -56,7 +56,15 @@ export const GESTURE_NAMES = {
 export const TRACKPAD_LABEL = "‹  Cursor  ›";
 
 /** What keys show for characters that have no shape of their own. */
-export const CHARACTER_LABELS: Record<string, string> = { "\u200c": "›‹" };
+export const CHARACTER_LABELS: Record<string, string> = {
+  "\u200c": "›‹",
+  // Arabic marks are clearer on a tatweel than on a dotted circle.
+  ...Object.fromEntries(
+    [
+      ..."\u064b\u064c\u064d\u064e\u064f\u0650\u0651\u0652\u0653\u0654\u0655\u0670",
+    ].map((mark) => [mark, `\u0640${mark}`]),
+  ),
+};
 
 /** A combining mark is shown on this. */
 export const MARK_BASE = "◌";

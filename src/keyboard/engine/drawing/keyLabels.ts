@@ -3,6 +3,7 @@ import type { KeyStyle, Label } from "@/schema/drawing";
 import type { Rect } from "@/schema/geometry";
 import type { KeyVariant } from "@/schema/keyboardConfig";
 
+import { insetRect } from "../geometry";
 import type { Key } from "../layout/types";
 import { fillPlaceholders, getVisibleText } from "../layout/variants";
 import { createLabel } from "./boxes";
@@ -37,12 +38,11 @@ export const createKeyLabels = (
         ? METRICS.maxHintedLabelSizePerHeight
         : METRICS.maxLabelSizePerHeight),
   );
-  // A label moves away from a hint above it, unless there are hints below it too.
-  const movesDown = isUnderHint && hints.every(({ isTop }) => isTop);
-  const offset = movesDown ? frame.height * METRICS.hintedLabelOffset : 0;
+  const offset = isUnderHint ? frame.height * METRICS.hintedLabelOffset : 0;
   const label = createLabel(
     text,
-    { ...frame, y: frame.y + offset },
+    // A wide letter, such as ص, may reach into the gaps.
+    { ...insetRect(frame, -2 * METRICS.keyInsetX, 0), y: frame.y + offset },
     variant.font,
     size,
     style.text,

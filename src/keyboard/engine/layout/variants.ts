@@ -32,8 +32,8 @@ export const fillPlaceholders = (
 
 /** Returns what a key shows for the output `text`. */
 export const getVisibleText = (text: string): string => {
-  if (isCombiningMark(text)) return MARK_BASE + text;
-  return Object.hasOwn(CHARACTER_LABELS, text) ? CHARACTER_LABELS[text] : text;
+  if (Object.hasOwn(CHARACTER_LABELS, text)) return CHARACTER_LABELS[text];
+  return isCombiningMark(text) ? MARK_BASE + text : text;
 };
 
 export const getCharacterName = (text: string): string =>
