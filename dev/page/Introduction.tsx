@@ -15,8 +15,14 @@ const TIPS = [
   { icon: "gesture-tap-hold", gesture: "Hold a letter", result: "for accents" },
   {
     icon: "arrow-left-right",
-    gesture: "Hold space",
-    result: "to slide the cursor",
+    gesture: "Slide on space",
+    result: "to move the cursor",
+  },
+  { icon: "magnify", gesture: "Swipe down on ☺", result: "to search" },
+  {
+    icon: "school-outline",
+    gesture: "Practice",
+    result: "in the app for the rest",
   },
 ] as const;
 

@@ -19,17 +19,15 @@ export const LanguageNames = ({
   children,
 }: LanguageNamesProps): ReactElement => {
   const styles = useLanguagesStyles();
+  const details = new Set([englishName, arrangementName ?? englishName]);
+  if (details.size > 1) details.delete(nativeName);
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
         <AppText variant="heading" style={styles.nativeName}>
           {nativeName}
         </AppText>
-        <AppText variant="secondary">
-          {arrangementName
-            ? `${englishName} · ${arrangementName}`
-            : englishName}
-        </AppText>
+        <AppText variant="secondary">{[...details].join(" · ")}</AppText>
       </View>
       {children}
     </View>

@@ -7,10 +7,13 @@ import { useRecord } from "@/context/RecordsContext";
 import { isPhoneInLandscape } from "@/keyboard/engine/layout/sizing";
 import type { Host } from "@/schema/events";
 
-type HeightSliderProps = { host: Host };
+type HeightSliderProps = { host: Host; label?: string };
 
 /** Sets the height for the orientation of `host`, and shows the height in effect. */
-export const HeightSlider = ({ host }: HeightSliderProps): ReactElement => {
+export const HeightSlider = ({
+  host,
+  ...props
+}: HeightSliderProps): ReactElement => {
   const { settings } = useRecord("settings");
   const name = isPhoneInLandscape(host) ? "landscapeHeightPct" : "heightPct";
   const heightPct = useHeightInEffect(host);
@@ -19,6 +22,7 @@ export const HeightSlider = ({ host }: HeightSliderProps): ReactElement => {
     <SettingSlider
       name={name}
       valueText={heightPct < settings[name] ? `${valueText} (max)` : valueText}
+      {...props}
     />
   );
 };

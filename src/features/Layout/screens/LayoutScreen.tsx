@@ -43,7 +43,10 @@ export const LayoutScreen = (): ReactElement => {
       </Card>
       {isPhone && (
         <Card>
-          <HeightSlider host={rotateHost(host)} />
+          <HeightSlider
+            host={rotateHost(host)}
+            label={`Height in ${host.isLandscape ? "portrait" : "landscape"}`}
+          />
         </Card>
       )}
     </PreviewScreen>

@@ -25,7 +25,6 @@ import { useExerciseSession } from "../hooks/useExerciseSession";
 import { EXERCISES, findNextExerciseId } from "../services/exercises";
 import { findHighlightedKey } from "../services/steps";
 import { usePracticeStyles } from "../styles/usePracticeStyles";
-import { ProgressSegments } from "./ProgressSegments";
 import { StepCard } from "./StepCard";
 
 type ExerciseProps = { exerciseId: ExerciseId; onRestart: () => void };
@@ -43,7 +42,7 @@ export const Exercise = ({
   const [nextId] = useState(() => findNextExerciseId(exerciseId, completedIds));
   const { steps, stepIndex, dependencies, target, clipboard, handleGesture } =
     useExerciseSession(exerciseId);
-  const { title, tip } = EXERCISES[exerciseId];
+  const { title } = EXERCISES[exerciseId];
   const isDone = stepIndex === steps.length;
 
   useLayoutEffect(() => {
@@ -85,10 +84,7 @@ export const Exercise = ({
   return (
     <View style={styles.fill}>
       <Screen>
-        <ProgressSegments currentId={exerciseId} />
-        <View style={styles.stepArea}>
-          <StepCard steps={steps} stepIndex={stepIndex} tip={tip} />
-        </View>
+        <StepCard exerciseId={exerciseId} steps={steps} stepIndex={stepIndex} />
       </Screen>
       <KeyboardDock>
         <KeyboardToolbar>

@@ -1,6 +1,9 @@
 import { createStore, type StoreApi } from "zustand";
 
-import { createFixedDependencies } from "@/common/keyboard/dependencies";
+import {
+  createFixedDependencies,
+  createIsolatedDependencies,
+} from "@/common/keyboard/dependencies";
 import { DEFAULT_LANGUAGE_ID } from "@/keyboard/config/parameters/languages";
 import type { EngineDependencies } from "@/keyboard/engine/environment";
 import { loadLanguageConfig } from "@/keyboard/engine/languages/languageIds";
@@ -11,13 +14,16 @@ import { MemoryTextTarget } from "@/keyboard/view/textTarget";
 import type { ExerciseId } from "@/records/practice";
 import type { Host } from "@/schema/events";
 import { RECORD_KEYS } from "@/schema/records";
-import { DEFAULT_SETTINGS, type Settings } from "@/schema/settings";
+import type { Settings } from "@/schema/settings";
 import type { Clipboard } from "@/services/clipboard";
 import type { Graphemes } from "@/services/graphemes";
 
 import { PRACTICE_MACRO } from "./characterSteps";
 import { EXERCISES } from "./exercises";
 import { completesStep, type Step } from "./steps";
+
+/** The height in pt of the header, the instruction and the line of text. */
+const RESERVED_HEIGHT = 235;
 
 interface ExerciseOptions {
   exerciseId: ExerciseId;
@@ -56,26 +62,35 @@ const createPrivateClipboard = (): Clipboard => {
 };
 
 /** Overrides the settings that would block an exercise or cover its instruction. */
-const createPracticeSettings = (
-  settings: Settings,
-  languageId: string,
-): Settings => ({
-  ...settings,
-  languages: [languageId],
-  raw: false,
-  autoCapitals: false,
-  heightPct: Math.min(settings.heightPct, DEFAULT_SETTINGS.heightPct),
-  landscapeHeightPct: Math.min(
-    settings.landscapeHeightPct,
-    DEFAULT_SETTINGS.landscapeHeightPct,
-  ),
-});
+const createPracticeSettings = ({
+  graphemes,
+  host,
+  settings,
+}: ExerciseOptions): Settings => {
+  const { height } = createStaticDrawing(
+    createIsolatedDependencies(graphemes, {
+      ...settings,
+      heightPct: 100,
+      landscapeHeightPct: 100,
+    }),
+    host,
+  );
+  const maxHeightPct = (100 * (host.screenHeight - RESERVED_HEIGHT)) / height;
+  return {
+    ...settings,
+    raw: false,
+    autoCapitals: false,
+    heightPct: Math.min(settings.heightPct, maxHeightPct),
+    landscapeHeightPct: Math.min(settings.landscapeHeightPct, maxHeightPct),
+  };
+};
 
 /** Uses the first of `languageIds` that has the keys for the exercise. */
 const prepareExercise = (options: ExerciseOptions): PreparedExercise => {
   const { exerciseId, graphemes, host, languageIds } = options;
+  const practiceSettings = createPracticeSettings(options);
   for (const languageId of [...languageIds, DEFAULT_LANGUAGE_ID]) {
-    const settings = createPracticeSettings(options.settings, languageId);
+    const settings = { ...practiceSettings, languages: [languageId] };
     const dependencies = createFixedDependencies(graphemes, {
       [RECORD_KEYS.settings]: settings,
       [RECORD_KEYS.macros]: { items: [PRACTICE_MACRO] },

@@ -62,7 +62,7 @@ export const EXERCISES: Record<ExerciseId, Exercise> = {
     createSteps: createTrackpadSteps,
   },
   words: {
-    title: "Word commands",
+    title: "Words",
     summary: "Move and delete by word",
     icon: "chevron-double-left",
     tip: "Slide back to Delete to keep the marked words.",

@@ -1,5 +1,6 @@
 import { OUTPUT_VARIANT } from "@/keyboard/config/builders";
 import { PANEL_NAMES } from "@/keyboard/config/compilePanel";
+import { DEFAULT_LANGUAGE_ID } from "@/keyboard/config/parameters/languages";
 import { KEYBOARD_RESOURCES } from "@/keyboard/config/resources";
 import type { Panel } from "@/schema/commands";
 import type {
@@ -33,7 +34,7 @@ interface ReferenceSection {
   entries: KeyEntry[];
 }
 
-/** One place in the config where a key occurs. */
+/** One slot of the config that holds a key. */
 interface KeyOccurrence {
   id: string;
   definition: KeyDefinition;
@@ -57,21 +58,21 @@ const SECTION_TITLES = {
 
 const BEHAVIOR_GESTURES: Record<KeyBehavior, GestureEntry[]> = {
   character: [
-    { gesture: "down", result: "The symbol in its corner" },
+    { gesture: "down", result: "Its symbol" },
     { gesture: "up", result: "Capital" },
-    { gesture: "right", result: "The letter at its right, if any" },
-    { gesture: "left", result: "The letter at its left, if any" },
+    { gesture: "right", result: "Its extra letter" },
+    { gesture: "left", result: "A second extra letter" },
     { gesture: "hold", result: "Accents and more" },
   ],
   button: [],
   modifier: [
-    { gesture: "tap", result: "Once for one key, twice to lock" },
-    { gesture: "hold", result: "Applies to every key meanwhile" },
+    { gesture: "tap", result: "Twice to lock" },
+    { gesture: "hold", result: "Keep it on for several keys" },
   ],
   repeat: [{ gesture: "hold", result: "Repeat" }],
   delete: [
     { gesture: "hold", result: "Characters, then words" },
-    { gesture: "slide", result: "Left to mark and delete words" },
+    { gesture: "slide", result: "Left to delete words" },
   ],
   space: [
     { gesture: "slide", result: "Move the cursor" },
@@ -85,7 +86,7 @@ const BEHAVIOR_GESTURES: Record<KeyBehavior, GestureEntry[]> = {
 
 /** The gestures that the engine adds to a key's definition, by key id. */
 const EXTRA_GESTURES: Record<string, GestureEntry[] | undefined> = {
-  shift: [{ gesture: "hold", result: "Select while you move the cursor" }],
+  shift: [{ gesture: "hold", result: "Select as you move" }],
   "item:emoji": [{ gesture: "hold", result: "Skin tones" }],
 };
 
@@ -100,9 +101,16 @@ const ITEM_VARIANTS: Record<ItemKind, Partial<KeyVariant> | null> = {
   activeLanguage: null,
 };
 
+/** By key id, for keys whose label or name describes the current settings. */
+const VARIANT_OVERRIDES: Record<string, Partial<KeyVariant> | undefined> = {
+  space: { label: "keyboard-space", font: "icon", size: 21 },
+  rows: { spokenName: "5 or 6 rows" },
+  "layout:standard": { style: "function" },
+};
+
 const SWIPE_CONDITION_TEXTS: Record<string, string> = {
   terminal: ", in a terminal",
-  multilingual: ", if you have several",
+  multilingual: ", if any",
   "rows:5": ", with 5 rows",
 };
 
@@ -128,7 +136,8 @@ const listFunctionKeys = (
   panel: PanelConfig,
   layout: Layout,
 ): KeyOccurrence[] => {
-  const letterRows = KEYBOARD_RESOURCES.loadLanguage("en").prose.rows;
+  const letterRows =
+    KEYBOARD_RESOURCES.loadLanguage(DEFAULT_LANGUAGE_ID).prose.rows;
   return panel.rows.flatMap((row) => {
     const { content } = row;
     if (content.type === "grid") return [];
@@ -197,9 +206,10 @@ const createKeyEntry = (
   hasTerminals: boolean,
 ): KeyEntry => {
   const { variants, swipes, menu, behavior } = definition;
-  const variant =
+  const defaultVariant =
     variants.find(({ condition }) => Object.keys(condition).length === 0) ??
     variants[0];
+  const variant = { ...defaultVariant, ...VARIANT_OVERRIDES[id] };
   const gestures = swipes
     .filter(({ condition }) => hasTerminals || !needsKeyEvents(condition))
     .map(describeSwipe);

@@ -3,6 +3,7 @@ import { MONOSPACE_FONT, SPACING } from "@/common/styles/theme";
 import { METRICS } from "@/keyboard/config/parameters/metrics";
 
 const BADGE_SIZE = 44;
+const LARGE_BADGE_SIZE = 88;
 /** At a font scale of 1. */
 export const MIN_TILE_WIDTH = 160;
 
@@ -10,7 +11,6 @@ export const usePracticeStyles = createStyleHook((palette) => ({
   fill: { flex: 1 },
   row: { alignItems: "center", flexDirection: "row", gap: SPACING },
   headerButton: { marginHorizontal: 8 },
-  stepArea: { flexGrow: 1, justifyContent: "center" },
   progress: { flexDirection: "row", gap: 4 },
   segment: {
     backgroundColor: palette.functionKey,
@@ -28,6 +28,25 @@ export const usePracticeStyles = createStyleHook((palette) => ({
     justifyContent: "center",
     width: BADGE_SIZE,
   },
+  largeBadge: {
+    borderRadius: LARGE_BADGE_SIZE / 2,
+    height: LARGE_BADGE_SIZE,
+    width: LARGE_BADGE_SIZE,
+  },
+  largeCard: {
+    alignItems: "center",
+    flexGrow: 1,
+    gap: 16,
+    justifyContent: "center",
+    paddingHorizontal: 24,
+  },
+  largeHeading: {
+    fontSize: 22,
+    lineHeight: 30,
+    marginBottom: 4,
+    textAlign: "center",
+  },
+  centeredText: { textAlign: "center" },
   completedBadge: { backgroundColor: `${palette.success}33` },
   highlight: {
     borderColor: palette.primary,

@@ -30,17 +30,17 @@ export const TypingScreen = (): ReactElement => {
       <Card hasPadding={false}>
         <TypingAidSwitch
           name="doubleSpace"
-          description="Two quick spaces end a sentence. Never in code."
+          description="Two quick spaces end a sentence."
         />
         <Divider />
         <TypingAidSwitch
           name="autoCapitals"
-          description="Turns Shift on for a new sentence. Never in code."
+          description="Turns Shift on for a new sentence."
         />
         <Divider />
         <TypingAidSwitch
           name="letterPairs"
-          description="A tap between two keys goes to the likelier one."
+          description="Settles taps between two keys."
         />
       </Card>
       <SectionHeading title="Spacebar" />
