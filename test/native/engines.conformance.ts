@@ -1,3 +1,4 @@
+import { describeTextSafety } from "../engine/describeTextSafety";
 import { fuzzRunner } from "../fuzz/fuzzRunner";
 import { describeScenarios } from "../replay/describeScenarios";
 import { LEVELS, type Runner } from "../replay/protocol";
@@ -8,6 +9,7 @@ const EVENT_COUNT = 50_000;
 
 describe.each(["swift", "kotlin"])("%s", (engine) => {
   for (const level of LEVELS) describeScenarios(engine, level);
+  describeTextSafety(engine, "controller");
 
   describe("on random events", () => {
     let runner: Runner;
