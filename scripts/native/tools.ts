@@ -1,10 +1,18 @@
-import { spawnSync, type StdioOptions } from "node:child_process";
+import {
+  spawnSync,
+  type SpawnSyncReturns,
+  type StdioOptions,
+} from "node:child_process";
 import { existsSync, readdirSync, statSync } from "node:fs";
 import { join, resolve } from "node:path";
 
 export const PROJECT_ROOT = resolve(__dirname, "../..");
 
-const spawnTool = (command: string, args: string[], stdio: StdioOptions) => {
+const spawnTool = (
+  command: string,
+  args: string[],
+  stdio: StdioOptions,
+): SpawnSyncReturns<string> => {
   const result = spawnSync(command, args, {
     cwd: PROJECT_ROOT,
     encoding: "utf8",
