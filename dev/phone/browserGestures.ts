@@ -19,7 +19,9 @@ export const suppressBrowserGestures = (): void => {
   // After a tap, react-native-web ignores the mouse until the next mouseup.
   window.addEventListener("touchend", (event) => {
     if (event.defaultPrevented && event.touches.length === 0) {
-      document.dispatchEvent(new MouseEvent("mouseup"));
+      // React reports a field's new selection to the target of that mouseup.
+      const target = document.activeElement ?? document;
+      target.dispatchEvent(new MouseEvent("mouseup", { bubbles: true }));
     }
   });
 
