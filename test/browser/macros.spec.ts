@@ -31,6 +31,45 @@ test("the cursor lands where the editor's cursor mark was set", async ({
   await expectNotesText(page, "log(‸) ");
 });
 
+test("chips and keys insert at one cursor", async ({ page }) => {
+  await openHome(page);
+  await openScreen(page, "Macros");
+  await getAppButton(page, "Add macro").tap();
+  const expansion = getAppField(page, "Expansion");
+  await expansion.fill("()");
+  await expansion.press("ArrowLeft");
+  await getAppButton(page, "Date").tap();
+  await typeText(getAppKeyboard(page), "ab");
+  await getAppButton(page, "Time").tap();
+  await expect(expansion).toHaveValue("({{date}}ab{{time}})");
+});
+
+test.describe("in a time zone east of UTC", () => {
+  test.use({ timezoneId: "Asia/Kolkata" });
+
+  test("an imported snippet expands with its options", async ({ page }) => {
+    const macros = [
+      {
+        trigger: "tz",
+        expansion: "{{time:xxx}}",
+        immediate: true,
+        variables: true,
+      },
+    ];
+    await openHome(page);
+    await openScreen(page, "Macros");
+    await getAppButton(page, "Import snippets").tap();
+    await getAppField(page, "Converted snippets").fill(
+      JSON.stringify({ macros }),
+    );
+    await getAppButton(page, "Preview").tap();
+    await getAppButton(page, "Import").tap();
+
+    await typeText(await showNotesKeyboard(page), "tz");
+    await expectNotesText(page, "+05:30‸");
+  });
+});
+
 test("no macro fires in the Trigger field", async ({ page }) => {
   await openHome(page, { macros: { items: [createMacro("sig")] } });
   await openScreen(page, "Macros");

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useRef, useState } from "react";
+import { type ReactElement, type RefObject, useRef, useState } from "react";
 
 import type { TextFieldHandle } from "@/common/components/TextField";
 import { findTemplateError } from "@/records/macroTemplate";
@@ -9,7 +9,7 @@ import { DraftField } from "./DraftField";
 import { VariableChips } from "./VariableChips";
 
 type ExpansionFieldProps = {
-  ref: Ref<TextFieldHandle>;
+  ref: RefObject<TextFieldHandle | null>;
   draft: MacroDraft;
   /** The error of the last Save. A mistake in a template shows without one. */
   error: string | null;
@@ -38,6 +38,7 @@ export const ExpansionField = ({
     if (variables) onEnableVariables();
     cursorIndexRef.current = cursorIndex;
     setSelection({ start: cursorIndex, end: cursorIndex });
+    ref.current?.focus();
   };
 
   return (

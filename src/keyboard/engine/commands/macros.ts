@@ -1,5 +1,5 @@
 import { MACRO_NOTICES } from "@/keyboard/config/parameters/macros";
-import { containsLineBreak, isLineBreak } from "@/records/characters";
+import { containsLineBreak } from "@/records/characters";
 import { readMacroParts } from "@/records/macros";
 import type { TemplatePart } from "@/schema/template";
 
@@ -14,10 +14,15 @@ import {
   getPrecedingText,
   insertTypedText,
 } from "../field/edits";
-import { hasSelection } from "../field/field";
+import { getSelectionStart, hasSelection } from "../field/field";
 import { invertReplacement, type Replacement } from "../field/history";
-import { applyReplacement, insertAroundCursor } from "../field/replacements";
-import { createLineScanner } from "../field/scanners";
+import { getSelectedContext } from "../field/keptSelection";
+import {
+  applyReplacement,
+  insertAroundCursor,
+  insertWithStops,
+} from "../field/replacements";
+import { createLineScanner, getLastLine } from "../field/scanners";
 import { moveAcross } from "../field/traversal";
 import { type LineFormat, renderParts } from "../macros/rendering";
 import type { MacroMatch } from "../macros/triggers";
@@ -79,9 +84,8 @@ const findCurrentLine = ({
   before,
   reachesStart,
 }: TextContext): string | null => {
-  let start = before.length;
-  while (start > 0 && !isLineBreak(before[start - 1])) start -= 1;
-  return start > 0 || reachesStart ? before.slice(start) : null;
+  const line = getLastLine(before);
+  return line.length < before.length || reachesStart ? line : null;
 };
 
 const getLineFormat = (context: TextContext): LineFormat => {
@@ -108,12 +112,15 @@ const replaceTrigger = (
     letterCase,
     clock: { epochMs: getEpochMs(environment), utcOffsetMinutes },
     clipboardText,
-    lineFormat: macro.variables ? getLineFormat(field.context) : null,
+    lineFormat: macro.variables
+      ? getLineFormat(getSelectedContext(field))
+      : null,
   });
   segments[segments.length - 1] += terminator;
-  eraseText(editor, trigger, () =>
-    insertAroundCursor(editor, segments[0], segments.slice(1).join("")),
-  );
+  eraseText(editor, trigger, () => {
+    if (macro.variables) insertWithStops(editor, segments);
+    else insertAroundCursor(editor, segments[0], segments.slice(1).join(""));
+  });
   return segments.join("");
 };
 
@@ -129,8 +136,9 @@ export const expandMacro = (
 ): void => {
   const { field } = editor;
   const { macro, typedText } = prepared;
-  const { before } = field.context;
-  const start = field.position - typedText.length;
+  const context = getSelectedContext(field);
+  const { before } = context;
+  const start = getSelectionStart(field) - typedText.length;
   const preceding = getPrecedingText(
     before.slice(0, before.length - typedText.length),
   );
@@ -146,7 +154,7 @@ export const expandMacro = (
   const needsLineStart =
     macro.variables &&
     containsLineBreak(macro.expansion) &&
-    findCurrentLine(field.context) === null;
+    findCurrentLine(context) === null;
   if (!needsLineStart || !field.isReadable) return expandTrigger(typedText);
   // The character goes first, so that it stays if the traversal aborts.
   insertTypedText(editor, character);
