@@ -14,7 +14,6 @@ import {
 import { receiveClipboard } from "./commands/macroActions";
 import { drainQueue, enqueueAction } from "./commands/queue";
 import { type CommandQueue, createCommandQueue } from "./commands/queueState";
-import { hasNextStop } from "./commands/structureState";
 import { getLastWords } from "./commands/textCommands";
 import type { Environment } from "./environment";
 import { finishBatch } from "./field/batches";
@@ -173,7 +172,7 @@ export class FieldTarget implements InputTarget {
   }
 
   hasNextStop(): boolean {
-    return hasNextStop(this.queue.structure);
+    return this.queue.editor.stops.length > 0;
   }
 
   /** Returns the enabled macros if the field permits macros, without copying them. */

@@ -10,6 +10,8 @@ export const EDIT_NOTICES = {
   unreadableText: "This app didn't share its text.",
   tooManyLines: "Select at most 1,000 lines.",
   failedCollapse: "Tap the text to place the cursor first.",
+  unmarkableSelection: "Markdown can't mark just that selection.",
+  lineHasAttachment: "A line with an attachment can't be retyped.",
   noLineBreak: "This field can't take a line break.",
   /** The start of the text follows in quotes. */
   recoveryOffer: "Undo again to restore",

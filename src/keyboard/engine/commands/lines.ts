@@ -29,11 +29,23 @@ export const countLeading = (
   return count;
 };
 
+/** Returns the line break that starts at `index`, or "". */
+export const getLineBreakAt = (text: string, index: number): string => {
+  if (text.startsWith("\r\n", index)) return "\r\n";
+  return isLineBreak(text.charAt(index)) ? text[index] : "";
+};
+
 export const isBlank = (text: string): boolean =>
   countLeading(text, isWhitespace) === text.length;
 
 export const countIndent = (line: string): number =>
   countLeading(line, (unit) => unit === " " || unit === "\t");
+
+/** Removes one tab, or up to `width` spaces, from the start of `text`. */
+export const removeIndentLevel = (text: string, width: number): string => {
+  const spaceCount = countLeading(text, (unit) => unit === " ");
+  return text.slice(text.startsWith("\t") ? 1 : Math.min(spaceCount, width));
+};
 
 /** Returns false, with a notice, if `text` has too many lines to mark one by one. */
 export const checkLineCount = (output: Output, text: string): boolean => {

@@ -6,7 +6,7 @@ import type { LanguageConfig } from "@/schema/language";
 import { runAfterRoundTrip } from "../field/cursor";
 import { hasSelection, isTextHidden } from "../field/field";
 import { publishSelection } from "../field/keptSelection";
-import { prepareOverwrite } from "../field/removal";
+import { overwriteSelection } from "../field/removal";
 import { capitalize } from "../languages/casing";
 import { createPreviousEdit, type EditAction } from "./action";
 import { endsAutomaticCapital, extendsSelection, runAction } from "./dispatch";
@@ -56,9 +56,9 @@ const runFirstAction = (queue: CommandQueue): void => {
         : action,
     );
   };
-  prepareAction(editor, queue.structure, action);
+  prepareAction(editor, queue.structure, queue.previousEdit, action);
   if (insertsText(editor, action.command))
-    prepareOverwrite(editor, dispatchAction);
+    overwriteSelection(editor, dispatchAction);
   else dispatchAction();
 };
 

@@ -1,21 +1,19 @@
 import { EDITING } from "@/keyboard/config/parameters/editing";
 
 import { abortCommand, runAfterReport } from "./batches";
-import { mayPrecedeCursor } from "./context";
-import { moveCursor } from "./cursor";
+import { matchesContext, mayPrecedeCursor, type TextContext } from "./context";
+import {
+  forgetUnreportedText,
+  moveCursor,
+  runAfterHostConfirmation,
+} from "./cursor";
 import { type Editor, invalidateEdits } from "./editor";
 import { eraseText, insertText, sendKeyEvent } from "./edits";
+import { getSelectionStart } from "./field";
 import type { Replacement } from "./history";
 import { createRunScanner } from "./scanners";
+import { addStops } from "./stops";
 import { moveAcross, moveToPosition } from "./traversal";
-
-/** A change to the text after the cursor. */
-export interface MarkerEdit {
-  /** In UTF-16 units from the cursor, before any edit. */
-  index: number;
-  removed: string;
-  inserted: string;
-}
 
 /** Inserts both parts and leaves the cursor between them. */
 export const insertAroundCursor = (
@@ -37,48 +35,96 @@ export const insertAroundCursor = (
     }
   });
 
-/** Replaces `removed`, which ends `offset` units from the cursor. */
-const replaceAtOffset = (
+/**
+ * Inserts `segments` and leaves the cursor after the first. The end of each later
+ * segment becomes a stop.
+ */
+export const insertWithStops = (editor: Editor, segments: string[]): void => {
+  const { field } = editor;
+  const laterSegments = segments.slice(1).filter((segment) => segment !== "");
+  let position = getSelectionStart(field) + segments[0].length;
+  insertAroundCursor(editor, segments[0], laterSegments.join(""));
+  if (!field.isReadable) return;
+  const stops = laterSegments.map((segment) => {
+    position += segment.length;
+    return { position, placeholder: "" };
+  });
+  editor.stops = addStops(editor.stops, stops);
+};
+
+/** Returns what a field has added before the cursor since it held `known`. */
+const findAddedText = (
+  known: TextContext,
+  report: TextContext,
+  maxUnits: number,
+): string => {
+  const { before } = report;
+  const minStart = Math.max(0, before.length - maxUnits);
+  for (let start = before.length; start >= minStart; start -= 1) {
+    if (matchesContext(known, { ...report, before: before.slice(0, start) }))
+      return before.slice(start);
+  }
+  return "";
+};
+
+/** If a report shows that the field took only part of `text`, erases that and aborts. */
+export const insertWholeText = (
   editor: Editor,
-  offset: number,
-  removed: string,
-  inserted: string,
+  text: string,
   onComplete: () => void,
-): void =>
-  moveCursor(editor, offset, () =>
-    runAfterReport(editor, () =>
-      eraseText(editor, removed, () =>
-        insertText(editor, inserted, onComplete),
+): void => {
+  const { field } = editor;
+  const known = field.context;
+  insertText(editor, text, () => {
+    field.continuation = (outcome) => {
+      if (outcome === "confirmed") return onComplete();
+      if (outcome === "mismatch" && field.confirmation === "host")
+        eraseText(editor, findAddedText(known, field.context, text.length));
+      abortCommand(editor, outcome);
+    };
+  });
+};
+
+/** Reads from the host how many units before the cursor are repetitions of `text`. */
+const measureRepetition = (
+  editor: Editor,
+  text: string,
+  onComplete: (unitCount: number) => void,
+): void => {
+  const { graphemes } = editor.environment.dependencies;
+  let unitCount = 0;
+  const scanner = createRunScanner(graphemes, "backward", (grapheme) => {
+    const end = text.length - (unitCount % text.length);
+    unitCount += grapheme.length;
+    return text.endsWith(grapheme, end);
+  });
+  runAfterHostConfirmation(editor, () => {
+    forgetUnreportedText(editor.field);
+    moveAcross(editor, scanner, ({ length }) =>
+      moveCursor(editor, length, () =>
+        runAfterReport(editor, () => onComplete(length)),
       ),
-    ),
-  );
+    );
+  });
+};
 
 /**
- * Applies `edits`, which are in reading order, and leaves the cursor at
- * `endIndex`. The text between them is crossed and never retyped, so a field that
- * rejects an insertion loses nothing.
+ * Like `insertWholeText`, but reads all of `text` back. One report cannot confirm
+ * whole lines: iOS shows only the last line break, and an equal line may precede them.
  */
-export const applyMarkerEdits = (
+export const insertVerifiedText = (
   editor: Editor,
-  edits: MarkerEdit[],
-  endIndex: number,
-  onComplete?: () => void,
-): void => {
-  const applyFrom = (editIndex: number, cursorIndex: number): void => {
-    if (editIndex === edits.length)
-      return moveCursor(
-        editor,
-        Math.max(0, endIndex - cursorIndex),
-        onComplete,
-      );
-    const { index, removed, inserted } = edits[editIndex];
-    const end = index + removed.length;
-    replaceAtOffset(editor, end - cursorIndex, removed, inserted, () =>
-      applyFrom(editIndex + 1, end),
-    );
-  };
-  applyFrom(0, 0);
-};
+  text: string,
+  onComplete: () => void,
+): void =>
+  measureRepetition(editor, text, (oldUnitCount) =>
+    insertWholeText(editor, text, () =>
+      measureRepetition(editor, text, (newUnitCount) => {
+        if (newUnitCount === oldUnitCount + text.length) onComplete();
+        else abortCommand(editor, "mismatch");
+      }),
+    ),
+  );
 
 /**
  * Checks that `text` precedes the cursor. Different positions can look alike in
@@ -116,7 +162,11 @@ export const applyReplacement = (
     runAfterReport(editor, () =>
       verifyPrecedingText(editor, preceding + removed, (isPresent) => {
         if (isPresent) {
-          replaceAtOffset(editor, 0, removed, inserted, () => onComplete(true));
+          runAfterReport(editor, () =>
+            eraseText(editor, removed, () =>
+              insertText(editor, inserted, () => onComplete(true)),
+            ),
+          );
         } else {
           invalidateEdits(editor);
           moveToPosition(editor, origin, () => onComplete(false));
