@@ -1,4 +1,5 @@
 import keywordRows from "@/keyboard/config/emojiKeywords.json";
+import { SEARCH } from "@/keyboard/config/parameters/search";
 import { KEYBOARD_RESOURCES } from "@/keyboard/config/resources";
 import type { Scenario } from "@test/replay/scenario";
 
@@ -100,6 +101,12 @@ describe("ranking", () => {
       stores: createClipStores("azqx", "azqx zqxa", "zqxa zqx"),
     });
     expect(ids).toEqual(["macro:zqxy", "clip:2", "clip:1", "clip:0"]);
+  });
+
+  test("text that spans two chunks of a long word matches", () => {
+    const padding = "a".repeat(SEARCH.chunkStepUnits - 1);
+    const scenario = { stores: createClipStores(`${padding}zqx${padding}`) };
+    expect(findResultIds("zqx", scenario)).toEqual(["clip:0"]);
   });
 
   test("a word in the middle of a long clip matches", () => {

@@ -10,6 +10,10 @@ export const SEARCH = {
   textColumnSpan: 4,
   /** Added to each rank, so that the top ranks don't outweigh a better match. */
   rankOffset: 10,
+  /** The distance between the starts of a long word's chunks in the index. */
+  chunkStepUnits: 720,
+  /** Fits a query of `maxQueryUnits` whose length doubles in folding. */
+  chunkOverlapUnits: 64,
 } satisfies Record<string, Integer>;
 
 /** The cost of one query word, by where it occurs. The lowest sum ranks first. */

@@ -1,4 +1,6 @@
+import { SEARCH } from "@/keyboard/config/parameters/search";
 import {
+  alignToCodePoint,
   isCombiningMark,
   isInvisible,
   isLetterOrDigit,
@@ -18,6 +20,21 @@ const foldCodePoint = (codePoint: string): string => {
 
 const listDistinctWords = (text: string): string[] =>
   [...new Set(text.split(" "))].filter((word) => word !== "");
+
+/**
+ * Splits a long word into overlapping chunks. A run of one letter is the slowest
+ * text to scan, and its chunks are equal, so the index keeps few of them.
+ */
+const splitIntoChunks = (word: string): string[] => {
+  const chunks: string[] = [];
+  for (let start = 0; start < word.length; start += SEARCH.chunkStepUnits) {
+    const end = start + SEARCH.chunkStepUnits + SEARCH.chunkOverlapUnits;
+    chunks.push(
+      word.slice(alignToCodePoint(word, start), alignToCodePoint(word, end)),
+    );
+  }
+  return chunks;
+};
 
 /** Returns the format of the fields of `SearchTerms`. */
 export const joinWords = (words: string[]): string =>
@@ -46,6 +63,7 @@ export class Tokenizer {
 
   /** Returns a field of `SearchTerms`. */
   indexText(text: string): string {
-    return joinWords(this.listWords(text));
+    const chunks = this.listWords(text).flatMap(splitIntoChunks);
+    return joinWords([...new Set(chunks)]);
   }
 }
