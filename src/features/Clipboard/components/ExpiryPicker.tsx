@@ -9,6 +9,7 @@ import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 import { listExpiredClips } from "@/records/clipExpiry";
 import { readClipSummaries } from "@/records/clips";
+import { LIMITS } from "@/schema/limits";
 import type { ClipExpiry } from "@/schema/settings";
 
 export const ExpiryPicker = (): ReactElement => {
@@ -34,7 +35,11 @@ export const ExpiryPicker = (): ReactElement => {
 
   return (
     <Card>
-      <SettingPicker name="clipExpiry" onValueChange={handleValueChange} />
+      <SettingPicker
+        name="clipExpiry"
+        description={`Only the latest ${LIMITS.clipCount} are kept either way.`}
+        onValueChange={handleValueChange}
+      />
     </Card>
   );
 };

@@ -22,7 +22,7 @@ export const PRIVACY_POLICY = {
       paragraphs: [
         "A clip is saved when you use the keyboard's Copy key, or save the clipboard on the Clipboard History screen. Paste saves nothing, because the clipboard may hold a password.",
         "For the same reason, “Keep what I copy in other apps” is off at first. When it is on, the app and the keyboard save your latest copy as they open, unless the app that you copied from marked it as sensitive. Some password managers don't set that mark. What is on the clipboard when the keyboard opens in a password field is not saved later either.",
-        "You can have unpinned clips expire after an hour or a day, by your phone's clock. Nothing runs in the background, so an expired clip is erased the next time you open the app, look at your clips or close the keyboard.",
+        "You can have unpinned clips expire after an hour or a day, by your phone's clock. Nothing runs in the background, so an expired clip is erased the next time you open the app, look at your clips or close the keyboard while it has Full Access.",
       ],
     },
     {
