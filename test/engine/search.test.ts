@@ -1,5 +1,5 @@
 import keywordRows from "@/keyboard/config/emojiKeywords.json";
-import { SEARCH } from "@/keyboard/config/parameters/search";
+import { SEARCH_PARAMETERS } from "@/keyboard/config/parameters/search";
 import { KEYBOARD_RESOURCES } from "@/keyboard/config/resources";
 import type { Scenario } from "@test/replay/scenario";
 
@@ -104,7 +104,7 @@ describe("ranking", () => {
   });
 
   test("text that spans two chunks of a long word matches", () => {
-    const padding = "a".repeat(SEARCH.chunkStepUnits - 1);
+    const padding = "a".repeat(SEARCH_PARAMETERS.chunkStepUnits - 1);
     const scenario = { stores: createClipStores(`${padding}zqx${padding}`) };
     expect(findResultIds("zqx", scenario)).toEqual(["clip:0"]);
   });

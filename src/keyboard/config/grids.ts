@@ -17,7 +17,7 @@ import {
   OUTPUT_VARIANT,
 } from "./builders";
 import { EMOJI_CATEGORIES } from "./gridRows";
-import { SEARCH } from "./parameters/search";
+import { SEARCH_PARAMETERS } from "./parameters/search";
 import type { FlagCondition } from "./types";
 
 const createItemAction = (operation: ItemOperation): KeyAction =>
@@ -138,7 +138,10 @@ export const SEARCH_GRID: Grid = {
   minCellHeight: 46,
   itemKeys: [
     EMOJI_KEY,
-    ...TEXT_KEYS.map((key) => ({ ...key, columnSpan: SEARCH.textColumnSpan })),
+    ...TEXT_KEYS.map((key) => ({
+      ...key,
+      columnSpan: SEARCH_PARAMETERS.textColumnSpan,
+    })),
   ],
 };
 

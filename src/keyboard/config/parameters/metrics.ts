@@ -33,7 +33,7 @@ export const METRICS = {
   hintInset: 1,
   /** A label under a hint moves down by this fraction of the key's height. */
   hintedLabelOffset: 0.03,
-  clipPadding: 12,
+  clipPadding: 16,
   /** As fractions of the font size. */
   monospaceGlyphWidth: 0.62,
   textGlyphWidth: 0.58,

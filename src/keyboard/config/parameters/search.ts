@@ -1,6 +1,6 @@
 import type { Integer } from "@/schema/primitives";
 
-export const SEARCH = {
+export const SEARCH_PARAMETERS = {
   maxQueryUnits: 32,
   /** A query up to this long leaves the first page to the emoji. */
   shortQueryUnits: 2,
@@ -31,5 +31,5 @@ export const MATCH_COSTS = {
 } satisfies Record<string, Integer>;
 
 export const SEARCH_NOTICES = {
-  queryLimit: `A search can have at most ${SEARCH.maxQueryUnits} characters.`,
+  queryLimit: `A search can have at most ${SEARCH_PARAMETERS.maxQueryUnits} characters.`,
 };

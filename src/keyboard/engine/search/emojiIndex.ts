@@ -1,4 +1,7 @@
-import { MATCH_COSTS, SEARCH } from "@/keyboard/config/parameters/search";
+import {
+  MATCH_COSTS,
+  SEARCH_PARAMETERS,
+} from "@/keyboard/config/parameters/search";
 import type { KeyboardResources } from "@/keyboard/config/resources";
 import type { SearchableEmoji } from "@/schema/search";
 
@@ -24,7 +27,8 @@ export class EmojiIndex {
     this.entries = resources.loadEmojiKeywords().entries;
     this.matcher = new Matcher(this.entries.map(({ terms }) => terms));
     this.weights = this.entries.map(
-      ({ emoji, rank }) => SEARCH.rankOffset + (recents.has(emoji) ? 0 : rank),
+      ({ emoji, rank }) =>
+        SEARCH_PARAMETERS.rankOffset + (recents.has(emoji) ? 0 : rank),
     );
   }
 
@@ -34,7 +38,7 @@ export class EmojiIndex {
       .filter(({ cost }) => cost < MATCH_COSTS.infix)
       .map(({ index, cost }) => ({ index, cost: cost * this.weights[index] }))
       .sort(compareMatches)
-      .slice(0, SEARCH.maxEmojiCount)
+      .slice(0, SEARCH_PARAMETERS.maxEmojiCount)
       .map(({ index }) => this.listDrawableVariants(index))
       .filter((variants) => variants.length > 0)
       .map((variants) => createEmojiItem(variants[0], variants));

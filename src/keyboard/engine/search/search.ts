@@ -1,4 +1,7 @@
-import { SEARCH, SEARCH_NOTICES } from "@/keyboard/config/parameters/search";
+import {
+  SEARCH_PARAMETERS,
+  SEARCH_NOTICES,
+} from "@/keyboard/config/parameters/search";
 import type { Macro } from "@/schema/records";
 
 import type { Environment } from "../environment";
@@ -96,7 +99,7 @@ export class Search implements InputTarget {
   private appendText(text: string): void {
     // A leading space would replace the placeholder with a blank.
     if (this.query === "" && text === " ") return;
-    if (this.query.length + text.length > SEARCH.maxQueryUnits)
+    if (this.query.length + text.length > SEARCH_PARAMETERS.maxQueryUnits)
       this.output.notice = SEARCH_NOTICES.queryLimit;
     else this.query += text;
   }

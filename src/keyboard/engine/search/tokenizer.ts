@@ -1,4 +1,4 @@
-import { SEARCH } from "@/keyboard/config/parameters/search";
+import { SEARCH_PARAMETERS } from "@/keyboard/config/parameters/search";
 import {
   alignToCodePoint,
   isCombiningMark,
@@ -27,8 +27,15 @@ const listDistinctWords = (text: string): string[] =>
  */
 const splitIntoChunks = (word: string): string[] => {
   const chunks: string[] = [];
-  for (let start = 0; start < word.length; start += SEARCH.chunkStepUnits) {
-    const end = start + SEARCH.chunkStepUnits + SEARCH.chunkOverlapUnits;
+  for (
+    let start = 0;
+    start < word.length;
+    start += SEARCH_PARAMETERS.chunkStepUnits
+  ) {
+    const end =
+      start +
+      SEARCH_PARAMETERS.chunkStepUnits +
+      SEARCH_PARAMETERS.chunkOverlapUnits;
     chunks.push(
       word.slice(alignToCodePoint(word, start), alignToCodePoint(word, end)),
     );
