@@ -15,6 +15,7 @@ const PARAMETERS = {
 };
 
 const TRIGGER = "zq";
+const CLIPBOARD_TEXT = "98 sty\nwry";
 
 interface EditorKind {
   options: Partial<EditorOptions>;
@@ -25,7 +26,7 @@ interface EditorKind {
 }
 
 const EDITOR_KINDS: Record<string, EditorKind> = {
-  plain: { options: {} },
+  plain: { options: { rowLength: 40 } },
   full: { options: {}, hasMaxLength: true },
   filtering: {
     options: { acceptsOnly: "abcdefghijklmnopABCDEFGHIJKLMNOP .\n😀" },
@@ -60,6 +61,11 @@ const MOVES = [
   ...["left", "right", "up", "down"],
   ...["wordLeft", "wordRight", "lineStart", "lineEnd"],
 ].map((keyId) => [keyId]);
+
+const SELECTIONS = [
+  ["expandSelection"],
+  ...MOVES.map((move) => ["select", ...move]),
+];
 
 const joinPieces = (pieces: string[], minLength = 0) =>
   fc
@@ -107,6 +113,12 @@ const isSubsequence = (part: string, whole: string) => {
   for (const unit of whole.split("")) if (unit === part[index]) index += 1;
   return index === part.length;
 };
+
+const expectContentToSurvive = (original: string, result: string) =>
+  expect({
+    result,
+    survives: isSubsequence(getContent(original), getContent(result)),
+  }).toMatchObject({ survives: true });
 
 /** Pairs the text of each `erase` effect with the text that the app removed. */
 const listErasures = ({ effects, field }: SimulatedPhone) => {
@@ -161,7 +173,7 @@ export const describeTextSafety = (engine: string, level: Level = "engine") =>
           traits: { returnAction: editor.clearsOnSend ? "send" : "newline" },
           settings: { layout: "markdown" },
           macros: [{ trigger: TRIGGER, expansion: "Yours,\nTy" }],
-          clipboard: "98 sty\nwry",
+          clipboard: CLIPBOARD_TEXT,
         },
         level,
       );
@@ -199,7 +211,7 @@ export const describeTextSafety = (engine: string, level: Level = "engine") =>
         test("an erase removes no text other than it names", () => {
           const sessions = createSession(kind, [
             ...[...TYPING, ...REWRITES, ...commands, ...MOVES],
-            ...[...BACKWARD_DELETES, ["deleteForward"]],
+            ...[...BACKWARD_DELETES, ["deleteForward"], ["cut"], ...SELECTIONS],
           ]);
           const property = fc.property(sessions, (session) => {
             const wrongErasures = listErasures(runSession(host, kind, session))
@@ -226,13 +238,7 @@ export const describeTextSafety = (engine: string, level: Level = "engine") =>
           const property = fc.property(sessions, (session) => {
             const { field } = runSession(host, kind, session);
             const result = field.submittedValues[0] ?? field.value;
-            expect({
-              result,
-              survives: isSubsequence(
-                getContent(session.text),
-                getContent(result),
-              ),
-            }).toMatchObject({ survives: true });
+            expectContentToSurvive(session.text, result);
           });
           fc.assert(property, PARAMETERS);
         });
@@ -257,15 +263,29 @@ export const describeTextSafety = (engine: string, level: Level = "engine") =>
                 text,
                 steps,
               });
-              expect({
-                result: field.value,
-                survives: isSubsequence(
-                  getContent(text),
-                  getContent(field.value),
-                ),
-              }).toMatchObject({ survives: true });
+              expectContentToSurvive(text, field.value);
             },
           );
+          fc.assert(property, PARAMETERS);
+        });
+
+        test("selecting and cutting removes only what reaches the clipboard", () => {
+          const sessions = createSession(kind, [...MOVES, ["expandSelection"]]);
+          const property = fc.property(sessions, (session) => {
+            const [firstStep] = session.steps;
+            const steps = [
+              { ...firstStep, keyIds: ["select"] },
+              ...session.steps,
+              { ...firstStep, keyIds: ["cut"] },
+            ];
+            const { clipboard, field } = runSession(host, kind, {
+              ...session,
+              steps,
+            });
+            const cut = clipboard.text === CLIPBOARD_TEXT ? "" : clipboard.text;
+            const result = field.before + cut + field.selected + field.after;
+            expectContentToSurvive(session.text, result);
+          });
           fc.assert(property, PARAMETERS);
         });
 

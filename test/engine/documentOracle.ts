@@ -1,6 +1,6 @@
 import { intlGraphemes } from "../standIns/graphemes";
 
-export const ORACLE_KEYS = [
+export const MOVE_KEYS = [
   "left",
   "right",
   "up",
@@ -9,6 +9,10 @@ export const ORACLE_KEYS = [
   "wordRight",
   "lineStart",
   "lineEnd",
+];
+
+export const ORACLE_KEYS = [
+  ...MOVE_KEYS,
   "delete",
   "deleteForward",
   "deleteWord",
@@ -30,6 +34,8 @@ const isInline = (grapheme: string) => !/[\r\n]/.test(grapheme);
 export class DocumentOracle {
   private readonly graphemes: string[];
   private cursor: number;
+  /** Null unless Select is on. */
+  private anchor: number | null = null;
   private goalColumn: number | null = null;
 
   constructor(before: string, after: string) {
@@ -39,6 +45,20 @@ export class DocumentOracle {
 
   getText() {
     return this.graphemes.toSpliced(this.cursor, 0, "‸").join("");
+  }
+
+  getSelectedGraphemes() {
+    return this.graphemes.slice(...this.getSelectionRange());
+  }
+
+  /** Returns the text as a host with a real selection shows it. */
+  getTextWithSelection() {
+    const [start, end] = this.getSelectionRange();
+    if (start === end) return this.getText();
+    return this.graphemes
+      .toSpliced(end, 0, "»")
+      .toSpliced(start, 0, "«")
+      .join("");
   }
 
   pressKey(keyId: string) {
@@ -67,12 +87,26 @@ export class DocumentOracle {
         : Math.max(lineStart, targets.wordLeft);
     this.goalColumn = keyId === "up" || keyId === "down" ? column : null;
 
-    if (keyId in targets) this.cursor = targets[keyId];
-    else if (keyId === "delete") this.eraseRange(targets.left, cursor);
+    if (keyId in targets) {
+      this.cursor = targets[keyId];
+      return;
+    }
+
+    const [start, end] = this.getSelectionRange();
+    this.anchor = keyId === "select" && this.anchor === null ? cursor : null;
+    if (keyId === "select") return;
+    this.eraseRange(start, end);
+    if (keyId === "cut" || (start < end && keyId.startsWith("delete"))) return;
+    if (keyId === "delete") this.eraseRange(targets.left, cursor);
     else if (keyId === "deleteForward") this.eraseRange(cursor, targets.right);
     else if (keyId === "deleteWord") this.eraseRange(wordStartInLine, cursor);
     else if (keyId === "deleteLine") this.eraseRange(lineStart, cursor);
     else this.insertGrapheme(keyId === "return" ? "\n" : keyId);
+  }
+
+  private getSelectionRange(): [start: number, end: number] {
+    const anchor = this.anchor ?? this.cursor;
+    return [Math.min(anchor, this.cursor), Math.max(anchor, this.cursor)];
   }
 
   private findWordStart() {

@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import type { EditorOptions } from "../editors/editorOptions";
 import { INLINE_PIECES, LINE_BREAKS, LONG_PIECES } from "../fuzz/texts";
 import { HOST_NAMES, type HostName } from "../replay/hosts";
-import { DocumentOracle, ORACLE_KEYS } from "./documentOracle";
+import { DocumentOracle, MOVE_KEYS, ORACLE_KEYS } from "./documentOracle";
 import { activateEditKey } from "./editKeys";
 import { type Keyboard, startKeyboard } from "./keyboard";
 
@@ -48,6 +48,21 @@ const EDIT_KEYS = [
 ];
 const createKeyList = (keyIds: string[]) =>
   fc.array(fc.constantFrom(...keyIds), { minLength: 1, maxLength: 10 });
+/** Each run is Select, some of `moveKeys`, and one of `finalKeys`. */
+const createSelectionKeyList = (moveKeys: string[], finalKeys: string[]) => {
+  const moves = fc.array(fc.constantFrom(...moveKeys), {
+    minLength: 1,
+    maxLength: 4,
+  });
+  const run = fc.tuple(
+    fc.constant("select"),
+    moves,
+    fc.constantFrom(...finalKeys),
+  );
+  return fc
+    .array(run, { minLength: 1, maxLength: 3 })
+    .map((runs) => runs.flat(2));
+};
 /** With the shorter pauses, keys arrive before the host has reported. */
 const pauseMs = fc.constantFrom(SETTLE_MS, 0, 20, 45);
 
@@ -70,6 +85,8 @@ const startEditor = (
       // Web views hold no CRLF.
       movesByGrapheme: editor.movesByGrapheme && !notation.includes("\r"),
     },
+    // Without key events, the keyboard itself moves up and down on every host.
+    traits: { acceptsKeyEvents: false },
     text: notation,
     clipboard: "pasted\ntext\n",
     settings: { layout: "markdown", raw: true },
@@ -101,6 +118,53 @@ describe.each(HOST_NAMES)("on the %s host", (host) => {
           for (const keyId of keyIds) oracle.pressKey(keyId);
           const editor = startEditor(host, `${before}‸${after}`, options);
           expect(pressKeys(editor, keyIds, pause)).toBe(oracle.getText());
+        },
+      ),
+      PARAMETERS,
+    );
+  });
+
+  test("selections equal those of a whole-document editor", () => {
+    fc.assert(
+      fc.property(
+        text,
+        text,
+        createSelectionKeyList(MOVE_KEYS, [...ORACLE_KEYS, "cut"]),
+        pauseMs,
+        editorOptions,
+        (before, after, keyIds, pause, options) => {
+          const oracle = new DocumentOracle(before, after);
+          for (const keyId of keyIds) oracle.pressKey(keyId);
+          const editor = startEditor(host, `${before}‸${after}`, options);
+          expect({
+            text: pressKeys(editor, keyIds, pause),
+            barLength: parseInt(editor.phone.drawing.status ?? "0"),
+          }).toEqual(
+            host === "ios"
+              ? {
+                  text: oracle.getText(),
+                  barLength: oracle.getSelectedGraphemes().length,
+                }
+              : { text: oracle.getTextWithSelection(), barLength: 0 },
+          );
+        },
+      ),
+      PARAMETERS,
+    );
+  });
+
+  test("one undo takes back any command on a selection", () => {
+    fc.assert(
+      fc.property(
+        fc.tuple(text, text),
+        createKeyList([...MOVE_KEYS, "expandSelection"]),
+        fc.constantFrom(...EDIT_KEYS, "cut"),
+        pauseMs,
+        editorOptions,
+        (sides, moves, command, pause, options) => {
+          const editor = startEditor(host, sides.join("‸"), options);
+          pressKeys(editor, ["select", ...moves, command, "undo"], pause);
+          expect(editor.phone.field.value).toBe(sides.join(""));
         },
       ),
       PARAMETERS,
@@ -167,3 +231,28 @@ test.each([
     );
   },
 );
+
+test("a command gives the same text on a kept selection as on a real one", () => {
+  fc.assert(
+    fc.property(
+      createNotation(inlineText),
+      createSelectionKeyList(
+        [...MOVE_KEYS, "expandSelection"],
+        [...EDIT_KEYS, "cut", "undo"],
+      ),
+      pauseMs,
+      editorOptions,
+      (notation, keyIds, pause, options) => {
+        // The last key replaces a selection that is left, which iOS would not show.
+        const getResult = (host: HostName) =>
+          pressKeys(
+            startEditor(host, notation, options),
+            [...keyIds, "1"],
+            pause,
+          );
+        expect(getResult("ios")).toBe(getResult("exact"));
+      },
+    ),
+    PARAMETERS,
+  );
+});

@@ -11,6 +11,8 @@ test.each([
   [{ type: "eraseSelection" }, ["a", "b", "c"], ["a", "", "c"]],
   [{ type: "backspace" }, ["a👍🏽", "", "c"], ["a", "", "c"]],
   [{ type: "backspace" }, ["a", "b", "c"], ["a", "", "c"]],
+  [{ type: "select", anchorOffset: -1 }, ["ab", "", "c"], ["a", "b", "c"]],
+  [{ type: "select", anchorOffset: 1 }, ["a", "", "bc"], ["a", "b", "c"]],
   [{ type: "move", offset: 1 }, ["a", "", "bc"], ["ab", "", "c"]],
   [{ type: "move", offset: -5 }, ["a", "", "bc"], ["", "", "abc"]],
   [

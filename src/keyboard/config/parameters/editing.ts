@@ -43,6 +43,8 @@ export const PUNCTUATION = {
   joiners: [...".@/\\-'"],
   /** These fire no macro, because names and contractions continue after them. */
   nonTerminators: [..."_@/\\-'’"],
+  /** A card, phone or date field may add and remove these by itself. */
+  digitSeparators: [..." -/()+"],
   fullStop: ".",
   /** The case key takes these as part of a word. */
   apostrophes: [..."'’"],

@@ -94,10 +94,7 @@ const advanceCycle = (
   const removed = forms[cycle.index].text;
   const { text: inserted, cursorOffset } = forms[index];
   const cursor = start + inserted.length + cursorOffset;
-  if (forms.length < 2) {
-    if (!hasSelection(editor.field)) moveToPosition(editor, cursor);
-    return;
-  }
+  if (forms.length < 2) return moveToPosition(editor, cursor);
 
   const { recoverableText } = editor;
   const finishStep = (): void => {
@@ -164,22 +161,16 @@ export const cycleCase = (
   const { environment, field } = editor;
   const { before } = getSelectedContext(field);
   const start = getSelectionStart(field);
+  const current =
+    cycle ??
+    createCycle(environment.language, start, before, selected, selected.length);
+  if (selected !== "" && current.forms.length < 2) return;
   prepareOverwrite(editor, () =>
     runAfterRoundTrip(editor, () => {
       if (cycle === null && selected === "")
         return cycleWordAtCursor(editor, next);
-      advanceCycle(
-        editor,
-        cycle ??
-          createCycle(
-            environment.language,
-            start,
-            before,
-            selected,
-            selected.length,
-          ),
-        next,
-        () => cycleWordAtCursor(editor, next),
+      advanceCycle(editor, current, next, () =>
+        cycleWordAtCursor(editor, next),
       );
     }),
   );

@@ -104,8 +104,13 @@ export const drainQueue = (queue: CommandQueue): void => {
     const precondition = getPrecondition(queue, actions[0]);
     if (mustWait(field, precondition)) return;
     field.returnOffset = 0;
+    const mayFireMacro = precondition !== "nothing";
     if (needsRoundTrip(field, precondition)) startRoundTrip(queue);
-    else if (waitForClipboard(editor, macros, previousEdit, actions[0])) return;
+    else if (
+      mayFireMacro &&
+      waitForClipboard(editor, macros, previousEdit, actions[0])
+    )
+      return;
     else runFirstAction(queue);
   }
 };

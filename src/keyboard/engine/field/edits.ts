@@ -1,4 +1,4 @@
-import { EDITING } from "@/keyboard/config/parameters/editing";
+import { EDITING, PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import { alignToCodePoint } from "@/records/characters";
 import { exceedsLength } from "@/records/graphemeCount";
 import type { KeyEvent } from "@/schema/editCommands";
@@ -11,9 +11,11 @@ import {
   runAfterReport,
 } from "./batches";
 import { mayPrecedeCursor } from "./context";
+import { runAfterHostConfirmation } from "./cursor";
 import { type Editor, invalidateEdits } from "./editor";
 import { type Field, getSelectionStart } from "./field";
 import { beginStep, createHistory, recordReplacement } from "./history";
+import { getLastLine } from "./scanners";
 import { getCompleteSelection } from "./selection";
 import { shiftStops } from "./stops";
 
@@ -107,6 +109,31 @@ export const insertTypedText = (editor: Editor, text: string): void => {
   replaceText(editor, selected, text);
 };
 
+const isDigit = (unit: string): boolean => unit >= "0" && unit <= "9";
+
+/**
+ * iOS erases one character at a time, and a card-number field drops a trailing
+ * separator by itself, so the next deletion would take a digit too many. Returns the
+ * index of the last digit group of `text` if it may be in such a field, or else 0.
+ */
+export const findLastDigitGroup = (editor: Editor, text: string): number => {
+  const { before, reachesStart } = editor.field.context;
+  const hasNothingBefore = reachesStart && before.length === text.length;
+  if (editor.environment.host.setsSelection || hasNothingBefore) return 0;
+  const line = getLastLine(getPrecedingText(before));
+  const isNumber =
+    line.length < EDITING.minWindowUnits &&
+    line.endsWith(text) &&
+    [...line].every(
+      (unit) => isDigit(unit) || PUNCTUATION.digitSeparators.includes(unit),
+    );
+  if (!isNumber) return 0;
+  let index = text.length - 1;
+  while (index > 0 && (!isDigit(text[index]) || isDigit(text[index - 1])))
+    index -= 1;
+  return index;
+};
+
 /**
  * Erases `text` once a report has confirmed that it precedes the cursor. It may
  * extend past the known context if the keyboard inserted it.
@@ -120,8 +147,12 @@ export const eraseText = (
   runAfterReport(editor, () => {
     if (!mayPrecedeCursor(editor.field.context, text))
       return abortCommand(editor, "mismatch");
-    emitErase(editor, text);
-    onComplete();
+    const start = findLastDigitGroup(editor, text);
+    emitErase(editor, text.slice(start));
+    if (start === 0) return onComplete();
+    runAfterHostConfirmation(editor, () =>
+      eraseText(editor, text.slice(0, start), onComplete),
+    );
   });
 };
 

@@ -26,6 +26,8 @@ export interface History {
   openStep: Step | null;
   /** The cursor position when `beginStep` was last called. */
   initialCursor: number;
+  /** While it is true, `beginStep` does nothing. */
+  isStepLocked: boolean;
 }
 
 const { undoStepCount, undoUnits } = EDITING;
@@ -35,6 +37,7 @@ export const createHistory = (): History => ({
   redoSteps: [],
   openStep: null,
   initialCursor: 0,
+  isStepLocked: false,
 });
 
 export const invertReplacement = (replacement: Replacement): Replacement => ({
@@ -45,6 +48,7 @@ export const invertReplacement = (replacement: Replacement): Replacement => ({
 
 /** Makes the next replacement start a new step. */
 export const beginStep = (history: History, cursor: number): void => {
+  if (history.isStepLocked) return;
   history.openStep = null;
   history.initialCursor = cursor;
 };

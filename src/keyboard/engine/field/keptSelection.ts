@@ -118,6 +118,7 @@ export const takeSelection = (
       toEnd: !published.isAfterCursor,
     });
     field.context = getCursorContext(field);
+    if (!published.isAfterCursor) field.position += published.text.length;
     field.keptSelection = published;
     return onTaken();
   }

@@ -1,6 +1,12 @@
 import { collapseSelection } from "./collapse";
 import type { Editor } from "./editor";
-import { eraseSelection } from "./edits";
+import {
+  beginUndoStep,
+  eraseSelection,
+  eraseText,
+  findLastDigitGroup,
+  keepRecoverableText,
+} from "./edits";
 import { hasSelection } from "./field";
 
 /**
@@ -20,8 +26,29 @@ export const prepareOverwrite = (editor: Editor, onReady: () => void): void => {
 export const removeSelection = (
   editor: Editor,
   onComplete: () => void = () => {},
-): void =>
-  prepareOverwrite(editor, () => {
+): void => {
+  const kept = editor.field.keptSelection;
+  if (kept === null) {
     if (hasSelection(editor.field)) eraseSelection(editor);
-    onComplete();
+    return onComplete();
+  }
+  collapseSelection(editor, true, () => {
+    keepRecoverableText(editor, kept.text);
+    eraseText(editor, kept.text, onComplete);
+  });
+};
+
+/** Runs `insert`, a command that replaces the selection, as one undo step. */
+export const overwriteSelection = (editor: Editor, insert: () => void): void =>
+  prepareOverwrite(editor, () => {
+    const kept = editor.field.keptSelection;
+    if (kept === null || findLastDigitGroup(editor, kept.text) === 0)
+      return insert();
+    // This text takes several batches to erase, which an insertion cannot wait for.
+    beginUndoStep(editor);
+    removeSelection(editor, () => {
+      editor.history.isStepLocked = true;
+      insert();
+      editor.history.isStepLocked = false;
+    });
   });
