@@ -27,11 +27,13 @@ import {
 import {
   clipRanges,
   createEscape,
+  excludeStrayMarkers,
   expandRange,
   findProse,
   includeElement,
   listMarkerRemovals,
   overlapsRange,
+  splitAtMarkers,
 } from "./textRanges";
 
 /** The parsed lines on which one delimiter is toggled. */
@@ -79,23 +81,42 @@ export const listEmphasisInsertions = (
     : [createInsertion(start, delimiter), createInsertion(end, delimiter)];
 };
 
-const countElements = ({ elements }: InlineSyntax): number =>
-  elements.filter(({ kind }) => kind !== "escape").length;
+const parseDocument = (text: string): InlineSyntax =>
+  parseInline(text, findProse(parseLines(text)).blocks);
 
-const parseResult = (text: string, edits: TextEdit[]): InlineSyntax => {
-  const result = applyEdits(text, edits);
-  return parseInline(result, findProse(parseLines(result)).blocks);
-};
-
-/** Returns the literals of `syntax` that `edits` turn into markers in `result`. */
+/** Returns the literals that `edits` turn into markers. */
 const listCapturedLiterals = (
-  syntax: InlineSyntax,
+  { text, syntax }: Toggle,
   edits: TextEdit[],
-  result: InlineSyntax,
 ): number[] => {
-  const literals = new Set(result.literals);
+  const literals = new Set(parseDocument(applyEdits(text, edits)).literals);
   return syntax.literals.filter(
     (index) => !literals.has(mapIndex(edits, index, false)),
+  );
+};
+
+/** Returns whether `edits` leave exactly the elements `kept` and `addedCount` others. */
+const yieldsElements = (
+  text: string,
+  edits: TextEdit[],
+  kept: InlineElement[],
+  addedCount: number,
+): boolean => {
+  const result = applyEdits(text, edits);
+  // The asterisks of one run are interchangeable.
+  const getKey = (kind: InlineKind, start: number, end: number): string =>
+    `${kind} ${findRun(result, start, "*").start} ${findRun(result, end, "*").start}`;
+  const { elements } = parseDocument(result);
+  const keys = new Set(
+    elements.map(({ kind, start, end }) => getKey(kind, start, end)),
+  );
+  return (
+    elements.length === kept.length + addedCount &&
+    kept.every(({ kind, start, end }) =>
+      keys.has(
+        getKey(kind, mapIndex(edits, start, false), mapIndex(edits, end, true)),
+      ),
+    )
   );
 };
 
@@ -104,42 +125,54 @@ const listCapturedLiterals = (
  * would pair with a new marker. Returns null if the result would parse differently.
  */
 const replacePairs = (
-  { graphemes, delimiter, text, proseRanges, syntax }: Toggle,
+  toggle: Toggle,
   pairs: InlineElement[],
   ranges: TextRange[],
 ): TextEdit[] | null => {
+  const { graphemes, delimiter, text, proseRanges, syntax } = toggle;
+  const pairStarts = new Set(pairs.map(({ start }) => start));
+  const kept = syntax.elements.filter(({ start }) => !pairStarts.has(start));
   const insertions = ranges
     .flatMap((range) => clipRanges(text, proseRanges, range))
+    .flatMap((range) => splitAtMarkers(range, kept))
     .flatMap((range) =>
       listEmphasisInsertions(graphemes, text, range, delimiter),
     );
   const markerEdits = [...pairs.flatMap(listMarkerRemovals), ...insertions];
-  let edits = normalizeEdits(text, markerEdits);
-  let result = parseResult(text, edits);
-  const captured = listCapturedLiterals(syntax, edits, result);
-  if (captured.length > 0) {
-    const escapes = captured.map((index) => createEscape(text, index));
-    edits = normalizeEdits(text, [...markerEdits, ...escapes]);
-    result = parseResult(text, edits);
-  }
-  const isAsIntended =
-    listCapturedLiterals(syntax, edits, result).length === captured.length &&
-    countElements(result) ===
-      countElements(syntax) - pairs.length + insertions.length / 2;
-  return isAsIntended ? edits : null;
+  const escapes = listCapturedLiterals(
+    toggle,
+    normalizeEdits(text, markerEdits),
+  ).map((index) => createEscape(text, index));
+  const edits = normalizeEdits(text, [...markerEdits, ...escapes]);
+  // An escape splits its run, which can then pair up differently.
+  if (
+    escapes.length > 0 &&
+    listCapturedLiterals(toggle, edits).length > escapes.length
+  )
+    return null;
+  return yieldsElements(
+    text,
+    edits,
+    kept,
+    insertions.length / 2 + escapes.length,
+  )
+    ? edits
+    : null;
 };
 
-/** Returns whether all the text of `ranges` lies in `pairs`. */
+/** Returns whether `pairs` contain all of `selection` but its spaces and markers. */
 const isCovered = (
-  text: string,
-  ranges: TextRange[],
+  { text, proseRanges, syntax }: Toggle,
+  selection: TextRange,
   pairs: InlineElement[],
 ): boolean => {
-  const isInPair = new Array<boolean>(text.length).fill(false);
-  for (const { start, end } of pairs) isInPair.fill(true, start, end);
-  for (const { start, end } of ranges) {
+  const isExempt = new Array<boolean>(text.length).fill(false);
+  for (const { start, end } of pairs) isExempt.fill(true, start, end);
+  for (const { start, end } of syntax.elements.flatMap(listMarkerRemovals))
+    isExempt.fill(true, start, end);
+  for (const { start, end } of clipRanges(text, proseRanges, selection)) {
     for (let index = start; index < end; index += 1)
-      if (!isInPair[index] && !isSpaceOrDelimiter(text[index])) return false;
+      if (!isExempt[index] && !isWhitespace(text[index])) return false;
   }
   return pairs.length > 0;
 };
@@ -149,46 +182,34 @@ const toggleEmphasis = (
   toggle: Toggle,
   selection: TextRange,
 ): TextEdit[] | null => {
-  const { delimiter, text, proseRanges, syntax } = toggle;
+  const { delimiter, syntax } = toggle;
+  const toggledKind = getDelimiterKind(delimiter);
   const range = expandRange(
     selection,
-    syntax.elements.filter(({ kind }) => kind !== getDelimiterKind(delimiter)),
+    syntax.elements.filter(({ kind }) => kind === "code"),
   );
   const pairs = syntax.elements.filter(
     ({ kind, start, end }) =>
-      kind === getDelimiterKind(delimiter) &&
-      start <= range.end &&
-      end >= range.start,
+      kind === toggledKind && start <= range.end && end >= range.start,
   );
   const union = pairs.reduce(includeElement, range);
-  if (!isCovered(text, clipRanges(text, proseRanges, selection), pairs)) {
+  if (!isCovered(toggle, selection, pairs)) {
     const edits = replacePairs(toggle, pairs, [union]);
     // With no edits, only punctuation that cannot take the marker is outside `pairs`.
     if (edits === null || edits.length > 0) return edits;
   }
-  // Emphasis cannot end inside a link that it contains.
-  const plain = syntax.elements
-    .filter(
-      (element) =>
-        element.kind === "link" &&
-        overlapsRange(element, range) &&
-        element.start >= union.start,
-    )
-    .reduce(includeElement, range);
   return replacePairs(toggle, pairs, [
-    { start: union.start, end: plain.start },
-    { start: plain.end, end: union.end },
+    { start: union.start, end: range.start },
+    { start: range.end, end: union.end },
   ]);
 };
 
-const toggleCode = (
-  { text, proseRanges, syntax }: Toggle,
-  selection: TextRange,
-): TextEdit[] => {
+const toggleCode = (toggle: Toggle, selection: TextRange): TextEdit[] => {
+  const { text, proseRanges, syntax } = toggle;
   const spans = syntax.elements.filter(
     (element) => element.kind === "code" && overlapsRange(element, selection),
   );
-  if (isCovered(text, clipRanges(text, proseRanges, selection), spans))
+  if (isCovered(toggle, selection, spans))
     return spans.flatMap(listMarkerRemovals);
 
   // An adjacent backtick or backslash would change the new delimiter.
@@ -223,14 +244,18 @@ export const planSelectionWrap = (
 ): Plan => {
   const { text } = excerpt;
   const { ranges: proseRanges, blocks } = findProse(excerpt.lines);
-  const selected = clipRanges(text, proseRanges, excerpt.selection);
+  const syntax = parseInline(text, blocks);
+  const selected = clipRanges(
+    text,
+    proseRanges,
+    excludeStrayMarkers(excerpt.selection, syntax.elements),
+  );
   if (selected.length === 0)
     return createRefusal(excerpt, EDIT_NOTICES.unmarkableSelection);
   const selection = {
     start: selected[0].start,
     end: selected[selected.length - 1].end,
   };
-  const syntax = parseInline(text, blocks);
   const toggle = { graphemes, delimiter, text, proseRanges, syntax };
   const edits =
     delimiter === MARKDOWN.codeDelimiter

@@ -89,6 +89,19 @@ export const includeElement = (
   end: Math.max(range.end, element.end),
 });
 
+/** Shrinks `range` off the markers of elements whose content lies outside it. */
+export const excludeStrayMarkers = (
+  range: TextRange,
+  elements: InlineElement[],
+): TextRange => {
+  let { start, end } = range;
+  for (const element of elements) {
+    if (element.contentEnd <= start && start < element.end) start = element.end;
+    if (element.start < end && end <= element.contentStart) end = element.start;
+  }
+  return { start, end };
+};
+
 /** Grows `range` until markers around it would split none of `elements`. */
 export const expandRange = (
   range: TextRange,
@@ -110,6 +123,29 @@ export const listMarkerRemovals = (element: InlineElement): TextEdit[] => [
   createRemoval(element.start, element.contentStart),
   createRemoval(element.contentEnd, element.end),
 ];
+
+/** Cuts out of `range` the markers of each element that it contains only in part. */
+export const splitAtMarkers = (
+  range: TextRange,
+  elements: InlineElement[],
+): TextRange[] => {
+  const markers = elements
+    .filter(
+      (element) =>
+        overlapsRange(element, range) &&
+        (element.start < range.start || element.end > range.end),
+    )
+    .flatMap(listMarkerRemovals)
+    .sort((first, second) => first.start - second.start);
+  const parts: TextRange[] = [];
+  let { start } = range;
+  for (const marker of markers) {
+    parts.push({ start, end: Math.min(marker.start, range.end) });
+    start = Math.max(start, marker.end);
+  }
+  parts.push({ start, end: range.end });
+  return parts.filter((part) => part.start < part.end);
+};
 
 /** As a replacement, it sorts after a marker that is inserted at `index`. */
 export const createEscape = (text: string, index: number): TextEdit => ({
