@@ -27,6 +27,8 @@ export const MARKDOWN = {
   tabWidth: 4 as Integer,
   /** The earlier lines that a command reads to find an item's parent. */
   maxListLines: 100 as Integer,
+  /** The unclosed `*` and `_` that a closing one is tried against, so parsing stays linear. */
+  maxOpenDelimiters: 64 as Integer,
 };
 
 /** What Tab types, for each value of the `indent` setting. */

@@ -93,8 +93,10 @@ export const parseLine = (text: string, start: number): Line => {
   let containers = "";
   let indent = takeIndent();
   const hasMarkers = !isRule(rest);
-  while (hasMarkers && matchContainer(rest) !== "") {
-    containers += indent + takePart(matchContainer(rest));
+  while (hasMarkers) {
+    const container = takePart(matchContainer(rest));
+    if (container === "") break;
+    containers += indent + container;
     indent = takeIndent();
   }
   const listMarker = takePart(hasMarkers ? matchListMarker(rest) : "");

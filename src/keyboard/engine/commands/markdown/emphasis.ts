@@ -89,9 +89,20 @@ const listCapturedLiterals = (
   { text, syntax }: Toggle,
   edits: TextEdit[],
 ): number[] => {
+  if (syntax.literals.length === 0) return [];
   const literals = new Set(parseDocument(applyEdits(text, edits)).literals);
   return syntax.literals.filter(
     (index) => !literals.has(mapIndex(edits, index, false)),
+  );
+};
+
+/** Identifies each element by offsets that leave out the units which a toggle changes. */
+const listElementKeys = (text: string, elements: InlineElement[]): string[] => {
+  const offsets = [0];
+  for (let index = 0; index < text.length; index += 1)
+    offsets.push(offsets[index] + ("*_\\".includes(text[index]) ? 0 : 1));
+  return elements.map(
+    ({ kind, start, end }) => `${kind} ${offsets[start]} ${offsets[end]}`,
   );
 };
 
@@ -103,20 +114,11 @@ const yieldsElements = (
   addedCount: number,
 ): boolean => {
   const result = applyEdits(text, edits);
-  // The asterisks of one run are interchangeable.
-  const getKey = (kind: InlineKind, start: number, end: number): string =>
-    `${kind} ${findRun(result, start, "*").start} ${findRun(result, end, "*").start}`;
   const { elements } = parseDocument(result);
-  const keys = new Set(
-    elements.map(({ kind, start, end }) => getKey(kind, start, end)),
-  );
+  const keys = new Set(listElementKeys(result, elements));
   return (
     elements.length === kept.length + addedCount &&
-    kept.every(({ kind, start, end }) =>
-      keys.has(
-        getKey(kind, mapIndex(edits, start, false), mapIndex(edits, end, true)),
-      ),
-    )
+    listElementKeys(text, kept).every((key) => keys.has(key))
   );
 };
 
@@ -167,7 +169,12 @@ const isCovered = (
   pairs: InlineElement[],
 ): boolean => {
   const isExempt = new Array<boolean>(text.length).fill(false);
-  for (const { start, end } of pairs) isExempt.fill(true, start, end);
+  let filledStart = text.length;
+  // In this order a pair precedes those nested in it, which are skipped.
+  for (const { start, end } of [...pairs].reverse()) {
+    if (start < filledStart) isExempt.fill(true, start, end);
+    filledStart = Math.min(filledStart, start);
+  }
   for (const { start, end } of syntax.elements.flatMap(listMarkerRemovals))
     isExempt.fill(true, start, end);
   for (const { start, end } of clipRanges(text, proseRanges, selection)) {

@@ -1,3 +1,4 @@
+import { MARKDOWN } from "@/keyboard/config/parameters/markdown";
 import { getLastCodePoint, isWhitespace } from "@/records/characters";
 
 import type { TextRange } from "../markdownSyntax";
@@ -97,9 +98,10 @@ const closeEmphasis = (
   closer: DelimiterRun,
   elements: InlineElement[],
 ): void => {
+  const minIndex = Math.max(0, openers.length - MARKDOWN.maxOpenDelimiters);
   for (
     let index = openers.length - 1;
-    index >= 0 && closer.start < closer.end;
+    index >= minIndex && closer.start < closer.end;
     index -= 1
   ) {
     const opener = openers[index];

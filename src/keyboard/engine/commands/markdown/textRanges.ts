@@ -22,6 +22,12 @@ export interface Prose {
 const isTableRow = (line: Line): boolean =>
   line.content.startsWith(MARKDOWN.tableDelimiter);
 
+/** An escaped `|` stays in its cell, masked by text of the same length. */
+const splitCells = (line: Line): string[] =>
+  isTableRow(line)
+    ? line.content.replaceAll("\\|", "..").split(MARKDOWN.tableDelimiter)
+    : [line.content];
+
 /** Also matches a heading's underline and a table's `:--` cell. */
 const isBlankOrRule = (text: string): boolean =>
   countLeading(text, (unit) => "-=*_: \t".includes(unit)) === text.length;
@@ -39,11 +45,8 @@ export const findProse = (lines: Line[]): Prose => {
     const wasInCode = openFence !== "";
     openFence = getOpenFence(openFence, line.content);
     if (wasInCode || openFence !== "") return;
-    const cells = isTableRow(line)
-      ? line.content.split(MARKDOWN.tableDelimiter)
-      : [line.content];
     let start = getContentStart(line);
-    for (const cell of cells) {
+    for (const cell of splitCells(line)) {
       const range = { start, end: start + cell.length };
       start = range.end + 1;
       if (isBlankOrRule(cell)) continue;
