@@ -6,6 +6,7 @@ import { SimulatedField } from "../editors/simulatedField";
 import { type HostName, HOSTS } from "../replay/hosts";
 import type { Runner } from "../replay/protocol";
 import type { SimulatedPhone } from "../replay/simulatedPhone";
+import { COMMAND_ACTIONS } from "./commandActions";
 import { createPassiveEditor } from "./editors";
 import type { Random } from "./random";
 import { runRandomActions, startRandomPhone } from "./session";
@@ -72,7 +73,7 @@ export const runDeliverySession = (
     editor,
   });
   const initialText = phone.field.getText();
-  runRandomActions(random, phone, TOUCH_ACTIONS);
+  runRandomActions(random, phone, [...TOUCH_ACTIONS, ...COMMAND_ACTIONS]);
   phone.closeKeyboard();
   phone.runUntilIdle();
 

@@ -4,8 +4,10 @@ import { LIMITS } from "@/schema/limits";
 
 import { createHiddenReport } from "../editors/adapters/hiddenReport";
 import { SETTLE_MS, type SimulatedPhone } from "../replay/simulatedPhone";
+import { createDocumentNotation } from "./documents";
 import type { Random } from "./random";
 import { writeRandomRecords } from "./records";
+import { createSystemLanguages } from "./settings";
 import { createNotation, createText } from "./texts";
 
 export type Action = (random: Random, phone: SimulatedPhone) => void;
@@ -19,6 +21,7 @@ export const SCREENS = [
   { width: 820, screenHeight: 1180, isLandscape: false },
   { width: 568, screenHeight: 320, isLandscape: true },
   { width: 844, screenHeight: 390, isLandscape: true },
+  { width: 1376, screenHeight: 1032, isLandscape: true },
 ];
 
 export const createTraits = (random: Random): Partial<Host>[] => [
@@ -45,6 +48,7 @@ export const createTraits = (random: Random): Partial<Host>[] => [
   { hasFullAccess: random.getBoolean(0.8) },
   { isLocked: random.getBoolean(0.1) },
   { allowsLearning: random.getBoolean(0.9) },
+  { systemLanguages: createSystemLanguages(random) },
   { allowsRewrites: random.getBoolean(0.95) },
   { maxUndoUnits: random.getBoolean(0.8) ? null : 4 },
   { globe: random.pickItem(["none", "bottomRow", "toolsPanel"]) },
@@ -54,7 +58,11 @@ export const changeTrait: Action = (random, phone) =>
   phone.changeHost(random.pickItem(createTraits(random)));
 
 export const changeText: Action = (random, phone) =>
-  phone.setFieldText(createNotation(random));
+  phone.setFieldText(
+    random.getBoolean(0.7)
+      ? createNotation(random)
+      : createDocumentNotation(random),
+  );
 
 export const moveFocus: Action = (random, phone) =>
   phone.moveFocus(
@@ -77,8 +85,13 @@ export const selectOversizedClip: Action = (random, phone) => {
   changeText(random, phone);
 };
 
-export const changeClipboard: Action = (random, phone) =>
-  phone.setClipboard(createText(random, 4), random.getBoolean(0.2));
+export const changeClipboard: Action = (random, phone) => {
+  const text = random.getBoolean(0.2)
+    ? "https://example.com/a"
+    : createText(random, 4);
+  phone.setClipboard(text, random.getBoolean(0.2));
+  phone.clipboardDelayMs = random.pickItem([0, 0, 0, 30, 3_000]);
+};
 
 export const changeRecords: Action = (random, phone) =>
   writeRandomRecords(random, phone, 0.3);
@@ -98,8 +111,12 @@ export const changeEditorDelay: Action = (random, { field }) => {
 export const stallApp: Action = (random, phone) =>
   phone.stallApp(random.getInteger(100, 5_000));
 
-export const sendOversizedPaste: Action = (_, phone) =>
-  phone.sendEvent({ type: "clipboardText", purpose: "paste", text: null });
+export const sendOversizedPaste: Action = (random, phone) =>
+  phone.sendEvent({
+    type: "clipboardText",
+    purpose: random.pickItem(["paste", "macro"]),
+    text: null,
+  });
 
 /** Sends a duplicate report, or one that hides the text or the selection. */
 export const sendExtraReport: Action = (random, phone) => {
@@ -122,11 +139,18 @@ export const stallProcess: Action = (random, phone) => {
   phone.time += random.getInteger(1, 2_000);
 };
 
+/** Takes effect when the keyboard next opens. */
+export const changeUtcOffset: Action = (random, phone) => {
+  const utcOffsetMinutes = random.pickItem([0, 60, -300, -210, 345, -720, 840]);
+  phone.startClock = { ...phone.startClock, utcOffsetMinutes };
+};
+
 export const reopenKeyboard: Action = (random, phone) => {
   if (random.getBoolean()) {
     phone.closeKeyboard();
     phone.sendEvent({ type: "wake" });
   }
-  phone.clockOffsetMs = random.pickItem([0, 0, -4e10, 4e10]);
+  phone.clockOffsetMs = random.pickItem([0, 0, random.getInteger(-4e10, 4e10)]);
+  changeUtcOffset(random, phone);
   phone.openKeyboard();
 };

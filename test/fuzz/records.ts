@@ -1,17 +1,21 @@
-import { CURSOR_MARK } from "@/records/macros";
 import { RECORD_KEYS } from "@/schema/records";
-import { LAYOUTS, THEMES } from "@/schema/settings";
+import { LAYOUTS, SETTING_DEFINITIONS } from "@/schema/settings";
 
 import type { StoreName } from "../replay/protocol";
 import type { SimulatedPhone } from "../replay/simulatedPhone";
+import { createMacro } from "./macros";
 import type { Random } from "./random";
+import { createLanguageId, createSettingValues } from "./settings";
 import { createText } from "./texts";
 
-export const TRIGGERS = "sig ;sig a a.b @@ 1 q é e\u0301 😀".split(" ");
-const KEY_IDS = [..."qeasgh1.;", "space", "shift"];
+const KEY_IDS = [..."qeasgh1.;öıаσש", "space", "shift"];
 const KEY_OUTPUTS = [..."äßσς字7,é😀", "e\u0301", "👨‍👩‍👧"];
+const TONED_EMOJI = ["👍", "👏🏽"];
+/** A clip from 31 December expires during a session. */
 const TIMESTAMPS = [
   "2026-01-01T00:00:00.000Z",
+  "2026-12-31T00:00:05.000Z",
+  "2026-12-31T23:00:05.000Z",
   "2027-01-01T00:00:01.000Z",
   "2028-01-01T00:00:00.000Z",
 ];
@@ -69,40 +73,16 @@ const serializeRecord = (random: Random, fields: object) => {
   ]);
 };
 
-const createQuickValues = (random: Random) => ({
-  layout: random.pickItem(LAYOUTS),
-  rowMode: random.pickItem([5, 6, 6]),
-  heightPct: 5 * random.getInteger(14, 29),
-  raw: random.getBoolean(0.1),
-});
-
 const createChangeTimes = (random: Random) =>
   Object.fromEntries(
-    random.createList(3, () => [
-      random.pickItem(["layout", "rowMode", "heightPct", "raw"]),
-      random.pickItem(TIMESTAMPS),
-    ]),
+    Object.keys(SETTING_DEFINITIONS)
+      .filter(() => random.getBoolean(0.3))
+      .map((name) => [name, random.pickItem(TIMESTAMPS)]),
   );
 
 const createSettings = (random: Random) => ({
-  ...createQuickValues(random),
-  theme: random.pickItem(THEMES),
-  haptics: random.getBoolean(),
-  sound: random.getBoolean(),
-  popups: random.getBoolean(),
-  longPressMs: random.getInteger(150, 850),
-  captureClipboard: random.getBoolean(),
+  ...createSettingValues(random),
   changedAt: createChangeTimes(random),
-});
-
-const createMacro = (random: Random, index: number) => ({
-  id: `macro-${index}`,
-  trigger: random.pickItem(TRIGGERS),
-  expansion:
-    createText(random, 4) +
-    (random.getBoolean() ? CURSOR_MARK : "") +
-    createText(random, 2),
-  enabled: random.getBoolean(0.9),
 });
 
 const createRemap = (random: Random, index: number) => ({
@@ -124,7 +104,7 @@ const createKeyOffset = (random: Random) => ({
 });
 
 const createRecentEmoji = (random: Random, index: number) => ({
-  emoji: String.fromCodePoint(0x1f600 + index),
+  emoji: TONED_EMOJI[index] ?? String.fromCodePoint(0x1f600 + index),
   lastUsed: random.pickItem(TIMESTAMPS),
   count: random.getInteger(0, 9),
   unknownField: index,
@@ -171,9 +151,12 @@ export const writeRandomRecords = (
     createItems(34, createRecentEmoji),
   );
   writeFields("local", RECORD_KEYS.quickSettings, {
-    values: createQuickValues(random),
+    values: createSettingValues(random),
     pending: createChangeTimes(random),
     seenChangedAt: createChangeTimes(random),
+  });
+  writeFields("local", RECORD_KEYS.activeLanguage, {
+    id: createLanguageId(random),
   });
   const clipCount = random.getBoolean(0.15) ? 70 : random.getInteger(0, 3);
   for (let index = 0; index < clipCount; index += 1) {

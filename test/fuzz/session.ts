@@ -1,6 +1,8 @@
 import { HOST_NAMES, type HostName } from "../replay/hosts";
 import type { Level, Runner } from "../replay/protocol";
 import { type PhoneOptions, SimulatedPhone } from "../replay/simulatedPhone";
+import { COMMAND_ACTIONS, DOCUMENT_ACTIONS } from "./commandActions";
+import { createDocumentNotation } from "./documents";
 import { createEditor } from "./editors";
 import {
   type Action,
@@ -9,6 +11,7 @@ import {
   changeEditorDelay,
   changeText,
   changeTrait,
+  changeUtcOffset,
   createTraits,
   injectStoreFailures,
   moveFocus,
@@ -30,6 +33,8 @@ const ACTIONS_PER_SESSION = 80;
 const PLATFORM_ACTIONS: [Action, number][] = [
   ...TOUCH_ACTIONS,
   ...MIXED_ACTIONS,
+  ...COMMAND_ACTIONS,
+  ...DOCUMENT_ACTIONS,
   [changeText, 7],
   [reopenKeyboard, 2],
   [changeTrait, 2],
@@ -63,7 +68,12 @@ export const startRandomPhone = (
     ...options,
   });
   writeRandomRecords(random, phone, 0.85);
-  phone.field.setText(createNotation(random));
+  phone.field.setText(
+    random.getBoolean()
+      ? createNotation(random)
+      : createDocumentNotation(random),
+  );
+  changeUtcOffset(random, phone);
   changeClipboard(random, phone);
   phone.openKeyboard();
   return phone;

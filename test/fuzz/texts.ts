@@ -11,6 +11,13 @@ export const INLINE_PIECES = [
   ...[" ", "  ", "\t", "\u00a0", "- ", "* [x] ", "9) ", "# ", "###### "],
 ];
 
+/** Text with its own case rules or direction. A space follows each final sigma. */
+export const SCRIPT_PIECES = [
+  ..."İstanbul ılık IŞIK iş i\u0307 ǆ ĳs ẞ Привет ЁЖ її ქართული ᲥᲐᲠ".split(" "),
+  ..."άλφα ΐ ή Μάιος ΆΛΦΑ α\u0301ι".split(" ").map((word) => `${word} `),
+  ..."שלום שָׁלוֹם مرحبا عَرَبِيّ می\u200cروم ١٢٣ ؟ \u200f".split(" "),
+];
+
 export const LINE_BREAKS = ["\n", "\n\n", "\r\n"];
 
 /** Each is longer than the iOS window; the last is longer than Android's too. */
@@ -26,6 +33,7 @@ const SENTENCE_ENDS = [". ", '?" ', "。"];
 const createPiece = (random: Random) => {
   if (random.getBoolean(0.03)) return random.pickItem(LONG_PIECES);
   if (random.getBoolean(0.2)) return random.pickItem(LINE_BREAKS);
+  if (random.getBoolean(0.2)) return random.pickItem(SCRIPT_PIECES);
   return random.pickItem(
     random.getBoolean(0.1) ? SENTENCE_ENDS : INLINE_PIECES,
   );

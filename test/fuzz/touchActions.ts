@@ -1,13 +1,19 @@
 import { EDITING } from "@/keyboard/config/parameters/editing";
 import { GESTURES } from "@/keyboard/config/parameters/gestures";
 import { TAP_RESOLUTION } from "@/keyboard/config/parameters/tapModel";
-import type { KeyDrawing } from "@/schema/drawing";
-import type { Rect } from "@/schema/geometry";
+import { SETTING_DEFINITIONS } from "@/schema/settings";
 
-import { SETTLE_MS, type SimulatedPhone } from "../replay/simulatedPhone";
+import { SETTLE_MS } from "../replay/simulatedPhone";
 import type { Action } from "./hostActions";
-import type { Random } from "./random";
-import { TRIGGERS } from "./records";
+import {
+  activateKeys,
+  findKey,
+  holdKey,
+  pickKey,
+  pickPoint,
+  pressKey,
+  tapKeys,
+} from "./keys";
 import { createText } from "./texts";
 
 const DISTANCES = [
@@ -18,6 +24,8 @@ const DISTANCES = [
   GESTURES.maxCommandSwipeDistance,
   GESTURES.slideDistance,
   GESTURES.dismissDistance,
+  SETTING_DEFINITIONS.swipeDistance.min,
+  SETTING_DEFINITIONS.swipeDistance.max,
   90,
 ];
 const DELAYS_MS = [
@@ -29,45 +37,7 @@ const DELAYS_MS = [
   GESTURES.swipeTimeoutMs + 1,
   850,
 ];
-
-const pickPoint = (random: Random, { x, y, width, height }: Rect) => ({
-  x: random.getFloat(x, x + width),
-  y: random.getFloat(y, y + height),
-});
-
-/** Prefers function keys, which character keys and emoji outnumber. */
-const pickKey = (random: Random, { drawing }: SimulatedPhone) =>
-  random.pickItem(
-    random.getBoolean(0.6)
-      ? drawing.keys.filter(({ id }) => /^[a-z]{2}/.test(id))
-      : drawing.keys,
-  );
-
-const pressKey = (random: Random, phone: SimulatedPhone, key: KeyDrawing) => {
-  const pointer = {
-    pointerId: random.getInteger(0, 2),
-    ...pickPoint(random, key.cell),
-  };
-  phone.sendEvent({ type: "touchDown", ...pointer });
-  return pointer;
-};
-
-/** Skips the keys that the current panel lacks. */
-const tapKeys = (random: Random, phone: SimulatedPhone, keyIds: string[]) => {
-  for (const keyId of keyIds) {
-    const key = phone.drawing.keys.find(({ id }) => id === keyId);
-    if (key === undefined) continue;
-    const pointer = pressKey(random, phone, key);
-    phone.advanceTime(random.pickItem([0, 12.5, 40]));
-    phone.sendEvent({ type: "touchUp", ...pointer });
-  }
-};
-
-/** Unlike a tap, it takes no time and never lands on a neighbour. */
-const activateKeys = (phone: SimulatedPhone, keyIds: string[]) => {
-  for (const keyId of keyIds)
-    phone.sendEvent({ type: "activateKey", keyId, actionIndex: null });
-};
+const SLIDE_DELAYS_MS = [20, GESTURES.minSlideMs - 1, GESTURES.minSlideMs, 200];
 
 const tapKeyRepeatedly: Action = (random, phone) =>
   tapKeys(
@@ -75,15 +45,6 @@ const tapKeyRepeatedly: Action = (random, phone) =>
     phone,
     Array(random.pickItem([1, 1, 1, 2, 3])).fill(pickKey(random, phone).id),
   );
-
-const typeTrigger: Action = (random, phone) =>
-  activateKeys(phone, [
-    "letters",
-    ...random.pickItem([["space"], ["space"], ["space", "."], ["b", "."]]),
-    ...random.pickItem(TRIGGERS),
-    random.pickItem(["space", "."]),
-    ...random.createList(2, () => random.pickItem(["space", "delete", "undo"])),
-  ]);
 
 const switchPanel: Action = (random, phone) =>
   tapKeys(
@@ -148,17 +109,46 @@ const dragFromKey: Action = (random, phone) => {
   phone.sendEvent({ type: "touchUp", ...pointer });
 };
 
-/** Releases over the pressed key, its preview or a cell of its popup. */
-const holdKey: Action = (random, phone) => {
-  const key = pickKey(random, phone);
-  const { pointerId } = pressKey(random, phone, key);
-  phone.advanceTime(random.getInteger(200, 2_200));
-  const frames = [key.cell, ...phone.drawing.overlays.map((box) => box.frame)];
-  phone.sendEvent({
-    type: "touchUp",
-    pointerId,
-    ...pickPoint(random, random.pickItem(frames)),
-  });
+const holdAnyKey: Action = (random, phone) =>
+  holdKey(random, phone, pickKey(random, phone));
+
+/** Swipes a key that has a side letter, if the language has any. */
+const swipeSideways: Action = (random, phone) => {
+  const keys = phone.drawing.keys.filter((key) => key.sideOutputs.length > 0);
+  if (keys.length === 0) return;
+  const start = pressKey(random, phone, random.pickItem(keys));
+  phone.advanceTime(random.pickItem(DELAYS_MS));
+  const end = {
+    ...start,
+    x: start.x + random.pickItem([-1, 1]) * random.pickItem(DISTANCES),
+    y: start.y + random.getFloat(-15, 15),
+  };
+  phone.sendEvent({ type: "touchMove", ...end });
+  phone.sendEvent({ type: "touchUp", ...end });
+};
+
+/** Swipes down on the spacebar, which switches language unless it is quick. */
+const swipeSpacebar: Action = (random, phone) => {
+  const key = findKey(phone, "space");
+  if (key === undefined) return;
+  const start = pressKey(random, phone, key);
+  const end = { ...start, y: start.y + random.pickItem(DISTANCES) };
+  phone.sendEvent({ type: "touchMove", ...end });
+  phone.advanceTime(random.pickItem(SLIDE_DELAYS_MS));
+  phone.sendEvent({ type: "touchUp", ...end });
+};
+
+/** Slides left from Delete to mark words, and perhaps back again. */
+const slideFromDelete: Action = (random, phone) => {
+  const key = findKey(phone, "delete");
+  if (key === undefined) return;
+  const pointer = pressKey(random, phone, key);
+  for (let count = random.getInteger(1, 4); count > 0; count -= 1) {
+    pointer.x += GESTURES.slideDistance * random.pickItem([-3, -1, -1, 1]);
+    phone.sendEvent({ type: "touchMove", ...pointer });
+    phone.advanceTime(random.pickItem(SLIDE_DELAYS_MS));
+  }
+  phone.sendEvent({ type: "touchUp", ...pointer });
 };
 
 /** Types a few letters, then taps anywhere on a key, before or after the typing timeout. */
@@ -212,12 +202,12 @@ const deliverTouchLate: Action = (random, phone) => {
   phone.sendEvent({ type: "touchUp", ...end }, lateMs);
 };
 
-/** Holds the spacebar and slides, with pauses and short final moves. */
-const slideOnTrackpad: Action = (random, phone) => {
-  const key = phone.drawing.keys.find(({ id }) => id === "space");
+/** Slides on the spacebar, perhaps after a hold, with pauses and short moves. */
+export const slideOnTrackpad: Action = (random, phone) => {
+  const key = findKey(phone, "space");
   if (key === undefined) return;
   const pointer = pressKey(random, phone, key);
-  phone.advanceTime(850);
+  phone.advanceTime(random.pickItem([...SLIDE_DELAYS_MS, 850, 850]));
   for (let count = random.getInteger(1, 5); count > 0; count -= 1) {
     pointer.x += random.pickItem([-30, -7, -3, 3, 7, 30]);
     phone.sendEvent({ type: "touchMove", ...pointer });
@@ -275,14 +265,16 @@ export const TOUCH_ACTIONS: [Action, number][] = [
   [tapKeyRepeatedly, 40],
   [dragFromKey, 15],
   [activateKey, 10],
-  [holdKey, 6],
+  [holdAnyKey, 6],
+  [swipeSideways, 4],
+  [swipeSpacebar, 3],
+  [slideFromDelete, 3],
   [switchPanel, 5],
   [sendUnpairedTouch, 5],
-  [typeTrigger, 6],
   [slipWhileTyping, 6],
   [overlapTouches, 5],
   [deliverTouchLate, 3],
-  [slideOnTrackpad, 2],
+  [slideOnTrackpad, 4],
   [tapPointTwice, 2],
   [leaveKeyPressed, 3],
   [undoAndRedo, 3],
