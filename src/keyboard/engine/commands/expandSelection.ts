@@ -135,10 +135,8 @@ const expandKeptSelection = (editor: Editor): void => {
 /** Selects the word, sentence, line or text: the first that adds to the selection. */
 export const expandSelection = (editor: Editor): void => {
   const { environment, field } = editor;
-  const { before, after, reachesStart, reachesEnd } = field.context;
   if (isTextHidden(field) && environment.host.acceptsKeyEvents)
     return sendSelectAll(editor);
-  const isAllSelected = reachesStart && reachesEnd && before + after === "";
-  if (requireReadableText(editor) && !isAllSelected)
+  if (requireReadableText(editor))
     takeSelection(editor, true, () => expandKeptSelection(editor));
 };
