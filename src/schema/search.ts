@@ -1,6 +1,6 @@
 import type { Integer } from "./primitives";
 
-/** Each field lists distinct folded words, with a space on both sides of each. */
+/** Each field lists folded words, with a space on both sides of each. */
 export interface SearchTerms {
   /** An emoji's name or a macro's trigger. */
   name: string;

@@ -10,10 +10,8 @@ export const SEARCH_PARAMETERS = {
   textColumnSpan: 4,
   /** Added to each rank, so that the top ranks don't outweigh a better match. */
   rankOffset: 10,
-  /** The distance between the starts of a long word's chunks in the index. */
-  chunkStepUnits: 720,
-  /** Fits a query of `maxQueryUnits` whose length doubles in folding. */
-  chunkOverlapUnits: 64,
+  /** Macros are indexed whole until they add up to this, and so are clips. */
+  maxWholeTextUnits: 50_000,
 } satisfies Record<string, Integer>;
 
 /** The cost of one query word, by where it occurs. The lowest sum ranks first. */

@@ -1,3 +1,4 @@
+import { SEARCH_PARAMETERS } from "@/keyboard/config/parameters/search";
 import { readClip } from "@/records/clips";
 import type { Macro } from "@/schema/records";
 import type { SearchTerms } from "@/schema/search";
@@ -7,22 +8,17 @@ import type { GridItem } from "../layout/types";
 import { listClipItems, listMacroItems } from "../panels/gridItems";
 import { getClipStore } from "../storage/clipActions";
 import { compareMatches, Matcher } from "./matcher";
-import type { Tokenizer } from "./tokenizer";
+import { joinWords, type Tokenizer } from "./tokenizer";
 
 export interface TextMatch {
   item: GridItem;
   cost: number;
 }
 
-/**
- * The macros and clips that the field permits. It holds each one's distinct
- * words instead of its text, and a query reads nothing from the store.
- */
+/** The macros and clips that the field permits. A query reads no store. */
 export class TextIndex {
   private readonly macroItems: GridItem[];
   private readonly macroTerms: SearchTerms[];
-  /** By clip id. A clip's text never changes. */
-  private readonly clipTerms = new Map<string, SearchTerms>();
   private items: GridItem[] = [];
   private matcher = new Matcher([]);
 
@@ -32,20 +28,23 @@ export class TextIndex {
     macros: Macro[],
   ) {
     this.macroItems = listMacroItems(macros);
-    this.macroTerms = macros.map(({ trigger, expansion }) => ({
-      name: tokenizer.indexText(trigger),
-      keywords: tokenizer.indexText(expansion),
+    this.macroTerms = this.listKeywords(
+      this.macroItems,
+      (index) => macros[index].expansion,
+    ).map((keywords, index) => ({
+      name: joinWords(tokenizer.listWords(macros[index].trigger)),
+      keywords,
     }));
     this.reloadClips();
   }
 
   reloadClips(): void {
     const clipItems = listClipItems(this.environment);
+    const clipTerms = this.listKeywords(clipItems, (index) =>
+      this.readClipText(clipItems[index].outputs[0]),
+    ).map((keywords) => ({ name: "", keywords }));
     this.items = [...this.macroItems, ...clipItems];
-    this.matcher = new Matcher([
-      ...this.macroTerms,
-      ...clipItems.map(({ outputs }) => this.loadClipTerms(outputs[0])),
-    ]);
+    this.matcher = new Matcher([...this.macroTerms, ...clipTerms]);
   }
 
   /** Returns the best match first. Equal matches keep the order of their tabs. */
@@ -56,14 +55,22 @@ export class TextIndex {
       .map(({ index, cost }) => ({ item: this.items[index], cost }));
   }
 
-  private loadClipTerms(id: string): SearchTerms {
-    const cached = this.clipTerms.get(id);
-    if (cached !== undefined) return cached;
+  /** Past `maxWholeTextUnits`, only an item's label is indexed: an excerpt. */
+  private listKeywords(
+    items: GridItem[],
+    readText: (index: number) => string,
+  ): string[] {
+    let unitCount = 0;
+    return items.map(({ label }, index) => {
+      const isWhole = unitCount < SEARCH_PARAMETERS.maxWholeTextUnits;
+      const text = isWhole ? readText(index) : (label ?? "");
+      unitCount += text.length;
+      return this.tokenizer.foldText(text);
+    });
+  }
+
+  private readClipText(id: string): string {
     const store = getClipStore(this.environment);
-    const clip = store === null ? null : readClip(store, id);
-    const keywords = this.tokenizer.indexText(clip?.text ?? "");
-    const terms = { name: "", keywords };
-    this.clipTerms.set(id, terms);
-    return terms;
+    return store === null ? "" : (readClip(store, id)?.text ?? "");
   }
 }

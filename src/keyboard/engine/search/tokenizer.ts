@@ -1,6 +1,4 @@
-import { SEARCH_PARAMETERS } from "@/keyboard/config/parameters/search";
 import {
-  alignToCodePoint,
   isCombiningMark,
   isInvisible,
   isLetterOrDigit,
@@ -18,30 +16,9 @@ const foldCodePoint = (codePoint: string): string => {
     .join("");
 };
 
-const listDistinctWords = (text: string): string[] =>
-  [...new Set(text.split(" "))].filter((word) => word !== "");
-
-/**
- * Splits a long word into overlapping chunks. A run of one letter is the slowest
- * text to scan, and its chunks are equal, so the index keeps few of them.
- */
-const splitIntoChunks = (word: string): string[] => {
-  const chunks: string[] = [];
-  for (
-    let start = 0;
-    start < word.length;
-    start += SEARCH_PARAMETERS.chunkStepUnits
-  ) {
-    const end =
-      start +
-      SEARCH_PARAMETERS.chunkStepUnits +
-      SEARCH_PARAMETERS.chunkOverlapUnits;
-    chunks.push(
-      word.slice(alignToCodePoint(word, start), alignToCodePoint(word, end)),
-    );
-  }
-  return chunks;
-};
+/** Folding leaves a space and a to z unchanged, and they make up most text. */
+const isFoldedUnit = (unit: number): boolean =>
+  unit === 0x20 || (unit >= 0x61 && unit <= 0x7a);
 
 /** Returns the format of the fields of `SearchTerms`. */
 export const joinWords = (words: string[]): string =>
@@ -50,27 +27,34 @@ export const joinWords = (words: string[]): string =>
 /** Splits queries and searched text alike into words that compare exactly. */
 export class Tokenizer {
   /** Looking up Unicode properties for each code point would dominate indexing. */
-  private readonly foldedCodePoints = new Map<string, string>();
+  private readonly foldedCodePoints = new Map<number, string>();
+
+  /** Returns the folded words, with at least one space on both sides of each. */
+  foldText(text: string): string {
+    const pieces = [" "];
+    let runStart = 0;
+    for (let index = 0; index < text.length; index += 1) {
+      if (index < runStart || isFoldedUnit(text.charCodeAt(index))) continue;
+      const codePoint = text.codePointAt(index)!;
+      pieces.push(text.slice(runStart, index), this.getFolded(codePoint));
+      runStart = index + (codePoint > 0xffff ? 2 : 1);
+    }
+    pieces.push(text.slice(runStart), " ");
+    return pieces.join("");
+  }
 
   /** Returns the distinct folded words. Each symbol is a word of its own. */
   listWords(text: string): string[] {
-    // Folding costs the most, so repetitions are also dropped before it.
-    const distinctText = listDistinctWords(text).join(" ");
-    let foldedText = "";
-    for (const codePoint of distinctText) {
-      let folded = this.foldedCodePoints.get(codePoint);
-      if (folded === undefined) {
-        folded = foldCodePoint(codePoint);
-        this.foldedCodePoints.set(codePoint, folded);
-      }
-      foldedText += folded;
-    }
-    return listDistinctWords(foldedText);
+    const words = new Set(this.foldText(text).split(" "));
+    return [...words].filter((word) => word !== "");
   }
 
-  /** Returns a field of `SearchTerms`. */
-  indexText(text: string): string {
-    const chunks = this.listWords(text).flatMap(splitIntoChunks);
-    return joinWords([...new Set(chunks)]);
+  private getFolded(codePoint: number): string {
+    let folded = this.foldedCodePoints.get(codePoint);
+    if (folded === undefined) {
+      folded = foldCodePoint(String.fromCodePoint(codePoint));
+      this.foldedCodePoints.set(codePoint, folded);
+    }
+    return folded;
   }
 }
