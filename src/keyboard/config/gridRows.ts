@@ -15,7 +15,7 @@ import {
   NO_ACTION,
   ROW_HEIGHTS,
 } from "./builders";
-import { DELETE, GLOBE, LETTERS, PLAIN_SPACE } from "./functionKeys";
+import { DELETE, GLOBE, LETTERS, PLAIN_SPACE, SPACE } from "./functionKeys";
 import { createShiftColumn, LETTER_ROWS, NUMBER_ROW } from "./mainRows";
 import type { FlagCondition, FunctionKey, SourceRow } from "./types";
 
@@ -153,7 +153,7 @@ export const SEARCH_ROWS: SourceRow[] = [
     ...createShiftColumn(null, {}),
     createSlot(LETTERS, 2),
     createSlot(GLOBE, 0.9, { "globe:bottomRow": true }),
-    createSlot(PLAIN_SPACE, 4.5),
+    createSlot(SPACE, 4.5),
     createSlot({ id: "." }, 0.9),
     createSlot(
       createKey("return", CLOSE_ACTION, [

@@ -64,6 +64,8 @@ export const loadInitialLanguage = (
 /** The enabled languages. Its methods keep `Environment.language` current. */
 export class Languages {
   private active: ActiveLanguage;
+  /** The language to return to after a search, or null outside one. */
+  private beforeSearch: ActiveLanguage | null = null;
 
   constructor(
     private readonly environment: Environment,
@@ -80,6 +82,13 @@ export class Languages {
   selectNextLanguage(): void {
     const ids = this.listAvailableIds();
     this.switchLanguage(ids[(ids.indexOf(this.active.id) + 1) % ids.length]);
+  }
+
+  /** Emoji have English names, so a search offers English and stores no switch. */
+  setSearching(isSearching: boolean): void {
+    if (this.beforeSearch !== null) this.setActiveLanguage(this.beforeSearch);
+    this.beforeSearch = isSearching ? this.active : null;
+    if (isSearching) this.active = { id: this.active.id, isTemporary: true };
   }
 
   /** Enables the language if necessary, and makes it the active one. */
@@ -138,13 +147,15 @@ export class Languages {
     return this.listEnabled().map(({ id }) => id);
   }
 
-  /** Lists the enabled languages, and English if none of them suits the field. */
+  /** Lists the enabled languages, and English if none of them suits the input. */
   private listAvailableIds(): string[] {
     const enabled = this.listEnabled();
     const ids = enabled.map(({ id }) => id);
-    return enabled.some((choice) => suitsField(this.environment.host, choice))
-      ? ids
-      : [...ids, DEFAULT_LANGUAGE_ID];
+    const suitsInput = (choice: LanguageChoice): boolean =>
+      this.beforeSearch === null
+        ? suitsField(this.environment.host, choice)
+        : choice.language.isLatin;
+    return enabled.some(suitsInput) ? ids : [...ids, DEFAULT_LANGUAGE_ID];
   }
 
   /** Shows a notice instead if `ids` is empty or exceeds the setting's limit. */
@@ -174,6 +185,7 @@ export class Languages {
   private resetLanguage(): void {
     const { dependencies, host, settings } = this.environment;
     this.setActiveLanguage(findInitialLanguage(dependencies, host, settings));
+    if (this.beforeSearch !== null) this.beforeSearch = this.active;
   }
 
   private setActiveLanguage(active: ActiveLanguage): void {

@@ -103,6 +103,7 @@ export class Panels {
     this.search = hasQuery
       ? new Search(this.environment, this.output, this.fieldTarget.listMacros())
       : null;
+    this.languages.setSearching(hasQuery);
     if (isBase) this.basePanel = name;
     for (const category of (grid?.categories ?? []).keys()) {
       this.showCategory(category);

@@ -128,6 +128,7 @@ const commitSwipe = (
       direction === "left" || direction === "up" ? 1 : -1,
     );
   } else if (swipe !== undefined) {
+    keyboard.fieldTarget.cancelDoubleSpace();
     runKeyAction(keyboard, swipe.action, createPress(time));
   }
 };

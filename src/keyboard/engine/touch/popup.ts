@@ -11,8 +11,13 @@ import {
   insetRect,
 } from "../geometry";
 import { listPopupChoices } from "../layout/choices";
+import type { Key } from "../layout/types";
 import { hasTravelled } from "./swipes";
 import type { Popup, Touch } from "./types";
+
+/** Such a menu can delete its item, so only a deliberate slide selects from it. */
+const hasItemMenu = ({ definition }: Key): boolean =>
+  definition.behavior === "grid" && definition.menu.length > 0;
 
 /** Returns the top edge for a preview or popup of `height` above `cell`. */
 export const getOverlayTop = (
@@ -88,7 +93,7 @@ export const createPopup = (
     choices,
     isMenu,
     cells,
-    selectedIndex: isMenu ? null : 0,
+    selectedIndex: hasItemMenu(key) ? null : 0,
   };
 };
 
@@ -100,14 +105,18 @@ export const findPopupSelection = (
   const { frame } = popup;
   const { position } = touch;
   const { cell } = touch.key;
-  const preselection = popup.isMenu ? null : 0;
+  if (hasItemMenu(touch.key)) {
+    return touch.hasLeftStart && containsPoint(frame, position)
+      ? findNearestIndex(popup.cells, position)
+      : null;
+  }
   const margin = METRICS.popupMargin;
-  if (!hasTravelled(touch, GESTURES.popupSlop)) return preselection;
+  if (!hasTravelled(touch, GESTURES.popupSlop)) return 0;
   if (
     !containsPoint(frame, position) &&
     containsPoint(insetRect(cell, 0, -margin), position)
   )
-    return preselection;
+    return 0;
 
   const keyRows = {
     ...frame,

@@ -9,13 +9,9 @@ import type { Touch } from "./types";
 
 // A sideways slide moves the cursor on the spacebar, and marks words on Delete.
 
-/** Returns when `touch` becomes a slide, or null if it has not gone far enough. */
-export const getSlideTime = (
-  settings: Settings,
-  touch: Touch,
-): number | null => {
+const hasSlidFarEnough = (settings: Settings, touch: Touch): boolean => {
   if (touch.mode.type !== "tap" || !hasTravelled(touch, GESTURES.slideDistance))
-    return null;
+    return false;
   const { behavior } = touch.key.definition;
   const direction = getTravelDirection(touch);
   const movesCursor =
@@ -23,9 +19,7 @@ export const getSlideTime = (
     settings.spaceSlide &&
     (direction === "left" || direction === "right");
   const marksWords = behavior === "delete" && direction === "left";
-  return movesCursor || marksWords
-    ? touch.startTime + GESTURES.minSlideMs
-    : null;
+  return movesCursor || marksWords;
 };
 
 export const countMarkedWords = ({ start, position }: Touch): number =>
@@ -44,11 +38,14 @@ export const advanceSlide = (
   time: number,
 ): void => {
   const { environment, output } = keyboard;
-  if (time < (getSlideTime(environment.settings, touch) ?? Infinity)) return;
+  const slideTime = touch.startTime + GESTURES.minSlideMs;
+  if (time < slideTime || !hasSlidFarEnough(environment.settings, touch))
+    return;
   touch.holdTime = null;
   playHaptic(environment, output);
   if (touch.key.definition.behavior === "delete") {
     touch.mode = { type: "markWords" };
+    touch.holdStartTime = slideTime;
     return;
   }
   // The first step is at the slide distance.

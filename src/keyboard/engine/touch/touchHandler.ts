@@ -1,14 +1,15 @@
 import { GESTURES } from "@/keyboard/config/parameters/gestures";
 import type { Point } from "@/schema/geometry";
 
-import { containsPoint, getAxisDistance } from "../geometry";
+import { containsPoint, insetRect } from "../geometry";
 import type { Keyboard } from "../keyboard";
 import { createBackgroundKey } from "../layout/grid";
 import type { Key } from "../layout/types";
 import type { TapResolver } from "../tap/tapResolver";
+import { type DisplacingTap, isSecondTap } from "./doubleTaps";
 import { activateKey, commitTouch, moveTouch, startTouch } from "./gestures";
 import { advanceHold } from "./holds";
-import { advanceSlide, getSlideTime } from "./slides";
+import { advanceSlide } from "./slides";
 import { isSwipeInProgress } from "./swipes";
 import type { PointerEvent, Touch } from "./types";
 
@@ -16,13 +17,6 @@ import type { PointerEvent, Touch } from "./types";
 interface Backlog {
   events: PointerEvent[];
   deadline: number;
-}
-
-/** A tap after which another key is under the finger. */
-interface DisplacingTap {
-  /** From the bottom left corner, which stays in place when the height changes. */
-  point: Point;
-  time: number;
 }
 
 /** Turns the events of all pointers into one key gesture at a time, in order. */
@@ -62,22 +56,15 @@ export class TouchHandler {
   }
 
   handleWake(time: number): void {
-    if (this.backlog !== null) {
-      if (time >= this.backlog.deadline) this.finishTouch(time);
-    } else if (this.touch !== null) {
-      advanceSlide(this.keyboard, this.touch, time);
-      advanceHold(this.keyboard, this.touch, time);
-    }
+    const { backlog, keyboard, touch } = this;
+    if (touch === null || time < (this.getWakeTime() ?? Infinity)) return;
+    if (backlog !== null) return this.finishTouch(time);
+    advanceSlide(keyboard, touch, time);
+    advanceHold(keyboard, touch, time);
   }
 
   getWakeTime(): number | null {
-    const { backlog, keyboard, touch } = this;
-    if (touch === null) return null;
-    return (
-      backlog?.deadline ??
-      getSlideTime(keyboard.environment.settings, touch) ??
-      touch.holdTime
-    );
+    return this.backlog?.deadline ?? this.touch?.holdTime ?? null;
   }
 
   /** Presses a key for a screen reader, bypassing tap resolution and gestures. */
@@ -116,9 +103,13 @@ export class TouchHandler {
     }
     keyboard.modifiers.releasePointer(pointerId);
     const key = this.findKey(point, time);
-    this.displacingTap = key === null ? this.displacingTap : null;
-    this.touch =
-      key === null ? null : startTouch(keyboard, key, pointerId, point, time);
+    if (
+      key === null ||
+      isSecondTap(this.displacingTap, key, this.getScreenPoint(point), time)
+    )
+      return;
+    this.displacingTap = null;
+    this.touch = startTouch(keyboard, key, pointerId, point, time);
   }
 
   private getScreenPoint({ x, y }: Point): Point {
@@ -127,14 +118,6 @@ export class TouchHandler {
 
   /** Returns null if a touch-down at `point` presses nothing. */
   private findKey(point: Point, time: number): Key | null {
-    const { displacingTap } = this;
-    const isSecondTap =
-      displacingTap !== null &&
-      time - displacingTap.time < GESTURES.doubleTapMs &&
-      getAxisDistance(displacingTap.point, this.getScreenPoint(point)) <
-        GESTURES.doubleTapDistance;
-    if (isSecondTap) return null;
-
     const { panels, modifiers } = this.keyboard;
     const layout = panels.getLayout();
     const inactiveArea = layout.inactiveAreas.find((area) =>
@@ -142,7 +125,9 @@ export class TouchHandler {
     );
     if (
       inactiveArea !== undefined &&
-      !layout.cells.some((cell) => containsPoint(cell, point))
+      !layout.cells.some((cell) =>
+        containsPoint(insetRect(cell, -GESTURES.touchSlop, 0), point),
+      )
     ) {
       const { grid } = panels.getConfig();
       return grid === null ? null : createBackgroundKey(grid, inactiveArea);
@@ -165,11 +150,11 @@ export class TouchHandler {
     const panel = keyboard.panels.getConfig().name;
     const { position } = keyboard.environment.settings;
     commitTouch(keyboard, touch, time);
-    const closedGrid =
-      touch.key.definition.behavior === "grid" &&
-      keyboard.panels.getConfig().name !== panel;
-    if (closedGrid || keyboard.environment.settings.position !== position)
-      this.displacingTap = { point, time };
+    const hasMovedKeys =
+      keyboard.panels.getConfig().name !== panel ||
+      keyboard.environment.settings.position !== position;
+    if (hasMovedKeys && touch.mode.type === "tap")
+      this.displacingTap = { key: touch.key, point, time };
     for (const event of backlog?.events ?? []) this.handlePointer(event);
   }
 }

@@ -58,8 +58,8 @@ export const startTrackpad = (
 };
 
 /**
- * A finger rolls as it lifts. So after a pause, the single step of a short move
- * of `distance` pt is postponed, and dropped if the touch ends first.
+ * A finger rolls as it lifts. So after a pause, the steps of a short move
+ * of `distance` pt are postponed, and dropped if the touch ends first.
  */
 export const moveTrackpad = (
   keyboard: Keyboard,
@@ -69,7 +69,7 @@ export const moveTrackpad = (
   time: number,
 ): void => {
   const mayBeLifting =
-    countSteps(touch, trackpad) === 1 &&
+    countSteps(touch, trackpad) > 0 &&
     distance < GESTURES.liftDistance &&
     time - trackpad.stepTime >= GESTURES.trackpadPauseMs;
   if (mayBeLifting) touch.holdTime ??= time + GESTURES.liftTimeoutMs;

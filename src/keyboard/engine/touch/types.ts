@@ -12,7 +12,7 @@ export type PointerEvent = { pointerId: number; time: number } & (
 export interface Popup {
   frame: Rect;
   choices: Choice[];
-  /** A menu has words in its cells, and none is preselected. */
+  /** A menu has words in its cells. */
   isMenu: boolean;
   /** The cells of `choices`, in the same order. */
   cells: Rect[];
