@@ -12,6 +12,7 @@ export const EDIT_NOTICES = {
   failedCollapse: "Tap the text to place the cursor first.",
   unmarkableSelection: "Markdown can't mark just that selection.",
   lineHasAttachment: "A line with an attachment can't be retyped.",
+  rejectedEdit: "This field is full, or refused the change.",
   noLineBreak: "This field can't take a line break.",
   /** The start of the text follows in quotes. */
   recoveryOffer: "Undo again to restore",

@@ -35,7 +35,7 @@ import {
 import type { Line } from "./markdownSyntax";
 import { findPlaceholder, moveToNextStop } from "./nextStop";
 import { applyPlan } from "./plans/applyPlan";
-import { EMPTY_EXCERPT, type Excerpt } from "./plans/excerpt";
+import { EMPTY_EXCERPT, type Excerpt, skipLinePrefix } from "./plans/excerpt";
 import type { Plan } from "./plans/plan";
 import { readExcerpt, type Scope } from "./plans/readExcerpt";
 import { type StructureState, updateSpan } from "./structureState";
@@ -173,11 +173,13 @@ export const runStructureCommand = (
     case "wrap": {
       const planWrap = isBare ? planPairAtCursor : planSelectionWrap;
       return insertMarkup(inlineScope, (excerpt) =>
-        planWrap(dependencies.graphemes, excerpt, text),
+        planWrap(dependencies.graphemes, skipLinePrefix(excerpt), text),
       );
     }
     case "link":
-      return insertMarkup(inlineScope, planLink);
+      return insertMarkup(inlineScope, (excerpt) =>
+        planLink(skipLinePrefix(excerpt)),
+      );
     case "codeBlock":
       if (isBare && previous.isInCodeBlock && editor.stops.length > 0) {
         // The last stop follows the closing fence.

@@ -79,6 +79,8 @@ export const finishBatch = (field: Field, time: number): void => {
 /** Ends the running command, and takes back its cursor moves. */
 export const abortCommand = (editor: Editor, outcome: Outcome): void => {
   const { field } = editor;
+  if (editor.mismatchNotice !== null)
+    editor.output.notice = editor.mismatchNotice;
   invalidateEdits(editor);
   if (outcome === "timeout") {
     field.isReadable = false;

@@ -11,6 +11,8 @@ export interface Editor {
   readonly field: Field;
   history: History;
   stops: Stop[];
+  /** Shown if the running command aborts because the text differs. */
+  mismatchNotice: string | null;
   /** The last deleted or overwritten text. It outlives the history. */
   recoverableText: string | null;
   /** Set by `invalidateEdits`, and cleared by the command queue. */
@@ -26,6 +28,7 @@ export const createEditor = (
   field: createField(environment.time),
   history: createHistory(),
   stops: [],
+  mismatchNotice: null,
   recoverableText: null,
   wasInvalidated: false,
 });
@@ -34,6 +37,7 @@ export const createEditor = (
 export const invalidateEdits = (editor: Editor): void => {
   editor.history = createHistory();
   editor.stops = [];
+  editor.mismatchNotice = null;
   editor.field.keptSelection = null;
   editor.field.publishedSelection = null;
   editor.wasInvalidated = true;

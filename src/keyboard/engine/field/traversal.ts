@@ -86,6 +86,9 @@ const stepOverLineBreak = (
       return abortCommand(editor, "mismatch");
     field.context = mergeContexts(expected, field.context);
     field.position += lineBreak.length;
+    // The step of one unit has crossed both units of a CRLF.
+    if (lineBreak.length === 2 && !field.movesByGrapheme)
+      field.returnOffset -= 1;
     onComplete(lineBreak);
   };
 

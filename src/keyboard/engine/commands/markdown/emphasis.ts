@@ -141,17 +141,19 @@ const replacePairs = (
       listEmphasisInsertions(graphemes, text, range, delimiter),
     );
   const markerEdits = [...pairs.flatMap(listMarkerRemovals), ...insertions];
-  const escapes = listCapturedLiterals(
+  const captured = listCapturedLiterals(
     toggle,
     normalizeEdits(text, markerEdits),
-  ).map((index) => createEscape(text, index));
+  );
+  const escapes = captured.map((index) => createEscape(text, index));
   const edits = normalizeEdits(text, [...markerEdits, ...escapes]);
   // An escape splits its run, which can then pair up differently.
-  if (
-    escapes.length > 0 &&
-    listCapturedLiterals(toggle, edits).length > escapes.length
-  )
-    return null;
+  const capturesOthers =
+    captured.length > 0 &&
+    listCapturedLiterals(toggle, edits).some(
+      (index) => !captured.includes(index),
+    );
+  if (capturesOthers) return null;
   return yieldsElements(
     text,
     edits,

@@ -1,3 +1,5 @@
+import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
+
 import { abortCommand, runAfterReport } from "../../field/batches";
 import type { Editor } from "../../field/editor";
 import { eraseText } from "../../field/edits";
@@ -18,15 +20,31 @@ export const applyPlan = (
   plan: Plan,
   onComplete: () => void,
 ): void => {
+  // The first insertion carries the later ones, to prove that the field takes them all.
+  let laterText = plan.isDivisible
+    ? ""
+    : plan.edits
+        .map(({ inserted }) => inserted)
+        .filter((inserted) => inserted !== "")
+        .slice(1)
+        .join("");
+
   const insertAtPosition = (
     position: number,
     inserted: string,
     onInserted: () => void,
   ): void => {
     if (inserted === "") return onInserted();
-    const insert = plan.copiesLines ? insertVerifiedText : insertWholeText;
+    const probe = laterText;
+    laterText = "";
+    const insert =
+      plan.copiesLines || probe !== "" ? insertVerifiedText : insertWholeText;
     moveToPosition(editor, position, () =>
-      runAfterReport(editor, () => insert(editor, inserted, onInserted)),
+      runAfterReport(editor, () =>
+        insert(editor, inserted + probe, () =>
+          eraseText(editor, probe, onInserted),
+        ),
+      ),
     );
   };
 
@@ -39,8 +57,10 @@ export const applyPlan = (
     const start = Math.min(editor.field.position - origin, plan.cursor);
     const end = Math.max(editor.field.position - origin, plan.cursor);
     moveToPosition(editor, origin + plan.cursor, (crossed) => {
-      if (crossed === plan.text.slice(start, end)) onComplete();
-      else abortCommand(editor, "mismatch");
+      if (crossed !== plan.text.slice(start, end))
+        return abortCommand(editor, "mismatch");
+      editor.mismatchNotice = null;
+      onComplete();
     });
   };
 
@@ -58,5 +78,8 @@ export const applyPlan = (
   };
 
   if (plan.notice !== null) editor.output.notice = plan.notice;
+  // An editor that hides its text contradicts every edit, even one that it took.
+  if (editor.field.hasReportedText)
+    editor.mismatchNotice = EDIT_NOTICES.rejectedEdit;
   applyFrom(0, origin);
 };

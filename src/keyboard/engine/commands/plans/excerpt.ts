@@ -1,7 +1,12 @@
 import { isLineBreak } from "@/records/characters";
 
 import { countLeading, getLineBreakAt } from "../lines";
-import { type Line, parseLine, type TextRange } from "../markdownSyntax";
+import {
+  getContentStart,
+  type Line,
+  parseLine,
+  type TextRange,
+} from "../markdownSyntax";
 
 /** The whole lines that a command has read. All indexes count from their start. */
 export interface Excerpt {
@@ -61,3 +66,13 @@ export const isEmptyRange = ({ start, end }: TextRange): boolean =>
 
 export const listSelectedLines = (excerpt: Excerpt): Line[] =>
   excerpt.lines.slice(excerpt.firstIndex, excerpt.lastIndex + 1);
+
+/** Moves a bare cursor past the markers at the start of its line. */
+export const skipLinePrefix = (excerpt: Excerpt): Excerpt => {
+  if (!isEmptyRange(excerpt.selection)) return excerpt;
+  const cursor = Math.max(
+    excerpt.cursor,
+    getContentStart(excerpt.lines[excerpt.firstIndex]),
+  );
+  return { ...excerpt, cursor, selection: { start: cursor, end: cursor } };
+};

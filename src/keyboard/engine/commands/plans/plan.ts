@@ -21,6 +21,8 @@ export interface Plan {
   readonly stops: Stop[];
   /** The insertions are the user's own lines, not markers. */
   readonly copiesLines: boolean;
+  /** Each edit makes sense without the others, unlike the two markers of a pair. */
+  readonly isDivisible: boolean;
   /** Why the command changes nothing. */
   readonly notice: string | null;
 }
@@ -109,6 +111,7 @@ export const createPlan = (
   },
   stops: [],
   copiesLines: false,
+  isDivisible: false,
   notice: null,
 });
 
@@ -119,7 +122,10 @@ export const createRefusal = (excerpt: Excerpt, notice: string): Plan => ({
 
 /** For edits of line prefixes. A span that began a line still does. */
 export const createPrefixPlan = (excerpt: Excerpt, edits: TextEdit[]): Plan => {
-  const plan = createPlan(excerpt, normalizeEdits(excerpt.text, edits));
+  const plan = {
+    ...createPlan(excerpt, normalizeEdits(excerpt.text, edits)),
+    isDivisible: true,
+  };
   if (isEmptyRange(excerpt.selection)) return plan;
   const start = mapIndex(plan.edits, excerpt.selection.start, true);
   const end = mapIndex(plan.edits, excerpt.selection.end, false);
