@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 import { createElement, type ReactElement } from "react";
-import { useColorScheme } from "react-native";
+import { useColorScheme, useWindowDimensions } from "react-native";
 
 import { App } from "@/app/App";
 import { deviceServices } from "@/services/device/deviceServices";
@@ -9,6 +9,7 @@ const DeviceApp = (): ReactElement =>
   createElement(App, {
     services: deviceServices,
     systemAppearance: useColorScheme() === "dark" ? "dark" : "light",
+    viewportSize: useWindowDimensions(),
   });
 
 registerRootComponent(DeviceApp);

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useRef } from "react";
+import { memo, type ReactElement, use, useEffect, useRef } from "react";
 
 import { App } from "@/app/App";
 import type { ReturnAction } from "@/schema/keyboardConfig";
@@ -11,11 +11,23 @@ import {
   useSystemSettings,
 } from "../phone/phoneState";
 import { services } from "../phone/services";
-import { PhoneFrame } from "./PhoneFrame";
+import { PhoneFrame, ScreenSizeContext } from "./PhoneFrame";
 import { ShareSheet } from "./ShareSheet";
 import { SystemKeyboard } from "./SystemKeyboard";
 
-const MemoizedApp = memo(App);
+const UnmemoizedApp = (): ReactElement => {
+  const appearance = useAppearance();
+  const screenSize = use(ScreenSizeContext);
+  return (
+    <App
+      services={services}
+      systemAppearance={appearance}
+      viewportSize={screenSize}
+    />
+  );
+};
+
+const MemoizedApp = memo(UnmemoizedApp);
 
 const getReturnAction = (field: FieldElement): ReturnAction => {
   if (field instanceof HTMLTextAreaElement) return "newline";
@@ -24,7 +36,6 @@ const getReturnAction = (field: FieldElement): ReturnAction => {
 };
 
 export const AppPhone = (): ReactElement => {
-  const appearance = useAppearance();
   const launchCount = usePageState((state) => state.appLaunchCount);
   const isEnabled = useSystemSettings((state) => state.isEnabled);
   const windowRef = useRef<HTMLDivElement>(null);
@@ -43,11 +54,7 @@ export const AppPhone = (): ReactElement => {
   return (
     <PhoneFrame name="app">
       <div className="app-window" data-testid="app-window" ref={windowRef}>
-        <MemoizedApp
-          key={launchCount}
-          services={services}
-          systemAppearance={appearance}
-        />
+        <MemoizedApp key={launchCount} />
       </div>
       {isEnabled && field !== null && (
         <SystemKeyboard

@@ -18,7 +18,6 @@ const TIPS = [
     gesture: "Slide on space",
     result: "to move the cursor",
   },
-  { icon: "magnify", gesture: "Swipe down on ☺", result: "to search" },
   {
     icon: "school-outline",
     gesture: "Practice",

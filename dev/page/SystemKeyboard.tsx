@@ -43,6 +43,7 @@ export const SystemKeyboard = ({
         openCount={openCount}
         dependencies={systemKeyboardDependencies}
         host={createHostTraits(platform, getEditorOptions(field), {
+          width: screen.width,
           screenHeight: screen.height,
           isLandscape: screen.width > screen.height,
           appearance,

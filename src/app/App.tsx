@@ -5,7 +5,7 @@ import { ConfirmDialog } from "@/common/components/ConfirmDialog";
 import { DoubleTapGuard } from "@/context/DoubleTapGuard";
 import { OverlayProvider } from "@/context/OverlayContext";
 import { RecordsProvider } from "@/context/RecordsContext";
-import { ViewportProvider } from "@/context/ViewportContext";
+import { ViewportContext, type ViewportSize } from "@/context/ViewportContext";
 import type { Appearance } from "@/schema/drawing";
 import type { Services } from "@/services/services";
 
@@ -15,12 +15,17 @@ import { ThemedRoot } from "./ThemedRoot";
 type AppProps = {
   services: Services;
   systemAppearance: Appearance;
+  viewportSize: ViewportSize;
 };
 
-export const App = ({ services, systemAppearance }: AppProps): ReactElement => (
+export const App = ({
+  services,
+  systemAppearance,
+  viewportSize,
+}: AppProps): ReactElement => (
   <RecordsProvider services={services}>
     <OverlayProvider>
-      <ViewportProvider>
+      <ViewportContext value={viewportSize}>
         <DoubleTapGuard>
           <ThemedRoot systemAppearance={systemAppearance}>
             <RootStack />
@@ -28,7 +33,7 @@ export const App = ({ services, systemAppearance }: AppProps): ReactElement => (
             <ConfirmDialog />
           </ThemedRoot>
         </DoubleTapGuard>
-      </ViewportProvider>
+      </ViewportContext>
     </OverlayProvider>
   </RecordsProvider>
 );

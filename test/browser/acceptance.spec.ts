@@ -116,7 +116,10 @@ test("check 8: the height stops at 140% and the keyboard grows", async ({
 }) => {
   const initialHeight = await getElementHeight(await showNotesKeyboard(page));
   await openScreen(page, "Layout & Size");
-  const slider = getApp(page).getByRole("slider", { name: "Height" });
+  const slider = getApp(page).getByRole("slider", {
+    name: "Height",
+    exact: true,
+  });
   await dragSlider(page, 1.1);
   await expect(slider).toHaveAttribute("aria-valuenow", "140");
   await slider.press("ArrowRight");

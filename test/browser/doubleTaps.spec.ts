@@ -135,3 +135,29 @@ test("a double tap on Import leaves its confirmation showing", async ({
   await doubleTap(getAppButton(page, "Import"));
   await expect(getAppText(page, "Backup imported.")).toBeVisible();
 });
+
+test("a double tap on a language's bin removes one language", async ({
+  page,
+}) => {
+  await openHome(page, { settings: { languages: ["el", "de", "fr"] } });
+  await openScreen(page, "Languages");
+  await doubleTap(getAppButton(page, "Remove Deutsch"));
+  await expect(
+    getApp(page).getByRole("button", { name: /^Preview / }),
+  ).toHaveCount(2);
+});
+
+test("a double tap on Skip skips one exercise", async ({ page }) => {
+  await openHome(page);
+  await openScreen(page, "Practice");
+  await openScreen(page, "Symbols");
+  await doubleTap(getAppButton(page, "Skip"));
+  await expect(page.getByTestId("highlight-h")).toBeVisible();
+});
+
+test("a double tap on Not now opens no screen", async ({ page }) => {
+  await openHome(page);
+  await doubleTap(getAppButton(page, "Not now"));
+  await expect(getAppButton(page, "Not now")).toBeHidden();
+  await expect(getAppField(page, "Try the keyboard")).toBeVisible();
+});

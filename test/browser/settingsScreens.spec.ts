@@ -1,9 +1,10 @@
-import { expect, type Page, test } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 
 import {
   dragSlider,
   getAppField,
   getAppText,
+  getPreview,
   navigateBack,
   openHome,
   openScreen,
@@ -17,14 +18,12 @@ import {
   tapKeys,
 } from "./support/keyboard";
 
-const getPreview = (page: Page) => page.getByTestId("preview-keyboard");
-
 test("Home shows a quick setting changed while typing in its field", async ({
   page,
 }) => {
   await openHome(page);
   await getAppField(page, "Try the keyboard").tap();
-  await tapKeys(getAppKeyboard(page), "tools", "taller");
+  await tapKeys(getAppKeyboard(page), "tools", "settings", "taller");
   await expect(getApp(page).getByText("105%")).toBeVisible();
 });
 

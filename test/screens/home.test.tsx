@@ -8,9 +8,19 @@ jest.useFakeTimers();
 
 test.each([
   [
-    "Layout & Size, Coding, 5 rows, raw mode",
-    { settings: { layout: "coding", rowMode: 5, raw: true } },
+    "Layout & Size, Coding, 5 rows, left hand",
+    { settings: { layout: "coding", rowMode: 5, position: "left" } },
   ],
+  ["Typing, Raw mode", { settings: { raw: true } }],
+  [
+    "Typing, No typing aids",
+    { settings: { doubleSpace: false, letterPairs: false } },
+  ],
+  [
+    /^Languages, English Dvorak.*Français and 1 more$/,
+    { settings: { languages: ["en:dvorak", "de", "fr", "el"] } },
+  ],
+  ["Practice, 1 of 9 exercises done", { practice: { completedIds: ["undo"] } }],
   ["Feedback, All off", { settings: { haptics: false, popups: false } }],
   [
     "Macros, 1 macro, 1 off",
@@ -77,7 +87,13 @@ test("Home leads to the privacy policy", async () => {
 
 describe("without Full Access", () => {
   const RECORDS = {
-    settings: { layout: "coding", rowMode: 5, heightPct: 130 },
+    settings: {
+      layout: "coding",
+      rowMode: 5,
+      heightPct: 130,
+      languages: ["de"],
+      raw: true,
+    },
     remaps: { items: [createRemap("q", "ä")] },
     macros: { items: createMacros(2) },
     calibration: { items: [], sampleCount: 40 },
@@ -102,6 +118,8 @@ describe("without Full Access", () => {
   });
 
   test.each([
+    "Deutsch (not applied)",
+    "Raw mode (not applied)",
     "Coding, 5 rows (not applied)",
     "1 key remapped (not applied)",
     "2 macros (not applied)",

@@ -1,27 +1,12 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import {
-  activateButton,
-  createSeededStore,
-  openScreen,
-  pressControl,
-  renderApp,
-} from "./renderApp";
+import { openPreviewScreen } from "./previewHelpers";
+import { activateButton, createSeededStore, pressControl } from "./renderApp";
 
 jest.useFakeTimers();
 
-const LAYOUT_EVENT = { nativeEvent: { layout: { width: 390, height: 800 } } };
-
-const openPreview = async (options?: Parameters<typeof renderApp>[0]) => {
-  const services = await renderApp(options);
-  await openScreen("Layout & Size");
-  for (const testId of ["preview-screen", "preview-keyboard"]) {
-    await act(async () =>
-      fireEvent(screen.getByTestId(testId), "layout", LAYOUT_EVENT),
-    );
-  }
-  return services;
-};
+const openPreview = (options?: Parameters<typeof openPreviewScreen>[2]) =>
+  openPreviewScreen("Layout & Size", {}, options);
 
 test("the preview uses the app's remaps without Full Access", async () => {
   const remap = {
@@ -67,6 +52,7 @@ test("a new layout keeps the typed text", async () => {
 test("repeated quick settings on the preview move the slider", async () => {
   await openPreview();
   await activateButton("Tools");
+  await activateButton("Keyboard settings");
   await activateButton("Taller keyboard");
   await activateButton("Taller keyboard");
   expect(screen.getByLabelText("Height")).toHaveAccessibilityValue({
@@ -77,6 +63,7 @@ test("repeated quick settings on the preview move the slider", async () => {
 test("a quick setting on the preview keeps its panel open", async () => {
   await openPreview();
   await activateButton("Tools");
+  await activateButton("Keyboard settings");
   await activateButton("Taller keyboard");
   await act(() => jest.advanceTimersByTimeAsync(500));
   expect(screen.getByLabelText("Taller keyboard")).toBeOnTheScreen();

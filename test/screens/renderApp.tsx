@@ -6,6 +6,7 @@ import {
 } from "@testing-library/react-native";
 
 import { App } from "@/app/App";
+import type { ViewportSize } from "@/context/ViewportContext";
 import { MemoryStore } from "@test/standIns/memoryStore";
 import { createStandInServices } from "@test/standIns/services";
 
@@ -33,14 +34,25 @@ export const createSeededStore = (records: Record<string, object> = {}) =>
 export const readStoredFields = (store: MemoryStore, key: string) =>
   JSON.parse(store.entries.get(key) ?? "null");
 
-export const renderApp = async (
-  options: Parameters<typeof createStandInServices>[0] = {},
-) => {
+type RenderOptions = Parameters<typeof createStandInServices>[0] & {
+  viewportSize?: ViewportSize;
+};
+
+export const renderApp = async ({
+  viewportSize = { width: 390, height: 844 },
+  ...options
+}: RenderOptions = {}) => {
   const services = createStandInServices({
     store: createSeededStore(),
     ...options,
   });
-  await renderAsync(<App services={services} systemAppearance="light" />);
+  await renderAsync(
+    <App
+      services={services}
+      systemAppearance="light"
+      viewportSize={viewportSize}
+    />,
+  );
   return services;
 };
 

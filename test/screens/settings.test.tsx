@@ -30,7 +30,7 @@ describe("Layout & Size", () => {
 
   test("a write that fails once is retried", async () => {
     const { store } = await renderApp();
-    await openScreen("Layout & Size");
+    await openScreen("Typing");
     store.writeFailureCount = 1;
     await pressControl("Raw mode", "switch");
     expect(readStoredFields(store, "settings").raw).toBe(true);
@@ -126,7 +126,9 @@ describe("the notice that changes won't reach the keyboard", () => {
   const NOTICE = /won't reach the keyboard/;
 
   test.each([
+    "Languages",
     "Layout & Size",
+    "Typing",
     "Feedback",
     "Key Remaps",
     "Macros",

@@ -7,6 +7,9 @@ import { keyboardBridge } from "@/services/device/keyboardBridge";
 
 jest.mock("expo-clipboard");
 jest.mock("expo-haptics");
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "de-AT" }, { languageTag: "en-GB" }],
+}));
 jest.mock("@/services/device/keyboardBridge", () => ({
   keyboardBridge: {
     getValue: jest.fn(),
@@ -22,6 +25,10 @@ const setPlatform = (platform) =>
   jest.replaceProperty(Platform, "OS", platform);
 
 beforeEach(() => jest.clearAllMocks());
+
+test("locales lists the language tags in the phone's order", () => {
+  expect(deviceServices.locales.getLanguageTags()).toEqual(["de-AT", "en-GB"]);
+});
 
 describe("store", () => {
   test("returns null when the bridge has no value", () => {

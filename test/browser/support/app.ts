@@ -18,6 +18,17 @@ export const getAppField = (page: Page, name: string) =>
 export const getAppText = (page: Page, text: string | RegExp) =>
   getApp(page).getByText(text).filter({ visible: true });
 
+export const getPreview = (page: Page) => page.getByTestId("preview-keyboard");
+
+/** Shows only the app, in a window of `size`. */
+export const resizeApp = async (
+  page: Page,
+  size = { width: 320, height: 568 },
+) => {
+  await page.setViewportSize(size);
+  await page.getByRole("navigation").getByText("App").tap();
+};
+
 /** Starts from a fresh install and continues from the Setup Guide to Home. */
 export const openHome = async (
   page: Page,
@@ -43,9 +54,9 @@ export const showNotesKeyboard = async (page: Page) => {
   return getNotesKeyboard(page);
 };
 
-/** Drags the slider from its centre to `fraction` of its width. */
+/** Drags the first slider from its centre to `fraction` of its width. */
 export const dragSlider = async (page: Page, fraction: number) => {
-  const slider = getApp(page).getByRole("slider");
+  const slider = getApp(page).getByRole("slider").first();
   await slider.tap({ trial: true });
   const { x, y, width, height } = (await slider.boundingBox())!;
   const touchscreen = await Touchscreen.connect(page);

@@ -17,10 +17,18 @@ export const getElementCenter = async (locator: Locator) =>
 export const getElementHeight = async (locator: Locator) =>
   (await locator.boundingBox())!.height;
 
-/** Puts a finger on a key and leaves it there. */
-export const pressKey = async (keyboard: Locator, keyId: string) => {
+/** Puts a finger on a key, slides it by `distanceX` pt and leaves it there. */
+export const pressKey = async (
+  keyboard: Locator,
+  keyId: string,
+  distanceX = 0,
+) => {
   const touchscreen = await Touchscreen.connect(keyboard.page());
-  await touchscreen.press(await getElementCenter(getKey(keyboard, keyId)));
+  const center = await getElementCenter(getKey(keyboard, keyId));
+  await Promise.all([
+    touchscreen.press(center),
+    distanceX !== 0 && touchscreen.moveBy(distanceX, 0),
+  ]);
   return touchscreen;
 };
 

@@ -45,6 +45,7 @@ export class ExerciseDriver {
       exerciseId,
       graphemes: intlGraphemes,
       host,
+      safeHeight: host.screenHeight,
       settings: { ...DEFAULT_SETTINGS, ...options.settings },
       languageIds: options.languageIds ?? ["en"],
       onComplete: this.onComplete,

@@ -49,7 +49,7 @@ export const PracticeOffer = (): ReactElement | null => {
       <View style={styles.offerActions}>
         <AppButton mode="text" label="Not now" onPress={handleDismiss} />
         <AppButton
-          label="Practice"
+          label="Start practice"
           onPress={() => navigation.navigate("Practice")}
         />
       </View>

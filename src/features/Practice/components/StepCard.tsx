@@ -16,7 +16,7 @@ import { usePracticeStyles } from "../styles/usePracticeStyles";
 import { ProgressSegments } from "./ProgressSegments";
 
 /** The heights that the area above the keyboard needs for each. */
-const MIN_HEIGHTS = { progress: 110, largeCard: 280 };
+const MIN_HEIGHTS = { progress: 110, largeCard: 230 };
 
 type StepCardProps = {
   exerciseId: ExerciseId;
@@ -55,7 +55,7 @@ export const StepCard = ({
         >
           <AppIcon
             name={step ? GESTURE_LABELS[step.gesture].icon : "check-bold"}
-            size={isLarge ? 52 : 28}
+            size={isLarge ? 44 : 28}
             color={step ? palette.onPrimaryTint : palette.successText}
           />
         </View>

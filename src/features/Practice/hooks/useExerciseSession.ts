@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { useEnabledLanguages } from "@/common/hooks/useEnabledLanguages";
@@ -19,6 +20,7 @@ export const useExerciseSession = (exerciseId: ExerciseId): ExerciseSession => {
   const { showSaveFailure } = useOverlays();
   const { settings } = useRecord("settings");
   const host = useKeyboardHost();
+  const { top, bottom } = useSafeAreaInsets();
   const languageIds = useEnabledLanguages().map(({ id }) => id);
 
   const saveProgress = (): void => {
@@ -31,6 +33,7 @@ export const useExerciseSession = (exerciseId: ExerciseId): ExerciseSession => {
       exerciseId,
       graphemes,
       host,
+      safeHeight: host.screenHeight - top - bottom,
       settings,
       languageIds,
       onComplete: saveProgress,

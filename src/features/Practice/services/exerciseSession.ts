@@ -23,12 +23,14 @@ import { EXERCISES } from "./exercises";
 import { completesStep, type Step } from "./steps";
 
 /** The height in pt of the header, the instruction and the line of text. */
-const RESERVED_HEIGHT = 235;
+const RESERVED_HEIGHT = 220;
 
 interface ExerciseOptions {
   exerciseId: ExerciseId;
   graphemes: Graphemes;
   host: Host;
+  /** The height of the screen inside the safe area. */
+  safeHeight: number;
   settings: Settings;
   /** The user's languages, in order. */
   languageIds: string[];
@@ -65,6 +67,7 @@ const createPrivateClipboard = (): Clipboard => {
 const createPracticeSettings = ({
   graphemes,
   host,
+  safeHeight,
   settings,
 }: ExerciseOptions): Settings => {
   const { height } = createStaticDrawing(
@@ -75,7 +78,7 @@ const createPracticeSettings = ({
     }),
     host,
   );
-  const maxHeightPct = (100 * (host.screenHeight - RESERVED_HEIGHT)) / height;
+  const maxHeightPct = (100 * (safeHeight - RESERVED_HEIGHT)) / height;
   return {
     ...settings,
     raw: false,

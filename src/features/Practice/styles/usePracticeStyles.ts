@@ -3,7 +3,7 @@ import { MONOSPACE_FONT, SPACING } from "@/common/styles/theme";
 import { METRICS } from "@/keyboard/config/parameters/metrics";
 
 const BADGE_SIZE = 44;
-const LARGE_BADGE_SIZE = 88;
+const LARGE_BADGE_SIZE = 72;
 /** At a font scale of 1. */
 export const MIN_TILE_WIDTH = 160;
 
@@ -36,13 +36,12 @@ export const usePracticeStyles = createStyleHook((palette) => ({
   largeCard: {
     alignItems: "center",
     flexGrow: 1,
-    gap: 16,
     justifyContent: "center",
     paddingHorizontal: 24,
   },
   largeHeading: {
-    fontSize: 22,
-    lineHeight: 30,
+    fontSize: 20,
+    lineHeight: 26,
     marginBottom: 4,
     textAlign: "center",
   },
