@@ -4,24 +4,20 @@ import {
 } from "@react-navigation/native";
 import { type ReactElement, useLayoutEffect, useState } from "react";
 
-import { AppIconButton } from "@/common/components/AppIconButton";
+import { HeaderAddButton } from "@/common/components/HeaderAddButton";
 import { useEnabledLanguages } from "@/common/hooks/useEnabledLanguages";
 import { PreviewScreen } from "@/common/keyboard/PreviewScreen";
 import { isContentKnown } from "@/common/storedRecords";
 import { useRecord } from "@/context/RecordsContext";
-import { usePalette } from "@/context/ThemeContext";
 
 import { LanguageCard } from "../components/LanguageCard";
 import { LanguagesFooter } from "../components/LanguagesFooter";
-import { useLanguagesStyles } from "../styles/useLanguagesStyles";
 
 type LanguagesScreenProps = StaticScreenProps<{ addedId: string } | undefined>;
 
 export const LanguagesScreen = ({
   route: { params },
 }: LanguagesScreenProps): ReactElement => {
-  const styles = useLanguagesStyles();
-  const palette = usePalette();
   const navigation = useNavigation();
   const canAdd = isContentKnown(useRecord("settings"));
   const languages = useEnabledLanguages();
@@ -38,17 +34,13 @@ export const LanguagesScreen = ({
     navigation.setOptions({
       headerRight: () =>
         canAdd && (
-          <AppIconButton
-            icon="plus"
+          <HeaderAddButton
             accessibilityLabel="Add language"
-            containerColor={palette.primary}
-            iconColor={palette.onPrimary}
-            style={styles.addButton}
             onPress={() => navigation.navigate("AddLanguage")}
           />
         ),
     });
-  }, [canAdd, navigation, palette, styles]);
+  }, [canAdd, navigation]);
 
   return (
     <PreviewScreen

@@ -3,7 +3,6 @@ import { SPACING } from "@/common/styles/theme";
 
 export const useLanguagesStyles = createStyleHook((palette) => ({
   fill: { flex: 1 },
-  addButton: { marginHorizontal: 8 },
   selectedCard: { borderColor: palette.primary },
   cardHeader: { alignItems: "center", flexDirection: "row" },
   row: {
