@@ -114,7 +114,7 @@ export class FieldTarget implements InputTarget {
       this.lastSpaceTime !== null &&
       time - this.lastSpaceTime <= EDITING.doubleSpaceMs;
     this.lastSpaceTime = isSpace ? time : null;
-    if (command.type === "paste" && !this.queue.actions.some(writesClipboard))
+    if (command.type === "paste")
       return requestPaste(this.environment, this.output);
 
     const keyEvent = getKeyEvent(this.environment.host, input);
@@ -222,8 +222,9 @@ export class FieldTarget implements InputTarget {
     } else if (text === null) {
       this.output.notice = EDIT_NOTICES.pasteTooLarge;
     } else {
-      this.handleInput({
-        command: { type: "insertText" },
+      const followsCopy = this.queue.actions.some(writesClipboard);
+      enqueueAction(this.queue, {
+        command: { type: followsCopy ? "paste" : "insertText" },
         text,
         keyEvent: null,
         ctrl: false,
@@ -231,6 +232,7 @@ export class FieldTarget implements InputTarget {
         shift: false,
         time: this.environment.time,
         isRepeat: false,
+        isQuickSpace: false,
       });
     }
   }

@@ -41,7 +41,7 @@ export const expandsMacros = (host: Host, settings: Settings): boolean =>
   !settings.raw && host.allowsRewrites && !host.isLocked && !isPassword(host);
 
 export const usesLetterPairs = (host: Host, settings: Settings): boolean =>
-  !settings.raw && host.fieldKind === "text";
+  settings.letterPairs && !settings.raw && host.fieldKind === "text";
 
 const isProse = (host: Host, settings: Settings): boolean =>
   !settings.raw &&

@@ -6,7 +6,7 @@ import {
   useState,
   useSyncExternalStore,
 } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import type { Drawing } from "@/schema/drawing";
 import type { Host } from "@/schema/events";
@@ -20,7 +20,8 @@ import { type TouchDownListener, TouchTracker } from "./touchTracker";
 interface KeyboardViewProps extends KeyboardOutputs {
   /** Read once, on mount. */
   dependencies: EngineDependencies;
-  host: Omit<Host, "width">;
+  /** Its `width` applies until the view has been measured. */
+  host: Host;
   target: TextTarget;
   /** A change reopens the keyboard on the same `target`. */
   openCount?: number;
@@ -53,8 +54,7 @@ export const KeyboardView = ({
     controller.getDrawing,
   );
   const [width, setWidth] = useState<number | null>(null);
-  const windowWidth = useWindowDimensions().width;
-  const sizedHost: Host = { ...host, width: width ?? windowWidth };
+  const sizedHost: Host = { ...host, width: width ?? host.width };
 
   useLayoutEffect(() => {
     controller.setOutputs(outputs);

@@ -7,9 +7,11 @@ import type { LanguageConfig } from "@/schema/language";
 import type { Graphemes } from "@/services/graphemes";
 
 import { runAfterReport } from "../field/batches";
-import { runAfterRoundTrip } from "../field/cursor";
+import { collapseSelection } from "../field/collapse";
+import { runAfterHostConfirmation, runAfterRoundTrip } from "../field/cursor";
 import type { Editor } from "../field/editor";
 import {
+  eraseText,
   getPrecedingText,
   insertText,
   keepRecoverableText,
@@ -17,7 +19,7 @@ import {
 import { getSelectionStart, hasSelection } from "../field/field";
 import { getSelectedContext } from "../field/keptSelection";
 import { prepareOverwrite } from "../field/removal";
-import { applyReplacement } from "../field/replacements";
+import { applyReplacement, insertWholeText } from "../field/replacements";
 import {
   continuesWord,
   createRunScanner,
@@ -83,6 +85,24 @@ export const createCycle = (
   return { start, preceding: getPrecedingText(preceding), forms, index };
 };
 
+/** Inserts `unitCount` characters and erases them. It aborts if they do not fit. */
+const requireCapacity = (
+  editor: Editor,
+  unitCount: number,
+  onConfirmed: () => void,
+): void => {
+  const filler = "X".repeat(unitCount);
+  collapseSelection(editor, true, () =>
+    runAfterReport(editor, () =>
+      insertWholeText(editor, filler, () =>
+        runAfterHostConfirmation(editor, () =>
+          eraseText(editor, filler, onConfirmed),
+        ),
+      ),
+    ),
+  );
+};
+
 const advanceCycle = (
   editor: Editor,
   cycle: CaseCycle,
@@ -106,16 +126,19 @@ const advanceCycle = (
       moveToPosition(editor, cursor);
     });
   };
-  if (hasSelection(editor.field))
-    return insertText(editor, inserted, finishStep);
-  applyReplacement(
-    editor,
-    { start, preceding, removed, inserted },
-    (isApplied) => {
-      if (isApplied) finishStep();
-      else onMismatch();
-    },
-  );
+  const replaceForm = (): void =>
+    applyReplacement(
+      editor,
+      { start, preceding, removed, inserted },
+      (isApplied) => {
+        if (isApplied) finishStep();
+        else onMismatch();
+      },
+    );
+  if (inserted.length > removed.length)
+    requireCapacity(editor, inserted.length - removed.length, replaceForm);
+  else if (hasSelection(editor.field)) insertText(editor, inserted, finishStep);
+  else replaceForm();
 };
 
 /** Crosses separators within the line, then one word with its apostrophes. */

@@ -10,7 +10,7 @@ import {
 import { clearSelection } from "../field/keptSelection";
 import { createPreviousEdit, type EditAction } from "./action";
 import { cycleCase } from "./caseCycle";
-import { copySelection, pasteText, requestPaste } from "./clipboard";
+import { copySelection, pasteText } from "./clipboard";
 import { expandSelection } from "./expandSelection";
 import { insertMacro } from "./macroActions";
 import type { CommandQueue } from "./queueState";
@@ -103,9 +103,8 @@ export const runAction = (queue: CommandQueue, action: EditAction): void => {
       queue.copiedText = copySelection(editor, command.type === "cut");
       return;
     case "paste":
-      if (queue.copiedText !== null)
-        return insertText(editor, queue.copiedText);
-      return requestPaste(editor.environment, editor.output);
+      // The clipboard was read while a Copy or Cut was still queued.
+      return insertText(editor, queue.copiedText ?? text);
     case "undo":
       next.hasOfferedRecovery = undoStep(editor, previous.hasOfferedRecovery);
       return;

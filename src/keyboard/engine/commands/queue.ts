@@ -58,7 +58,7 @@ const runFirstAction = (queue: CommandQueue): void => {
   };
   prepareAction(editor, queue.structure, queue.previousEdit, action);
   if (insertsText(editor, action.command))
-    overwriteSelection(editor, dispatchAction);
+    overwriteSelection(editor, action.command.type === "type", dispatchAction);
   else dispatchAction();
 };
 

@@ -64,7 +64,7 @@ export const findFalseExpansion = (
   { expansion, wasFiredByFullStop }: PreviousEdit,
   { command, text }: EditAction,
 ): Replacement | null =>
-  wasFiredByFullStop && command.type === "type" && isLetterOrDigit(text)
+  wasFiredByFullStop && command.type === "type" && isWordCharacter(text)
     ? expansion
     : null;
 

@@ -38,13 +38,20 @@ export const removeSelection = (
   });
 };
 
-/** Runs `insert`, a command that replaces the selection, as one undo step. */
-export const overwriteSelection = (editor: Editor, insert: () => void): void =>
+/**
+ * Runs `insert`, a command that replaces the selection, as one undo step. Unless it
+ * `alwaysInserts`, the insertion itself erases a kept selection, if one batch can.
+ */
+export const overwriteSelection = (
+  editor: Editor,
+  alwaysInserts: boolean,
+  insert: () => void,
+): void =>
   prepareOverwrite(editor, () => {
     const kept = editor.field.keptSelection;
-    if (kept === null || findLastDigitGroup(editor, kept.text) === 0)
+    if (kept === null) return insert();
+    if (!alwaysInserts && findLastDigitGroup(editor, kept.text) === 0)
       return insert();
-    // This text takes several batches to erase, which an insertion cannot wait for.
     beginUndoStep(editor);
     removeSelection(editor, () => {
       editor.history.isStepLocked = true;

@@ -1,6 +1,7 @@
 import { PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import {
   getLastCodePoint,
+  isLetterOrDigit,
   isPunctuation,
   isWhitespace,
   isWordCharacter,
@@ -42,8 +43,13 @@ const isTerminator = (character: string): boolean =>
   character === " " ||
   (isPunctuation(character) && !PUNCTUATION.nonTerminators.includes(character));
 
-export const foldCase = (language: LanguageConfig, text: string): string =>
-  /\p{Lu}/u.test(text) ? toLowerCase(language, text) : text;
+/** In printable ASCII, only the lower case of "I" depends on the language. */
+export const foldCase = (language: LanguageConfig, text: string): string => {
+  if (!/\p{Lu}/u.test(text)) return text;
+  return /[^ -HJ-~]/.test(text)
+    ? toLowerCase(language, text)
+    : text.toLowerCase();
+};
 
 const addToTable = (
   table: TriggerTable,
@@ -150,6 +156,8 @@ export const findMacro = (
 
   const extendsTrigger = character !== " ";
   for (; start <= before.length; start += 1) {
+    // This spares most lookups; `endsAtBoundary` is the full test.
+    if (start > 0 && isLetterOrDigit(before[start - 1])) continue;
     const typedText = before.slice(start);
     const completed = extendsTrigger
       ? lookUpTrigger(index, language, typedText + character)
