@@ -97,6 +97,7 @@ describe("the keyboard extension", () => {
     ],
     ["RequestsOpenAccess", "<true/>"],
     ["IsASCIICapable", "<true/>"],
+    ["PrimaryLanguage", "<string>mul</string>"],
   ])("declares %s as %s", (key, expectedValue) => {
     const path = join("ios", getReleaseSettings(EXTENSION).INFOPLIST_FILE);
     expect(readPropertyList(path)).toContain(
