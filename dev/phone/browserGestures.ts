@@ -8,11 +8,12 @@ const preventKeyboardDefault = (event: Event): void => {
 
 /** Gives every keyboard on the page the input that it would get on a phone. */
 export const suppressBrowserGestures = (): void => {
-  const capture = { capture: true };
+  const capture = { capture: true, passive: false };
 
   // A press must not take the focus from the field, open a menu, or be
-  // repeated as mouse events on whatever is under the finger afterwards.
-  for (const type of ["mousedown", "contextmenu", "touchend"]) {
+  // repeated as mouse events on whatever is under the finger afterwards. A swipe
+  // must not count as a fling, after which Chromium drops the next tap.
+  for (const type of ["mousedown", "contextmenu", "touchmove", "touchend"]) {
     window.addEventListener(type, preventKeyboardDefault, capture);
   }
 

@@ -46,8 +46,7 @@ test("all exercises can be done by touch, with Raw on and without Full Access", 
   await getAppButton(page, "Start").tap();
   const driver = await BrowserTouchDriver.connect(getKeyboard(page));
   const openNextExercise = async (instruction: RegExp) => {
-    // Chromium drops a tap that directly follows a fast swipe, as a fling stop.
-    await getAppButton(page, "Next").click();
+    await getAppButton(page, "Next").tap();
     await getAppText(page, instruction).waitFor();
   };
 

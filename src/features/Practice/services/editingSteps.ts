@@ -58,12 +58,11 @@ export const createSelectionSteps = (): Step[] => [
       text.selected.length > previousText.selected.length,
   },
   {
-    instruction: "Tap Expand selection to take the whole word.",
+    instruction: "Tap Expand selection to select more.",
     gesture: "tap",
     keyIds: ["tools", "expandSelection"],
-    hasResult: ({ keyId, previousText, text }) =>
-      keyId === "expandSelection" &&
-      text.selected.length > previousText.selected.length,
+    hasResult: ({ keyId, text }) =>
+      keyId === "expandSelection" && text.selected !== "",
   },
   {
     instruction: "Tap Delete to remove the selection.",
