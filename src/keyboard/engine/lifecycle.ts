@@ -7,7 +7,8 @@ import {
 } from "./environment";
 import { FieldTarget } from "./fieldTarget";
 import type { Keyboard } from "./keyboard";
-import { Languages, loadInitialLanguage } from "./languages/languages";
+import { loadLanguageConfig } from "./languages/languageIds";
+import { findInitialLanguage, Languages } from "./languages/languages";
 import { Modifiers } from "./modifiers";
 import type { Output } from "./output";
 import { Panels } from "./panels/panels";
@@ -30,6 +31,11 @@ export const openKeyboard = (
   utcOffsetMinutes: number,
 ): EngineState => {
   const records = loadUserRecords(dependencies, host, epochMs);
+  const activeLanguage = findInitialLanguage(
+    dependencies,
+    host,
+    records.settings,
+  );
   const environment: Environment = {
     dependencies,
     epochOffset: epochMs - time,
@@ -37,11 +43,11 @@ export const openKeyboard = (
     time,
     host,
     settings: records.settings,
-    language: loadInitialLanguage(dependencies, host, records.settings),
+    language: loadLanguageConfig(dependencies.resources, activeLanguage.id),
   };
   const output: Output = { effects: [], notice: null };
   const fieldTarget = new FieldTarget(environment, output, records.macros);
-  const languages = new Languages(environment, output);
+  const languages = new Languages(environment, output, activeLanguage);
   const panels = new Panels(
     environment,
     output,

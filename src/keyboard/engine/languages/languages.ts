@@ -8,7 +8,6 @@ import { toText } from "@/records/json";
 import { readRecord, writeRecord } from "@/records/record";
 import type { Host } from "@/schema/events";
 import type { ItemKind } from "@/schema/keyboardConfig";
-import type { LanguageConfig } from "@/schema/language";
 import { RECORD_KEYS } from "@/schema/records";
 import { SETTING_DEFINITIONS, type Settings } from "@/schema/settings";
 
@@ -33,7 +32,7 @@ interface ActiveLanguage {
 const suitsField = (host: Host, { language }: LanguageChoice): boolean =>
   language.isLatin || !LATIN_FIELD_KINDS.includes(host.fieldKind);
 
-const findInitialLanguage = (
+export const findInitialLanguage = (
   { localStore }: EngineDependencies,
   host: Host,
   settings: Settings,
@@ -51,29 +50,16 @@ const findInitialLanguage = (
   return { id: latin?.id ?? DEFAULT_LANGUAGE_ID, isTemporary: true };
 };
 
-export const loadInitialLanguage = (
-  dependencies: EngineDependencies,
-  host: Host,
-  settings: Settings,
-): LanguageConfig =>
-  loadLanguageConfig(
-    dependencies.resources,
-    findInitialLanguage(dependencies, host, settings).id,
-  );
-
 /** The enabled languages. Its methods keep `Environment.language` current. */
 export class Languages {
-  private active: ActiveLanguage;
   /** The language to return to after a search, or null outside one. */
   private beforeSearch: ActiveLanguage | null = null;
 
   constructor(
     private readonly environment: Environment,
     private readonly output: Output,
-  ) {
-    const { dependencies, host, settings } = environment;
-    this.active = findInitialLanguage(dependencies, host, settings);
-  }
+    private active: ActiveLanguage,
+  ) {}
 
   isMultilingual(): boolean {
     return this.listAvailableIds().length > 1;
