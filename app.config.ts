@@ -70,6 +70,8 @@ const config: ExpoConfig = {
         },
       },
     ],
+    // The app is in English, and a mirrored layout would reverse its keyboards.
+    ["expo-localization", { supportsRTL: false }],
     ["@bacons/apple-targets", { root: "./native/ios" }],
     "./scripts/plugins/withSharedSwiftSources.ts",
     "./scripts/plugins/withInputMethod.ts",

@@ -10,9 +10,6 @@ const takeEnd = (text: string, unitCount: number): string =>
 export const truncateText = (text: string, maxUnits: number): string =>
   text.length > maxUnits ? `${takeStart(text, maxUnits)}…` : text;
 
-export const truncateStart = (text: string, maxUnits: number): string =>
-  text.length > maxUnits ? `…${takeEnd(text, maxUnits)}` : text;
-
 /** Keeps both ends, because links from one site differ only at the end. */
 export const truncateMiddle = (text: string, maxUnits: number): string =>
   text.length > maxUnits

@@ -5,7 +5,7 @@ import type { Settings } from "@/schema/settings";
 import { type Gesture, GESTURE_LABELS } from "./gestures";
 import type { Step } from "./steps";
 
-export interface CharacterKey extends KeyCharacters {
+interface CharacterKey extends KeyCharacters {
   id: string;
 }
 
