@@ -45,6 +45,19 @@ const EDIT_KEYS = [
   "indent",
   "outdent",
   "continueLine",
+  "italic",
+  "inlineCode",
+  "removeHeading",
+  "taskList",
+  "numberedList",
+  "quote",
+  "table",
+  "tab",
+  "backTab",
+  "comment",
+  "duplicateLine",
+  "moveLineUp",
+  "moveLineDown",
 ];
 const createKeyList = (keyIds: string[]) =>
   fc.array(fc.constantFrom(...keyIds), { minLength: 1, maxLength: 10 });

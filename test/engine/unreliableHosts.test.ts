@@ -138,6 +138,43 @@ test.each([
   },
 );
 
+// A scenario would fail at the erase, which removes other text than it names.
+test.each([
+  ["keep me ", "sig "],
+  ["keep me", " too  "],
+  ["keep 👍🏽", "sig "],
+])(
+  "Undo restores the full iOS field %j after the rewrite of %j",
+  (text, typedText) => {
+    const { phone, driver } = startKeyboard({
+      host: "ios",
+      text,
+      macros,
+      editor: { maxLength: text.length },
+    });
+    phone.field.isStrict = false;
+    driver.typeText(typedText);
+    expect(phone.field.value).not.toBe(text);
+    driver.tapKey("undo");
+    phone.runUntilIdle();
+    expect(phone.field.getText()).toBe(`${text}‸`);
+  },
+);
+
+test("Undo removes a cut paste that is longer than the context", () => {
+  const { phone, driver } = startKeyboard({
+    host: "android",
+    text: "keep ‸",
+    clipboard: "long text ".repeat(500),
+    editor: { maxLength: 3_000 },
+  });
+  driver.tapKey("paste");
+  expect(phone.field.value).toHaveLength(3_000);
+  driver.tapKey("undo");
+  phone.runUntilIdle();
+  expect(phone.field.getText()).toBe("keep ‸");
+});
+
 test("typing resumes after a host contradicts every round trip", () => {
   const { phone, driver } = startKeyboard({ host: "ios", text: "a‸b" });
   driver.typeText("c");

@@ -132,10 +132,15 @@ export class FieldTarget implements InputTarget {
 
   /** Call it after `Environment.host` has changed. */
   handleHostChange(previous: Host): void {
-    if (previous.fieldKind === this.environment.host.fieldKind) return;
+    const { host } = this.environment;
+    const hasLocked = host.isLocked && !previous.isLocked;
+    if (host.fieldKind === previous.fieldKind && !hasLocked) return;
     const { editor } = this.queue;
     invalidateEdits(editor);
+    // The notice may quote `recoverableText`.
+    this.output.notice = null;
     editor.recoverableText = null;
+    editor.checkpoint = null;
     editor.field.continuation = null;
     this.queue.actions = [];
   }

@@ -51,6 +51,7 @@ const findFiredMacro = (
       graphemes,
       before,
       before.length,
+      false,
       character,
     );
     if (match !== null) return match.macro;

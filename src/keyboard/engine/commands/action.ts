@@ -62,6 +62,8 @@ export interface ClipboardRead {
 export interface PreviousEdit {
   /** The UTF-16 units before the cursor that were typed key by key. */
   typedUnits: number;
+  /** An immediate macro's text directly precedes those units. */
+  followsExpansion: boolean;
   /** The typed character, if it directly precedes the cursor. */
   lastCharacter: string;
   /** A double space has just become a full stop. */
@@ -85,6 +87,7 @@ export interface PreviousEdit {
 
 export const createPreviousEdit = (): PreviousEdit => ({
   typedUnits: 0,
+  followsExpansion: false,
   lastCharacter: "",
   hasAddedFullStop: false,
   isInCodeBlock: false,

@@ -1,3 +1,4 @@
+import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
 import {
   isLetterOrDigit,
   isLineBreak,
@@ -117,11 +118,13 @@ const advanceCycle = (
   if (forms.length < 2) return moveToPosition(editor, cursor);
 
   const { recoverableText } = editor;
+  editor.mismatchNotice = EDIT_NOTICES.rejectedEdit;
   const finishStep = (): void => {
     // The old form stays recoverable unless the host accepts the new one.
     keepRecoverableText(editor, removed);
     runAfterReport(editor, () => {
       editor.recoverableText = recoverableText;
+      editor.mismatchNotice = null;
       next.caseCycle = { ...cycle, index };
       moveToPosition(editor, cursor);
     });

@@ -6,6 +6,7 @@ import type { ClipboardPurpose } from "@/schema/events";
 import type { AddClipResult } from "@/schema/records";
 
 import { type Environment, getEpochMs } from "../environment";
+import { saveCheckpoint } from "../field/checkpoints";
 import type { Editor } from "../field/editor";
 import { insertText } from "../field/edits";
 import { removeSelection } from "../field/removal";
@@ -112,6 +113,7 @@ export const pasteText = (
     editor.output.notice = EDIT_NOTICES.multilinePaste;
     return paste;
   }
+  saveCheckpoint(editor, "", paste.text.length);
   insertText(editor, paste.text);
   return null;
 };

@@ -3,7 +3,6 @@ import type { EditCommand } from "@/schema/editCommands";
 
 import {
   beginUndoStep,
-  insertText,
   performReturnAction,
   sendKeyEvent,
 } from "../field/edits";
@@ -56,6 +55,8 @@ const mayLeaveCodeBlock = (command: EditCommand): boolean =>
 export const runAction = (queue: CommandQueue, action: EditAction): void => {
   const { editor, previousEdit: previous, isSelecting: wasSelecting } = queue;
   const { command, text, keyEvent } = action;
+  const { checkpoint } = editor;
+  if (command.type !== "type") editor.checkpoint = null;
   const next = createPreviousEdit();
   next.isInCodeBlock = previous.isInCodeBlock && !mayLeaveCodeBlock(command);
   queue.previousEdit = next;
@@ -71,8 +72,18 @@ export const runAction = (queue: CommandQueue, action: EditAction): void => {
       return typeCharacter(editor, previous, next, text, rewrite);
     }
     case "insertText":
-      next.heldPaste = pasteText(editor, previous.heldPaste, text, action.time);
+    case "paste": {
+      // For `paste`, the clipboard was read while a Copy or Cut was still queued.
+      const pasted =
+        command.type === "paste" ? (queue.copiedText ?? text) : text;
+      next.heldPaste = pasteText(
+        editor,
+        previous.heldPaste,
+        pasted,
+        action.time,
+      );
       return;
+    }
     case "return":
       if (editor.environment.host.returnAction !== "newline")
         return performReturnAction(editor);
@@ -102,12 +113,8 @@ export const runAction = (queue: CommandQueue, action: EditAction): void => {
     case "cut":
       queue.copiedText = copySelection(editor, command.type === "cut");
       return;
-    case "paste":
-      // The clipboard was read while a Copy or Cut was still queued.
-      return insertText(editor, queue.copiedText ?? text);
     case "undo":
-      next.hasOfferedRecovery = undoStep(editor, previous.hasOfferedRecovery);
-      return;
+      return undoStep(editor, checkpoint, previous, next);
     case "redo":
       return redoStep(editor);
     case "sendKey":

@@ -36,6 +36,7 @@ export const findActionMacro = (
     dependencies.graphemes,
     editor.field.context.before,
     previous.typedUnits,
+    previous.followsExpansion,
     text,
   );
 };

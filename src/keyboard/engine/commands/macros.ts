@@ -5,6 +5,7 @@ import type { TemplatePart } from "@/schema/template";
 
 import { type Environment, getEpochMs } from "../environment";
 import { runAfterReport } from "../field/batches";
+import { saveCheckpoint } from "../field/checkpoints";
 import type { TextContext } from "../field/context";
 import { moveCursor } from "../field/cursor";
 import type { Editor } from "../field/editor";
@@ -117,11 +118,13 @@ const replaceTrigger = (
       : null,
   });
   segments[segments.length - 1] += terminator;
+  const inserted = segments.join("");
+  saveCheckpoint(editor, trigger, inserted.length);
   eraseText(editor, trigger, () => {
     if (macro.variables) insertWithStops(editor, segments);
     else insertAroundCursor(editor, segments[0], segments.slice(1).join(""));
   });
-  return segments.join("");
+  return inserted;
 };
 
 /**

@@ -5,6 +5,7 @@ import { isLineBreak } from "@/records/characters";
 
 import { collapseSelection } from "../field/collapse";
 import type { TextContext } from "../field/context";
+import { requireVisibleText } from "../field/cursor";
 import type { Editor } from "../field/editor";
 import { hasSelection } from "../field/field";
 import { keepSelection } from "../field/keptSelection";
@@ -82,9 +83,9 @@ export const getStructurePrecondition = (
   { command, shift }: EditAction,
 ): Precondition | null => {
   if (findPlaceholder(editor, command) !== "") return "host";
-  return command.type === "tab" && !shift && isBareCursor(editor, state)
-    ? "nothing"
-    : null;
+  // Only the first report shows whether the field gained focus with a selection.
+  if (command.type !== "tab" || editor.field.lastReport === null) return null;
+  return !shift && isBareCursor(editor, state) ? "nothing" : null;
 };
 
 /** Runs before every action, once its precondition holds. */
@@ -157,6 +158,9 @@ export const runStructureCommand = (
 
   const editLines = (scope: Scope, planner: Planner): void =>
     runPlanner(editor, state, scope, planner);
+  /** For commands that are rare in an empty field, where the check takes a timeout. */
+  const editVisibleLines = (scope: Scope, planner: Planner): void =>
+    requireVisibleText(editor, () => editLines(scope, planner));
   /** For commands that also work in a field that reports no text. */
   const insertMarkup = (scope: Scope | null, planner: Planner): void => {
     if (field.isReadable || !isBareCursor(editor, state))
@@ -229,15 +233,16 @@ export const runStructureCommand = (
       if (isBare) return typeCharacter(editor, previous, next, indent, null);
       return editLines(SELECTED_LINES, (excerpt) => planTab(excerpt, indent));
     case "comment":
-      return editLines(SELECTED_LINES, (excerpt) =>
+      return editVisibleLines(SELECTED_LINES, (excerpt) =>
         planComment(excerpt, COMMENT_MARKERS[settings.commentStyle]),
       );
     case "duplicateLine":
-      if (requireLineBreaks(editor)) editLines(LINE_ENDING, planDuplicate);
+      if (requireLineBreaks(editor))
+        editVisibleLines(LINE_ENDING, planDuplicate);
       return;
     case "moveLine": {
       const isUpward = command.direction === "backward";
-      return editLines(isUpward ? LINE_ABOVE : LINE_BELOW, (excerpt) =>
+      return editVisibleLines(isUpward ? LINE_ABOVE : LINE_BELOW, (excerpt) =>
         planMove(excerpt, isUpward),
       );
     }

@@ -78,7 +78,7 @@ const deleteLastCharacter = (editor: Editor): void => {
 /** Reverts a macro that has just fired, and keeps a trigger that is being typed. */
 const runBackspace = (
   editor: Editor,
-  { expansion, typedUnits }: PreviousEdit,
+  { expansion, followsExpansion, typedUnits }: PreviousEdit,
   next: PreviousEdit,
 ): void => {
   if (expansion !== null) {
@@ -89,6 +89,7 @@ const runBackspace = (
   const { graphemes } = editor.environment.dependencies;
   const { length } = graphemes.getLast(editor.field.context.before);
   next.typedUnits = Math.max(0, typedUnits - length);
+  next.followsExpansion = followsExpansion && typedUnits > 0;
   deleteLastCharacter(editor);
 };
 

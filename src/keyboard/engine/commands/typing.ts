@@ -6,6 +6,7 @@ import {
 } from "@/records/characters";
 
 import type { Environment } from "../environment";
+import { saveCheckpoint } from "../field/checkpoints";
 import type { Editor } from "../field/editor";
 import { beginUndoStep, eraseText, insertTypedText } from "../field/edits";
 import type { Replacement } from "../field/history";
@@ -75,7 +76,17 @@ const insertCharacter = (
   character: string,
 ): void => {
   next.typedUnits = previous.typedUnits + character.length;
+  next.followsExpansion = previous.followsExpansion;
   insertTypedText(editor, character);
+};
+
+const replaceTypedText = (
+  editor: Editor,
+  erased: string,
+  inserted: string,
+): void => {
+  saveCheckpoint(editor, erased, inserted.length);
+  eraseText(editor, erased, () => insertTypedText(editor, inserted));
 };
 
 const fireMacro = (
@@ -90,6 +101,7 @@ const fireMacro = (
     return insertCharacter(editor, previous, next, character);
   const hasStop = prepared.parts.some((part) => part.type === "stop");
   next.lastCharacter = hasStop ? "" : match.terminator;
+  next.followsExpansion = match.terminator === "";
   next.wasFiredByFullStop = match.terminator === fullStop;
   expandMacro(editor, prepared, character, (expansion) => {
     next.expansion = expansion;
@@ -112,12 +124,8 @@ export const typeCharacter = (
       return fireMacro(editor, previous, next, character, rewrite.match);
     case "addFullStop":
       next.hasAddedFullStop = true;
-      return eraseText(editor, " ", () =>
-        insertTypedText(editor, `${fullStop} `),
-      );
+      return replaceTypedText(editor, " ", `${fullStop} `);
     case "removeFullStop":
-      return eraseText(editor, `${fullStop} `, () =>
-        insertTypedText(editor, "   "),
-      );
+      return replaceTypedText(editor, `${fullStop} `, "   ");
   }
 };

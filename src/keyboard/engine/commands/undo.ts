@@ -5,13 +5,16 @@ import { takeGraphemes } from "@/records/graphemeCount";
 import type { Graphemes } from "@/services/graphemes";
 
 import { runAfterReport } from "../field/batches";
-import type { Editor } from "../field/editor";
+import { recordStepSince } from "../field/checkpoints";
+import type { Checkpoint, Editor } from "../field/editor";
 import { insertText, keepRecoverableText } from "../field/edits";
+import { hasSelection } from "../field/field";
 import { createHistory, invertReplacement, type Step } from "../field/history";
 import { clearSelection } from "../field/keptSelection";
 import { applyReplacement } from "../field/replacements";
 import { requireReadableText } from "../field/selection";
 import { moveToPosition } from "../field/traversal";
+import type { PreviousEdit } from "./action";
 
 const invertStep = (step: Step): Step => ({
   replacements: step.replacements.map(invertReplacement).reverse(),
@@ -81,7 +84,7 @@ const restoreText = (editor: Editor, text: string): void =>
  * Undoes the last step. Without one, it offers the recoverable text and returns
  * true, or inserts that text if `wasOffered`.
  */
-export const undoStep = (editor: Editor, wasOffered: boolean): boolean => {
+const undoLastStep = (editor: Editor, wasOffered: boolean): boolean => {
   const { history, recoverableText } = editor;
   const step = history.undoSteps.at(-1);
   if (step !== undefined) {
@@ -100,6 +103,23 @@ export const undoStep = (editor: Editor, wasOffered: boolean): boolean => {
   if (wasOffered) restoreText(editor, recoverableText);
   else editor.output.notice = formatRecoveryOffer(graphemes, recoverableText);
   return !wasOffered;
+};
+
+/** If the history is empty, the step since `checkpoint` is undone. */
+export const undoStep = (
+  editor: Editor,
+  checkpoint: Checkpoint | null,
+  previous: PreviousEdit,
+  next: PreviousEdit,
+): void => {
+  const { field, history } = editor;
+  const runUndo = (): void => {
+    next.hasOfferedRecovery = undoLastStep(editor, previous.hasOfferedRecovery);
+  };
+  const canCompare = field.isReadable && !hasSelection(field);
+  if (checkpoint !== null && canCompare && history.undoSteps.length === 0)
+    recordStepSince(editor, checkpoint, runUndo);
+  else runUndo();
 };
 
 export const redoStep = (editor: Editor): void => {

@@ -1,9 +1,20 @@
+import { EDIT_NOTICES } from "@/keyboard/config/parameters/editNotices";
 import { getLastCodePoint } from "@/records/characters";
 
-import { abortCommand, emitMove, runAfterReport } from "./batches";
+import {
+  abortCommand,
+  discardContext,
+  emitMove,
+  runAfterReport,
+} from "./batches";
 import { shiftContext } from "./context";
 import type { Editor } from "./editor";
-import { type Field, hasUnconfirmedText } from "./field";
+import {
+  type Field,
+  getSilenceTimeoutMs,
+  hasSelection,
+  hasUnconfirmedText,
+} from "./field";
 import { countGraphemes } from "./scanners";
 
 /** Returns the offset that a host counting graphemes needs for the same move. */
@@ -49,8 +60,9 @@ const moveAndDetectUnit = (
     const isAtTarget =
       getLastCodePoint(before) === getLastCodePoint(expected.before) &&
       (after.startsWith(expected.after) || expected.after.startsWith(after));
-    // The mismatch then comes from earlier text that the host has rejected.
-    if (outcome === "mismatch" && confirmation !== "host" && isAtTarget)
+    // The mismatch then comes from text that the host has rejected or cleared.
+    const hasOtherCause = isAtTarget || before + after === "";
+    if (outcome === "mismatch" && confirmation !== "host" && hasOtherCause)
       return abortCommand(editor, outcome);
     const appliedOffset = outcome === "timeout" ? 0 : offset;
     field.returnOffset += offset - appliedOffset;
@@ -104,16 +116,47 @@ export const runAfterRoundTrip = (
     after === ""
       ? -graphemes.getLast(before).length
       : graphemes.getFirst(after).length;
-  sendMove(editor, step, () =>
-    runAfterReport(editor, () =>
-      sendMove(editor, -step, () =>
-        runAfterReport(editor, () => {
-          forgetUnreportedText(field);
-          onConfirmed();
-        }),
-      ),
-    ),
-  );
+  const returnCursor = (): void => {
+    // After an unknown character, the step split a surrogate pair and was extended.
+    if (step < -1 && field.context.after.length === 1 - step) {
+      field.returnOffset += 1;
+      return abortCommand(editor, "mismatch");
+    }
+    // The first step has shown the host's unit.
+    applyMove(editor, -step, field.movesByGrapheme ? -Math.sign(step) : -step);
+    runAfterReport(editor, () => {
+      forgetUnreportedText(field);
+      onConfirmed();
+    });
+  };
+  sendMove(editor, step, () => runAfterReport(editor, returnCursor));
+};
+
+/**
+ * Aborts, with a notice, in an iOS editor that hides its text. That looks like an
+ * empty field, but it answers a step backward.
+ */
+export const requireVisibleText = (
+  editor: Editor,
+  onVisible: () => void,
+): void => {
+  const { environment, field } = editor;
+  const { context } = field;
+  const isEmpty = context.before + context.after === "" && !hasSelection(field);
+  if (!isEmpty || !field.isReadable || environment.host.setsSelection)
+    return onVisible();
+  emitMove(editor, -1);
+  discardContext(field);
+  field.openBatch.timeoutMs = getSilenceTimeoutMs(field);
+  field.continuation = (outcome) => {
+    if (outcome !== "timeout") {
+      editor.output.notice = EDIT_NOTICES.unreadableText;
+      return abortCommand(editor, "mismatch");
+    }
+    field.context = context;
+    field.returnOffset = 0;
+    onVisible();
+  };
 };
 
 /** Runs `onConfirmed` once the host itself has confirmed every text edit. */

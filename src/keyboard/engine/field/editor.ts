@@ -1,8 +1,20 @@
 import type { Environment } from "../environment";
 import type { Output } from "../output";
+import type { TextContext } from "./context";
 import { createField, type Field } from "./field";
 import { createHistory, type History } from "./history";
 import type { Stop } from "./stops";
+
+/** The text before a paste, a macro or a double space. */
+export interface Checkpoint {
+  /** Without `selected`, and with `erased` at the end of `before`. */
+  readonly context: TextContext;
+  readonly selected: string;
+  readonly erased: string;
+  readonly insertedUnits: number;
+  /** The host itself had confirmed `context`. */
+  readonly isConfirmed: boolean;
+}
 
 /** What the editing primitives read and change. */
 export interface Editor {
@@ -15,6 +27,8 @@ export interface Editor {
   mismatchNotice: string | null;
   /** The last deleted or overwritten text. It outlives the history. */
   recoverableText: string | null;
+  /** It outlives the history, until another command runs or the host moves the cursor. */
+  checkpoint: Checkpoint | null;
   /** Set by `invalidateEdits`, and cleared by the command queue. */
   wasInvalidated: boolean;
 }
@@ -30,6 +44,7 @@ export const createEditor = (
   stops: [],
   mismatchNotice: null,
   recoverableText: null,
+  checkpoint: null,
   wasInvalidated: false,
 });
 

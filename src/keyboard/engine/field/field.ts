@@ -90,6 +90,8 @@ export interface Field {
   movesByGrapheme: boolean;
   /** The host's slowest answer to a move, or null before the first. */
   maxLatencyMs: number | null;
+  /** How long the first report took. It stands in for a null `maxLatencyMs`. */
+  firstLatencyMs: number;
 }
 
 export const createOpenBatch = (): OpenBatch => ({
@@ -121,12 +123,13 @@ export const createField = (time: number): Field => ({
   returnOffset: 0,
   movesByGrapheme: false,
   maxLatencyMs: null,
+  firstLatencyMs: 0,
 });
 
 /** Returns how long the host must be silent to show that no answer is coming. */
-export const getSilenceTimeoutMs = ({ maxLatencyMs }: Field): number =>
+export const getSilenceTimeoutMs = (field: Field): number =>
   clamp(
-    (maxLatencyMs ?? 0) * EDITING.silenceLatencyFactor,
+    (field.maxLatencyMs ?? field.firstLatencyMs) * EDITING.silenceLatencyFactor,
     EDITING.minSilenceTimeoutMs,
     EDITING.acknowledgementTimeoutMs,
   );

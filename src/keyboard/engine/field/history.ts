@@ -13,7 +13,7 @@ export interface Replacement {
 export interface Step {
   /** In the order in which they were made. */
   readonly replacements: Replacement[];
-  readonly cursorBefore: number;
+  cursorBefore: number;
   cursorAfter: number;
   /** False if the step replaced a selection that was not fully visible. */
   isReversible: boolean;

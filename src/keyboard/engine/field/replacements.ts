@@ -52,19 +52,19 @@ export const insertWithStops = (editor: Editor, segments: string[]): void => {
   editor.stops = addStops(editor.stops, stops);
 };
 
-/** Returns what a field has added before the cursor since it held `known`. */
-const findAddedText = (
+/** Returns what a field has added before the cursor since it held `known`, or null. */
+export const findAddedText = (
   known: TextContext,
   report: TextContext,
   maxUnits: number,
-): string => {
+): string | null => {
   const { before } = report;
   const minStart = Math.max(0, before.length - maxUnits);
   for (let start = before.length; start >= minStart; start -= 1) {
     if (matchesContext(known, { ...report, before: before.slice(0, start) }))
       return before.slice(start);
   }
-  return "";
+  return null;
 };
 
 /** If a report shows that the field took only part of `text`, erases that and aborts. */
@@ -79,7 +79,10 @@ export const insertWholeText = (
     field.continuation = (outcome) => {
       if (outcome === "confirmed") return onComplete();
       if (outcome === "mismatch" && field.confirmation === "host")
-        eraseText(editor, findAddedText(known, field.context, text.length));
+        eraseText(
+          editor,
+          findAddedText(known, field.context, text.length) ?? "",
+        );
       abortCommand(editor, outcome);
     };
   });
@@ -126,6 +129,24 @@ export const insertVerifiedText = (
     ),
   );
 
+/** Adds up to `graphemeCount` graphemes before the cursor to the context, by visiting them. */
+export const readPrecedingText = (
+  editor: Editor,
+  graphemeCount: number,
+  onComplete: () => void,
+): void => {
+  const { graphemes } = editor.environment.dependencies;
+  const scanner = createRunScanner(
+    graphemes,
+    "backward",
+    () => true,
+    graphemeCount,
+  );
+  moveAcross(editor, scanner, (crossed) =>
+    moveCursor(editor, crossed.length, onComplete),
+  );
+};
+
 /**
  * Checks that `text` precedes the cursor. Different positions can look alike in
  * iOS's short context, so the cursor visits the text if too little of it is known.
@@ -141,11 +162,7 @@ const verifyPrecedingText = (
   const minUnits = Math.min(text.length, EDITING.minWindowUnits);
   if (field.context.before.length >= minUnits || !field.isReadable)
     return compareText();
-  const { graphemes } = editor.environment.dependencies;
-  const scanner = createRunScanner(graphemes, "backward", () => true, minUnits);
-  moveAcross(editor, scanner, (crossed) =>
-    moveCursor(editor, crossed.length, compareText),
-  );
+  readPrecedingText(editor, minUnits, compareText);
 };
 
 /**

@@ -8,12 +8,14 @@ import {
   UNKNOWN_CONTEXT,
 } from "./context";
 import { type Editor, invalidateEdits } from "./editor";
+import { keepRecoverableText } from "./edits";
 import {
   type Batch,
   type Field,
   getSilenceTimeoutMs,
   type Outcome,
 } from "./field";
+import { getCompleteSelection } from "./selection";
 
 /** Returns the first index from `start` whose batch explains `report`, or -1. */
 const findBatch = (
@@ -204,18 +206,37 @@ const resumeCommand = (field: Field, outcome: Outcome): boolean => {
   return continuation !== null;
 };
 
+/** The field may have gained focus with a selection, which a key may have replaced since. */
+const adoptInitialSelection = (editor: Editor, report: TextContext): void => {
+  const { field, history } = editor;
+  const { context } = field;
+  field.context = { ...context, selected: report.selected };
+  if (field.pendingBatches.length === 0) return;
+  const removed = getCompleteSelection(editor);
+  field.context = context;
+  const step = history.undoSteps.at(0);
+  if (step === undefined || removed === "") return;
+  keepRecoverableText(editor, removed);
+  step.replacements[0] = { ...step.replacements[0], removed: removed ?? "" };
+  step.cursorBefore += removed?.length ?? 0;
+  step.isReversible = removed !== null;
+};
+
 /** Updates the model from `report`, and resumes the command that awaited it. */
 export const handleReport = (editor: Editor, report: FieldReport): void => {
   const { field } = editor;
   const { time } = editor.environment;
   if (report.source === "localCopy" && !isUsableLocalCopy(field, report))
     return;
-  // The field may have gained focus with a selection.
-  if (field.lastReport === null && field.pendingBatches.length === 0)
-    field.context = { ...field.context, selected: report.selected };
+  if (field.lastReport === null) {
+    field.firstLatencyMs = time - field.lastBatchTime;
+    adoptInitialSelection(editor, report);
+  }
   const mayPrecedeMove =
     report.source === "notification" &&
     (field.awaitedReport === "silence" || field.awaitedReport === "fromHost");
+  if (report.source === "notification" && !mayPrecedeMove)
+    editor.checkpoint = null;
 
   const isExpected = report.isReadable
     ? reconcileReadable(field, report, time)

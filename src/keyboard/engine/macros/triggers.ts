@@ -136,6 +136,7 @@ const endsAtBoundary = (graphemes: Graphemes, text: string): boolean => {
 /**
  * Returns the macro that `character` fires after `before`, whose last `typedUnits`
  * were typed key by key. The longest trigger wins, even while it is incomplete.
+ * With `followsExpansion`, a trigger such as `;a` needs no boundary before those units.
  */
 export const findMacro = (
   index: MacroIndex,
@@ -143,6 +144,7 @@ export const findMacro = (
   graphemes: Graphemes,
   before: string,
   typedUnits: number,
+  followsExpansion: boolean,
   character: string,
 ): MacroMatch | null => {
   if (index.enabledMacros.length === 0) return null;
@@ -156,8 +158,13 @@ export const findMacro = (
 
   const extendsTrigger = character !== " ";
   for (; start <= before.length; start += 1) {
+    const needsBoundary =
+      !followsExpansion ||
+      start !== before.length - typedUnits ||
+      isWordCharacter(graphemes.getFirst(before.slice(start) + character));
     // This spares most lookups; `endsAtBoundary` is the full test.
-    if (start > 0 && isLetterOrDigit(before[start - 1])) continue;
+    if (needsBoundary && start > 0 && isLetterOrDigit(before[start - 1]))
+      continue;
     const typedText = before.slice(start);
     const completed = extendsTrigger
       ? lookUpTrigger(index, language, typedText + character)
@@ -170,7 +177,8 @@ export const findMacro = (
       : null;
     const isTerminated = terminated !== null && !terminated.macro.immediate;
     if (!mayContinue && !isTerminated) continue;
-    if (!endsAtBoundary(graphemes, before.slice(0, start))) continue;
+    if (needsBoundary && !endsAtBoundary(graphemes, before.slice(0, start)))
+      continue;
 
     if (completed?.macro.immediate) return { ...completed, typedText };
     if (mayContinue || terminated === null) return null;

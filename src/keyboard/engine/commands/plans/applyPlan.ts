@@ -20,13 +20,12 @@ export const applyPlan = (
   plan: Plan,
   onComplete: () => void,
 ): void => {
-  // The first insertion carries the later ones, to prove that the field takes them all.
+  // The first edit carries the later insertions, to prove that the field takes them all.
   let laterText = plan.isDivisible
     ? ""
     : plan.edits
-        .map(({ inserted }) => inserted)
-        .filter((inserted) => inserted !== "")
         .slice(1)
+        .map(({ inserted }) => inserted)
         .join("");
 
   const insertAtPosition = (
@@ -34,7 +33,7 @@ export const applyPlan = (
     inserted: string,
     onInserted: () => void,
   ): void => {
-    if (inserted === "") return onInserted();
+    if (inserted + laterText === "") return onInserted();
     const probe = laterText;
     laterText = "";
     const insert =
