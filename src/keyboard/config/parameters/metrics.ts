@@ -29,6 +29,7 @@ export const METRICS = {
   wideKeyAspect: 1.5,
   hintSize: 10,
   iconHintSize: 8,
+  flatKeyHintWidth: 36,
   smallMarkScale: 1.6,
   hintInset: 1,
   /** A label under a hint moves down by this fraction of the key's height. */

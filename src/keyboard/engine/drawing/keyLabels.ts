@@ -47,6 +47,14 @@ export const createKeyLabels = (
     size,
     style.text,
   );
+  // A key without an outline keeps its hints beside its icon.
+  const hintInset =
+    key.style === "flat"
+      ? Math.max(
+          0,
+          frame.width - METRICS.flatKeyHintWidth * layout.labelScale,
+        ) / 2
+      : 0;
   return [
     ...wrapLabel(
       environment.dependencies.graphemes,
@@ -54,6 +62,13 @@ export const createKeyLabels = (
       variant.labelFormat,
       style,
     ),
-    ...hints.map((hint) => createHintLabel(context, hint, frame, style.hint)),
+    ...hints.map((hint) =>
+      createHintLabel(
+        context,
+        hint,
+        insetRect(frame, hintInset, 0),
+        style.hint,
+      ),
+    ),
   ];
 };
