@@ -6,12 +6,12 @@ import type { ExpoConfig } from "expo/config";
 import { PALETTES } from "./src/keyboard/config/palette";
 
 const APP_IDENTIFIER = "app.precisionkeyboard";
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const config: ExpoConfig = {
   name: "Precision Keyboard",
   slug: "precision-keyboard",
-  version: "1.0.0",
+  version: "1.1.0",
   platforms: ["ios", "android"],
   orientation: "default",
   userInterfaceStyle: "automatic",
