@@ -100,8 +100,14 @@ export class AndroidConnection extends PlatformEditor {
       this.sendCall(applyKey);
       return;
     }
+    const { delayMs, keyDelayMs } = field.options;
+    // A terminal handles a key on the thread that answers calls, one turn later.
+    const keyLagMs =
+      getTraits().fieldKind === "terminal"
+        ? Math.min(keyDelayMs, delayMs)
+        : keyDelayMs;
     this.sendCall(() =>
-      scheduler.scheduleTask(scheduler.time + field.options.keyDelayMs, () =>
+      scheduler.scheduleTask(scheduler.time + keyLagMs, () =>
         this.applyInApp(applyKey),
       ),
     );
