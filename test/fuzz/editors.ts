@@ -20,6 +20,7 @@ export const createPassiveEditor = (random: Random) =>
     { selectionMoveOrigin: random.pickItem(["start", "end", "none"]) },
     { hasSurroundingText: false },
     { isChromium: true },
+    { rowLength: random.getInteger(10, 50) },
   ]);
 
 /** Returns an editor that may also reject, rewrite or hide text. */
@@ -33,6 +34,7 @@ export const createEditor = (random: Random) => ({
     { clearsOnSend: true },
     { isSingleLine: true },
     { hidesText: true },
+    { acceptsSelection: false },
     { restartsOnFocusMove: true },
   ]),
 });
