@@ -28,7 +28,7 @@ type SetupRequest =
     };
 
 /** What an Android app declares about its focused field. */
-export interface EditorInfo {
+interface EditorInfo {
   inputType: number;
   imeOptions: number;
   fieldId: number;
@@ -37,7 +37,7 @@ export interface EditorInfo {
   initialSelEnd: number;
 }
 
-export type InputPayload = Extract<
+type InputPayload = Extract<
   EventPayload,
   { type: `touch${string}` | "activateKey" }
 >;
@@ -73,12 +73,12 @@ export type EngineRequest = SetupRequest | EngineEvent;
 /** `time` sets the controller's clock. */
 export type Request = EngineRequest | (ControllerPayload & { time: number });
 
-export type ClipboardCall =
+type ClipboardCall =
   | { call: "copyText"; text: string }
   | { call: "readClipboardText" }
   | { call: "readClipboardMetadata" };
 
-export type ProxyCall =
+type ProxyCall =
   | { call: "documentIdentifier" }
   | { call: "documentContextBeforeInput" }
   | { call: "selectedText" }

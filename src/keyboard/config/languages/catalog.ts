@@ -10,7 +10,7 @@ const LATIN_ARRANGEMENT_IDS = [
   "colemak",
 ];
 
-export interface CatalogArrangement {
+interface CatalogArrangement {
   id: string;
   name: string;
   /** The entry of the `languages` setting, such as `en` or `en:dvorak`. */
