@@ -15,12 +15,7 @@ import {
 } from "../field/scanners";
 import { listSentenceStarts, requireReadableText } from "../field/selection";
 import { moveAcross, moveToPosition } from "../field/traversal";
-
-/** UTF-16 indexes into the text around the selection. */
-interface TextRange {
-  start: number;
-  end: number;
-}
+import type { TextRange } from "./markdownSyntax";
 
 const findWordRange = (
   graphemes: Graphemes,

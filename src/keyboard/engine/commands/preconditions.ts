@@ -32,6 +32,7 @@ export const getPrecondition = (
         : "localCopy";
     case "insertText":
     case "paste":
+      return "text";
     case "return":
     case "sendKey":
       return "nothing";

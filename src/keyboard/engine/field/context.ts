@@ -1,7 +1,6 @@
 import { EDITING, PUNCTUATION } from "@/keyboard/config/parameters/editing";
 import {
   alignToCodePoint,
-  getLastCodePoint,
   isLineBreak,
   isPunctuation,
   isWhitespace,
@@ -32,13 +31,6 @@ export const mayPrecedeCursor = (
   { before, reachesStart }: TextContext,
   text: string,
 ): boolean => before.endsWith(text) || (!reachesStart && text.endsWith(before));
-
-/** Returns false if the text before the cursor is unknown. */
-export const isAtLineStart = ({
-  before,
-  reachesStart,
-}: TextContext): boolean =>
-  before === "" ? reachesStart : isLineBreak(getLastCodePoint(before));
 
 /** Returns whether `text` ends with a line break, or with a whole sentence. */
 const endsSentenceOrLine = (text: string): boolean => {
