@@ -134,13 +134,15 @@ export class FieldTarget implements InputTarget {
   handleHostChange(previous: Host): void {
     const { host } = this.environment;
     const hasLocked = host.isLocked && !previous.isLocked;
-    if (host.fieldKind === previous.fieldKind && !hasLocked) return;
+    const hasNewField = host.fieldKind !== previous.fieldKind;
+    if (!hasNewField && !hasLocked) return;
     const { editor } = this.queue;
     invalidateEdits(editor);
     // The notice may quote `recoverableText`.
     this.output.notice = null;
     editor.recoverableText = null;
     editor.checkpoint = null;
+    if (!hasNewField) return;
     editor.field.continuation = null;
     this.queue.actions = [];
   }

@@ -42,7 +42,7 @@ type AwaitedReport =
 type Confirmation = "host" | "localCopy" | "none";
 
 /** The remainder of a command that waits for a report. */
-export type Continuation = (outcome: Outcome) => void;
+type Continuation = (outcome: Outcome) => void;
 
 /** The text between an anchor and the cursor. The host sees only the cursor. */
 export interface KeptSelection {
