@@ -32,11 +32,11 @@ const createPadRow = (
 
 export const NUMBER_PAD_ROWS: SourceRow[] = [
   createPadRow("-+", "1 2 3", [createSlot(DELETE)]),
-  createPadRow("+()", "4 5 6", [createSlot(HIDE)]),
-  createPadRow("*", "7 8 9", [
+  createPadRow("+", "4 5 6", [createSlot(HIDE)]),
+  createPadRow("*(", "7 8 9", [
     createSlot(LETTERS, 1, { "globe:bottomRow": false }),
     createSlot(LETTERS, 0.5, { "globe:bottomRow": true }),
     createSlot(GLOBE, 0.5, { "globe:bottomRow": true }),
   ]),
-  createPadRow("#", ",/ 0 .:", [createSlot(RETURN)]),
+  createPadRow("#)", ",/ 0 .:", [createSlot(RETURN)]),
 ];

@@ -91,9 +91,11 @@ const drawNotice = (
   notice: string,
 ): Box => {
   const { noticeHeight, noticeLabelSize, keyInsetX } = METRICS;
-  const y = host.allowsOverflow ? -noticeHeight : layout.noticeTop;
+
   const frame = insetRect(
-    { x: 0, y, width: host.width, height: noticeHeight },
+    host.allowsOverflow
+      ? { x: 0, y: -noticeHeight, width: host.width, height: noticeHeight }
+      : layout.noticeFrame,
     keyInsetX,
     keyInsetX,
   );

@@ -135,6 +135,10 @@ export const computeLayout = (input: LayoutInput): ComputedLayout => {
   for (const key of keys) key.cell = placeCell(placement, key);
   const gapArea = getGapArea(placement, height);
   if (gapArea !== null) inactiveAreas.push(gapArea);
+  const noticeIndex = Math.max(
+    0,
+    rows.findIndex((row) => row.isUnderNotice),
+  );
 
   return {
     height,
@@ -150,7 +154,12 @@ export const computeLayout = (input: LayoutInput): ComputedLayout => {
     query: input.query,
     hasLetters: rows.some(({ content }) => content.type === "letters"),
     tapModelId: letterRows.tapModelId,
-    noticeTop: edges[rows.findIndex((row) => row.isUnderNotice)] ?? 0,
+    noticeFrame: {
+      x: 0,
+      y: edges[noticeIndex],
+      width: host.width,
+      height: edges[noticeIndex + 1] - edges[noticeIndex],
+    },
     page: gridPage.page,
     pageCount: gridPage.pageCount,
     columnCount: gridPage.columnCount,

@@ -93,8 +93,8 @@ export interface ComputedLayout {
   /** True if `keys` includes the letter rows. */
   hasLetters: boolean;
   tapModelId: string;
-  /** The top edge of a notice that is drawn inside the keyboard. */
-  noticeTop: number;
+  /** What a notice covers where nothing can be drawn above the keyboard. */
+  noticeFrame: Rect;
   page: number;
   pageCount: number;
   /** Of the grid. */
