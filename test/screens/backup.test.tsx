@@ -187,3 +187,17 @@ test("the Paste button refuses more than 5 MB", async () => {
   await pressControl("Paste");
   expect(screen.getByRole("alert")).toHaveTextContent(/over the limit of 5 MB/);
 });
+
+test("an import of snippets returns to the list of macros", async () => {
+  await renderApp();
+  await openScreen("Macros");
+  await pressControl("Import snippets");
+  fireEvent.changeText(
+    screen.getByLabelText("Converted snippets"),
+    JSON.stringify({ macros: [{ trigger: "sig", expansion: "Ada" }] }),
+  );
+  await pressControl("Preview");
+  await pressControl("Import");
+  expect(screen.getByRole("button", { name: "Edit sig" })).toBeOnTheScreen();
+  expect(screen.getByText("Macros imported.")).toBeOnTheScreen();
+});

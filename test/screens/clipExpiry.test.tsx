@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { addClip } from "@/records/clips";
 import { readSettings } from "@/records/settings";
@@ -37,7 +37,7 @@ test("the confirmation counts the clips that would be removed", async () => {
 
 test("cancelling the confirmation keeps the clips", async () => {
   const store = await chooseExpiry("1 hour");
-  await pressControl("Cancel");
+  await pressControl("Keep clips");
   expect(readSettings(store).settings.clipExpiry).toBe("never");
   expect(listClipTexts(store)).toEqual(["new", "old"]);
 });
@@ -60,4 +60,41 @@ test("returning to the app removes expired clips", async () => {
   store.set("settings", formatRecord({ clipExpiry: "hour" }));
   await act(async () => keyboardSystem.notifyListeners());
   expect(listClipTexts(store)).toEqual(["new"]);
+});
+
+describe("an imported expiry", () => {
+  const previewExpiryImport = async () => {
+    const { store } = await renderAppWithClips();
+    await openScreen("Backup");
+    fireEvent.changeText(
+      screen.getByLabelText("Backup text"),
+      JSON.stringify({
+        settings: { clipExpiry: "hour" },
+        macros: [{ trigger: "sig", expansion: "Ada" }],
+      }),
+    );
+    await pressControl("Preview");
+    return store;
+  };
+
+  test("is not saved if the user declines the removal", async () => {
+    const store = await previewExpiryImport();
+    await pressControl("Import");
+    await pressControl("Keep clips");
+    expect(readSettings(store).settings.clipExpiry).toBe("never");
+  });
+
+  test("removes the older clips once confirmed", async () => {
+    const store = await previewExpiryImport();
+    await pressControl("Import");
+    await pressControl("Remove");
+    expect(listClipTexts(store)).toEqual(["new"]);
+  });
+
+  test("needs no confirmation if the settings are left out", async () => {
+    await previewExpiryImport();
+    await pressControl("Change 1 setting", "switch");
+    await pressControl("Import");
+    expect(screen.getByText("Backup imported.")).toBeOnTheScreen();
+  });
 });

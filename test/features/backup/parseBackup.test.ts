@@ -59,7 +59,7 @@ describe("hand-written JSON", () => {
 });
 
 test.each([
-  ["blank text", " \n", "Paste a backup first"],
+  ["blank text", " \n", "Paste the text first"],
   ["other JSON", '{"version":1}', "isn't a Precision Keyboard backup"],
   ["a greeting alone", "Hi :-{", "isn't a Precision Keyboard backup"],
   [

@@ -9,14 +9,16 @@ import { ImportPreview } from "./ImportPreview";
 type ImportFlowProps = ImportCardTexts & {
   /** Shown above the import card. */
   children: ReactNode;
+  onImported?: () => void;
 };
 
 /** A screen with the import card, which the preview replaces while it is open. */
 export const ImportFlow = ({
   children,
+  onImported,
   ...texts
 }: ImportFlowProps): ReactElement => {
-  const backupImport = useBackupImport();
+  const backupImport = useBackupImport(onImported);
   const { preview, confirmImport, closePreview } = backupImport;
   if (preview !== null) {
     return (

@@ -1,6 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
+import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
@@ -19,8 +20,9 @@ import type { ParsedBackup } from "../services/parseBackup";
 import {
   describePlan,
   describeSections,
-  formatPartName,
+  formatBackupName,
 } from "../services/planDescriptions";
+import { useBackupStyles } from "../styles/useBackupStyles";
 import { CardTitle } from "./CardTitle";
 import { ConflictCard } from "./ConflictCard";
 import { NewMacrosCard } from "./NewMacrosCard";
@@ -39,9 +41,10 @@ export const ImportPreview = ({
   onImport,
   onClose,
 }: ImportPreviewProps): ReactElement => {
+  const styles = useBackupStyles();
   const [choices, setChoices] = useState(() => createDefaultChoices(plan));
   const sections = describeSections(plan);
-  // Back closes the preview and stays on the Backup screen.
+  // Back closes the preview and stays on the screen.
   usePreventRemove(true, onClose);
 
   const setSectionIncluded = (
@@ -74,7 +77,7 @@ export const ImportPreview = ({
       <Card>
         <CardTitle
           icon="eye-outline"
-          title={`${formatPartName(backup)} preview`}
+          title={`${formatBackupName(backup)} preview`}
           description={describePlan(backup, plan)}
         />
       </Card>
@@ -84,21 +87,20 @@ export const ImportPreview = ({
       {backup.skippedItems.length > 0 && (
         <SkippedCard items={backup.skippedItems} />
       )}
-      {sections.length > 0 && (
-        <Card hasPadding={false}>
-          {sections.map(({ section, title, details }) => (
-            <SwitchRow
-              key={section}
-              label={title}
-              description={details}
-              value={!choices.skippedSections.includes(section)}
-              onValueChange={(isIncluded) =>
-                setSectionIncluded(section, isIncluded)
-              }
-            />
-          ))}
+      {sections.map(({ section, title, details }) => (
+        <Card key={section} hasPadding={false}>
+          <SwitchRow
+            label={title}
+            value={!choices.skippedSections.includes(section)}
+            onValueChange={(isIncluded) =>
+              setSectionIncluded(section, isIncluded)
+            }
+          />
+          <AppText variant="secondary" style={styles.sectionDetails}>
+            {details}
+          </AppText>
         </Card>
-      )}
+      ))}
       {plan.newMacros.length > 0 && (
         <NewMacrosCard
           plan={plan}

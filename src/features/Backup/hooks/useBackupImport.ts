@@ -1,8 +1,10 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
+import { useConfirmClipExpiry } from "@/common/hooks/useConfirmClipExpiry";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
 import { ignoreClipboardContent } from "@/records/clipboardState";
+import { removeExpiredClips } from "@/records/clipExpiry";
 
 import { getBackupErrorMessage } from "../services/backupFormat";
 import { assertWithinSizeLimit } from "../services/backupText";
@@ -34,22 +36,23 @@ export interface BackupImport {
 }
 
 /** The steps of an import: paste, preview, confirm. */
-export const useBackupImport = (): BackupImport => {
+export const useBackupImport = (onImported?: () => void): BackupImport => {
   const services = useServices();
   const { showSnackbar } = useOverlays();
+  const confirmClipExpiry = useConfirmClipExpiry();
   const [text, setText] = useState("");
   const [error, setError] = useState<string | null>(null);
   const [preview, setPreview] = useState<Preview | null>(null);
 
-  const changeText = useCallback((newText: string) => {
+  const changeText = (newText: string): void => {
     setText(newText);
     setError(null);
-  }, []);
+  };
 
   const pasteText = async (): Promise<void> => {
     const clipboardText = await services.clipboard.getText().catch(() => "");
     if (clipboardText === "") {
-      setError("Nothing to paste. Copy your backup first.");
+      setError("Nothing to paste. Copy the text first.");
       return;
     }
     try {
@@ -71,10 +74,7 @@ export const useBackupImport = (): BackupImport => {
     }
   };
 
-  const confirmImport = (
-    backup: ParsedBackup,
-    choices: ImportChoices,
-  ): void => {
+  const saveImport = (backup: ParsedBackup, choices: ImportChoices): void => {
     try {
       importBackup(services, backup, choices);
     } catch (cause) {
@@ -83,9 +83,26 @@ export const useBackupImport = (): BackupImport => {
     }
     // The backup may have turned capture on, and may still be on the clipboard.
     void ignoreClipboardContent(services);
+    removeExpiredClips(services.store, Date.now());
     showSnackbar(describeImport(backup));
     setText("");
     setPreview(null);
+    onImported?.();
+  };
+
+  const confirmImport = (
+    backup: ParsedBackup,
+    choices: ImportChoices,
+  ): void => {
+    const { clipExpiry } = backup.settings;
+    if (
+      clipExpiry === undefined ||
+      choices.skippedSections.includes("settings")
+    ) {
+      saveImport(backup, choices);
+    } else {
+      confirmClipExpiry(clipExpiry, () => saveImport(backup, choices));
+    }
   };
 
   return {

@@ -52,7 +52,7 @@ const listMacroWarnings = (values: unknown): string[] => {
  */
 export const extractBackup = (pastedText: string): BackupJson => {
   assertWithinSizeLimit(pastedText);
-  if (pastedText.trim() === "") throw new BackupError("Paste a backup first.");
+  if (pastedText.trim() === "") throw new BackupError("Paste the text first.");
 
   // A marker after the start of JSON can be part of an expansion.
   const markerIndex = findBlockMarker(pastedText);

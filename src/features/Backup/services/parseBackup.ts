@@ -66,7 +66,7 @@ interface ListRules<Item> {
   duplicateReason: string;
 }
 
-const parseItems = <Item>(
+const parseList = <Item>(
   values: unknown,
   skipItem: SkipItem,
   rules: ListRules<Item>,
@@ -189,14 +189,14 @@ export const parseBackup = (
     part: isFiniteNumber(fields.part) ? fields.part : 1,
     partCount: isFiniteNumber(fields.partCount) ? fields.partCount : 1,
     settings: parseSettingsSection(fields.settings ?? {}, skipItem),
-    macros: parseItems<Macro>(fields.macros ?? [], skipItem, {
+    macros: parseList<Macro>(fields.macros ?? [], skipItem, {
       itemLabel: "Macro",
       nameField: "trigger",
       parseItem: (item) => parseMacroItem(graphemes, item),
       getKey: (macro) => getTriggerKey(macro.trigger),
       duplicateReason: "An earlier macro has the same trigger.",
     }),
-    remaps: parseItems<KeyRemap>(fields.remaps ?? [], skipItem, {
+    remaps: parseList<KeyRemap>(fields.remaps ?? [], skipItem, {
       itemLabel: "Remap",
       nameField: "keyId",
       parseItem: (item) => parseRemapItem(graphemes, item),

@@ -23,8 +23,15 @@ const EXCERPT_UNITS = 70;
 /** The amount of equal text that an excerpt shows before a difference. */
 const CONTEXT_UNITS = 24;
 
-export const formatPartName = ({ part, partCount }: ParsedBackup): string =>
-  partCount > 1 ? `Part ${part} of ${partCount}` : "Backup";
+/** Converted snippets are a backup only in format, so they are named "Macros". */
+export const formatBackupName = (backup: ParsedBackup): string => {
+  const { part, partCount } = backup;
+  if (partCount > 1) return `Part ${part} of ${partCount}`;
+  const sections = listSections(backup);
+  return sections.length === 1 && sections[0] === "macros"
+    ? "Macros"
+    : "Backup";
+};
 
 export const describePlan = (
   backup: ParsedBackup,
@@ -45,8 +52,8 @@ export const describePlan = (
 export const describeImport = (backup: ParsedBackup): string => {
   const skippedCount = backup.skippedItems.length;
   return skippedCount === 0
-    ? `${formatPartName(backup)} imported.`
-    : `${formatPartName(backup)} imported, with ${formatCount(skippedCount, "item")} skipped.`;
+    ? `${formatBackupName(backup)} imported.`
+    : `${formatBackupName(backup)} imported, with ${formatCount(skippedCount, "item")} skipped.`;
 };
 
 const describeSettings = (plan: ImportPlan): SectionDescription => {

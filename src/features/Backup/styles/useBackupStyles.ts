@@ -17,6 +17,7 @@ export const useBackupStyles = createStyleHook((palette) => ({
   },
   partLabel: { flexGrow: 1, fontWeight: "600" },
   field: { backgroundColor: palette.card },
+  sectionDetails: { padding: SPACING, paddingTop: 0 },
   conflict: {
     borderTopColor: palette.cardBorder,
     borderTopWidth: 1,
