@@ -26,6 +26,12 @@ const listShownNames = () =>
     .getAllByRole("button", { name: /^Preview / })
     .map(({ props }) => props.accessibilityLabel.replace("Preview ", ""));
 
+/** By text, since the preview has an Undo key too. */
+const pressUndo = async () => {
+  fireEvent.press(screen.getByText("Undo"));
+  await act(() => jest.advanceTimersByTimeAsync(500));
+};
+
 const searchCatalog = async (query: string) => {
   await pressControl("Add language");
   fireEvent.changeText(screen.getByLabelText("Search languages"), query);
@@ -106,9 +112,34 @@ test("Undo restores a removed language at its index", async () => {
   const { readLanguages } = await openLanguages(["en", "de", "fr"]);
   await pressControl("Remove Deutsch");
   expect(readLanguages()).toEqual(["en", "fr"]);
-  // By text, since the preview has an Undo key too.
-  await act(async () => fireEvent.press(screen.getByText("Undo")));
+  await pressUndo();
   expect(readLanguages()).toEqual(["en", "de", "fr"]);
+});
+
+test("Undo is offered again after a failed write", async () => {
+  const { readLanguages, store } = await openLanguages(["en", "de"]);
+  await pressControl("Remove Deutsch");
+  store.writeFailureCount = 2;
+  await pressUndo();
+  await pressUndo();
+  expect(readLanguages()).toEqual(["en", "de"]);
+});
+
+describe("Undo of a return to the phone's languages", () => {
+  test("restores the list", async () => {
+    const { readLanguages } = await openLanguages(["fr", "el"]);
+    await pressControl("Use phone's languages");
+    await pressUndo();
+    expect(readLanguages()).toEqual(["fr", "el"]);
+  });
+
+  test("keeps a newer list", async () => {
+    const { readLanguages } = await openLanguages(["fr", "el"]);
+    await pressControl("Use phone's languages");
+    await pressControl("Dvorak", "radio");
+    await pressUndo();
+    expect(readLanguages()).toEqual(["en:dvorak"]);
+  });
 });
 
 test("the only language cannot be removed", async () => {

@@ -7,6 +7,7 @@ import { Card } from "@/common/components/Card";
 import { ChipPicker } from "@/common/components/ChipPicker";
 import { useGuardedPress } from "@/context/DoubleTapGuard";
 import { useOverlays } from "@/context/OverlayContext";
+import { useServices } from "@/context/ServicesContext";
 import { getCatalogLanguage } from "@/keyboard/config/languages/catalog";
 import type { LanguageChoice } from "@/keyboard/engine/languages/languageIds";
 
@@ -16,6 +17,7 @@ import {
   removeLanguageId,
   replaceLanguageId,
 } from "../services/languageList";
+import { restoreLanguage } from "../services/languageRecords";
 import { useLanguagesStyles } from "../styles/useLanguagesStyles";
 import { LanguageNames } from "./LanguageNames";
 
@@ -36,7 +38,8 @@ export const LanguageCard = ({
   onSelect,
 }: LanguageCardProps): ReactElement => {
   const styles = useLanguagesStyles();
-  const { showSnackbar } = useOverlays();
+  const services = useServices();
+  const { offerUndo } = useOverlays();
   const updateLanguages = useUpdateLanguages();
   const { id, name } = choice;
   const handlePress = useGuardedPress(() => onSelect(id));
@@ -55,10 +58,7 @@ export const LanguageCard = ({
 
   const handleRemove = (): void => {
     if (!updateLanguages((ids) => removeLanguageId(ids, id))) return;
-    showSnackbar(`Removed ${name}`, {
-      label: "Undo",
-      onPress: () => moveToIndex(index),
-    });
+    offerUndo(`Removed ${name}.`, () => restoreLanguage(services, id, index));
   };
 
   const handleArrangementChange = (newId: string): void => {
@@ -97,7 +97,7 @@ export const LanguageCard = ({
               onPress={() => moveToIndex(index + 1)}
             />
             <AppIconButton
-              icon="delete-outline"
+              icon="trash-can-outline"
               accessibilityLabel={`Remove ${name}`}
               onPress={handleRemove}
             />

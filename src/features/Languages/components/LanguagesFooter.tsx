@@ -6,14 +6,17 @@ import { useEnabledLanguages } from "@/common/hooks/useEnabledLanguages";
 import { useKeyboardStatus } from "@/common/hooks/useKeyboardStatus";
 import { useSettings } from "@/common/hooks/useSettings";
 import { useOverlays } from "@/context/OverlayContext";
+import { useServices } from "@/context/ServicesContext";
 import { parseLanguageIds } from "@/keyboard/engine/languages/languageIds";
 
 import { useUpdateLanguages } from "../hooks/useUpdateLanguages";
+import { restoreLanguageList } from "../services/languageRecords";
 import { useLanguagesStyles } from "../styles/useLanguagesStyles";
 
 export const LanguagesFooter = (): ReactElement => {
   const styles = useLanguagesStyles();
-  const { showSnackbar } = useOverlays();
+  const services = useServices();
+  const { offerUndo } = useOverlays();
   const { isSyncBlocked } = useKeyboardStatus();
   const { settings } = useSettings();
   const updateLanguages = useUpdateLanguages();
@@ -30,10 +33,9 @@ export const LanguagesFooter = (): ReactElement => {
 
   const handleReset = (): void => {
     if (!updateLanguages(() => [])) return;
-    showSnackbar("Using your phone's languages", {
-      label: "Undo",
-      onPress: () => updateLanguages(() => enabledIds),
-    });
+    offerUndo("Using your phone's languages.", () =>
+      restoreLanguageList(services, enabledIds),
+    );
   };
 
   return (
