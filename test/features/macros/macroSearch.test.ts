@@ -14,6 +14,7 @@ test.each([
   ["ranks triggers before expansions", "sig", ["sig", "addr"]],
   ["ignores case and outer spaces", " BEST ", ["sig"]],
   ["matches a decomposed accent", "cafe\u0301", ["addr"]],
+  ["ignores accents", "cafe (", ["addr"]],
   ["takes regular expression syntax literally", "(rear", ["addr"]],
 ])("search %s", (_name, query, expected) => {
   expect(searchMacros(index, query).map((macro) => macro.trigger)).toEqual(

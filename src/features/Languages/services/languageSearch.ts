@@ -1,20 +1,18 @@
+import { foldSearchText } from "@/common/foldSearchText";
 import {
   type CatalogLanguage,
   LANGUAGE_CATALOG,
 } from "@/keyboard/config/languages/catalog";
 
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-
-const foldName = (name: string): string =>
-  name.toLowerCase().normalize("NFD").replace(COMBINING_ACCENTS, "");
-
 /** Ignores case and accents. Names that start with `query` come first. */
 export const searchLanguages = (query: string): CatalogLanguage[] => {
-  const term = foldName(query.trim());
+  const term = foldSearchText(query.trim());
   const prefixMatches: CatalogLanguage[] = [];
   const otherMatches: CatalogLanguage[] = [];
   for (const language of LANGUAGE_CATALOG) {
-    const names = [language.englishName, language.nativeName].map(foldName);
+    const names = [language.englishName, language.nativeName].map(
+      foldSearchText,
+    );
     if (names.some((name) => name.startsWith(term)))
       prefixMatches.push(language);
     else if (names.some((name) => name.includes(term)))

@@ -1,3 +1,4 @@
+import { foldSearchText } from "@/common/foldSearchText";
 import type { Macro } from "@/schema/records";
 
 interface SearchEntry {
@@ -6,18 +7,16 @@ interface SearchEntry {
   expansion: string;
 }
 
-const foldText = (text: string): string => text.normalize("NFC").toLowerCase();
-
 export const buildSearchIndex = (macros: Macro[]): SearchEntry[] =>
   macros.map((macro) => ({
     macro,
-    trigger: foldText(macro.trigger),
-    expansion: foldText(macro.expansion),
+    trigger: foldSearchText(macro.trigger),
+    expansion: foldSearchText(macro.expansion),
   }));
 
 /** Returns the matches in triggers, then the matches in expansions. */
 export const searchMacros = (index: SearchEntry[], query: string): Macro[] => {
-  const term = foldText(query.trim());
+  const term = foldSearchText(query.trim());
   const triggerMatches: Macro[] = [];
   const expansionMatches: Macro[] = [];
   for (const { macro, trigger, expansion } of index) {
