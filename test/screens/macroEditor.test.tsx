@@ -201,10 +201,20 @@ describe("with a mistake in a pattern", () => {
   });
 });
 
-test("a hidden trigger is reported at the trigger and at the switch", async () => {
+test("a shadowed trigger is reported at the trigger and at the switch", async () => {
   fillField("Trigger", "m");
   await pressControl("Expand at once", "switch");
   expect(screen.getAllByText(/before you can finish typing “m0”/)).toHaveLength(
     2,
   );
+});
+
+test("a warning is not repeated at a switch that cannot resolve it", async () => {
+  fillField("Trigger", ";s");
+  await pressControl("Expand at once", "switch");
+  await pressControl("Save");
+  await pressControl("Add macro");
+  fillField("Trigger", ";sig");
+  await pressControl("Expand at once", "switch");
+  expect(screen.getAllByText(/before you can finish typing/)).toHaveLength(1);
 });

@@ -210,3 +210,14 @@ describe("with several languages", () => {
     },
   );
 });
+
+test("a remap of the comma names the wide spacebar that replaces it", async () => {
+  await renderApp({
+    store: createSeededStore({
+      settings: { wideSpacebar: true },
+      remaps: { items: [{ ...REMAP, id: "standard:,", keyId: "," }] },
+    }),
+  });
+  await openScreen("Key Remaps");
+  expect(screen.getByText(/^Not in use: .* wide spacebar/)).toBeOnTheScreen();
+});

@@ -1,13 +1,11 @@
 import type { ReactElement } from "react";
 
-import { AppIconButton } from "@/common/components/AppIconButton";
+import { HeaderAddButton } from "@/common/components/HeaderAddButton";
 import { useOverlays } from "@/context/OverlayContext";
 import { useRecord } from "@/context/RecordsContext";
-import { usePalette } from "@/context/ThemeContext";
 import { LIMITS } from "@/schema/limits";
 
 import { MACRO_LIMIT_MESSAGE } from "../services/macroRecords";
-import { useMacrosStyles } from "../styles/useMacrosStyles";
 
 type AddMacroButtonProps = { onAdd: () => void };
 
@@ -15,19 +13,13 @@ type AddMacroButtonProps = { onAdd: () => void };
 export const AddMacroButton = ({
   onAdd,
 }: AddMacroButtonProps): ReactElement => {
-  const styles = useMacrosStyles();
-  const palette = usePalette();
   const { showSnackbar } = useOverlays();
   const isAtLimit = useRecord("macros").items.length >= LIMITS.macroCount;
-  const explainLimit = (): void => showSnackbar(MACRO_LIMIT_MESSAGE);
+  const showLimitMessage = (): void => showSnackbar(MACRO_LIMIT_MESSAGE);
   return (
-    <AppIconButton
-      icon="plus"
+    <HeaderAddButton
       accessibilityLabel="Add macro"
-      containerColor={palette.primary}
-      iconColor={palette.onPrimary}
-      style={styles.addButton}
-      onPress={isAtLimit ? explainLimit : onAdd}
+      onPress={isAtLimit ? showLimitMessage : onAdd}
     />
   );
 };

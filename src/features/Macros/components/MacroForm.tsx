@@ -3,14 +3,17 @@ import { useStore } from "zustand";
 import { shallow } from "zustand/shallow";
 
 import type { AppButtonProps } from "@/common/components/AppButton";
+import { Card } from "@/common/components/Card";
 import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
+import { SwitchRow } from "@/common/components/SwitchRow";
 import { SyncNotice } from "@/common/components/SyncNotice";
 import type { TextFieldHandle } from "@/common/components/TextField";
 import { useAnnouncement } from "@/common/hooks/useAnnouncement";
 import { useUnsavedChangesGuard } from "@/common/hooks/useUnsavedChangesGuard";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
+import { MACRO_OPTIONS } from "@/records/macroRules";
 import type { Macro } from "@/schema/records";
 
 import { useTriggerWarning } from "../hooks/useTriggerWarning";
@@ -24,7 +27,8 @@ import {
 import { DraftField } from "./DraftField";
 import { ExpansionField } from "./ExpansionField";
 import { ExpansionPreview } from "./ExpansionPreview";
-import { MacroOptions } from "./MacroOptions";
+import { OptionSwitch } from "./OptionSwitch";
+import { TemplateHelp } from "./TemplateHelp";
 
 type MacroFormProps = {
   /** Undefined for a new macro. */
@@ -103,7 +107,24 @@ export const MacroForm = ({ macro }: MacroFormProps): ReactElement => {
         onEnableVariables={() => setFlag("variables", true)}
       />
       <ExpansionPreview draft={draft} />
-      <MacroOptions draft={draft} warning={warning} onChange={setFlag} />
+      <Card hasPadding={false}>
+        {MACRO_OPTIONS.map((option) => (
+          <OptionSwitch
+            key={option}
+            option={option}
+            draft={draft}
+            macroId={macro?.id}
+            warning={warning}
+            onValueChange={(value) => setFlag(option, value)}
+          />
+        ))}
+        <SwitchRow
+          label="Enabled"
+          value={draft.enabled}
+          onValueChange={(value) => setFlag("enabled", value)}
+        />
+      </Card>
+      {draft.variables && <TemplateHelp />}
     </Screen>
   );
 };

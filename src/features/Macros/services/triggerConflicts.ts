@@ -13,11 +13,11 @@ import type { LanguageConfig } from "@/schema/language";
 import type { Macro } from "@/schema/records";
 import type { Graphemes } from "@/services/graphemes";
 
-/** Typing `spelling`, which should fire `hidden`, fires `winner` instead. */
+/** Typing `spelling`, which should fire `shadowed`, fires `fired` instead. */
 interface TriggerConflict {
-  hidden: Macro;
+  shadowed: Macro;
   spelling: string;
-  winner: Macro;
+  fired: Macro;
 }
 
 /** Lists the distinct spellings of the trigger that fire `macro`. */
@@ -74,12 +74,12 @@ const findConflicts = (
     return trigger.includes(editedTrigger) || editedTrigger.includes(trigger);
   });
   const index = buildMacroIndex(overlapping, language);
-  return index.enabledMacros.flatMap((hidden) => {
-    for (const spelling of listSpellings(language, hidden)) {
-      const winner =
-        findFiredMacro(index, language, graphemes, spelling) ?? hidden;
-      if (winner !== hidden && (winner === edited || hidden === edited))
-        return { hidden, spelling, winner };
+  return index.enabledMacros.flatMap((shadowed) => {
+    for (const spelling of listSpellings(language, shadowed)) {
+      const fired =
+        findFiredMacro(index, language, graphemes, spelling) ?? shadowed;
+      if (fired !== shadowed && (fired === edited || shadowed === edited))
+        return { shadowed, spelling, fired };
     }
     return [];
   });
@@ -97,14 +97,14 @@ export const describeTriggerConflicts = (
 ): string | null => {
   const conflicts = findConflicts(language, graphemes, macros, edited);
   if (conflicts.length === 0) return null;
-  const { hidden, spelling, winner } =
-    conflicts.find((conflict) => conflict.hidden === edited) ?? conflicts[0];
+  const { shadowed, spelling, fired } =
+    conflicts.find((conflict) => conflict.shadowed === edited) ?? conflicts[0];
   // Save reports a repeated trigger as an error.
-  if (getTriggerKey(hidden.trigger) === getTriggerKey(winner.trigger))
+  if (getTriggerKey(shadowed.trigger) === getTriggerKey(fired.trigger))
     return null;
-  const warning = listSpellings(language, winner).includes(spelling)
-    ? `Typing “${spelling}” expands the macro “${winner.trigger}”, not “${hidden.trigger}”.`
-    : `“${winner.trigger}” expands at once, before you can finish typing “${spelling}”.`;
+  const warning = listSpellings(language, fired).includes(spelling)
+    ? `Typing “${spelling}” expands the macro “${fired.trigger}”, not “${shadowed.trigger}”.`
+    : `“${fired.trigger}” expands at once, before you can finish typing “${spelling}”.`;
   return conflicts.length === 1
     ? warning
     : `${warning} In all, ${conflicts.length} triggers are affected.`;

@@ -17,7 +17,6 @@ export const useMacrosStyles = createStyleHook((palette) => ({
   expansion: { flexBasis: 100, flexGrow: 1 },
   switchTarget: { justifyContent: "center", paddingHorizontal: SPACING },
   switchIndicator: { pointerEvents: "none" },
-  addButton: { marginHorizontal: 8 },
   footer: { gap: SPACING },
   importButton: { alignSelf: "center" },
   rowError: { width: "100%" },

@@ -19,7 +19,7 @@ import { useRemapStyles } from "../styles/useRemapStyles";
 
 type RemapRowProps = {
   remap: KeyRemap;
-  /** False if the current rows and languages lack the key, so the remap has no effect. */
+  /** False if the settings and languages omit the key, so the remap has no effect. */
   isKeyVisible: boolean;
   onPress: () => void;
 };
@@ -32,7 +32,8 @@ export const RemapRow = ({
   const styles = useRemapStyles();
   const palette = usePalette();
   const deleteRemap = useDeleteRemap();
-  const { rowMode } = useRecord("settings").settings;
+  const { rowMode, wideSpacebar } = useRecord("settings").settings;
+  const rowsText = `${rowMode} rows${wideSpacebar ? " and the wide spacebar" : ""}`;
   const keyName = `${getCharacterName(remap.keyId)} on ${LAYOUT_NAMES[remap.layout]}`;
   return (
     <Card hasPadding={false}>
@@ -67,7 +68,7 @@ export const RemapRow = ({
       {!isKeyVisible && (
         <AppText style={styles.rowWarning}>
           {COMMON_KEY_IDS.includes(remap.keyId)
-            ? `Not in use: with ${rowMode} rows, this layout has no such key.`
+            ? `Not in use: with ${rowsText}, this layout has no such key.`
             : "Not in use: none of your languages has this key."}
         </AppText>
       )}
