@@ -11,14 +11,14 @@ import {
 import { PreviewScreen } from "@/common/keyboard/PreviewScreen";
 
 import { TypingAidSwitch } from "../components/TypingAidSwitch";
-import { useTrialLayout } from "../hooks/useTrialLayout";
+import { usePreviewLayout } from "../hooks/usePreviewLayout";
 
 export const TypingScreen = (): ReactElement => {
-  const trialLayout = useTrialLayout();
+  const previewLayout = usePreviewLayout();
   return (
     <PreviewScreen
-      placeholder={trialLayout?.placeholder ?? "Type to try it"}
-      overrides={trialLayout?.overrides}
+      placeholder={previewLayout?.placeholder ?? "Type to try it"}
+      overrides={previewLayout?.overrides}
     >
       <Card hasPadding={false}>
         <SettingSwitch

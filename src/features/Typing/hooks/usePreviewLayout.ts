@@ -3,44 +3,46 @@ import { useState } from "react";
 import { useRecord } from "@/context/RecordsContext";
 import type { Settings } from "@/schema/settings";
 
-interface TrialLayout {
+interface PreviewLayout {
   overrides: Pick<Settings, "layout">;
   placeholder: string;
 }
 
-const CODING_TRIAL: TrialLayout = {
+const CODING_PREVIEW: PreviewLayout = {
   overrides: { layout: "coding" },
   placeholder: "Try Tab on the Coding layout",
 };
 
-const PROSE_TRIAL: TrialLayout = {
+const PROSE_PREVIEW: PreviewLayout = {
   overrides: { layout: "standard" },
   placeholder: "Try it on the Standard layout",
 };
 
-const findTrialLayout = (
+const findPreviewLayout = (
   previous: Settings,
   current: Settings,
-): TrialLayout | null => {
+): PreviewLayout | null => {
   if (current.layout !== "coding")
-    return previous.indent === current.indent ? null : CODING_TRIAL;
+    return previous.indent === current.indent ? null : CODING_PREVIEW;
   const isProseChange =
     previous.doubleSpace !== current.doubleSpace ||
     previous.autoCapitals !== current.autoCapitals;
-  return isProseChange ? PROSE_TRIAL : null;
+  return isProseChange ? PROSE_PREVIEW : null;
 };
 
 /**
  * Returns the layout on which the setting that changed last has an effect, or
  * null if it has one on the user's own layout.
  */
-export const useTrialLayout = (): TrialLayout | null => {
+export const usePreviewLayout = (): PreviewLayout | null => {
   const { settings } = useRecord("settings");
   const [previousSettings, setPreviousSettings] = useState(settings);
-  const [trialLayout, setTrialLayout] = useState<TrialLayout | null>(null);
+  const [previewLayout, setPreviewLayout] = useState<PreviewLayout | null>(
+    null,
+  );
   if (settings !== previousSettings) {
     setPreviousSettings(settings);
-    setTrialLayout(findTrialLayout(previousSettings, settings));
+    setPreviewLayout(findPreviewLayout(previousSettings, settings));
   }
-  return trialLayout;
+  return previewLayout;
 };
