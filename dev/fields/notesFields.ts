@@ -46,7 +46,7 @@ export const NOTES_FIELDS: Record<FieldKind, NotesField> = {
     accessibleName: "Number",
     placeholder: "-1234.5",
     returnAction: "next",
-    hint: "Swipe down on the pad for + / and :",
+    hint: "ABC leads to the letters, and 123 back.",
   },
   pin: {
     title: "PIN",

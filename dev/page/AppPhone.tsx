@@ -1,6 +1,7 @@
 import { memo, type ReactElement, use, useEffect, useRef } from "react";
 
 import { App } from "@/app/App";
+import { readSettings } from "@/records/settings";
 import type { ReturnAction } from "@/schema/keyboardConfig";
 
 import type { FieldElement } from "../fields/fieldElement";
@@ -38,6 +39,8 @@ const getReturnAction = (field: FieldElement): ReturnAction => {
 export const AppPhone = (): ReactElement => {
   const launchCount = usePageState((state) => state.appLaunchCount);
   const isEnabled = useSystemSettings((state) => state.isEnabled);
+  // The selector runs again after each write, which changes the page state.
+  const theme = usePageState(() => readSettings(services.store).settings.theme);
   const windowRef = useRef<HTMLDivElement>(null);
   const field = useFocusedField(windowRef);
 
@@ -52,7 +55,7 @@ export const AppPhone = (): ReactElement => {
   }, [field]);
 
   return (
-    <PhoneFrame name="app">
+    <PhoneFrame name="app" theme={theme}>
       <div className="app-window" data-testid="app-window" ref={windowRef}>
         <MemoizedApp key={launchCount} />
       </div>

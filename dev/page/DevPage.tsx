@@ -1,7 +1,4 @@
-import type { CSSProperties, ReactElement } from "react";
-
-import { PALETTES } from "@/keyboard/config/palette";
-import type { Appearance } from "@/schema/drawing";
+import type { ReactElement } from "react";
 
 import { showView } from "../phone/actions";
 import {
@@ -15,17 +12,7 @@ import { Controls } from "./Controls";
 import { HapticIndicator } from "./HapticIndicator";
 import { Introduction } from "./Introduction";
 import { NotesPhone } from "./NotesPhone";
-
-/** Exposes each palette colour to the style sheets as a custom property. */
-const createThemeStyle = (appearance: Appearance): CSSProperties => ({
-  colorScheme: appearance,
-  ...Object.fromEntries(
-    Object.entries(PALETTES[appearance]).map(([name, color]) => [
-      `--${name}`,
-      color,
-    ]),
-  ),
-});
+import { createThemeStyle } from "./themeStyle";
 
 export const DevPage = (): ReactElement => {
   const appearance = useAppearance();

@@ -8,15 +8,22 @@ import {
 } from "react";
 
 import { PALETTES } from "@/keyboard/config/palette";
+import type { Appearance } from "@/schema/drawing";
+import type { Theme } from "@/schema/settings";
 
 import { useAppearance } from "../phone/phoneState";
+import { createThemeStyle } from "./themeStyle";
 
 const INITIAL_SCREEN_SIZE = { width: 390, height: 844 };
 
 export const ScreenSizeContext = createContext(INITIAL_SCREEN_SIZE);
 
-const StatusBar = (): ReactElement => {
-  const { text } = PALETTES[useAppearance()];
+interface StatusBarProps {
+  appearance: Appearance;
+}
+
+const StatusBar = ({ appearance }: StatusBarProps): ReactElement => {
+  const { text } = PALETTES[appearance];
   return (
     <div className="status-bar" aria-hidden>
       <span>9:41</span>
@@ -31,13 +38,18 @@ const StatusBar = (): ReactElement => {
 
 interface PhoneFrameProps {
   name: "notes" | "app";
+  /** The theme of the app on the screen, which the system bars follow. */
+  theme?: Theme;
   children: ReactNode;
 }
 
 export const PhoneFrame = ({
   name,
+  theme = "auto",
   children,
 }: PhoneFrameProps): ReactElement => {
+  const systemAppearance = useAppearance();
+  const appearance = theme === "auto" ? systemAppearance : theme;
   const [screenSize, setScreenSize] = useState(INITIAL_SCREEN_SIZE);
   const observeScreen = useCallback((screen: HTMLDivElement) => {
     const observer = new ResizeObserver(([{ contentRect }]) => {
@@ -53,8 +65,9 @@ export const PhoneFrame = ({
       className={`phone ${name}-phone`}
       data-testid={`${name}-phone`}
       ref={observeScreen}
+      style={createThemeStyle(appearance)}
     >
-      <StatusBar />
+      <StatusBar appearance={appearance} />
       <ScreenSizeContext value={screenSize}>{children}</ScreenSizeContext>
       <div className="home-bar" />
     </div>

@@ -6,6 +6,7 @@
   box-sizing: border-box;
   min-width: 0;
   overflow: clip;
+  color: var(--text);
   background: var(--background);
   container-type: size;
 }

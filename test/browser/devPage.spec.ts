@@ -241,3 +241,10 @@ for (const viewport of [
     });
   });
 }
+
+test("the system bars of the app's phone follow the app's theme", async ({
+  page,
+}) => {
+  await openDevPage(page, { settings: { theme: "dark" } });
+  await expect(page.getByTestId("app-phone")).toHaveCSS("color-scheme", "dark");
+});

@@ -6,6 +6,7 @@ import {
   getAppButton,
   getAppField,
   getAppText,
+  getBackButton,
   openHome,
   openScreen,
 } from "./support/app";
@@ -15,9 +16,6 @@ const CLIPS = {
   "clip:1": { text: "older", pinned: true, sequence: 1 },
   "clip:2": { text: "newer", pinned: true, sequence: 2 },
 };
-
-const getBackButton = (page: Page) =>
-  getApp(page).getByLabel(/back$/).filter({ visible: true });
 
 /** Taps one point twice, exactly 150 ms apart on the page's clock. */
 const doubleTap = async (control: Locator) => {

@@ -44,8 +44,10 @@ export const openScreen = (page: Page, title: string) =>
     .getByRole("button", { name: `${title},` })
     .tap();
 
-export const navigateBack = (page: Page) =>
-  getApp(page).getByLabel(/back$/).filter({ visible: true }).tap();
+export const getBackButton = (page: Page) =>
+  getApp(page).getByRole("link", { name: /back$/ });
+
+export const navigateBack = (page: Page) => getBackButton(page).tap();
 
 /** Moves the focus to Notes, so that its keyboard appears anew. */
 export const showNotesKeyboard = async (page: Page) => {
