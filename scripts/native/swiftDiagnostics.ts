@@ -17,8 +17,8 @@ const PLATFORM_NAMES = new Set(
   extensionContext font frame handleInputModeList hasFullAccess heightAnchor
   identity isMultipleTouchEnabled isOpaque isUserInteractionEnabled layer
   layoutChanged leftAnchor light localOnly location main
-  needsInputModeSwitchKey no notEnabled rightAnchor safeAreaInsets selected
-  setNeedsDisplay textDocumentProxy timestamp traitCollection
+  needsInputModeSwitchKey no notEnabled primaryLanguage rightAnchor
+  safeAreaInsets selected setNeedsDisplay textDocumentProxy timestamp traitCollection
   translatesAutoresizingMaskIntoConstraints value view viewIfLoaded`.split(
     /\s+/,
   ),
