@@ -8,8 +8,14 @@ const GSON_JAR = process.env.GSON_JAR ?? "/usr/share/java/gson.jar";
 export const KOTLIN_BRIDGE_DIRECTORY =
   "native/bridge/android/src/main/java/app/precisionkeyboard/bridge";
 
-/** The compiler's JVM exits before its optimizing tier would pay off. */
-export const KOTLINC_JVM_OPTION = "-J-XX:TieredStopAtLevel=1";
+/**
+ * The compiler's JVM exits before its optimizing tier would pay off. Without that
+ * tier the default code cache is 48 MB, which the compiler fills.
+ */
+export const KOTLINC_JVM_OPTIONS = [
+  "-J-XX:TieredStopAtLevel=1",
+  "-J-XX:ReservedCodeCacheSize=128m",
+];
 
 /** Everything that compiles without Android's SDK. */
 const SOURCE_DIRECTORIES = [
@@ -39,7 +45,7 @@ export const buildKotlinProgram = (
   );
   if (isOutdated(jar, sources)) {
     runTool("kotlinc", [
-      KOTLINC_JVM_OPTION,
+      ...KOTLINC_JVM_OPTIONS,
       "-Werror",
       "-include-runtime",
       ...["-classpath", GSON_JAR],

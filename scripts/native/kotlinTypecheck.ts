@@ -1,5 +1,5 @@
 import { listUnexplainedErrors } from "./kotlinDiagnostics";
-import { KOTLIN_BRIDGE_DIRECTORY, KOTLINC_JVM_OPTION } from "./kotlin";
+import { KOTLIN_BRIDGE_DIRECTORY, KOTLINC_JVM_OPTIONS } from "./kotlin";
 import { captureToolOutput } from "./tools";
 
 const EXPO_DIRECTORY = "node_modules/expo-modules-core/android/src";
@@ -22,7 +22,7 @@ const SOURCE_PATHS = [
 export const typecheckKotlin = (): string[] =>
   listUnexplainedErrors(
     captureToolOutput("kotlinc", [
-      KOTLINC_JVM_OPTION,
+      ...KOTLINC_JVM_OPTIONS,
       "-J-Xmx2g",
       "-Xrender-internal-diagnostic-names",
       "-nowarn",
