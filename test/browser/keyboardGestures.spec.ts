@@ -8,6 +8,7 @@ import {
   setNotesText,
 } from "./support/devPage";
 import {
+  chooseFromPopup,
   getElementCenter,
   getKey,
   getOverlays,
@@ -50,12 +51,7 @@ test("a swipe down on delete deletes nothing", async ({ page }) => {
 });
 
 test("hold, slide and release types an accent", async ({ page }) => {
-  const keyboard = getNotesKeyboard(page);
-  const touchscreen = await pressKey(keyboard, "e");
-  await touchscreen.moveTo(
-    await getElementCenter(getOverlays(keyboard).getByText("ê")),
-  );
-  await touchscreen.release();
+  await chooseFromPopup(getNotesKeyboard(page), "e", "ê");
   await expectNotesText(page, "ê‸");
 });
 
@@ -92,6 +88,25 @@ test("a held spacebar moves the cursor one character per 8 pt", async ({
   await touchscreen.moveBy(-26, 0);
   await touchscreen.release();
   await expectNotesText(page, "abc‸def");
+});
+
+test("a slide on the spacebar moves the cursor without a hold", async ({
+  page,
+}) => {
+  await setNotesText(page, "abcdef");
+  await pressKey(getNotesKeyboard(page), "space", -34);
+  await expectNotesText(page, "abcd‸ef");
+});
+
+test("a slide left from delete removes the marked words on release", async ({
+  page,
+}) => {
+  const keyboard = getNotesKeyboard(page);
+  await setNotesText(page, "one two three");
+  const touchscreen = await pressKey(keyboard, "delete", -50);
+  await expect(getOverlays(keyboard)).toContainText("delete: two three");
+  await touchscreen.release();
+  await expectNotesText(page, "one ‸");
 });
 
 test("a mouse can hold the delete key", async ({ page }) => {

@@ -6,7 +6,13 @@ import {
   openDevPage,
   setNotesText,
 } from "./support/devPage";
-import { getElementHeight, getKey, tapKeys } from "./support/keyboard";
+import {
+  chooseFromPopup,
+  getElementCenter,
+  getElementHeight,
+  getKey,
+  tapKeys,
+} from "./support/keyboard";
 
 test.beforeEach(({ page }) => openDevPage(page));
 
@@ -42,10 +48,31 @@ test("the tools panel switches to Markdown", async ({ page }) => {
   await expectNotesText(page, "**‸**");
 });
 
-test("a height set in the tools panel survives a reload", async ({ page }) => {
+test("the List key's menu starts a task list", async ({ page }) => {
+  const keyboard = getNotesKeyboard(page);
+  await setNotesText(page, "milk");
+  await tapKeys(keyboard, "tools", "layout:markdown");
+  await chooseFromPopup(keyboard, "list", "Task");
+  await expectNotesText(page, "- [ ] milk‸");
+});
+
+test("the empty side of a one-handed keyboard types nothing", async ({
+  page,
+}) => {
+  const keyboard = getNotesKeyboard(page);
+  const { x, y } = await getElementCenter(getKey(keyboard, "q"));
+  await tapKeys(keyboard, "tools", "settings", "position:right", "letters");
+  await page.touchscreen.tap(x, y);
+  await tapKeys(keyboard, "w");
+  await expectNotesText(page, "w‸");
+});
+
+test("a height set in the settings panel survives a reload", async ({
+  page,
+}) => {
   const keyboard = getNotesKeyboard(page);
   const initialHeight = await getElementHeight(keyboard);
-  await tapKeys(keyboard, "tools", "taller", "taller");
+  await tapKeys(keyboard, "tools", "settings", "taller", "taller");
   await page.reload();
   await expect
     .poll(() => getElementHeight(keyboard))

@@ -96,9 +96,9 @@ test("a Markdown note with a nested list and a link", async ({ page }) => {
   await typeNextLine(driver, "Read the ");
   await driver.tapKeys("outdent", "link");
   await driver.typeText("guide");
-  await driver.tapKeys("wordRight", "deleteWord");
+  await driver.tapKeys("next");
   await driver.typeText("https://example.com/a?b=1");
-  await driver.tapKeys("wordRight");
+  await driver.tapKeys("next");
   await driver.typeText("\n\nDone.");
 
   await expect(getNotesField(page)).toHaveValue(

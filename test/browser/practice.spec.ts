@@ -10,7 +10,7 @@ import {
 import { BrowserTouchDriver } from "./support/browserTouchDriver";
 import { getSystemSwitch, pressControl } from "./support/devPage";
 import {
-  getElementCenter,
+  chooseFromPopup,
   getKey,
   getOverlays,
   pressKey,
@@ -27,13 +27,6 @@ const waitForHighlight = async (page: Page, keyId: string) => {
 const slideLeft = async (page: Page, keyId: string, feedback: string) => {
   const touchscreen = await pressKey(getKeyboard(page), keyId, -56);
   await expect(getOverlays(getKeyboard(page))).toContainText(feedback);
-  await touchscreen.release();
-};
-
-const chooseAccent = async (page: Page, keyId: string, accent: string) => {
-  const touchscreen = await pressKey(getKeyboard(page), keyId);
-  const cell = getOverlays(getKeyboard(page)).getByText(accent);
-  await touchscreen.moveTo(await getElementCenter(cell));
   await touchscreen.release();
 };
 
@@ -55,7 +48,7 @@ test("all exercises can be done by touch, with Raw on and without Full Access", 
   await openNextExercise(/^Swipe up/);
   await driver.swipeUp("h");
   await openNextExercise(/^Hold “e”/);
-  await chooseAccent(page, "e", "é");
+  await chooseFromPopup(getKeyboard(page), "e", "é");
   await openNextExercise(/^Slide left on the spacebar/);
   await slideLeft(page, "space", "Cursor");
   await openNextExercise(/^Tap Word left/);

@@ -44,7 +44,7 @@ describe("unusable records", () => {
   test("a newer format is never overwritten", () => {
     const stores = fillStores('{"version":99}');
     const keyboard = startKeyboard({ stores });
-    tapKeys(keyboard, "tools rows emoji 😀");
+    tapKeys(keyboard, "tools settings rows letters emoji 😀");
     expect(listEntries(keyboard)).toEqual(stores);
   });
 
@@ -91,7 +91,7 @@ describe("failing writes", () => {
   test("an unsaved quick setting applies and shows a notice", () => {
     const keyboard = startKeyboard({ fullAccess: false });
     keyboard.phone.setFailures("local", 0, 2);
-    tapKeys(keyboard, "tools rows");
+    tapKeys(keyboard, "tools settings rows");
     expect(keyboard.phone.drawing).toMatchObject({
       height: 242,
       notice: "Couldn't save. Try again.",
@@ -108,7 +108,10 @@ describe("without Full Access", () => {
       settings: { captureClipboard: true },
     });
   const tapGatedKeys = (keyboard: Keyboard) => {
-    tapKeys(keyboard, "copy paste clips tools taller emoji 😀");
+    tapKeys(
+      keyboard,
+      "copy paste clips tools settings taller letters emoji 😀",
+    );
     keyboard.phone.reopenKeyboard();
   };
   afterEach(() => jest.restoreAllMocks());
@@ -188,7 +191,7 @@ describe("quick settings", () => {
 
   test("a merged change does not override the app again", () => {
     const keyboard = startKeyboard({ fullAccess: false });
-    tapKeys(keyboard, "tools rows");
+    tapKeys(keyboard, "tools settings rows");
     keyboard.phone.changeHost({ hasFullAccess: true });
     keyboard.phone.setEntry("shared", "settings", '{"version":1,"rowMode":6}');
     keyboard.phone.reopenKeyboard();
@@ -197,7 +200,7 @@ describe("quick settings", () => {
 
   test("they leave the local store once they are shared", () => {
     const keyboard = startKeyboard({ fullAccess: false });
-    tapKeys(keyboard, "tools rows");
+    tapKeys(keyboard, "tools settings rows");
     keyboard.phone.changeHost({ hasFullAccess: true });
     expect(readEntry(keyboard.phone, "local", "quickSettings").values).toEqual(
       {},

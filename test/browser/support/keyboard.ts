@@ -17,36 +17,55 @@ export const getElementCenter = async (locator: Locator) =>
 export const getElementHeight = async (locator: Locator) =>
   (await locator.boundingBox())!.height;
 
-/** Puts a finger on a key, slides it by `distanceX` pt and leaves it there. */
+/** Puts a finger on a key, slides it by the distances in pt and leaves it there. */
 export const pressKey = async (
   keyboard: Locator,
   keyId: string,
   distanceX = 0,
+  distanceY = 0,
 ) => {
   const touchscreen = await Touchscreen.connect(keyboard.page());
   const center = await getElementCenter(getKey(keyboard, keyId));
   await Promise.all([
     touchscreen.press(center),
-    distanceX !== 0 && touchscreen.moveBy(distanceX, 0),
+    touchscreen.moveBy(distanceX, distanceY),
   ]);
   return touchscreen;
 };
 
-/** Swipes `distanceY` pt from the key's centre; a negative distance is up. */
-export const swipeKey = async (
+/** Holds a key, slides to the popup cell with `label` and releases it. */
+export const chooseFromPopup = async (
   keyboard: Locator,
   keyId: string,
-  distanceY: number,
+  label: string,
 ) => {
-  const touchscreen = await Touchscreen.connect(keyboard.page());
-  const center = await getElementCenter(getKey(keyboard, keyId));
+  const touchscreen = await pressKey(keyboard, keyId);
+  await touchscreen.moveTo(
+    await getElementCenter(getOverlays(keyboard).getByText(label)),
+  );
+  await touchscreen.release();
+};
+
+const swipeBy = async (key: Locator, distanceX: number, distanceY: number) => {
+  const touchscreen = await Touchscreen.connect(key.page());
+  const center = await getElementCenter(key);
   // Sent without round trips, so a slow machine cannot turn it into a hold.
   await Promise.all([
     touchscreen.press(center),
-    touchscreen.moveBy(0, distanceY),
+    touchscreen.moveBy(distanceX, distanceY),
     touchscreen.release(),
   ]);
 };
+
+/** Swipes `distanceY` pt from the key's centre; a negative distance is up. */
+export const swipeKey = (keyboard: Locator, keyId: string, distanceY: number) =>
+  swipeBy(getKey(keyboard, keyId), 0, distanceY);
+
+export const swipeKeySideways = (
+  keyboard: Locator,
+  keyId: string,
+  distanceX: number,
+) => swipeBy(getKey(keyboard, keyId), distanceX, 0);
 
 export const tapKeys = async (keyboard: Locator, ...keyIds: string[]) => {
   for (const keyId of keyIds) await getKey(keyboard, keyId).tap();
