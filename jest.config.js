@@ -5,12 +5,17 @@ const moduleNameMapper = {
 const roots = ["<rootDir>/src", "<rootDir>/test"];
 
 module.exports = {
+  maxWorkers: "100%",
   testTimeout: 60_000,
   projects: [
     {
       displayName: "logic",
       testEnvironment: "node",
       testMatch: ["**/*.test.ts"],
+      // Keeps modern syntax, which Node runs faster than Babel's replacements.
+      transform: {
+        "\\.[jt]sx?$": ["babel-jest", { caller: { isServer: true } }],
+      },
       moduleNameMapper,
       roots,
     },

@@ -11,7 +11,7 @@ export default defineConfig({
   testDir: "test/browser",
   outputDir: `test-results/${port}`,
   fullyParallel: true,
-  workers: "75%",
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 60_000,

@@ -26,6 +26,8 @@ const DISABLED_FEATURES = [
   // These load a hidden page for each test, which takes a second of CPU time.
   "WebUIOmniboxPopup",
   "WebUIOmniboxAimPopup",
+  // Each test has a new context, which cannot use the spare process.
+  "SpareRendererForSitePerProcess",
   // This list replaces Playwright's own, so it repeats the features there that
   // use the network or change how pages load.
   "AimEnabled",
