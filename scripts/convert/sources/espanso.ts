@@ -1,17 +1,15 @@
-import { type Document, isNode, isSeq, LineCounter, parseDocument } from "yaml";
-
 import { parseDateOffset } from "@/records/dateOffset";
 import { type JsonObject, toJsonObject, toText } from "@/records/json";
 import type { DateOffset } from "@/schema/template";
 
-import { FileError, SnippetError } from "../errors";
+import { SnippetError } from "../errors";
 import type { ExpansionBuilder } from "../expansionBuilder";
 import { quoteText } from "../quoteText";
 import { type SnippetFile, toArray } from "../snippetFile";
 import { STRFTIME_PATTERNS } from "../strftime";
+import { parseEspansoYaml } from "./espansoYaml";
 
 const SECONDS_PER_DAY = 86_400;
-const MAX_ALIAS_COUNT = 100_000;
 /** RFC 2822, which espanso uses for a date with no format. */
 const DEFAULT_DATE_FORMAT = "%a, %-d %b %Y %T %z";
 
@@ -165,50 +163,8 @@ const addNestedMatch = (scope: Scope, trigger: string): void => {
   scope.builder.include(trigger, () => addMatch({ ...scope, match }));
 };
 
-/** The failsafe schema keeps triggers such as 010 and no as text. */
-const parseYaml = (text: string, lineCounter?: LineCounter): Document =>
-  parseDocument(text, {
-    schema: "failsafe",
-    merge: true,
-    uniqueKeys: false,
-    prettyErrors: false,
-    logLevel: "error",
-    lineCounter,
-  });
-
-/** espanso accepts \' between double quotes, which YAML does not. */
-const unescapeApostrophes = (text: string): string => {
-  if (!text.includes("\\'")) return text;
-  const errorIndexes = new Set(
-    parseYaml(text)
-      .errors.filter(({ code }) => code === "BAD_DQ_ESCAPE")
-      .map(({ pos }) => pos[0]),
-  );
-  return text.replaceAll("\\'", (escape, index: number) =>
-    errorIndexes.has(index) ? "'" : escape,
-  );
-};
-
-const resolveAliases = (document: Document): JsonObject => {
-  try {
-    return toJsonObject(document.toJS({ maxAliasCount: MAX_ALIAS_COUNT }));
-  } catch (error) {
-    throw new FileError(`Invalid YAML: ${(error as Error).message}`);
-  }
-};
-
 export const readEspanso = (text: string): SnippetFile => {
-  const lineCounter = new LineCounter();
-  const document = parseYaml(unescapeApostrophes(text), lineCounter);
-  if (document.errors.length > 0) {
-    const { message, pos } = document.errors[0];
-    const { line, col } = lineCounter.linePos(pos[0]);
-    throw new FileError(
-      `Invalid YAML at line ${line}, column ${col}: ${message}`,
-    );
-  }
-
-  const fields = resolveAliases(document);
+  const { fields, getLocation } = parseEspansoYaml(text);
   const matches = toArray(fields.matches || []).map(toJsonObject);
   const file: MatchFile = {
     matchesByTrigger: new Map(
@@ -217,13 +173,6 @@ export const readEspanso = (text: string): SnippetFile => {
       ),
     ),
     globalVariables: toArray(fields.global_vars).map(toJsonObject),
-  };
-  const sequence = document.get("matches");
-  const getLocation = (index: number): string => {
-    const node = isSeq(sequence) ? sequence.items[index] : null;
-    return isNode(node) && node.range
-      ? `line ${lineCounter.linePos(node.range[0]).line}`
-      : `match ${index + 1}`;
   };
   return {
     description: "an espanso match file",
