@@ -26,11 +26,9 @@ const openExercise = async (title: string, records = {}) => {
 
 const typeCapitalByScreenReader = () =>
   act(async () =>
-    screen
-      .getByTestId("key-h")
-      .props.onAccessibilityAction({
-        nativeEvent: { actionName: "Capital H" },
-      }),
+    screen.getByTestId("key-h").props.onAccessibilityAction({
+      nativeEvent: { actionName: "Capital H" },
+    }),
   );
 
 describe("the offer on Home", () => {
@@ -38,6 +36,14 @@ describe("the offer on Home", () => {
     await renderApp();
     await pressControl("Start practice");
     expect(screen.getByText("0 of 9 done")).toBeOnTheScreen();
+  });
+
+  test("says Continue after the first exercise", async () => {
+    await renderApp({
+      store: createSeededStore({ practice: { completedIds: ["symbols"] } }),
+    });
+    await pressControl("Continue");
+    expect(screen.getByText("1 of 9 done")).toBeOnTheScreen();
   });
 
   test("stays dismissed after a relaunch", async () => {

@@ -22,6 +22,7 @@ export const PracticeOffer = (): ReactElement | null => {
   const { store } = useServices();
   const { showSaveFailure } = useOverlays();
   const { record, completedIds, isOfferDismissed } = useRecord("practice");
+  const isStarted = completedIds.length > 0;
   const remainingCount = EXERCISE_IDS.length - completedIds.length;
   if (isOfferDismissed || remainingCount === 0 || !isContentKnown(record))
     return null;
@@ -40,16 +41,16 @@ export const PracticeOffer = (): ReactElement | null => {
             Learn the gestures
           </AppText>
           <AppText variant="secondary">
-            {completedIds.length === 0
-              ? "It takes under three minutes."
-              : `${formatCount(remainingCount, "exercise")} to go.`}
+            {isStarted
+              ? `${formatCount(remainingCount, "exercise")} to go.`
+              : "It takes under three minutes."}
           </AppText>
         </View>
       </View>
       <View style={styles.offerActions}>
         <AppButton mode="text" label="Not now" onPress={handleDismiss} />
         <AppButton
-          label="Start practice"
+          label={isStarted ? "Continue" : "Start practice"}
           onPress={() => navigation.navigate("Practice")}
         />
       </View>
