@@ -5,9 +5,6 @@ import { STORE_FULL_CODE } from "@/services/sharedStore";
 /** Other projects on the same localhost port share this origin's storage. */
 export const STORAGE_PREFIX = "precision-keyboard:";
 
-export const getStorePrefix = (storeName: string): string =>
-  `${STORAGE_PREFIX}${storeName}:`;
-
 const listStorageEntries = (prefix: string): [string, string][] =>
   Object.entries<string>(localStorage).filter(([key]) =>
     key.startsWith(prefix),
@@ -22,7 +19,7 @@ export class PersistentStore extends MemoryStore {
 
   constructor(name: string) {
     super();
-    this.prefix = getStorePrefix(name);
+    this.prefix = `${STORAGE_PREFIX}${name}:`;
     for (const [key, value] of listStorageEntries(this.prefix)) {
       this.entries.set(key.slice(this.prefix.length), value);
     }

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Switch, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 
 import { SPACING } from "../styles/theme";
 import { AppText } from "./AppText";
+import { SwitchIndicator } from "./SwitchIndicator";
 
 const styles = StyleSheet.create({
   row: {
@@ -14,8 +15,6 @@ const styles = StyleSheet.create({
     padding: SPACING,
   },
   text: { flex: 1, gap: 2 },
-  indicator: { pointerEvents: "none" },
-  disabled: { opacity: 0.35 },
 });
 
 export type SwitchRowProps = {
@@ -49,9 +48,7 @@ export const SwitchRow = ({
           <AppText variant="secondary">{description}</AppText>
         )}
       </View>
-      <View aria-hidden style={[styles.indicator, disabled && styles.disabled]}>
-        <Switch value={value} />
-      </View>
+      <SwitchIndicator value={value} disabled={disabled} />
     </View>
   </TouchableRipple>
 );

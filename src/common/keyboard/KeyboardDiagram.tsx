@@ -23,7 +23,7 @@ const useStyles = createStyleHook((palette) => ({
 type KeyboardDiagramProps = {
   settings: Settings;
   remaps?: KeyRemap[];
-  renderKey: (key: KeyDrawing, variant: ReactElement) => ReactNode;
+  renderKey: (key: KeyDrawing, keyElement: ReactElement) => ReactNode;
   /** Painted over all keys, in keyboard coordinates. */
   renderOverlay?: (keys: KeyDrawing[]) => ReactNode;
 };

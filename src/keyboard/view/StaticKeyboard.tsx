@@ -9,25 +9,20 @@ interface StaticKeyboardProps {
   drawing: Drawing;
   /**
    * Wraps or decorates a painted key. The result is laid out in a view that
-   * covers the key's cell, and `variant` positions itself absolutely in it.
+   * covers the key's cell, and `keyElement` positions itself absolutely in it.
    */
-  renderKey?: (key: KeyDrawing, variant: ReactElement) => ReactNode;
+  renderKey: (key: KeyDrawing, keyElement: ReactElement) => ReactNode;
   /** Painted over the keys, in keyboard coordinates. */
   children?: ReactNode;
-  testID?: string;
 }
 
 /** A picture of the keyboard; see `createStaticDrawing`. */
 export const StaticKeyboard = ({
   drawing,
-  renderKey = (_key, variant) => variant,
+  renderKey,
   children,
-  testID,
 }: StaticKeyboardProps): ReactElement => (
-  <View
-    style={{ height: drawing.height, backgroundColor: drawing.background }}
-    testID={testID}
-  >
+  <View style={{ height: drawing.height, backgroundColor: drawing.background }}>
     {drawing.keys.map((key, index) => (
       <View key={index} style={getFrameStyle(key.cell, KEYBOARD_ORIGIN)}>
         {renderKey(key, <BoxView box={key.box} origin={key.cell} />)}

@@ -62,8 +62,8 @@ export const TapMap = ({
       >
         <KeyboardDiagram
           settings={mapSettings}
-          renderKey={(_key, variant) => (
-            <View style={styles.mapKey}>{variant}</View>
+          renderKey={(_key, keyElement) => (
+            <View style={styles.mapKey}>{keyElement}</View>
           )}
           renderOverlay={renderDots}
         />

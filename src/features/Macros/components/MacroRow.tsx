@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import { Switch, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
 import { MacroOptionsText } from "@/common/components/MacroOptionsText";
 import { MonospaceBox } from "@/common/components/MonospaceBox";
+import { SwitchIndicator } from "@/common/components/SwitchIndicator";
 import { formatOneLine, truncateText } from "@/common/textPreview";
 import { useOverlays } from "@/context/OverlayContext";
 import { useServices } from "@/context/ServicesContext";
@@ -69,9 +70,7 @@ export const MacroRow = memo(function MacroRow({
         style={styles.switchTarget}
         onPress={toggleEnabled}
       >
-        <View aria-hidden style={styles.switchIndicator}>
-          <Switch value={enabled} />
-        </View>
+        <SwitchIndicator value={enabled} />
       </TouchableRipple>
     </Card>
   );

@@ -16,7 +16,6 @@ export const useMacrosStyles = createStyleHook((palette) => ({
   // The trigger is always shown whole. With less room, this moves below it.
   expansion: { flexBasis: 100, flexGrow: 1 },
   switchTarget: { justifyContent: "center", paddingHorizontal: SPACING },
-  switchIndicator: { pointerEvents: "none" },
   footer: { gap: SPACING },
   importButton: { alignSelf: "center" },
   rowError: { width: "100%" },

@@ -28,7 +28,10 @@ export const RemapDiagram = ({
     [settings],
   );
 
-  const renderKey = (key: KeyDrawing, variant: ReactElement): ReactElement => {
+  const renderKey = (
+    key: KeyDrawing,
+    keyElement: ReactElement,
+  ): ReactElement => {
     const address = { layout: settings.layout, keyId: key.id };
     // A remap cannot type an invisible character, such as the half-space.
     return key.isRemappable && !isInvisible(key.id) ? (
@@ -37,11 +40,11 @@ export const RemapDiagram = ({
         isRemapped={findRemap(remaps, address) !== undefined}
         onPress={() => onKeyPress(address)}
       >
-        {variant}
+        {keyElement}
       </DiagramKey>
     ) : (
       <View aria-hidden style={styles.fixedKey}>
-        {variant}
+        {keyElement}
       </View>
     );
   };
