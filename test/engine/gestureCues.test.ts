@@ -41,8 +41,8 @@ test("the spacebar shows that it has become a trackpad", () => {
 test("a slide from Delete shows the words that it marks", () => {
   const { phone, driver } = startKeyboard({ text: "one two three‸" });
   driver.pressKey("delete");
-  phone.advanceTime(150);
   driver.movePointer([-50, 0]);
+  phone.advanceTime(150);
   expect(phone.drawing.status).toBe("Release to delete: two three");
 });
 

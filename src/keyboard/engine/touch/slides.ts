@@ -39,8 +39,13 @@ export const advanceSlide = (
 ): void => {
   const { environment, output } = keyboard;
   const slideTime = touch.startTime + GESTURES.minSlideMs;
-  if (time < slideTime || !hasSlidFarEnough(environment.settings, touch))
+  if (!hasSlidFarEnough(environment.settings, touch)) return;
+  if (time < slideTime) {
+    // A timer may mark words, since a late release reverts that. It cannot
+    // revert a cursor move.
+    if (touch.key.definition.behavior === "delete") touch.holdTime = slideTime;
     return;
+  }
   touch.holdTime = null;
   playHaptic(environment, output);
   if (touch.key.definition.behavior === "delete") {
