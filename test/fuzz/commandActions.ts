@@ -41,6 +41,8 @@ const SETTINGS_KEY_IDS = [
   ...POSITIONS.map((position) => `position:${position}`),
   ..."rows shorter taller".split(" "),
 ];
+/** Enough for iOS to cross the longest selection and return. */
+const TRAVERSAL_MS = 30_000;
 const QUERIES = [
   ..."e fire heart thumbs flag sig word url 42 istanbul привет zzz".split(" "),
   ..."red heart,face with tears, a  e,lorem ips".split(","),
@@ -225,9 +227,25 @@ const selectPastLimit: Action = (random, phone) => {
   loadText(phone, `${line.repeat(6)}‸${line.repeat(6)}`);
   for (let count = 0; count < 3; count += 1) {
     activateHiddenKey(phone, "expandSelection");
-    phone.advanceTime(30_000);
+    phone.advanceTime(TRAVERSAL_MS);
   }
   editSelection(random, phone);
+};
+
+const extendPastLimit: Action = (random, phone) => {
+  loadText(phone, `${"w".repeat(EDITING.maxKeptUnits + 1)}‸`);
+  activateHiddenKey(phone, "select");
+  activateKeys(phone, ["lineStart"]);
+  phone.advanceTime(TRAVERSAL_MS);
+  editSelection(random, phone);
+};
+
+const linkAddress: Action = (random, phone) => {
+  const address = random.pickItem(["https://a.b/c_(d)", "www.a.b", "tel:1)"]);
+  loadText(phone, `${createText(random, 2)} «${address}»`);
+  if (!findKey(phone, "link")) activateHiddenKey(phone, "layout:markdown");
+  activateKeys(phone, ["link"]);
+  runCommands(random, phone, FOLLOW_UP_KEY_IDS, 3);
 };
 
 /** A card or phone field may reformat these, so they are erased group by group. */
@@ -252,7 +270,7 @@ const fireNewMacro: Action = (random, phone) => {
   phone.reopenKeyboard();
   const line = random.pickItem(["", createText(random, 3), ...LONG_PIECES]);
   loadText(phone, `${createText(random, 2)}\n\t${line} ‸`);
-  activateKeys(phone, ["1", "space"]);
+  activateKeys(phone, ["1", random.pickItem(["space", "space", "."])]);
   runCommands(random, phone, FOLLOW_UP_KEY_IDS, 4);
 };
 
@@ -263,5 +281,7 @@ export const DOCUMENT_ACTIONS: [Action, number][] = [
   [fireNewMacro, 3],
   [editDigitGroups, 0.5],
   [copyAndPaste, 0.3],
+  [linkAddress, 0.5],
   [selectPastLimit, 0.03],
+  [extendPastLimit, 0.1],
 ];

@@ -27,7 +27,8 @@ const MARKDOWN = {
 const CODE = {
   prefixes: ["// ", "//", "# ", "-- ", "/// ", "#!", "return "],
   pieces: [..."const value = getURL( a, b ); { } x-- 'it' //".split(" "), " "],
-  wholeLines: ["}", "//", "#", "  "],
+  // U+FFFC stands for an attachment.
+  wholeLines: ["}", "//", "#", "  ", "\ufffc"],
 };
 
 type Syntax = typeof CODE;
