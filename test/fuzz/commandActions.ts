@@ -146,7 +146,7 @@ const typeTrigger: Action = (random, phone) => {
 };
 
 /** Taps an item of the visible grid, or chooses from its menu. */
-const useGridItem: Action = (random, phone) => {
+const chooseGridItem: Action = (random, phone) => {
   activateKeys(phone, Array(random.pickItem([0, 0, 1, 3])).fill("nextPage"));
   const items = phone.drawing.keys.filter(({ id }) =>
     /^(clip:|macro:|language:|\p{Extended_Pictographic})/u.test(id),
@@ -157,19 +157,19 @@ const useGridItem: Action = (random, phone) => {
   else tapKeys(random, phone, [item.id]);
 };
 
-const useClipsPanel: Action = (random, phone) => {
+const chooseClipOrMacro: Action = (random, phone) => {
   activateHiddenKey(phone, "clips");
   activateKeys(phone, [random.pickItem(["clipsTab", "macros"])]);
-  useGridItem(random, phone);
+  chooseGridItem(random, phone);
   if (findKey(phone, "next")) runCommands(random, phone, FOLLOW_UP_KEY_IDS, 5);
 };
 
-const useLanguagesPanel: Action = (random, phone) => {
+const chooseLanguage: Action = (random, phone) => {
   activateHiddenKey(phone, "languages");
-  useGridItem(random, phone);
+  chooseGridItem(random, phone);
 };
 
-const useSettingsPanel: Action = (random, phone) => {
+const changeSettings: Action = (random, phone) => {
   runCommands(random, phone, SETTINGS_KEY_IDS, 2);
   activateKeys(phone, ["letters"]);
 };
@@ -180,7 +180,7 @@ const searchItems: Action = (random, phone) => {
     ...random.pickItem(QUERIES),
     ...random.createList(1, () => "delete"),
   ]);
-  if (random.getBoolean(0.8)) useGridItem(random, phone);
+  if (random.getBoolean(0.8)) chooseGridItem(random, phone);
 };
 
 /** Each action with its relative frequency. Only the keyboard changes the text. */
@@ -191,9 +191,9 @@ export const COMMAND_ACTIONS: [Action, number][] = [
   [selectWithMoves, 3],
   [expandSelection, 2],
   [chordModifier, 3],
-  [useClipsPanel, 4],
-  [useLanguagesPanel, 1.5],
-  [useSettingsPanel, 1],
+  [chooseClipOrMacro, 4],
+  [chooseLanguage, 1.5],
+  [changeSettings, 1],
   [searchItems, 2],
 ];
 

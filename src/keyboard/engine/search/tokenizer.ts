@@ -35,7 +35,7 @@ export class Tokenizer {
     let runStart = 0;
     for (let index = 0; index < text.length; index += 1) {
       if (index < runStart || isFoldedUnit(text.charCodeAt(index))) continue;
-      const codePoint = text.codePointAt(index)!;
+      const codePoint = text.codePointAt(index) ?? 0;
       pieces.push(text.slice(runStart, index), this.getFolded(codePoint));
       runStart = index + (codePoint > 0xffff ? 2 : 1);
     }
