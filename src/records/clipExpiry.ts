@@ -23,19 +23,19 @@ export const listExpiredClips = (
  * Applies the stored `clipExpiry`, since a cached value could remove clips that
  * the user has since chosen to keep. If `copiedAt` is missing, or in the future
  * because the clock was set back, the clip's lifetime restarts at `epochMs`.
+ * Returns the remaining clips, or null, having read none, if clips never expire.
  */
 export const removeExpiredClips = (
   store: SharedStore,
   epochMs: number,
-): void => {
+): ClipSummary[] | null => {
   const { clipExpiry } = readSettings(store).settings;
-  if (clipExpiry === "never") return;
+  if (clipExpiry === "never") return null;
   const clips = readClipSummaries(store) ?? [];
+  const expired = listExpiredClips(clips, clipExpiry, epochMs);
   removeRecords(
     store,
-    listExpiredClips(clips, clipExpiry, epochMs).map(({ id }) =>
-      getClipKey(id),
-    ),
+    expired.map(({ id }) => getClipKey(id)),
   );
 
   const now = formatTimestamp(epochMs);
@@ -45,4 +45,5 @@ export const removeExpiredClips = (
     const clip = readClip(store, id);
     if (clip !== null) writeClip(store, { ...clip, copiedAt: now });
   }
+  return clips.filter((clip) => !expired.includes(clip));
 };

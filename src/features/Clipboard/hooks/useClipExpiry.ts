@@ -12,7 +12,9 @@ export const useClipExpiry = (): void => {
   const { clipExpiry } = useSettings().settings;
   useEffect(() => {
     if (clipExpiry === "never") return;
-    const expireClips = (): void => removeExpiredClips(store, Date.now());
+    const expireClips = (): void => {
+      removeExpiredClips(store, Date.now());
+    };
     expireClips();
     const intervalId = setInterval(expireClips, CHECK_INTERVAL_MS);
     return () => clearInterval(intervalId);

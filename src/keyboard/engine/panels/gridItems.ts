@@ -1,11 +1,12 @@
 import { createExcerpt } from "@/records/clipExcerpt";
+import { removeExpiredClips } from "@/records/clipExpiry";
 import { readClipSummaries } from "@/records/clips";
 import type { Macro } from "@/schema/records";
 
-import type { Environment } from "../environment";
+import { type Environment, getEpochMs } from "../environment";
 import type { GridItem } from "../layout/types";
 import { isPassword } from "../policy";
-import { expireClips, getClipStore } from "../storage/clipActions";
+import { getClipStore } from "../storage/clipActions";
 import { readRecentEmoji } from "../storage/recentEmoji";
 
 /**
@@ -15,8 +16,10 @@ import { readRecentEmoji } from "../storage/recentEmoji";
 export const listClipItems = (environment: Environment): GridItem[] => {
   const store = getClipStore(environment);
   if (store === null) return [];
-  expireClips(environment);
-  const clips = readClipSummaries(store) ?? [];
+  const clips =
+    removeExpiredClips(store, getEpochMs(environment)) ??
+    readClipSummaries(store) ??
+    [];
   return [
     ...clips.filter((clip) => clip.pinned),
     ...clips.filter((clip) => !clip.pinned),
