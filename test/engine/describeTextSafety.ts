@@ -8,11 +8,9 @@ import { startScenario } from "../replay/runScenario";
 import type { SimulatedPhone } from "../replay/simulatedPhone";
 import { intlGraphemes } from "../standIns/graphemes";
 import { activateEditKey } from "./editKeys";
+import { createPropertyParameters } from "./propertyParameters";
 
-const PARAMETERS = {
-  seed: Number(process.env.PROPERTY_SEED ?? 1),
-  numRuns: Number(process.env.PROPERTY_RUNS ?? 20),
-};
+const PARAMETERS = createPropertyParameters(20);
 
 const TRIGGER = "zq";
 const CLIPBOARD_TEXT = "98 sty\nwry";

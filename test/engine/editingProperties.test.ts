@@ -6,11 +6,9 @@ import { HOST_NAMES, type HostName } from "../replay/hosts";
 import { DocumentOracle, MOVE_KEYS, ORACLE_KEYS } from "./documentOracle";
 import { activateEditKey } from "./editKeys";
 import { type Keyboard, startKeyboard } from "./keyboard";
+import { createPropertyParameters } from "./propertyParameters";
 
-const PARAMETERS = {
-  seed: Number(process.env.PROPERTY_SEED ?? 1),
-  numRuns: Number(process.env.PROPERTY_RUNS ?? 100),
-};
+const PARAMETERS = createPropertyParameters(100);
 /** Enough for a command to cross the longest generated text on iOS. */
 const SETTLE_MS = 60_000;
 

@@ -4,11 +4,9 @@ import type { EditorOptions } from "../editors/editorOptions";
 import { HOST_NAMES, type HostName } from "../replay/hosts";
 import { activateEditKey } from "./editKeys";
 import { startKeyboard } from "./keyboard";
+import { createPropertyParameters } from "./propertyParameters";
 
-const PARAMETERS = {
-  seed: Number(process.env.PROPERTY_SEED ?? 1),
-  numRuns: Number(process.env.PROPERTY_RUNS ?? 50),
-};
+const PARAMETERS = createPropertyParameters(50);
 
 /** Few distinct lines, so that equal neighbours are common. */
 const LINES = ["", "a", "a", "b!", "  - a", "😀 b", `!${"ab ".repeat(30)}`];

@@ -3,11 +3,9 @@ import * as fc from "fast-check";
 import { activateEditKey } from "./editKeys";
 import { startKeyboard } from "./keyboard";
 import { renderMarkdown } from "./markdownOracle";
+import { createPropertyParameters } from "./propertyParameters";
 
-const PARAMETERS = {
-  seed: Number(process.env.PROPERTY_SEED ?? 1),
-  numRuns: Number(process.env.PROPERTY_RUNS ?? 100),
-};
+const PARAMETERS = createPropertyParameters(100);
 
 const LIST_MENU = ["task", "numbered", "quote"];
 
