@@ -12,6 +12,8 @@ export const GESTURES = {
   dismissDistance: 30,
   /** A slide on the spacebar or Delete starts at this distance. */
   slideDistance: 24,
+  /** Within this of its start, a touch on Delete holds, and a slide has returned. */
+  deleteSlop: 12,
   /** Fast taps slide too, so a shorter touch is never such a slide. */
   minSlideMs: 111,
   /** Absorbs the rounding error of subtracting coordinates. */

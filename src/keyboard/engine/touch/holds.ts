@@ -99,7 +99,7 @@ export const advanceHold = (
     // A slow slide from Delete must not delete before it has marked a word.
     const isSliding =
       behavior === "delete" &&
-      touch.start.x - touch.position.x >= GESTURES.slideDistance / 2;
+      touch.start.x - touch.position.x >= GESTURES.deleteSlop;
     if (mode.type === "repeat" || !isSliding)
       repeatKey(keyboard, touch, holdTime, time);
   } else if (mode.type === "trackpad") {

@@ -79,7 +79,9 @@ const hasSlidOff = (touch: Touch): boolean => {
   const { behavior } = touch.key.definition;
   if (behavior === "character" || behavior === "space" || !touch.hasLeftStart)
     return false;
-  if (!hasTravelled(touch, GESTURES.returnDistance)) return true;
+  const returnDistance =
+    behavior === "delete" ? GESTURES.deleteSlop : GESTURES.returnDistance;
+  if (!hasTravelled(touch, returnDistance)) return true;
   const marksWords =
     behavior === "delete" && getTravelDirection(touch) === "left";
   return !marksWords && !containsPoint(touch.key.cell, touch.position);
